@@ -1,0 +1,125 @@
+import { fail, succeed, type Result } from './result';
+
+export const REGISTER_TYPES = ['R', 'D', 'X', 'Y', 'M', 'T', 'C'] as const;
+export type RegisterType = (typeof REGISTER_TYPES)[number];
+
+export type RegisterRef = {
+	type: RegisterType;
+	address: number;
+	is32: boolean;
+};
+export type Width = 1 | 16 | 32;
+
+/** First and last address, both included. */
+export type Span = readonly [number, number];
+
+export const ADDRESS_MAP: Record<RegisterType, readonly Span[]> = {
+	R: [
+		[0, 4167],
+		[5000, 8071],
+	],
+	D: [[0, 4095]],
+	X: [[0, 255]],
+	Y: [[0, 255]],
+	M: [[0, 2001]],
+	T: [[0, 255]],
+	C: [[0, 255]],
+};
+
+const FIRST_32_BIT_COUNTER = 200;
+
+export type AddressProblem =
+	| { code: 'addressOutsideMap'; address: string; ranges: string }
+	| { code: 'addressWidth'; address: string; width: Width };
+
+export const isBitType = (type: RegisterType) =>
+	type === 'X' || type === 'Y' || type === 'M';
+
+export const hasWidthChoice = (type: RegisterType) =>
+	type === 'R' || type === 'D';
+
+/** Only R and D follow `wide`; every other address has one width. */
+export function makeRef(
+	type: RegisterType,
+	address: number,
+	wide = false,
+): RegisterRef {
+	const is32 = hasWidthChoice(type)
+		? wide
+		: type === 'C' && address >= FIRST_32_BIT_COUNTER;
+	return { type, address, is32 };
+}
+
+export function widthOf(ref: RegisterRef): Width {
+	if (isBitType(ref.type)) return 1;
+	return ref.is32 ? 32 : 16;
+}
+
+/** The addresses that a value occupies. A 32-bit counter has only its own. */
+export function spanOf({ type, address, is32 }: RegisterRef): Span {
+	return [address, is32 && hasWidthChoice(type) ? address + 1 : address];
+}
+
+export function touches(
+	ref: RegisterRef,
+	type: RegisterType,
+	[first, last]: Span,
+): boolean {
+	const [low, high] = spanOf(ref);
+	return ref.type === type && low <= last && high >= first;
+}
+
+export const refLabel = (ref: RegisterRef) => `${ref.type}${ref.address}`;
+
+/** Unlike the label, tells D5 from the 32-bit value that starts at D5. */
+export const refKey = (ref: RegisterRef) =>
+	ref.is32 ? `${refLabel(ref)}:32` : refLabel(ref);
+
+export function isInMap(type: RegisterType, [low, high]: Span): boolean {
+	return (
+		Number.isInteger(low) &&
+		ADDRESS_MAP[type].some(([first, last]) => low >= first && high <= last)
+	);
+}
+
+export const describeRanges = (type: RegisterType) =>
+	ADDRESS_MAP[type]
+		.map(([first, last]) => `${type}${first}–${last}`)
+		.join(', ');
+
+export function checkRef(ref: RegisterRef): AddressProblem | null {
+	const { type } = ref;
+	const outside = spanOf(ref).find(
+		(address) => !isInMap(type, [address, address]),
+	);
+	if (outside !== undefined) {
+		return {
+			code: 'addressOutsideMap',
+			address: `${type}${outside}`,
+			ranges: describeRanges(type),
+		};
+	}
+	const proper = makeRef(type, ref.address, ref.is32);
+	if (proper.is32 === ref.is32) return null;
+	return {
+		code: 'addressWidth',
+		address: refLabel(ref),
+		width: widthOf(proper),
+	};
+}
+
+/** `count` values that follow one another from `first`. */
+export function refsFrom(
+	first: RegisterRef,
+	count: number,
+): Result<RegisterRef[], AddressProblem> {
+	const refs: RegisterRef[] = [];
+	let ref = first;
+	while (refs.length < count) {
+		const problem = checkRef(ref);
+		if (problem) return fail(problem);
+		refs.push(ref);
+		ref = makeRef(ref.type, spanOf(ref)[1] + 1, first.is32);
+	}
+	return succeed(refs);
+}
