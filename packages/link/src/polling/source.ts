@@ -1,0 +1,28 @@
+import type { Command } from '@plc/fatek';
+import type { Failure } from '../failure';
+import type { StationEvent } from '../station';
+import type { Attempt } from '../wire/channel';
+
+export type Sink<T> = {
+	set(values: (readonly [string, T])[]): void;
+	fail(keys: readonly string[], failure: Failure): void;
+};
+
+/** One pass over a source. */
+export type Refresh<T> = Sink<T> & {
+	byUser: boolean;
+	now: number;
+	ask<Reply>(command: Command<Reply>): Promise<Attempt<Reply>>;
+};
+
+/** What a feed reads. The feed decides when. */
+export type Source<T> = {
+	readonly keys: readonly string[];
+	/** Worth one try while the PLC answers, and never a reason to call it offline. */
+	readonly isOptional?: boolean;
+	refresh(pass: Refresh<T>): Promise<void>;
+	/** What a change has just shown, and which keys it has made unsure. */
+	learn?(
+		event: StationEvent,
+	): { values: (readonly [string, T])[]; unsure: string[] } | null;
+};

@@ -1,0 +1,95 @@
+import {
+	checkRef,
+	planRead,
+	refKey,
+	spanOf,
+	touches,
+	type ReadExchange,
+	type RegisterRef,
+} from '@plc/fatek';
+import type { StationEvent } from '../station';
+import type { Refresh, Source } from './source';
+
+const RECHECK_REFUSED_MS = 10_000;
+
+const planExactly = (refs: RegisterRef[]) => planRead(refs, { exact: true });
+
+/**
+ * Raw values by `refKey`. One bad address fails a whole frame, so a refused
+ * frame is halved until the culprits stand alone, and later plans leave them out.
+ */
+export class ValueSource implements Source<number> {
+	readonly keys: readonly string[];
+	private readonly refs: RegisterRef[];
+	private readonly outsideMap: RegisterRef[];
+	private readonly refused = new Set<RegisterRef>();
+	private plan: ReadExchange[] | null;
+	private recheckAt = 0;
+
+	constructor(refs: readonly RegisterRef[]) {
+		const byKey = new Map(refs.map((ref) => [refKey(ref), ref]));
+		this.keys = [...byKey.keys()];
+		this.refs = [...byKey.values()].filter((ref) => !checkRef(ref));
+		this.outsideMap = [...byKey.values()].filter(checkRef);
+		this.plan = planRead(this.refs);
+	}
+
+	async refresh(pass: Refresh<number>): Promise<void> {
+		for (const ref of this.outsideMap) {
+			const problem = checkRef(ref);
+			if (problem) pass.fail([refKey(ref)], problem);
+		}
+		this.plan ??= planExactly(
+			this.refs.filter((ref) => !this.refused.has(ref)),
+		);
+		const pending = [...this.plan];
+		if (pass.byUser || pass.now >= this.recheckAt) {
+			this.recheckAt = pass.now + RECHECK_REFUSED_MS;
+			pending.push(...[...this.refused].flatMap((ref) => planExactly([ref])));
+		}
+
+		for (let next = pending.shift(); next; next = pending.shift()) {
+			const { refs, command } = next;
+			const reply = await pass.ask(command);
+			if (reply.ok) {
+				pass.set(
+					refs.map((ref, index) => [refKey(ref), reply.value[index] as number]),
+				);
+				for (const ref of refs) if (this.refused.delete(ref)) this.plan = null;
+			} else if (reply.error.code !== 'plcError') {
+				const unread = [next, ...pending].flatMap((exchange) => exchange.refs);
+				return pass.fail(unread.map(refKey), reply.error);
+			} else {
+				pending.unshift(...this.narrow(refs));
+				if (refs.length === 1) pass.fail(refs.map(refKey), reply.error);
+			}
+		}
+	}
+
+	learn(event: StationEvent) {
+		if (event.type !== 'written') return null;
+		const { ref: written, readBack } = event;
+		const key = refKey(written);
+		const touched = this.refs
+			.filter((ref) => touches(ref, written.type, spanOf(written)))
+			.map(refKey);
+		if (touched.length === 0) return null;
+		const isKnown = readBack !== null && touched.includes(key);
+		return {
+			values: isKnown ? [[key, readBack] as const] : [],
+			unsure: touched.filter((other) => !isKnown || other !== key),
+		};
+	}
+
+	/** The smaller reads to try after the PLC refused these together. */
+	private narrow(refs: RegisterRef[]): ReadExchange[] {
+		const [first, second] = refs as [RegisterRef, RegisterRef?];
+		if (second || !this.refused.has(first)) this.plan = null;
+		if (!second) {
+			this.refused.add(first);
+			return [];
+		}
+		const half = Math.ceil(refs.length / 2);
+		return [refs.slice(0, half), refs.slice(half)].flatMap(planExactly);
+	}
+}

@@ -1,0 +1,104 @@
+import type { TargetLapse } from './failure';
+import type { Endpoint } from './ports';
+
+export type PlcAddress = Endpoint & { station: number };
+
+/** A PLC and how patiently to ask it. */
+export type Target = PlcAddress & {
+	name: string;
+	timeoutMs: number;
+	retries: number;
+};
+
+export type TargetProfile = Target & {
+	id: string;
+	readOnly: boolean;
+	isActive: boolean;
+};
+
+/** A profile as it stood when a sheet or run opened. Changes go only to one of these. */
+export type FixedTarget = Target & {
+	profileId: string;
+	readOnly: boolean;
+	followsActive: boolean;
+	fixedAt: number;
+};
+
+export const moduleKey = ({ host, port }: Endpoint) =>
+	`${host.toLowerCase()}:${port}`;
+
+export const plcKey = (address: PlcAddress) =>
+	`${moduleKey(address)}#${address.station}`;
+
+/** Counts revisions, so that a profile changed and changed back still voids a target. */
+export class Targets {
+	private revision = 0;
+	private profiles = new Map<
+		string,
+		{ profile: TargetProfile; changedAt: number }
+	>();
+	private activeId: string | null = null;
+	private activeChangedAt = 0;
+	private networkChangedAt = 0;
+
+	setProfiles(profiles: readonly TargetProfile[]): void {
+		const revision = ++this.revision;
+		const previous = this.profiles;
+		this.profiles = new Map(
+			profiles.map((profile) => {
+				const old = previous.get(profile.id);
+				const same =
+					old &&
+					plcKey(old.profile) === plcKey(profile) &&
+					old.profile.readOnly === profile.readOnly;
+				return [
+					profile.id,
+					{ profile, changedAt: same ? old.changedAt : revision },
+				];
+			}),
+		);
+		const activeId = profiles.find((profile) => profile.isActive)?.id ?? null;
+		if (activeId !== this.activeId) this.activeChangedAt = revision;
+		this.activeId = activeId;
+	}
+
+	noteNetworkChange(): void {
+		this.networkChangedAt = ++this.revision;
+	}
+
+	/** A null id means the active profile. A deleted profile never falls back to it. */
+	fix(profileId: string | null): FixedTarget | null {
+		const id = profileId ?? this.activeId;
+		const profile = id === null ? undefined : this.profiles.get(id)?.profile;
+		if (!profile) return null;
+		const { name, host, port, station, timeoutMs, retries, readOnly } = profile;
+		return {
+			name,
+			host,
+			port,
+			station,
+			timeoutMs,
+			retries,
+			readOnly,
+			profileId: profile.id,
+			followsActive: profileId === null,
+			fixedAt: this.revision,
+		};
+	}
+
+	/** On another network, the same address may be another PLC. */
+	networkLapse(target: FixedTarget): TargetLapse | null {
+		return this.networkChangedAt > target.fixedAt
+			? { code: 'networkChanged' }
+			: null;
+	}
+
+	lapse(target: FixedTarget): TargetLapse | null {
+		const entry = this.profiles.get(target.profileId);
+		if (!entry) return { code: 'profileDeleted' };
+		if (entry.changedAt > target.fixedAt) return { code: 'profileChanged' };
+		if (target.followsActive && this.activeChangedAt > target.fixedAt)
+			return { code: 'noLongerActive' };
+		return this.networkLapse(target);
+	}
+}

@@ -1,0 +1,49 @@
+import { MAX_FRAME_LENGTH } from '@plc/fatek';
+import type { Clock } from '../ports';
+
+const FRAMES_KEPT = 200;
+
+export type TrafficFrame = {
+	id: number;
+	at: number;
+	direction: 'sent' | 'received';
+	text: string;
+};
+
+export type TrafficCounts = {
+	requests: number;
+	timeouts: number;
+	badFrames: number;
+	reconnects: number;
+};
+
+export type TrafficReport = { frames: TrafficFrame[]; counts: TrafficCounts };
+
+/** What crossed one module's sockets lately. Memory only. */
+export class Traffic {
+	readonly counts: TrafficCounts = {
+		requests: 0,
+		timeouts: 0,
+		badFrames: 0,
+		reconnects: 0,
+	};
+	private readonly frames: TrafficFrame[] = [];
+	private nextId = 0;
+
+	constructor(private readonly clock: Clock) {}
+
+	record(direction: TrafficFrame['direction'], text: string): void {
+		if (direction === 'sent') this.counts.requests++;
+		this.frames.push({
+			id: this.nextId++,
+			at: this.clock.wallTime(),
+			direction,
+			text: text.slice(0, MAX_FRAME_LENGTH),
+		});
+		if (this.frames.length > FRAMES_KEPT) this.frames.shift();
+	}
+
+	report(): TrafficReport {
+		return { frames: [...this.frames], counts: { ...this.counts } };
+	}
+}
