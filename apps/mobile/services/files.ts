@@ -1,0 +1,35 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+type PickedText =
+	| { kind: 'picked'; text: string }
+	| { kind: 'cancelled' }
+	| { kind: 'tooLarge' };
+
+export async function pickTextFile(maxBytes: number): Promise<PickedText> {
+	// Any type: mail and chat apps often label JSON as a plain binary file.
+	const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+	const picked = assets?.[0];
+	if (!picked) return { kind: 'cancelled' };
+	const copy = new File(picked.uri);
+	try {
+		// The picker's own `size` is missing for some Android providers.
+		if (copy.size > maxBytes) return { kind: 'tooLarge' };
+		return { kind: 'picked', text: await copy.text() };
+	} finally {
+		copy.delete();
+	}
+}
+
+export async function shareTextFile(
+	name: string,
+	text: string,
+	mimeType: string,
+): Promise<void> {
+	// Left for the system to clear: the receiving app may read it after the sheet closes.
+	const file = new File(Paths.cache, name);
+	file.create({ overwrite: true });
+	file.write(text);
+	await shareAsync(file.uri, { mimeType });
+}

@@ -1,0 +1,25 @@
+import type { SocketFailure } from '@plc/link';
+
+// Android's wording, then iOS's. Names go first: their message quotes the host.
+const WORDINGS: readonly [RegExp, SocketFailure['code']][] = [
+	[/Unable to resolve host|nodename nor servname/, 'nameNotFound'],
+	[/ECONNREFUSED|Connection refused/, 'connectionRefused'],
+	[
+		/Interface wifi unreachable|ENETUNREACH|ENETDOWN|ENONET|Network is (unreachable|down)/,
+		'noNetwork',
+	],
+	[/ECONNRESET|Connection reset|Socket disconnected/, 'connectionClosed'],
+];
+
+/**
+ * The socket library passes on only the text of a native error. What is left
+ * over before the socket opens is a timeout or "No route to host", which is
+ * also how iOS shows that local network access was denied.
+ */
+export function failureFromMessage(
+	message: string,
+	wasOpen: boolean,
+): SocketFailure {
+	const known = WORDINGS.find(([wording]) => wording.test(message));
+	return { code: known?.[1] ?? (wasOpen ? 'connectionClosed' : 'noAnswer') };
+}

@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumOptions } from './tools/test/chromium';
+
+export default defineConfig({
+	testDir: 'e2e',
+	globalSetup: './tools/test/browser-setup.ts',
+	fullyParallel: true,
+	workers: 2,
+	forbidOnly: true,
+	// Generous, because a busy machine must not fail a correct test.
+	timeout: 90_000,
+	expect: { timeout: 15_000 },
+	reporter: 'list',
+	use: {
+		viewport: { width: 390, height: 844 },
+		hasTouch: true,
+		colorScheme: 'dark',
+		actionTimeout: 15_000,
+		screenshot: 'only-on-failure',
+		launchOptions: chromiumOptions(),
+	},
+});

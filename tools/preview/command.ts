@@ -1,0 +1,55 @@
+import { isIP } from 'node:net';
+import open from 'open';
+import { parseFlags, portFlag, UserError } from '../command-line';
+import { listenOn } from '../listen';
+import { startDemoPlc } from '../stand-in/demo';
+import { startPreview } from './server';
+
+const USUAL_PORT = 8500;
+
+const USAGE = `Serves PLC Console's browser preview, with a stand-in PLC to try it on.
+
+  --port N     The page's port (default: ${USUAL_PORT}, or the next free one)
+  --no-open    Do not open a browser
+  --plc HOST   Also let the preview reach this real PLC (may be repeated)`;
+
+function hostFlag(text: string): string {
+	if (isIP(text) || /^[\w.-]+$/.test(text)) return text;
+	throw new UserError(
+		`--plc takes an address or a host name, without a port, not "${text}".`,
+	);
+}
+
+export function readPreviewFlags(args: string[]) {
+	const flags = parseFlags(
+		args,
+		{
+			port: { type: 'string' },
+			'no-open': { type: 'boolean' },
+			plc: { type: 'string', multiple: true },
+		},
+		USAGE,
+	);
+	return {
+		port: portFlag(flags.port),
+		opensBrowser: !flags['no-open'],
+		allowedHosts: (flags.plc ?? []).map(hostFlag),
+	};
+}
+
+/** Both servers live in this one process, so whatever ends it ends everything. */
+export async function runPreview(
+	{ port, opensBrowser, allowedHosts }: ReturnType<typeof readPreviewFlags>,
+	webDir: string,
+): Promise<void> {
+	const standIn = await startDemoPlc();
+	const { url } = await listenOn({ asked: port, usual: USUAL_PORT }, (port) =>
+		startPreview({ port, standInPort: standIn.port, allowedHosts, webDir }),
+	);
+	console.log(`PLC Console:  ${url}`);
+	for (const host of allowedHosts)
+		console.log(`Real PLC:     ${host} (changes made here can move machinery)`);
+	console.log('Press Ctrl-C to stop.');
+	if (opensBrowser)
+		await open(url).catch(() => console.log(`Open ${url} in a browser.`));
+}

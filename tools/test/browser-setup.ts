@@ -1,0 +1,1 @@
+export { buildWeb as default } from '../build/web';
