@@ -1,0 +1,91 @@
+import { fail, succeed, type Result } from '@plc/fatek';
+import type { HistoryEntry } from '../model/history-entry';
+import { isSameAddress, type Profile } from '../model/profile';
+import { findById, idsOf, type Records } from '../model/records';
+import type { RecordProblem } from '../problem';
+import type { Backup } from './file';
+import { checkIntegrity } from './integrity';
+
+export type ImportMode = 'merge' | 'replace';
+
+/** A record that is replaced keeps its place, and new ones go last. */
+function mergeById<T extends { id: string }>(own: T[], incoming: T[]): T[] {
+	if (incoming.length === 0) return own;
+	const pairs = [...own, ...incoming].map((each) => [each.id, each] as const);
+	return [...new Map(pairs).values()];
+}
+
+function mergeRecords(own: Records, file: Records): Records {
+	const presetsInFile = idsOf(file.presets);
+	return {
+		profiles: mergeById(own.profiles, file.profiles),
+		watchlists: mergeById(own.watchlists, file.watchlists),
+		watchItems: mergeById(own.watchItems, file.watchItems),
+		presets: mergeById(own.presets, file.presets),
+		// A preset is replaced whole: a mix of two is a sequence that nobody wrote.
+		steps: own.steps
+			.filter((step) => !presetsInFile.has(step.presetId))
+			.concat(file.steps),
+		sites: mergeById(own.sites, file.sites),
+		zones: mergeById(own.zones, file.zones),
+		devices: mergeById(own.devices, file.devices),
+		preferences: {
+			...file.preferences,
+			// A merge must not shorten this device's history.
+			historyMax: Math.max(
+				own.preferences.historyMax,
+				file.preferences.historyMax,
+			),
+		},
+	};
+}
+
+function guardProfile(profile: Profile, own: Profile[]): Profile {
+	const old = findById(own, profile.id);
+	const staysPut = old !== undefined && isSameAddress(old, profile);
+	// Another id must not be a way round a PLC's read-only flag.
+	const reachesGuardedPlc =
+		!staysPut &&
+		own.some((other) => other.readOnly && isSameAddress(other, profile));
+	return {
+		...profile,
+		// Left active at a new address, it would turn the app to another PLC.
+		isActive: staysPut && old.isActive,
+		readOnly: profile.readOnly || Boolean(old?.readOnly) || reachesGuardedPlc,
+	};
+}
+
+/** A file can neither redirect nor disarm this device. */
+const guard = (file: Records, own: Records): Records => ({
+	...file,
+	profiles: file.profiles.map((profile) => guardProfile(profile, own.profiles)),
+	preferences: {
+		...file.preferences,
+		confirmWrites:
+			file.preferences.confirmWrites || own.preferences.confirmWrites,
+		safetyAck: own.preferences.safetyAck,
+	},
+});
+
+const newestFirst = (entries: HistoryEntry[]) =>
+	entries
+		.map((entry) => ({ entry, time: Date.parse(entry.at) }))
+		.sort((one, other) => other.time - one.time)
+		.map(({ entry }) => entry);
+
+/** What the device would hold after the import. */
+export function applyImport(
+	own: Backup,
+	file: Backup,
+	mode: ImportMode,
+): Result<Backup, RecordProblem> {
+	const guarded = guard(file.records, own.records);
+	const merging = mode === 'merge';
+	const records = merging ? mergeRecords(own.records, guarded) : guarded;
+	const history = newestFirst(
+		merging ? mergeById(own.history, file.history) : file.history,
+	).slice(0, records.preferences.historyMax);
+	// Two sound sets of records can together break a limit or a link.
+	const problem = checkIntegrity({ records, history });
+	return problem ? fail(problem) : succeed({ records, history });
+}

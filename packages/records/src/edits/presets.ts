@@ -1,0 +1,66 @@
+import type { z } from 'zod';
+import { presetSchema, stepSchema, type BatchStep } from '../model/batch';
+import {
+	checkActionProfiles,
+	checkStepLinks,
+	findDuplicate,
+} from '../model/links';
+import { findById, type Records } from '../model/records';
+import {
+	change,
+	keepIfEqual,
+	revise,
+	upsert,
+	without,
+	withoutId,
+	withValid,
+	type Draft,
+	type Edited,
+} from './edit';
+
+const stepListSchema = stepSchema.array();
+
+function replaceSteps(all: BatchStep[], presetId: string, steps: BatchStep[]) {
+	const old = all.filter((step) => step.presetId === presetId);
+	if (keepIfEqual(old, steps) === old) return all;
+	return [
+		...all.filter((step) => step.presetId !== presetId),
+		...steps.map((step) => keepIfEqual(findById(old, step.id) ?? step, step)),
+	];
+}
+
+/** `drafts` become the preset's only steps, in the order given. */
+export const savePreset = (
+	records: Records,
+	draft: z.input<typeof presetSchema>,
+	drafts: readonly Draft<z.input<typeof stepSchema>, 'presetId' | 'position'>[],
+): Edited =>
+	withValid(presetSchema, draft, (preset) => {
+		const placed = drafts.map((step, position) => ({
+			...step,
+			presetId: preset.id,
+			position,
+		}));
+		return withValid(stepListSchema, placed, (steps) =>
+			change(
+				records,
+				{
+					presets: upsert(records.presets, preset),
+					steps: replaceSteps(records.steps, preset.id, steps),
+				},
+				(changed) =>
+					findDuplicate('steps', changed.steps) ??
+					checkStepLinks(changed) ??
+					checkActionProfiles(changed),
+			),
+		);
+	});
+
+export const deletePreset = (records: Records, id: string): Edited =>
+	change(records, {
+		presets: withoutId(records.presets, id),
+		steps: without(records.steps, (step) => step.presetId === id),
+		devices: revise(records.devices, (device) =>
+			device.presetId === id ? { ...device, presetId: null } : device,
+		),
+	});

@@ -1,0 +1,68 @@
+import type { z } from 'zod';
+import { checkWatchlistLinks } from '../model/links';
+import { inOrder, type Records } from '../model/records';
+import { watchItemSchema, watchlistSchema } from '../model/watchlist';
+import {
+	change,
+	positionAmong,
+	revise,
+	upsert,
+	without,
+	withoutId,
+	withValid,
+	type Draft,
+	type Edited,
+} from './edit';
+
+const itemsOf = (records: Records, watchlistId: string) =>
+	records.watchItems.filter((item) => item.watchlistId === watchlistId);
+
+export const saveWatchlist = (
+	records: Records,
+	draft: z.input<typeof watchlistSchema>,
+): Edited =>
+	withValid(watchlistSchema, draft, (watchlist) =>
+		change(records, { watchlists: upsert(records.watchlists, watchlist) }),
+	);
+
+export const deleteWatchlist = (records: Records, id: string): Edited =>
+	change(records, {
+		watchlists: withoutId(records.watchlists, id),
+		watchItems: without(records.watchItems, (item) => item.watchlistId === id),
+	});
+
+export function saveWatchItem(
+	records: Records,
+	draft: Draft<z.input<typeof watchItemSchema>, 'position'>,
+): Edited {
+	const position = positionAmong(itemsOf(records, draft.watchlistId), draft.id);
+	return withValid(watchItemSchema, { ...draft, position }, (item) =>
+		change(
+			records,
+			{ watchItems: upsert(records.watchItems, item) },
+			checkWatchlistLinks,
+		),
+	);
+}
+
+export const deleteWatchItem = (records: Records, id: string): Edited =>
+	change(records, { watchItems: withoutId(records.watchItems, id) });
+
+/** Items that `orderedIds` leaves out, such as one added meanwhile, go last. */
+export function reorderWatchItems(
+	records: Records,
+	watchlistId: string,
+	orderedIds: readonly string[],
+): Edited {
+	const present = inOrder(itemsOf(records, watchlistId)).map(({ id }) => id);
+	const order = [...new Set([...orderedIds, ...present])].filter((id) =>
+		present.includes(id),
+	);
+	return change(records, {
+		watchItems: revise(records.watchItems, (item) =>
+			item.watchlistId === watchlistId
+				? { ...item, position: order.indexOf(item.id) }
+				: item,
+		),
+	});
+}

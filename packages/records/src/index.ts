@@ -1,0 +1,38 @@
+export * from './backup/file';
+export type { ImportMode } from './backup/import';
+export * from './backup/preview';
+export type { Edited } from './edits/edit';
+export * from './edits/preferences';
+export * from './edits/presets';
+export * from './edits/profiles';
+export * from './edits/sites';
+export * from './edits/watchlists';
+export * from './host';
+export { ANDROID_STORAGE_MB, LIMITS, MAX_BACKUP_BYTES } from './limits';
+export * from './model/batch';
+export { checkRecord } from './model/check';
+export {
+	HISTORY_KINDS,
+	type HistoryEntry,
+	type LogEntry,
+} from './model/history-entry';
+export * from './model/preferences';
+export {
+	isSameAddress,
+	PROFILE_DEFAULTS,
+	profileSchema,
+	type Profile,
+} from './model/profile';
+export {
+	EMPTY_RECORDS,
+	findById,
+	inOrder,
+	type Records,
+} from './model/records';
+export * from './model/site';
+export * from './model/watchlist';
+export * from './problem';
+export * from './sensor-value';
+export type { History } from './storage/history-pages';
+export * from './storage/key-value-store';
+export * from './storage/vault';
