@@ -1,0 +1,27 @@
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- Jest loads this file as CommonJS.
+const expoPreset = require('jest-expo/jest-preset');
+
+const [untransformed, ...rest] = expoPreset.transformIgnorePatterns;
+/** Shipped as ES modules, or resolved to them under the `react-native` condition. */
+const ALSO_TRANSFORMED = 'react-redux|@reduxjs|immer|@legendapp';
+
+function project(platform) {
+	return {
+		preset: `jest-expo/${platform}`,
+		displayName: platform,
+		transformIgnorePatterns: [
+			untransformed.replace('(?!(', `(?!(${ALSO_TRANSFORMED}|`),
+			...rest,
+		],
+		moduleNameMapper: { '^#/(.*)$': '<rootDir>/$1' },
+		modulePathIgnorePatterns: ['<rootDir>/(dist|android|ios)/'],
+		setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
+	};
+}
+
+module.exports = {
+	projects: ['ios', 'android'].map(project),
+	maxWorkers: 2,
+	// Generous, because a busy machine must not fail a correct test.
+	testTimeout: 120_000,
+};

@@ -1,0 +1,60 @@
+import { File, Paths } from 'expo-file-system';
+import { pickTextFile, shareTextFile } from './files';
+
+const mockPick = jest.fn();
+const mockShare = jest.fn();
+
+jest.mock('expo-document-picker/build/ExpoDocumentPicker', () => ({
+	getDocumentAsync: (options: object) => mockPick(options),
+}));
+jest.mock('expo-sharing/build/SharingNativeModule', () => ({
+	shareAsync: (uri: string, options: object) => mockShare(uri, options),
+}));
+
+/** As from an Android provider that gives no size. */
+function userPicks(text: string) {
+	const copy = new File(Paths.cache, 'picked.json');
+	copy.write(text);
+	mockPick.mockResolvedValueOnce({
+		canceled: false,
+		assets: [{ uri: copy.uri, name: 'backup.json', size: null }],
+	});
+	return copy;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it('reads a picked file of the largest size, and removes the copy', async () => {
+	const copy = userPicks('−5 °C');
+	expect(await pickTextFile(8)).toEqual({ kind: 'picked', text: '−5 °C' });
+	expect(copy.exists).toBe(false);
+});
+
+it('refuses one byte more without reading it', async () => {
+	const copy = userPicks('−5 °C');
+	const read = jest.spyOn(File.prototype, 'text');
+	expect(await pickTextFile(7)).toEqual({ kind: 'tooLarge' });
+	expect(read).not.toHaveBeenCalled();
+	expect(copy.exists).toBe(false);
+});
+
+it('removes the copy when it cannot be read', async () => {
+	const copy = userPicks('{}');
+	jest.spyOn(File.prototype, 'text').mockRejectedValue(new Error('Not UTF-8'));
+	await expect(pickTextFile(100)).rejects.toThrow('Not UTF-8');
+	expect(copy.exists).toBe(false);
+});
+
+it('reports a cancelled picker', async () => {
+	mockPick.mockResolvedValueOnce({ canceled: true, assets: null });
+	expect(await pickTextFile(100)).toEqual({ kind: 'cancelled' });
+});
+
+it('shares the latest text under the given name', async () => {
+	await shareTextFile('backup.json', 'an older, longer one', 'text/plain');
+	await shareTextFile('backup.json', '{}', 'application/json');
+	const [uri, options] = mockShare.mock.lastCall;
+	expect(uri).toMatch(/^file:.*\/backup\.json$/);
+	expect(options).toEqual({ mimeType: 'application/json' });
+	expect(await new File(uri).text()).toBe('{}');
+});

@@ -1,0 +1,173 @@
+import { connect, isIPv4, type Socket } from 'node:net';
+import { DeviceEventEmitter, Platform } from 'react-native';
+import { hasWifi } from './fake-netinfo';
+
+type ConnectOptions = {
+	host: string;
+	port: number;
+	connectTimeout?: number;
+	interface?: string;
+};
+
+type Client = {
+	options: ConnectOptions;
+	/** Absent for a host beyond loopback, which is never dialled. */
+	socket?: Socket;
+	timer?: ReturnType<typeof setTimeout>;
+};
+
+const isAndroid = Platform.OS === 'android';
+
+const CONNECT_ERRORS = {
+	refused: ({ host, port, connectTimeout }: ConnectOptions) =>
+		isAndroid
+			? `failed to connect to /${host} (port ${port}) from /:: (port 40000) after ${connectTimeout}ms: isConnected failed: ECONNREFUSED (Connection refused)`
+			: 'Connection refused',
+	timedOut: ({ host, port, connectTimeout }: ConnectOptions) =>
+		isAndroid
+			? `failed to connect to /${host} (port ${port}) from /:: (port 40000) after ${connectTimeout}ms`
+			: 'Attempt to connect to host timed out',
+	unknownName: ({ host }: ConnectOptions) =>
+		isAndroid
+			? `Unable to resolve host "${host}": No address associated with hostname`
+			: 'nodename nor servname provided, or not known',
+};
+
+/** Native events reach JavaScript later, and in order. */
+function emit(event: string, id: number, body: object = {}) {
+	void Promise.resolve().then(() =>
+		DeviceEventEmitter.emit(event, { id, ...body }),
+	);
+}
+
+/** Android takes 0 as no limit. iOS drops the fraction of a second, and takes 0 at its word. */
+function timeLimitMs({ connectTimeout }: ConnectOptions): number | undefined {
+	if (connectTimeout === undefined) return undefined;
+	if (isAndroid) return connectTimeout || undefined;
+	return Math.floor(connectTimeout / 1000) * 1000;
+}
+
+/**
+ * `NativeModules.TcpSockets` over Node's sockets, written from the library's
+ * Objective-C and its patched Java. An address beyond loopback never answers,
+ * and no name but localhost resolves.
+ */
+class FakeTcpSockets {
+	/** The options of every connect, oldest first. */
+	readonly connects: ConnectOptions[] = [];
+	readonly clients = new Map<number, Client>();
+	/** Fails the next connect with this message, and sends no `close`. */
+	nextConnectError: string | null | undefined;
+
+	readonly addListener = jest.fn();
+	readonly removeListeners = jest.fn();
+	readonly setNoDelay = jest.fn((id: number, noDelay: boolean) => {
+		this.find(id)?.socket?.setNoDelay(noDelay);
+	});
+
+	connect(id: number, host: string, port: number, options: ConnectOptions) {
+		this.connects.push(options);
+		const error = this.errorBeforeDialling(options);
+		if (error !== undefined) return emit('error', id, { error });
+
+		const client: Client = { options };
+		this.clients.set(id, client);
+		const limit = timeLimitMs(options);
+		if (limit === 0) return this.failConnect(id, 'timedOut');
+		if (limit !== undefined)
+			client.timer = setTimeout(() => this.failConnect(id, 'timedOut'), limit);
+
+		const address = host === 'localhost' ? '127.0.0.1' : host;
+		if (!isIPv4(address)) return this.failConnect(id, 'unknownName');
+		if (!address.startsWith('127.')) return;
+		client.socket = connect({ host: address, port, allowHalfOpen: true })
+			.once('error', () => this.failConnect(id, 'refused'))
+			.once('connect', () => this.onConnect(id, client));
+	}
+
+	write(id: number, base64: string, msgId: number) {
+		this.find(id)?.socket?.write(base64, 'base64', (error) => {
+			if (!error) emit('written', id, { msgId });
+			else if (isAndroid) {
+				emit('written', id, { msgId, err: 'Broken pipe' });
+				emit('error', id, { error: 'Broken pipe' });
+			}
+		});
+	}
+
+	destroy(id: number) {
+		// On Android it can overtake its connect, and then closes nothing.
+		if (isAndroid && this.clients.get(id)?.timer) return;
+		if (isAndroid ? this.clients.has(id) : this.find(id)) this.close(id);
+	}
+
+	end(id: number) {
+		this.destroy(id);
+	}
+
+	reset() {
+		for (const id of this.clients.keys()) this.forget(id);
+		this.connects.length = 0;
+		this.nextConnectError = undefined;
+		this.setNoDelay.mockClear();
+	}
+
+	private errorBeforeDialling(options: ConnectOptions) {
+		const scripted = this.nextConnectError;
+		this.nextConnectError = undefined;
+		const lacksWifi = isAndroid && options.interface === 'wifi' && !hasWifi();
+		return lacksWifi ? 'Interface wifi unreachable' : scripted;
+	}
+
+	private onConnect(id: number, client: Client) {
+		clearTimeout(client.timer);
+		client.timer = undefined;
+		const { host, port } = client.options;
+		emit('connect', id, {
+			connection: { remoteAddress: host, remotePort: port },
+		});
+		client.socket
+			?.removeAllListeners('error')
+			.on('data', (bytes) =>
+				emit('data', id, { data: bytes.toString('base64') }),
+			)
+			.on('end', () => (isAndroid ? emit('end', id) : this.close(id)))
+			.on('error', () => {
+				// Android's reader swallows a reset.
+				if (!isAndroid) this.close(id, 'Connection reset by peer');
+			});
+	}
+
+	private failConnect(id: number, reason: keyof typeof CONNECT_ERRORS) {
+		const client = this.clients.get(id);
+		if (!client) return;
+		const error = CONNECT_ERRORS[reason](client.options);
+		if (!isAndroid) return this.close(id, error);
+		// A Java socket that failed to connect may count as closed, and then no `close` follows.
+		this.forget(id);
+		emit('error', id, { error });
+	}
+
+	private close(id: number, error?: string) {
+		this.forget(id);
+		if (error) emit('error', id, { error });
+		emit('close', id, { hadError: error !== undefined });
+	}
+
+	private forget(id: number) {
+		const client = this.clients.get(id);
+		clearTimeout(client?.timer);
+		client?.socket?.destroy();
+		this.clients.delete(id);
+	}
+
+	private find(id: number): Client | undefined {
+		const client = this.clients.get(id);
+		if (client) return client;
+		// On Android this exception kills the app.
+		if (isAndroid) throw new Error(`No socket with id ${id}`);
+		emit('error', id, { error: `no client found with id ${id}` });
+	}
+}
+
+export const nativeSockets = new FakeTcpSockets();

@@ -1,0 +1,11 @@
+import { render } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+import { join } from 'node:path';
+
+/** The app's real routes. `renderRouter` would turn on fake timers, which stall real sockets. */
+export function renderApp(location = '/') {
+	process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
+	const routes = getMockContext(join(__dirname, '../app'));
+	return render(<ExpoRoot context={routes} location={location} />);
+}

@@ -1,0 +1,38 @@
+// Only the native side is faked: each library's own JavaScript runs.
+import { configure } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
+import 'react-native-gesture-handler/jestSetup';
+import { installAppState } from './fake-app-state';
+import { nativeNetInfo, resetPhoneNetwork } from './fake-netinfo';
+import { nativeSockets } from './fake-tcp-sockets';
+
+jest.mock('react-native-worklets', () =>
+	require('react-native-worklets/lib/module/mock'),
+);
+// expo-router's testing library forces this partial mock, which crashes Sortables.
+jest.mock('react-native-reanimated/mock', () =>
+	jest.requireActual('react-native-reanimated'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+	require('react-native-keyboard-controller/jest'),
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+	require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+// jest-expo's native module answers undefined.
+jest.mock('expo-crypto', () => ({
+	randomUUID: require('node:crypto').randomUUID,
+}));
+
+Object.defineProperties(NativeModules, {
+	TcpSockets: { value: nativeSockets },
+	RNCNetInfo: { value: nativeNetInfo },
+});
+installAppState();
+configure({ asyncUtilTimeout: 15_000 });
+
+beforeEach(async () => {
+	resetPhoneNetwork();
+	await require('@react-native-async-storage/async-storage').clear();
+});
+afterEach(() => nativeSockets.reset());
