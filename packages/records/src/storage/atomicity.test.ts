@@ -1,0 +1,165 @@
+import { fail } from '@plc/fatek';
+import { describe, expect, it } from 'vitest';
+import {
+	deleteSite,
+	EMPTY_RECORDS,
+	openVault,
+	setPreferences,
+	type Edited,
+	type Vault,
+} from '..';
+import {
+	contentsOf,
+	copiesOf,
+	first,
+	makeEntry,
+	makeHistory,
+	MemoryStore,
+	SAMPLE,
+	sampleWithHistory,
+	storeHolding,
+	unwrap,
+	type Platform,
+} from '../../testing';
+
+const other = {
+	records: {
+		...SAMPLE.records,
+		profiles: copiesOf(first(SAMPLE.records.profiles), 2),
+	},
+	history: makeHistory(150, { summary: 'Read R7' }),
+};
+
+type Scenario = {
+	name: string;
+	freshInstall?: true;
+	save(vault: Vault): Promise<Edited>;
+};
+
+const SCENARIOS: Scenario[] = [
+	{
+		name: 'an import into a fresh install',
+		freshInstall: true,
+		save: (vault) => vault.importBackup(other, 'replace'),
+	},
+	{
+		name: 'Replace all',
+		save: (vault) => vault.importBackup(other, 'replace'),
+	},
+	{ name: 'Merge', save: (vault) => vault.importBackup(other, 'merge') },
+	{
+		name: 'a cascading delete',
+		save: (vault) => vault.update((records) => deleteSite(records, 'plant')),
+	},
+	{
+		name: 'a prune by lowering the retention',
+		save: (vault) =>
+			vault.update((records) => setPreferences(records, { historyMax: 500 })),
+	},
+	{ name: 'a prune by logging', save: (vault) => vault.log(makeEntry(700)) },
+	{ name: 'Clear all', save: (vault) => vault.clearHistory() },
+];
+
+/** Runs the save once undisturbed, to learn its writes and its result. */
+async function rehearse(platform: Platform, { freshInstall, save }: Scenario) {
+	const empty = new MemoryStore({ platform });
+	const start = freshInstall
+		? empty
+		: await storeHolding(sampleWithHistory(makeHistory(700), 700), empty);
+	const end = start.restart();
+	unwrap(await save(unwrap(await openVault(end))));
+	const before = await contentsOf(start);
+	const after = await contentsOf(end);
+	expect(after).not.toEqual(before);
+	return { start, end, before, after };
+}
+
+const same = (one: unknown, other: unknown) =>
+	JSON.stringify(one) === JSON.stringify(other);
+
+describe.each(['android', 'ios'] as const)('on %s', (platform) => {
+	describe.each(SCENARIOS)('$name', (scenario) => {
+		it.each(['kill', 'killAfter'] as const)(
+			'is wholly old or wholly new after a %s at any write',
+			async (fault) => {
+				const { start, end, before, after } = await rehearse(
+					platform,
+					scenario,
+				);
+				for (let write = 0; write < end.writes; write++) {
+					const store = start.restart();
+					store.plan(fault, write);
+					await scenario.save(unwrap(await openVault(store)));
+
+					const restarted = store.restart();
+					const found = await contentsOf(restarted);
+					expect(same(found, before) || same(found, after)).toBe(true);
+
+					// The next save clears away whatever the killed one left.
+					const vault = unwrap(await openVault(restarted));
+					const blank = { records: EMPTY_RECORDS, history: [] };
+					unwrap(await vault.importBackup(blank, 'replace'));
+					expect(restarted.disk.size).toBe(1);
+				}
+			},
+		);
+
+		it.each(['fail', 'failFromThen'] as const)(
+			'does what it reports after a %s at any write',
+			async (fault) => {
+				const { start, end, before, after } = await rehearse(
+					platform,
+					scenario,
+				);
+				for (let write = 0; write < end.writes; write++) {
+					const store = start.restart();
+					store.plan(fault, write);
+					const vault = unwrap(await openVault(store));
+					const saved = await scenario.save(vault);
+					if (!saved.ok)
+						expect(saved).toEqual(fail({ code: 'storageWriteFailed' }));
+
+					const expected = saved.ok ? after : before;
+					expect(vault.records).toEqual(expected.records);
+					const { entries } = await vault.loadHistory();
+					expect(same(entries, expected.history)).toBe(true);
+					// Opening again in the same process meets iOS's cache.
+					expect(same(await contentsOf(store), expected)).toBe(true);
+					expect(same(await contentsOf(store.restart()), expected)).toBe(true);
+
+					store.heal();
+					if (!saved.ok) unwrap(await scenario.save(vault));
+					expect(same(await contentsOf(store.restart()), after)).toBe(true);
+				}
+			},
+		);
+	});
+});
+
+it('never lets a failed save reach the disk with a later write on iOS', async () => {
+	const store = await storeHolding(
+		SAMPLE,
+		new MemoryStore({ platform: 'ios' }),
+	);
+	const vault = unwrap(await openVault(store));
+	store.plan('failFromThen');
+	await vault.update((records) =>
+		setPreferences(records, { zoneView: 'grid' }),
+	);
+	store.heal();
+	await store.setItem('another library', 'short');
+	const { records } = await contentsOf(store.restart());
+	expect(records.preferences.zoneView).toBe('list');
+});
+
+it('gives back the room of a save that did not fit', async () => {
+	const small = new MemoryStore({ totalBytes: 100_000 });
+	const store = await storeHolding(SAMPLE, small);
+	const disk = new Map(store.disk);
+	const vault = unwrap(await openVault(store));
+	expect(
+		await vault.importBackup(sampleWithHistory(makeHistory(1000)), 'merge'),
+	).toEqual(fail({ code: 'storageWriteFailed' }));
+	expect(store.disk).toEqual(disk);
+	expect((await vault.log(makeEntry(1))).ok).toBe(true);
+});

@@ -1,0 +1,190 @@
+import { fail } from '@plc/fatek';
+import { describe, expect, it, vi } from 'vitest';
+import {
+	deleteDevice,
+	EMPTY_RECORDS,
+	openVault,
+	saveSite,
+	setPreferences,
+	type Records,
+} from '..';
+import {
+	contentsOf,
+	copiesOf,
+	first,
+	makeEntry,
+	makeHistory,
+	MemoryStore,
+	SAMPLE,
+	sampleWithHistory,
+	storeHolding,
+	unwrap,
+} from '../../testing';
+
+const MANIFEST = 'plc-console/manifest';
+
+const addSite = (id: string) => (records: Records) =>
+	saveSite(records, { id, name: id, note: '' });
+
+function alter(store: MemoryStore, from: string, to: string) {
+	const holders = [...store.disk].filter(([, text]) => text.includes(from));
+	const [key, text] = first(holders);
+	store.disk.set(key, text.replace(from, to));
+	return key;
+}
+
+describe('opening', () => {
+	it('finds nothing on a fresh install, and writes nothing', async () => {
+		const store = new MemoryStore();
+		expect(unwrap(await openVault(store)).records).toEqual(EMPTY_RECORDS);
+		expect(store.writes).toBe(0);
+	});
+
+	it('reads no history until asked, and then reads it once', async () => {
+		const store = await storeHolding(sampleWithHistory(makeHistory(1000)));
+		const vault = unwrap(await openVault(store));
+		const read = store.keysRead.map((key) => store.disk.get(key));
+		expect(read.join()).not.toContain('Read D0');
+
+		const { entries } = await vault.loadHistory();
+		expect(entries).toEqual(makeHistory(1000));
+		const reads = store.keysRead.length;
+		expect(first((await vault.loadHistory()).entries)).toBe(first(entries));
+		expect(store.keysRead).toHaveLength(reads);
+	});
+
+	it.each<[string, string, (store: MemoryStore) => unknown]>([
+		[
+			'a newer version',
+			'storageNewer',
+			(store) => store.disk.set(MANIFEST, '{"version":2}'),
+		],
+		[
+			'a cut manifest',
+			'storageDamaged',
+			(store) => store.disk.set(MANIFEST, '{"vers'),
+		],
+		[
+			'an altered manifest',
+			'storageDamaged',
+			(store) => alter(store, '"confirmWrites":true', '"confirmWrites":false'),
+		],
+		[
+			'a lost manifest',
+			'storageDamaged',
+			(store) => store.disk.delete(MANIFEST),
+		],
+		[
+			'one wrong digit in a record',
+			'storageDamaged',
+			(store) => alter(store, '"address":10,', '"address":18,'),
+		],
+		[
+			'a lost page',
+			'storageDamaged',
+			(store) => store.disk.delete(alter(store, 'Chiller', '')),
+		],
+		[
+			'a value that the store cannot read',
+			'storageReadFailed',
+			(store) => alter(store, 'Chiller', 'x'.repeat(3_000_000)),
+		],
+	])('reports %s, and writes nothing', async (_, code, damage) => {
+		const store = await storeHolding(SAMPLE);
+		damage(store);
+		expect(await openVault(store)).toEqual(fail({ code }));
+		expect(store.writes).toBe(0);
+	});
+
+	it('works round a damaged page of history, and leaves it alone', async () => {
+		const store = await storeHolding(sampleWithHistory(makeHistory(300)));
+		const key = alter(store, makeEntry(299).id, 'damaged');
+		const damaged = store.disk.get(key);
+		const vault = unwrap(await openVault(store));
+		unwrap(await vault.update(addSite('yard')));
+		unwrap(await vault.log(makeEntry(300)));
+		unwrap(await vault.importBackup(SAMPLE, 'merge'));
+
+		const { history, unreadable } = await contentsOf(store.restart());
+		expect(first(history)).toEqual(makeEntry(300));
+		expect(unreadable).toBeGreaterThan(0);
+		expect(history.length + unreadable).toBe(302);
+		expect(store.disk.get(key)).toBe(damaged);
+	});
+});
+
+describe('updating', () => {
+	it('applies overlapping calls in order, past one that throws', async () => {
+		const store = new MemoryStore();
+		const vault = unwrap(await openVault(store));
+		const calls = [
+			vault.update(addSite('a')),
+			vault.update(() => {
+				throw new Error('A bug in an edit');
+			}),
+			vault.log(makeEntry(0)),
+			vault.update(addSite('b')),
+		];
+		expect(vault.records.sites).toEqual([]);
+		await Promise.allSettled(calls);
+		const { records, history } = await contentsOf(store.restart());
+		expect(records.sites.map(({ id }) => id)).toEqual(['a', 'b']);
+		expect(history).toEqual([makeEntry(0)]);
+	});
+
+	it('writes only the collection that changed', async () => {
+		const store = await storeHolding(SAMPLE);
+		const vault = unwrap(await openVault(store));
+		const setItem = vi.spyOn(store, 'setItem');
+		await vault.update((records) => deleteDevice(records, 'gone'));
+		await vault.update((records) => deleteDevice(records, 'pump'));
+		expect(setItem.mock.calls).toEqual([
+			[expect.any(String), JSON.stringify(vault.records.devices)],
+			[MANIFEST, expect.any(String)],
+		]);
+	});
+
+	it('tells listeners what changed, once it is stored', async () => {
+		const store = await storeHolding(sampleWithHistory(makeHistory(600)));
+		const vault = unwrap(await openVault(store));
+		const listener = vi.fn();
+		const unsubscribe = vault.subscribe(listener);
+		store.plan('fail');
+		await vault.update(addSite('refused'));
+		await vault.update(addSite('yard'));
+		await vault.log(makeEntry(600));
+		await vault.update((all) => setPreferences(all, { historyMax: 500 }));
+		unsubscribe();
+		await vault.clearHistory();
+		expect(listener.mock.calls.flat()).toEqual([
+			{ records: true, history: false },
+			{ records: false, history: true },
+			{ records: true, history: true },
+		]);
+	});
+
+	it('refuses to save over what another browser tab saved', async () => {
+		const store = await storeHolding(SAMPLE);
+		const one = unwrap(await openVault(store));
+		const another = unwrap(await openVault(store));
+		unwrap(await one.update(addSite('yard')));
+		expect(await another.log(makeEntry(1))).toEqual(
+			fail({ code: 'storageChanged' }),
+		);
+		expect((await contentsOf(store)).records).toEqual(one.records);
+	});
+
+	it("spreads a collection over values that Android can read, up to a backup's size", async () => {
+		const site = { id: 'site', name: 'Site', note: '\u0001'.repeat(500) };
+		const holding = (count: number) => ({
+			records: { ...EMPTY_RECORDS, sites: copiesOf(site, count) },
+			history: [],
+		});
+		const store = await storeHolding(holding(1000));
+		const vault = unwrap(await openVault(store));
+		expect(vault.records).toEqual(holding(1000).records);
+		expect(await vault.importBackup(holding(6000), 'merge')).toEqual(
+			fail({ code: 'storageFull' }),
+		);
+	});
+});
