@@ -2,7 +2,7 @@ import { readStatus, succeed, type Result } from '@plc/fatek';
 import type { Cancellation } from './cancellation';
 import type { Change, ChangeRecord, Journal } from './changes/change';
 import { Changer } from './changes/changer';
-import { openMandate } from './changes/mandate';
+import { openMandate, type Mandate } from './changes/mandate';
 import type { Failure, TargetLapse } from './failure';
 import { Feed, type FeedOptions } from './polling/feed';
 import { withRoundTrip } from './polling/status-source';
@@ -52,6 +52,7 @@ export class Link {
 	private readonly stations = new Map<string, Station>();
 	private readonly changer: Changer;
 	private isForeground = true;
+	private hasRun = false;
 
 	constructor(readonly options: LinkOptions) {
 		this.changer = new Changer(this.targets, options);
@@ -87,8 +88,10 @@ export class Link {
 	/** For a sheet or run that is opening. A null id means the active profile. */
 	fixTarget(profileId: string | null): FixedTarget | null {
 		const target = this.targets.fix(profileId);
-		if (target && this.station(target).status.state === 'offline')
-			this.station(target).tryNow();
+		if (!target) return null;
+		const station = this.station(target);
+		if (station.status.state === 'offline') station.tryNow();
+		station.probe(target);
 		return target;
 	}
 
@@ -105,9 +108,26 @@ export class Link {
 		return this.changer.make(this.station(target), target, change, run);
 	}
 
-	/** Cancelled by whatever must abort a batch run on this target. */
-	mandateRun(target: FixedTarget) {
-		return openMandate(this.station(target), this.targets, target, true);
+	/** Cancelled by whatever must abort a batch run on this target. One run at a time. */
+	mandateRun(target: FixedTarget): Mandate {
+		const mandate = openMandate(
+			this.station(target),
+			this.targets,
+			target,
+			true,
+		);
+		if (this.hasRun) {
+			mandate.cancellation.cancel({ code: 'alreadyPending' });
+			return mandate;
+		}
+		this.hasRun = true;
+		return {
+			...mandate,
+			close: () => {
+				this.hasRun = false;
+				mandate.close();
+			},
+		};
 	}
 
 	feed<T>(target: Target, options: FeedOptions<T>): Feed<T> {

@@ -1,4 +1,9 @@
-import type { Command, PlcStatus, RegisterRef } from '@plc/fatek';
+import {
+	readStatus,
+	type Command,
+	type PlcStatus,
+	type RegisterRef,
+} from '@plc/fatek';
 import { isLinkFault, type Failure } from './failure';
 import type { Clock } from './ports';
 import type { Target } from './targets';
@@ -159,6 +164,15 @@ export class Station {
 		if (now < this.nextProbeAt) return this.nextProbeAt - now;
 		this.nextProbeAt = now + OFFLINE_PROBE_MS;
 		return 0;
+	}
+
+	/** Tries an offline PLC that nothing else is trying. */
+	probe(target: Target): void {
+		if (this.status.state !== 'offline' || this.reads > 0) return;
+		void this.read(target, readStatus, {
+			priority: Priority.poll,
+			veto: () => this.halted,
+		});
 	}
 
 	tryNow(): void {

@@ -49,7 +49,8 @@ const failed = (
 
 /** Every change to a PLC goes through here: read, send once, read back. */
 export class Changer {
-	private readonly pending = new Set<string>();
+	/** The latest unfinished change of each control. */
+	private readonly pending = new Map<string, Errand>();
 	private readonly committed = new Set<Errand>();
 
 	constructor(
@@ -71,7 +72,7 @@ export class Changer {
 		change: Change,
 		run?: Cancellation,
 	): Promise<ChangeRecord> {
-		const { clock, journal, newId } = this.host;
+		const { clock, newId } = this.host;
 		const identity = { id: newId(), change, target, at: clock.wallTime() };
 		const startedAt = clock.now();
 		const record = (ending: Ending) => ({
@@ -81,23 +82,28 @@ export class Changer {
 		});
 		const conclude = (ending: Ending) => {
 			const final = record(ending);
-			journal(final).catch(() => undefined);
+			void this.store(final);
 			return final;
 		};
 
 		const isStop = change.kind === 'stop';
-		const control = `${plcKey(target)} ${change.kind === 'write' ? refKey(change.ref) : change.kind}`;
+		const control = `${plcKey(target)} ${change.kind === 'write' ? refKey(change.ref) : 'state'}`;
 		const refusal = forbids(target, change) ?? this.targets.lapse(target);
 		if (refusal) return conclude(failed('notSent', refusal));
-		if (!isStop && this.pending.has(control))
+		// Stop jumps the queue, so a Run still waiting there would undo it.
+		if (isStop && !run) station.notify({ type: 'manualStop' });
+		const earlier = this.pending.get(control);
+		// A Stop gives way only to one that can still do its work.
+		if (
+			earlier?.change.kind === change.kind &&
+			!(isStop && earlier.cancellation.reason)
+		)
 			return conclude(failed('notSent', { code: 'alreadyPending' }));
 
 		const releasePolls = station.channel.hold(Priority.user);
 		const releaseUsers = station.channel.hold(
 			isStop ? Priority.stop : Priority.user,
 		);
-		// Stop jumps the queue, so a Run still waiting there would undo it.
-		if (isStop && !run) station.notify({ type: 'manualStop' });
 		const { cancellation, close } = openMandate(
 			station,
 			this.targets,
@@ -119,9 +125,9 @@ export class Changer {
 			onSent: releaseUsers,
 		};
 
-		this.pending.add(control);
+		this.pending.set(control, errand);
 		const ending = await this.carryOut(errand);
-		this.pending.delete(control);
+		if (this.pending.get(control) === errand) this.pending.delete(control);
 		this.committed.delete(errand);
 		for (const cleanUp of [
 			stopExpiry,
@@ -156,9 +162,7 @@ export class Changer {
 			return failed('notSent', { code: 'alreadyRunning' }, before);
 		}
 
-		const stored = this.host
-			.journal(errand.record(failed('unknown', null, before)))
-			.catch(() => undefined);
+		const stored = this.store(errand.record(failed('unknown', null, before)));
 		if (change.kind !== 'stop') await this.awaitBriefly(stored);
 
 		const command =
@@ -191,6 +195,14 @@ export class Changer {
 			after,
 			failure: null,
 		};
+	}
+
+	private async store(record: ChangeRecord): Promise<void> {
+		try {
+			await this.host.journal(record);
+		} catch {
+			// The journal reports its own failures, and they block nothing.
+		}
 	}
 
 	private async awaitBriefly(stored: Promise<unknown>): Promise<void> {

@@ -1,19 +1,23 @@
 import { decodeFrame, readReply, readStatus, requestFrame } from '@plc/fatek';
-import type { Cancellation } from '../cancellation';
+import { sleep, type Cancellation } from '../cancellation';
 import type { Link } from '../link';
 import type { Endpoint } from '../ports';
+import type { Channel } from '../wire/channel';
 import { Connection } from '../wire/connection';
 import { Priority } from '../wire/queue';
 
 const ACCEPT_MS = 1000;
 export const REPLY_MS = 1000;
+/** Outlasts one try at the longest timeout that a profile can have. */
+const BUSY_WAIT_MS = 11_000;
+const BUSY_CHECK_MS = 100;
 
 /** `station` is null after a reply from 00, and `running` after an error digit. */
-export type Sighting = Endpoint &
-	(
-		| { kind: 'plc'; station: number | null; running: boolean | null }
-		| { kind: 'silent' }
-	);
+type Finding =
+	| { kind: 'plc'; station: number | null; running: boolean | null }
+	| { kind: 'silent' };
+
+export type Sighting = Endpoint & Finding;
 
 export type Question = { station: number; waitMs: number };
 
@@ -31,13 +35,10 @@ function readAnyStatus(reply: string) {
 
 /** A module that the app is using is asked through its queue, for a station known to answer. */
 async function askThroughLink(
-	link: Link,
-	endpoint: Endpoint,
+	channel: Channel,
+	station: number,
 	cancellation: Cancellation,
-): Promise<Sighting | null> {
-	const channel = link.channel(endpoint);
-	const station = channel.lastStation;
-	if (station === null) return null;
+): Promise<Finding | null> {
 	const reply = await channel.request({
 		station,
 		command: readStatus,
@@ -46,33 +47,19 @@ async function askThroughLink(
 		cancellation,
 	});
 	return reply.ok
-		? { ...endpoint, kind: 'plc', station, running: reply.value.running }
+		? { kind: 'plc', station, running: reply.value.running }
 		: null;
 }
 
-/**
- * Asks for the status of each station in turn, on one socket, until a PLC answers.
- * The number comes from the reply, so a late one is still right. Null if the port is shut.
- */
-export async function probe(
-	link: Link,
-	endpoint: Endpoint,
+/** The number comes from the reply, so a late one is still right. */
+async function askInTurn(
+	connection: Connection,
 	questions: readonly Question[],
-	cancellation: Cancellation,
 	onAsk?: (station: number) => void,
-): Promise<Sighting | null> {
-	const loan = link.channel(endpoint).lend();
-	if (!loan) return askThroughLink(link, endpoint, cancellation);
-
-	const connection = new Connection(link.options, endpoint, ACCEPT_MS);
-	loan.onCancel((reason) => connection.close(reason));
-	const forget = cancellation.onCancel((reason) => loan.cancel(reason));
-
-	let sighting: Sighting | null = (await connection.opening)
-		? null
-		: { ...endpoint, kind: 'silent' };
+): Promise<Finding | null> {
+	if (await connection.opening) return null;
 	for (const { station, waitMs } of questions) {
-		if (connection.endedBy || sighting?.kind === 'plc') break;
+		if (connection.endedBy) break;
 		onAsk?.(station);
 		const reply = await connection
 			.sift(
@@ -81,11 +68,47 @@ export async function probe(
 				(frame) => readAnyStatus(frame) !== null,
 			)
 			.then(readAnyStatus, () => null);
-		if (reply) sighting = { ...endpoint, kind: 'plc', ...reply };
+		if (reply) return { kind: 'plc', ...reply };
 	}
+	return { kind: 'silent' };
+}
 
-	const wasReclaimed = loan.reason?.code === 'moduleBusy';
-	forget();
-	loan.cancel({ code: 'cancelled' });
-	return wasReclaimed ? askThroughLink(link, endpoint, cancellation) : sighting;
+/**
+ * Asks for the status of each station in turn, on one socket, until a PLC answers.
+ * Null if the port is shut. The background or a change of network cancels `cancellation`.
+ */
+export async function probe(
+	link: Link,
+	endpoint: Endpoint,
+	questions: readonly Question[],
+	cancellation: Cancellation,
+	onAsk?: (station: number) => void,
+): Promise<Sighting | null> {
+	const { clock } = link.options;
+	const channel = link.channel(endpoint);
+	const sighted = (finding: Finding | null) =>
+		finding && { ...endpoint, ...finding };
+	const givesUpAt = clock.now() + BUSY_WAIT_MS;
+
+	while (!cancellation.reason && clock.now() < givesUpAt) {
+		const loan = channel.lend();
+		if (loan) {
+			const connection = new Connection(link.options, endpoint, ACCEPT_MS);
+			loan.onCancel((reason) => connection.close(reason));
+			const forget = cancellation.onCancel((reason) => loan.cancel(reason));
+			const finding = await askInTurn(connection, questions, onAsk);
+			const { reason } = loan;
+			forget();
+			loan.cancel({ code: 'cancelled' });
+			if (!reason) return sighted(finding);
+			if (reason.code !== 'moduleBusy') cancellation.cancel(reason);
+		} else if (channel.lastStation !== null) {
+			return sighted(
+				await askThroughLink(channel, channel.lastStation, cancellation),
+			);
+		}
+		// The app is trying a station that may be the wrong one: wait for a gap.
+		await sleep(clock, BUSY_CHECK_MS, cancellation);
+	}
+	return null;
 }

@@ -67,9 +67,8 @@ export class Feed<T> {
 		const { station } = this;
 		if (station.halted?.code === 'background') return station.halted;
 		const release = station.channel.hold(Priority.user);
-		const pass = this.read(true);
 		if (station.status.disconnected) station.connect();
-		const failure = await pass;
+		const failure = await this.read(true);
 		release();
 		return failure;
 	}
@@ -98,7 +97,11 @@ export class Feed<T> {
 		const { failure } = station.status;
 		const waitMs =
 			failure && source.isOptional ? Infinity : station.claimPoll();
-		if (!failure || waitMs === 0) return void this.read(false);
+		if (!failure || waitMs === 0) {
+			void this.read(false);
+			// A source may have nothing to ask, and must not waste the one try.
+			return station.probe(this.target);
+		}
 		this.readings.fail(source.keys, failure);
 		if (waitMs < Infinity) this.schedule(waitMs);
 	}

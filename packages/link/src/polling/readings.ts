@@ -37,14 +37,18 @@ export class Readings<T> {
 		this.publish();
 	}
 
-	fail(keys: Iterable<string>, failure: Failure): void {
+	fail(keys: readonly string[], failure: Failure): void {
 		const reading: Reading<T> = { state: 'failed', failure };
-		for (const key of keys) {
+		const news = keys.filter((key) => {
+			const old = this.readings.get(key);
+			return old?.state !== 'failed' || old.failure !== failure;
+		});
+		for (const key of news) {
 			this.readings.set(key, reading);
 			this.readAt.delete(key);
 			this.staleAt.delete(key);
 		}
-		this.publish();
+		if (news.length > 0) this.publish();
 	}
 
 	markStale(keys: Iterable<string> = this.staleAt.keys()): void {

@@ -7,10 +7,12 @@ import {
 	type ReadExchange,
 	type RegisterRef,
 } from '@plc/fatek';
+import type { Failure } from '../failure';
 import type { StationEvent } from '../station';
 import type { Refresh, Source } from './source';
 
-const RECHECK_REFUSED_MS = 10_000;
+/** Longer than the slowest refresh period, so that not every refresh pays for it. */
+const RECHECK_REFUSED_MS = 15_000;
 
 const planExactly = (refs: RegisterRef[]) => planRead(refs, { exact: true });
 
@@ -20,32 +22,39 @@ const planExactly = (refs: RegisterRef[]) => planRead(refs, { exact: true });
  */
 export class ValueSource implements Source<number> {
 	readonly keys: readonly string[];
-	private readonly refs: RegisterRef[];
-	private readonly outsideMap: RegisterRef[];
-	private readonly refused = new Set<RegisterRef>();
+	private readonly refs: RegisterRef[] = [];
+	private readonly outsideMap = new Map<RegisterRef, Failure>();
+	private readonly refused = new Map<RegisterRef, Failure>();
 	private plan: ReadExchange[] | null;
 	private recheckAt = 0;
 
 	constructor(refs: readonly RegisterRef[]) {
 		const byKey = new Map(refs.map((ref) => [refKey(ref), ref]));
 		this.keys = [...byKey.keys()];
-		this.refs = [...byKey.values()].filter((ref) => !checkRef(ref));
-		this.outsideMap = [...byKey.values()].filter(checkRef);
+		for (const ref of byKey.values()) {
+			const problem = checkRef(ref);
+			if (problem) this.outsideMap.set(ref, problem);
+			else this.refs.push(ref);
+		}
 		this.plan = planRead(this.refs);
 	}
 
 	async refresh(pass: Refresh<number>): Promise<void> {
-		for (const ref of this.outsideMap) {
-			const problem = checkRef(ref);
-			if (problem) pass.fail([refKey(ref)], problem);
-		}
+		const failEach = (failures: Map<RegisterRef, Failure>) =>
+			failures.forEach((failure, ref) => pass.fail([refKey(ref)], failure));
+		failEach(this.outsideMap);
 		this.plan ??= planExactly(
 			this.refs.filter((ref) => !this.refused.has(ref)),
 		);
 		const pending = [...this.plan];
 		if (pass.byUser || pass.now >= this.recheckAt) {
 			this.recheckAt = pass.now + RECHECK_REFUSED_MS;
-			pending.push(...[...this.refused].flatMap((ref) => planExactly([ref])));
+			pending.push(
+				...[...this.refused.keys()].flatMap((ref) => planExactly([ref])),
+			);
+		} else {
+			// An outage may have put its own failure in their place.
+			failEach(this.refused);
 		}
 
 		for (let next = pending.shift(); next; next = pending.shift()) {
@@ -60,7 +69,7 @@ export class ValueSource implements Source<number> {
 				const unread = [next, ...pending].flatMap((exchange) => exchange.refs);
 				return pass.fail(unread.map(refKey), reply.error);
 			} else {
-				pending.unshift(...this.narrow(refs));
+				pending.unshift(...this.narrow(refs, reply.error));
 				if (refs.length === 1) pass.fail(refs.map(refKey), reply.error);
 			}
 		}
@@ -82,11 +91,11 @@ export class ValueSource implements Source<number> {
 	}
 
 	/** The smaller reads to try after the PLC refused these together. */
-	private narrow(refs: RegisterRef[]): ReadExchange[] {
+	private narrow(refs: RegisterRef[], refusal: Failure): ReadExchange[] {
 		const [first, second] = refs as [RegisterRef, RegisterRef?];
 		if (second || !this.refused.has(first)) this.plan = null;
 		if (!second) {
-			this.refused.add(first);
+			this.refused.set(first, refusal);
 			return [];
 		}
 		const half = Math.ceil(refs.length / 2);

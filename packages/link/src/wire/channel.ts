@@ -125,14 +125,15 @@ export class Channel {
 	 * job needs the module; the borrower cancels it when done.
 	 */
 	lend(): Cancellation | null {
-		if (this.socket || this.turn || !this.queue.isIdle) return null;
-		this.loan?.cancel({ code: 'moduleBusy' });
+		const isWorking = this.socket !== null && this.lastStation !== null;
+		if (isWorking || this.turn || !this.queue.isIdle) return null;
+		this.closeSocket({ code: 'moduleBusy' });
 		return (this.loan = new Cancellation());
 	}
 
-	private drop(job: Job, error: Failure): void {
+	private drop(job: Job, error: Failure, reusedSocket = false): void {
 		if (this.queue.remove(job))
-			job.settle({ ok: false, error, sent: false, reusedSocket: false });
+			job.settle({ ok: false, error, sent: false, reusedSocket });
 	}
 
 	private advance(): void {
@@ -166,7 +167,8 @@ export class Channel {
 
 		const connection = socket ?? this.dial(job);
 		await (socket ? this.prove(socket, job) : connection.opening);
-		if (connection.endedBy) this.drop(job, connection.endedBy);
+		if (connection.endedBy)
+			this.drop(job, connection.endedBy, connection === job.socketAtStart);
 	}
 
 	private limit(job: Job, ms: number): number {

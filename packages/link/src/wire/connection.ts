@@ -28,7 +28,7 @@ const UNASKED: Failure = { code: 'damaged', damage: 'framing' };
 export class Connection implements PlcTransport {
 	/** Null once open, or else why it never opened. */
 	readonly opening: Promise<Failure | null>;
-	private readonly socket: RawSocket;
+	private readonly socket: RawSocket | undefined;
 	private readonly splitter = new FrameSplitter();
 	private settleOpening: (failure: Failure | null) => void = () => undefined;
 	private waiter: Waiter | null = null;
@@ -50,15 +50,16 @@ export class Connection implements PlcTransport {
 				resolve(failure);
 			};
 		});
-		this.socket = platform.dial(
-			{ host: endpoint.host, port: endpoint.port },
-			timeoutMs,
-			{
+		const { host, port } = endpoint;
+		try {
+			this.socket = platform.dial({ host, port }, timeoutMs, {
 				onOpen: () => this.settleOpening(null),
 				onData: (chunk) => this.receive(chunk),
 				onEnd: (failure) => this.close(failure),
-			},
-		);
+			});
+		} catch {
+			this.close({ code: 'noNetwork' });
+		}
 	}
 
 	get endedBy(): Failure | null {
@@ -97,7 +98,7 @@ export class Connection implements PlcTransport {
 	close(reason: Failure): void {
 		if (this.ending) return;
 		this.ending = reason;
-		this.socket.close();
+		this.socket?.close();
 		if (this.traffic && reason.code === 'damaged')
 			this.traffic.counts.badFrames++;
 		if (this.traffic && reason.code === 'silent')
@@ -112,13 +113,8 @@ export class Connection implements PlcTransport {
 		accepts: Waiter['accepts'],
 	): Promise<string> {
 		return new Promise((resolve, reject) => {
-			try {
-				if (!this.ending) this.socket.write(frame);
-			} catch {
-				this.close({ code: 'connectionClosed' });
-			}
-			if (this.ending) return reject(new TransportError(this.ending, false));
-			this.traffic?.record('sent', frame);
+			const sent = this.write(frame);
+			if (this.ending) return reject(new TransportError(this.ending, sent));
 
 			const stopTimer = this.platform.clock.after(timeoutMs, () =>
 				accepts
@@ -142,6 +138,19 @@ export class Connection implements PlcTransport {
 			};
 			this.waiter = waiter;
 		});
+	}
+
+	/** Whether the frame may have left, even if the socket ended as it did. */
+	private write(frame: string): boolean {
+		if (this.ending) return false;
+		try {
+			this.socket?.write(frame);
+		} catch {
+			this.close({ code: 'connectionClosed' });
+			return false;
+		}
+		this.traffic?.record('sent', frame);
+		return true;
 	}
 
 	private receive(chunk: string): void {

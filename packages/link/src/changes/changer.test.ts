@@ -1,0 +1,320 @@
+import { makeRef } from '@plc/fatek';
+import type { Fault } from '@plc/stand-in';
+import { describe, expect, it } from 'vitest';
+import {
+	D,
+	live,
+	OVEN,
+	PRESS,
+	Rig,
+	RUN,
+	stale,
+	STOP,
+	write,
+} from '../../testing/rig';
+import { statusSource, ValueSource, type Change } from '..';
+
+const notSent = (code: string) => ({
+	outcome: 'notSent',
+	ok: false,
+	failure: { code },
+});
+
+describe('the five outcomes', () => {
+	it('confirmed: reads, sends once and reads back', async () => {
+		const rig = new Rig();
+		rig.plc.set('D5', 7);
+		expect(await rig.change(write(D(5), 1234))).toMatchObject({
+			outcome: 'confirmed',
+			ok: true,
+			before: 7,
+			after: 1234,
+			failure: null,
+		});
+		expect(rig.wire).toEqual(['4E', 'read', '47', 'read']);
+		expect(rig.plc.get('D5')).toBe(1234);
+	});
+
+	it('accepted: the ladder overwrote the value', async () => {
+		const rig = new Rig();
+		rig.plc.ladder = (plc) => plc.set('D5', 9);
+		expect(await rig.change(write(D(5), 1))).toMatchObject({
+			outcome: 'accepted',
+			ok: true,
+			after: 9,
+		});
+	});
+
+	it('accepted: without a read-back it is no success', async () => {
+		const rig = new Rig();
+		rig.whenSeen('47', () => (rig.module.silent = true));
+		expect(await rig.change(write(D(5), 1))).toMatchObject({
+			outcome: 'accepted',
+			ok: false,
+			after: null,
+			failure: { code: 'silent' },
+		});
+	});
+
+	it('refused: carries the error digit', async () => {
+		const rig = new Rig();
+		rig.module.queueFault('47', { kind: 'errorDigit', digit: '2' });
+		expect(await rig.change(write(D(5), 1))).toMatchObject({
+			outcome: 'refused',
+			ok: false,
+			failure: { code: 'plcError', digit: '2' },
+		});
+		expect(rig.changesSent).toHaveLength(1);
+	});
+
+	it('not sent: the first read failed', async () => {
+		const rig = new Rig();
+		rig.network.place(PRESS, 'connectionRefused');
+		expect(await rig.change(write(D(5), 1))).toMatchObject(
+			notSent('connectionRefused'),
+		);
+	});
+
+	it('not sent: the PLC refuses to read the address', async () => {
+		const rig = new Rig();
+		rig.plc.refusedAddresses.add('D5');
+		expect(await rig.change(write(D(5), 1))).toMatchObject(notSent('plcError'));
+		expect(rig.changesSent).toEqual([]);
+	});
+
+	it.each<[Fault, number]>([
+		[{ kind: 'loseReply' }, 1],
+		[{ kind: 'loseRequest' }, 0],
+		[{ kind: 'badLrc' }, 1],
+		[{ kind: 'dropSocket', applied: true }, 1],
+		[{ kind: 'dropSocket' }, 0],
+		[{ kind: 'delay', ms: 2500 }, 1],
+	])(
+		'unknown: after %o it is checked, never repeated',
+		async (fault, after) => {
+			const rig = new Rig({ profile: { retries: 3 } });
+			rig.module.queueFault('47', fault);
+			expect(await rig.change(write(D(5), 1))).toMatchObject({
+				outcome: 'unknown',
+				ok: false,
+				before: 0,
+				after,
+			});
+			expect(rig.wire).toEqual(['4E', 'read', '47', '4E', 'read']);
+		},
+	);
+});
+
+describe('a write', () => {
+	it('retries its first read like any read', async () => {
+		const rig = new Rig();
+		rig.spoilNextRead({ kind: 'badLrc' });
+		expect(await rig.change(write(D(5), 1))).toMatchObject({
+			outcome: 'confirmed',
+		});
+	});
+
+	it('sends 32 bits in one frame, and bits without the force codes', async () => {
+		const rig = new Rig();
+		await rig.change(write(makeRef('R', 2, true), 10_000_000));
+		await rig.change(write(makeRef('Y', 3), 1));
+		await rig.change(write(makeRef('Y', 3), 0));
+		expect(rig.changesSent).toEqual([
+			'47 01DR0000200989680',
+			'42 3Y0003',
+			'42 4Y0003',
+		]);
+	});
+
+	it('lets no poll in between its steps', async () => {
+		const rig = new Rig({ module: { baud: 9600 } });
+		rig.poll(statusSource, 1);
+		await rig.clock.advance(200);
+		await rig.change(write(D(5), 1));
+		expect(rig.wire.join()).toContain('40,read,47,read');
+	});
+
+	it('shows its read-back at once, and doubts values that overlap it', async () => {
+		const rig = new Rig();
+		const view = rig.open(
+			new ValueSource([D(5), D(6), makeRef('D', 4, true)]),
+			null,
+		);
+		const bystander = rig.open(new ValueSource([D(9)]), null);
+		await rig.clock.until(view.feed.refresh());
+		await rig.change(write(D(5), 3));
+		expect(view.snapshots.at(-1)?.readings).toEqual({
+			D5: live(3),
+			D6: live(0),
+			'D4:32': stale(0),
+		});
+		expect(bystander.snapshots).toEqual([]);
+	});
+
+	it('leaves the old value stale when it cannot be read back', async () => {
+		const rig = new Rig();
+		const view = rig.open(new ValueSource([D(5)]), null);
+		await rig.clock.until(view.feed.refresh());
+		rig.whenSeen('47', () => (rig.module.silent = true));
+		await rig.change(write(D(5), 3));
+		expect(view.reading('D5')).toEqual(stale(0));
+	});
+
+	it.each<[Change, string]>([
+		[write(makeRef('X', 0), 1), 'inputAddress'],
+		[write(makeRef('R', 3839, true), 1), 'inputAddress'],
+		[write(D(4096), 1), 'addressOutsideMap'],
+		[write(D(0), 65_536), 'valueOutOfRange'],
+		[write(D(0), -1), 'valueOutOfRange'],
+		[write(D(0), 1.5), 'valueOutOfRange'],
+		[write(makeRef('M', 0), 2), 'valueOutOfRange'],
+	])('refuses %j as %s without dialling', async (change, code) => {
+		const rig = new Rig();
+		expect(await rig.change(change)).toMatchObject(notSent(code));
+		expect(rig.network.dials).toBe(0);
+	});
+});
+
+describe('every change', () => {
+	const EACH_KIND = [write(D(5), 1), RUN, STOP];
+
+	it.each(EACH_KIND)(
+		'$kind is blocked by a read-only profile',
+		async (change) => {
+			const rig = new Rig({ profile: { readOnly: true } });
+			expect(await rig.change(change)).toMatchObject(notSent('readOnly'));
+			expect(rig.network.dials).toBe(0);
+		},
+	);
+
+	it.each(EACH_KIND)(
+		'$kind is sent once for a double tap, and again once it has ended',
+		async (change) => {
+			const rig = new Rig();
+			rig.plc.running = false;
+			rig.plc.ignoresRunStop = true;
+			const first = rig.link.change(rig.fix(), change);
+			await rig.clock.advance(6);
+			expect(await rig.change(change)).toMatchObject(notSent('alreadyPending'));
+			await rig.clock.until(first);
+			expect(rig.changesSent).toHaveLength(1);
+			await rig.change(change);
+			expect(rig.changesSent).toHaveLength(2);
+		},
+	);
+
+	it('is dropped unless it leaves within twice the timeout', async () => {
+		const rig = new Rig({ profile: { retries: 3 } });
+		rig.module.silent = true;
+		rig.clock.after(4050, () => (rig.module.silent = false));
+		expect(await rig.change(write(D(5), 1))).toMatchObject({
+			...notSent('expired'),
+			durationMs: 4000,
+		});
+		await rig.clock.advance(60_000);
+		expect(rig.changesSent).toEqual([]);
+	});
+
+	it('expires by the clock when its timer is late', async () => {
+		const rig = new Rig({
+			journal: async () => {
+				const late = rig.clock.now() + 5000;
+				rig.clock.now = () => late;
+			},
+		});
+		expect(await rig.change(write(D(5), 1))).toMatchObject(notSent('expired'));
+		expect(rig.changesSent).toEqual([]);
+	});
+
+	it.each<[string, (rig: Rig) => void]>([
+		[
+			'profileChanged',
+			({ link }) => link.setProfiles([{ ...PRESS, station: 2 }]),
+		],
+		['profileDeleted', ({ link }) => link.setProfiles([])],
+		[
+			'noLongerActive',
+			({ link }) =>
+				link.setProfiles([
+					{ ...PRESS, isActive: false },
+					{ ...OVEN, isActive: true },
+				]),
+		],
+		['networkChanged', ({ link }) => link.noteNetworkChange()],
+		['background', ({ link }) => link.setForeground(false)],
+		['disconnected', ({ link }) => link.disconnect(PRESS)],
+	])(
+		'is cancelled as %s, before it starts or on its way',
+		async (code, upset) => {
+			const early = new Rig();
+			const target = early.fix();
+			upset(early);
+			expect(await early.change(write(D(5), 1), target)).toMatchObject(
+				notSent(code),
+			);
+			expect(early.network.dials).toBe(0);
+
+			const late: Rig = new Rig({
+				journal: async ({ outcome }) => outcome === 'unknown' && upset(late),
+			});
+			expect(await late.change(write(D(5), 1))).toMatchObject(notSent(code));
+			await late.clock.advance(10_000);
+			expect(late.changesSent).toEqual([]);
+		},
+	);
+
+	it('ends first when the app leaves the foreground, and then the socket closes', async () => {
+		const rig = new Rig();
+		rig.whenSeen('41', () => rig.link.setForeground(false));
+		expect(await rig.change(STOP)).toMatchObject({ outcome: 'confirmed' });
+		expect(rig.network.openSockets).toBe(0);
+	});
+
+	it('is not read back on another network, where the address may be another PLC', async () => {
+		const rig = new Rig();
+		rig.whenSeen('47', () => rig.link.noteNetworkChange());
+		expect(await rig.change(write(D(5), 1))).toMatchObject({
+			outcome: 'unknown',
+			after: null,
+		});
+		expect(rig.network.dials).toBe(1);
+	});
+});
+
+describe('the journal', () => {
+	it('holds the change as unknown before it leaves, and its outcome after', async () => {
+		const rig = new Rig();
+		let storedAtSending: string[] = [];
+		rig.whenSeen(
+			'47',
+			() => (storedAtSending = rig.journal.map(({ outcome }) => outcome)),
+		);
+		const record = await rig.change(write(D(5), 1));
+		expect(storedAtSending).toEqual(['unknown']);
+		expect(rig.journal).toMatchObject([{ id: record.id, before: 0 }, record]);
+	});
+
+	it.each([
+		[write(D(5), 1), 200],
+		[STOP, 0],
+	])('holds up %j for %i ms when it hangs', async (change, waitMs) => {
+		const rig = new Rig({ journal: () => new Promise(() => undefined) });
+		await rig.change(change);
+		const [, read, sent] = rig.module.log.map(({ at }) => at);
+		expect(sent).toBe(Number(read) + 2 + waitMs);
+	});
+
+	it.each([
+		['rejects', () => Promise.reject(new Error('Disk full'))],
+		[
+			'throws',
+			() => {
+				throw new Error('Disk full');
+			},
+		],
+	])('blocks nothing when it %s', async (_, journal) => {
+		expect(await new Rig({ journal }).change(write(D(5), 1))).toMatchObject({
+			outcome: 'confirmed',
+		});
+	});
+});
