@@ -152,6 +152,18 @@ it('never lets a failed save reach the disk with a later write on iOS', async ()
 	expect(records.preferences.zoneView).toBe('list');
 });
 
+it('keeps its manifest on iOS if killed while a long one shrinks', async () => {
+	const backup = sampleWithHistory(makeHistory(10_000));
+	const store = await storeHolding(
+		backup,
+		new MemoryStore({ platform: 'ios' }),
+	);
+	const vault = unwrap(await openVault(store));
+	store.plan('kill');
+	await vault.clearHistory();
+	expect((await contentsOf(store.restart())).history).toHaveLength(10_000);
+});
+
 it('gives back the room of a save that did not fit', async () => {
 	const small = new MemoryStore({ totalBytes: 100_000 });
 	const store = await storeHolding(SAMPLE, small);
