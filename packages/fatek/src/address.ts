@@ -26,7 +26,7 @@ export const ADDRESS_MAP: Record<RegisterType, readonly Span[]> = {
 	C: [[0, 255]],
 };
 
-const FIRST_32_BIT_COUNTER = 200;
+export const FIRST_32_BIT_COUNTER = 200;
 
 export type AddressProblem =
 	| { code: 'addressOutsideMap'; address: string; ranges: string }

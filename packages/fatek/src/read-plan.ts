@@ -1,7 +1,9 @@
-import { refKey, widthOf, type RegisterRef } from './address';
+import { refKey, type RegisterRef } from './address';
 import type { Command } from './command';
-import { toHex } from './value';
-import { wireName } from './wire-name';
+import { blockRead, MIXED_UNITS, mixedRead, unitsOf } from './read-commands';
+import { chooseSources, type Choice } from './read-search';
+import { valueIn } from './read-sources';
+import { stretchesOf } from './read-stretches';
 
 /** The command's values are raw, and in the order of `refs`. */
 export type ReadExchange = { refs: RegisterRef[]; command: Command<number[]> };
@@ -11,39 +13,54 @@ export type PlanOptions = {
 	exact?: boolean;
 };
 
-const digitsOf = (ref: RegisterRef) => Math.ceil(widthOf(ref) / 4);
-
-function mixedRead(refs: RegisterRef[]): ReadExchange {
+/** `read` gives one block's items, or one item for each choice. */
+function exchangeFor(
+	choices: readonly Choice[],
+	read: Command<number[]>,
+): ReadExchange {
 	const decode = (data: string) => {
-		let offset = 0;
-		const values = refs.map((ref) =>
-			parseInt(data.slice(offset, (offset += digitsOf(ref))), 16),
+		const items = read.decode(data);
+		return (
+			items &&
+			choices.flatMap(({ source, refs }, offset) =>
+				refs.map((ref) => valueIn(items, offset, source.first, ref)),
+			)
 		);
-		return refs.every(
-			(ref, index) => (values[index] as number) < 2 ** widthOf(ref),
-		)
-			? values
-			: null;
 	};
-	const replyLength = refs.reduce((sum, ref) => sum + digitsOf(ref), 0);
 	return {
-		refs,
-		command: {
-			code: '48',
-			data: toHex(refs.length, 2) + refs.map(wireName).join(''),
-			replyLength,
-			decode,
-		},
+		refs: choices.flatMap(({ refs }) => refs),
+		command: { ...read, decode },
 	};
 }
 
+const unitsIn = ({ source }: Choice) => unitsOf(source.first.width);
+
+/** Double words go first, so that no frame but the last has a unit to spare. */
+function packMixed(items: readonly Choice[]): Choice[][] {
+	const frames: Choice[][] = [];
+	let units = 0;
+	for (const item of [...items].sort((a, b) => unitsIn(b) - unitsIn(a))) {
+		(frames[Math.floor(units / MIXED_UNITS)] ??= []).push(item);
+		units += unitsIn(item);
+	}
+	return frames;
+}
+
 /** Each distinct ref is in exactly one exchange. */
-export const planRead: (
+export function planRead(
 	refs: readonly RegisterRef[],
-	options?: PlanOptions,
-) => ReadExchange[] = (refs) => {
-	const distinct = [...new Map(refs.map((ref) => [refKey(ref), ref])).values()];
-	const plan: ReadExchange[] = [];
-	while (distinct.length > 0) plan.push(mixedRead(distinct.splice(0, 32)));
-	return plan;
-};
+	{ exact = false }: PlanOptions = {},
+): ReadExchange[] {
+	const distinct = new Map(refs.map((ref) => [refKey(ref), ref]));
+	const choices = chooseSources(stretchesOf([...distinct.values()], exact));
+	const blocks = choices.filter(({ source }) => source.count > 1);
+	const items = choices.filter(({ source }) => source.count === 1);
+	return [
+		...blocks.map((block) =>
+			exchangeFor([block], blockRead(block.source.first, block.source.count)),
+		),
+		...packMixed(items).map((frame) =>
+			exchangeFor(frame, mixedRead(frame.map(({ source }) => source.first))),
+		),
+	];
+}

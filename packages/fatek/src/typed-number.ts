@@ -8,10 +8,18 @@ export type NumberProblem =
 	| { code: 'ambiguousComma' }
 	| { code: 'range'; min: number; max: number };
 
-/** Folds full-width characters and typographic minus signs into ASCII. */
+const FULL_WIDTH_SHIFT = 0xfee0;
+
+/**
+ * Folds full-width characters and typographic minus signs into ASCII.
+ * Unicode's own folding goes too far: it would read 10² as 102.
+ */
 export const tidyTyped = (text: string) =>
 	text
-		.normalize('NFKC')
+		.replace(/[\uff01-\uff5e]/g, (wide) =>
+			String.fromCharCode(wide.charCodeAt(0) - FULL_WIDTH_SHIFT),
+		)
+		.replace(/\s/g, ' ')
 		.replace(/[\u2212\u2010-\u2013]/g, '-')
 		.trim();
 

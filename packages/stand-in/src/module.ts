@@ -184,7 +184,7 @@ export class StandInModule {
 		let peer = this.peers.get(socket);
 		if (!peer && this.handsOverLateReplies) {
 			peer = [...this.peers.values()].pop();
-			if (!peer) this.leftover = text;
+			if (!peer) this.leftover += text;
 		}
 		if (!peer) return;
 		const { leftover } = this;

@@ -1,1 +1,2 @@
+export { readPlainly, readPlanned, REFRESH_LISTS, refreshMs } from './refresh';
 export { VirtualClock } from './virtual-clock';

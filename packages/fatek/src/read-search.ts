@@ -1,0 +1,83 @@
+import type { RegisterRef } from './address';
+import { exchangeBytes } from './command';
+import { lineTimeMs } from './frame';
+import { MIXED_UNITS, mixedRead, payloadBytes, unitsOf } from './read-commands';
+import { sourcesAt, type Source } from './read-sources';
+import type { Stretch } from './read-stretches';
+
+/** A source, and the refs that it was chosen for. */
+export type Choice = { source: Source; refs: RegisterRef[] };
+
+/** The wait for a PLC scan and the network, in each exchange. */
+const TURNAROUND_MS = 10;
+const USUAL_BAUD = 115_200;
+
+// The search counts in bytes, with the turnaround as the bytes that it could carry.
+const TURNAROUND_BYTES = TURNAROUND_MS / lineTimeMs(1, USUAL_BAUD);
+const FRAME_COST = TURNAROUND_BYTES + exchangeBytes(mixedRead([]));
+
+/** A way to read all refs up to some point, linked from its last source back. */
+type Path = {
+	cost: number;
+	/** Units left in the mixed reads that are already paid for. */
+	spare: number;
+	last: { source: Source; before: Path } | null;
+};
+
+/**
+ * Drops each path that another matches on both cost and spare units, or beats
+ * by more than spare units can ever save. The cheapest comes last.
+ */
+function worthExtending(bySpare: readonly (Path | undefined)[]): Path[] {
+	const paths: Path[] = [];
+	let lowest = Infinity;
+	for (let spare = bySpare.length - 1; spare >= 0; spare--) {
+		const path = bySpare[spare];
+		if (!path || path.cost >= lowest) continue;
+		lowest = path.cost;
+		paths.push(path);
+	}
+	return paths.filter(({ cost }) => cost < lowest + FRAME_COST);
+}
+
+function extend(paths: readonly Path[], source: Source, bySpare: Path[]) {
+	const { first, count } = source;
+	const units = count === 1 ? unitsOf(first.width) : 0;
+	const price = payloadBytes(first, count) + (count > 1 ? FRAME_COST : 0);
+	for (const before of paths) {
+		const newFrames = Number(units > before.spare);
+		const spare = before.spare - units + newFrames * MIXED_UNITS;
+		const cost = before.cost + price + newFrames * FRAME_COST;
+		if (cost < (bySpare[spare]?.cost ?? Infinity))
+			bySpare[spare] = { cost, spare, last: { source, before } };
+	}
+}
+
+/**
+ * The sources that read every stretch soonest: a shortest path through the
+ * refs, which keeps one path for each number of spare units at each ref.
+ *
+ * A slower line cannot make the result worse than plain mixed reads: blocks
+ * save an exchange only by replacing over 64 units each, and then bytes too.
+ */
+export function chooseSources(stretches: readonly Stretch[]): Choice[] {
+	const refs = stretches.flatMap((stretch) => stretch.refs);
+	const reaching: Path[][] = [[{ cost: 0, spare: 0, last: null }]];
+	let position = 0;
+	for (const stretch of stretches) {
+		for (let start = 0; start < stretch.refs.length; start++, position++) {
+			const paths = worthExtending(reaching[position] as Path[]);
+			for (const source of sourcesAt(stretch, start)) {
+				extend(paths, source, (reaching[position + source.serves] ??= []));
+			}
+		}
+	}
+
+	const choices: Choice[] = [];
+	const cheapest = worthExtending(reaching[position] as Path[]).pop() as Path;
+	for (let step = cheapest.last; step; step = step.before.last) {
+		const { source } = step;
+		choices.push({ source, refs: refs.splice(-source.serves) });
+	}
+	return choices.reverse();
+}
