@@ -18,8 +18,9 @@ describe('the fault simulation', () => {
 				'refusal',
 			]),
 		);
-		for (const counts of [tally.outcomes, tally.excused])
+		for (const counts of [tally.outcomes, tally.blindSpots])
 			expect(Math.min(...Object.values(counts))).toBeGreaterThan(0);
+		expect(tally.excused.keptLrc).toBeGreaterThan(0);
 		expect(tally.valuesJudged).toBeGreaterThan(tally.operations);
 	});
 

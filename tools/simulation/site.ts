@@ -105,7 +105,7 @@ export class Site {
 		if (!this.dice.chance(FAULT_RATE)) return null;
 		const [name, make] = this.dice.pick(FAULT_CHOICES);
 		const fault = make(this.dice);
-		// A refusal has no nonce, so one that is handed over cannot be told from the next.
+		// A refusal that is handed over lets the next request leave early, by the protocol's own rule.
 		if (
 			code === '4E' &&
 			fault.kind === 'errorDigit' &&

@@ -177,3 +177,8 @@ export class Rig {
 export const live = <T>(value: T) => ({ state: 'live', value });
 export const stale = <T>(value: T) => ({ state: 'stale', value });
 export const failedWith = (failure: Failure) => ({ state: 'failed', failure });
+export const notSent = (code: string) => ({
+	outcome: 'notSent',
+	ok: false,
+	failure: { code },
+});

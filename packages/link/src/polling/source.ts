@@ -3,13 +3,10 @@ import type { Failure } from '../failure';
 import type { StationEvent } from '../station';
 import type { Attempt } from '../wire/channel';
 
-export type Sink<T> = {
+/** One pass over a source. */
+export type Refresh<T> = {
 	set(values: (readonly [string, T])[]): void;
 	fail(keys: readonly string[], failure: Failure): void;
-};
-
-/** One pass over a source. */
-export type Refresh<T> = Sink<T> & {
 	byUser: boolean;
 	now: number;
 	ask<Reply>(command: Command<Reply>): Promise<Attempt<Reply>>;

@@ -1,14 +1,10 @@
-import {
-	answersLoopBack,
-	loopBackFrame,
-	toHex,
-	type Command,
-} from '@plc/fatek';
+import type { Command } from '@plc/fatek';
 import { Cancellation } from '../cancellation';
 import type { Failure } from '../failure';
-import type { Endpoint, TransportError } from '../ports';
+import type { Endpoint } from '../ports';
 import { Connection, type Platform } from './connection';
-import { commandDeadlineMs, deadlineMs, exchange } from './exchange';
+import { commandDeadlineMs, exchange } from './exchange';
+import { Prover } from './prover';
 import { JobQueue, type Priority } from './queue';
 import { Traffic } from './traffic';
 
@@ -50,6 +46,7 @@ export class Channel {
 	/** The station that last answered. */
 	lastStation: number | null = null;
 	private readonly queue = new JobQueue<Job>();
+	private readonly prover: Prover;
 	private connection: Connection | null = null;
 	private turn: Job | null = null;
 	private loan: Cancellation | null = null;
@@ -61,6 +58,7 @@ export class Channel {
 		private readonly endpoint: Endpoint,
 	) {
 		this.traffic = new Traffic(platform.clock);
+		this.prover = new Prover(() => platform.random());
 	}
 
 	private get socket(): Connection | null {
@@ -187,26 +185,14 @@ export class Channel {
 		return this.connection;
 	}
 
-	private async prove(connection: Connection, job: Job): Promise<void> {
-		const text = `0${toHex(Math.floor(this.platform.random() * 2 ** 32), 8)}`;
-		const frame = loopBackFrame(job.station, text);
-		const timeoutMs = this.limit(
-			job,
-			deadlineMs(job.timeoutMs, 2 * frame.length),
+	private prove(connection: Connection, job: Job): Promise<void> {
+		const limitMs = this.limit(job, Infinity);
+		return this.prover.loopBack(
+			connection,
+			job.station,
+			job.timeoutMs,
+			limitMs,
 		);
-		let sawDamage = false;
-		await connection
-			.prove(frame, timeoutMs, (reply) => {
-				const isEcho = answersLoopBack(reply, job.station, text);
-				sawDamage ||= !isEcho;
-				return isEcho;
-			})
-			// Something that talks but never echoes is not a silent station.
-			.catch(({ failure }: TransportError) =>
-				connection.close(
-					sawDamage ? { code: 'damaged', damage: 'framing' } : failure,
-				),
-			);
 	}
 
 	private async ask(connection: Connection, job: Job): Promise<void> {
@@ -217,15 +203,17 @@ export class Channel {
 			job,
 			commandDeadlineMs(job.timeoutMs, job.command),
 		);
+		this.prover.noteRequest();
 		const reply = await exchange(
 			connection,
 			job.station,
 			job.command,
 			timeoutMs,
 		);
-		if (reply.ok || reply.error.code === 'plcError')
+		if (reply.ok || reply.error.code === 'plcError') {
 			this.lastStation = job.station;
-		else connection.close(reply.error);
+			this.prover.noteTrueReply();
+		} else connection.close(reply.error);
 		job.settle(
 			reply.ok
 				? { ...reply, latencyMs: clock.now() - sentAt }

@@ -84,15 +84,8 @@ export class Connection implements PlcTransport {
 	}
 
 	/** After the echo, nothing left over from an earlier socket can still arrive. */
-	prove(
-		loopBack: string,
-		timeoutMs: number,
-		isEcho: (frame: string) => boolean,
-	): Promise<string> {
-		return this.sift(loopBack, timeoutMs, (frame) => {
-			if (isEcho(frame)) this.echo = frame;
-			return this.isProven;
-		});
+	markProven(echo: string): void {
+		this.echo = echo;
 	}
 
 	close(reason: Failure): void {
