@@ -26,6 +26,17 @@ describe('Disconnect', () => {
 		expect(view.reading('D0')).toEqual(live(0));
 	});
 
+	it('ends a read that has retries left', async () => {
+		const rig = new Rig({ profile: { retries: 3 } });
+		rig.module.silent = true;
+		const read = rig.open(statusSource, null).feed.refresh();
+		await rig.clock.advance(100);
+		rig.link.disconnect(PRESS);
+		expect(await rig.clock.until(read)).toEqual({ code: 'disconnected' });
+		await rig.clock.advance(20_000);
+		expect(rig.network.dials).toBe(1);
+	});
+
 	it('closes the socket once the exchange in flight has failed, and stays idle', async () => {
 		const rig = new Rig({ profile: { retries: 0 } });
 		rig.module.queueFault('40', { kind: 'loseReply' });

@@ -88,10 +88,7 @@ export class Link {
 	/** For a sheet or run that is opening. A null id means the active profile. */
 	fixTarget(profileId: string | null): FixedTarget | null {
 		const target = this.targets.fix(profileId);
-		if (!target) return null;
-		const station = this.station(target);
-		if (station.status.state === 'offline') station.tryNow();
-		station.probe(target);
+		if (target) this.station(target).probe(target);
 		return target;
 	}
 

@@ -165,6 +165,24 @@ describe('an offline PLC', () => {
 		expect(rig.status().state).toBe('online');
 	});
 
+	it('is tried for a list with nothing to ask', async () => {
+		const { rig, view } = await offlineRig();
+		view.feed.close();
+		rig.module.silent = false;
+		rig.poll(new ValueSource([]), 1000);
+		await rig.clock.advance(8000);
+		expect(rig.status().state).toBe('online');
+	});
+
+	it('is not tried from the background', async () => {
+		const { rig } = await offlineRig();
+		const { dials } = rig.network;
+		rig.link.setForeground(false);
+		rig.fix();
+		await rig.clock.advance(20_000);
+		expect(rig.network.dials).toBe(dials);
+	});
+
 	it('is tried on opening a sheet though nothing polls it, once however often', async () => {
 		const { rig, view } = await offlineRig();
 		view.feed.close();

@@ -135,6 +135,15 @@ describe('a write', () => {
 		expect(bystander.snapshots).toEqual([]);
 	});
 
+	it('makes a screen in view read the overlapping values again', async () => {
+		const rig = new Rig();
+		const view = rig.poll(new ValueSource([makeRef('D', 4, true)]), null);
+		await rig.clock.advance(10);
+		await rig.change(write(D(5), 1));
+		await rig.clock.advance(10);
+		expect(view.reading('D4:32')).toEqual(live(65_536));
+	});
+
 	it('leaves the old value stale when it cannot be read back', async () => {
 		const rig = new Rig();
 		const view = rig.open(new ValueSource([D(5)]), null);

@@ -105,6 +105,14 @@ describe('every change', () => {
 		expect(rig.network.openSockets).toBe(0);
 	});
 
+	it('no longer keeps the socket from closing once it has ended', async () => {
+		const rig = new Rig();
+		await rig.change(STOP);
+		void rig.link.test(PRESS);
+		rig.link.setForeground(false);
+		expect(rig.network.openSockets).toBe(0);
+	});
+
 	it('is not read back on another network, where the address may be another PLC', async () => {
 		const rig = new Rig();
 		rig.whenSeen('47', () => rig.link.noteNetworkChange());

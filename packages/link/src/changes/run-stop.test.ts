@@ -137,6 +137,15 @@ describe('Run', () => {
 		});
 	});
 
+	it('is still guarded against a double tap after an earlier Stop has ended', async () => {
+		const rig = new Rig();
+		const stop = rig.link.change(rig.fix(), STOP);
+		await rig.clock.advance(400);
+		void rig.link.change(rig.fix(), RUN);
+		await rig.clock.until(stop);
+		expect((await rig.change(RUN)).failure).toEqual({ code: 'alreadyPending' });
+	});
+
 	it("gives the PLC's reason for refusing", async () => {
 		const rig = new Rig();
 		rig.plc.running = false;

@@ -1,6 +1,14 @@
 import { describe, expect, it } from 'vitest';
 import { detailSource, STATUS_KEY, statusSource, ValueSource } from '..';
-import { D, failedWith, live, OVEN, Rig, stale } from '../../testing/rig';
+import {
+	D,
+	failedWith,
+	live,
+	OVEN,
+	Rig,
+	stale,
+	write,
+} from '../../testing/rig';
 
 const countReads = (rig: Rig) =>
 	rig.wire.filter((code) => code === 'read').length;
@@ -79,6 +87,38 @@ describe('a feed', () => {
 		await rig.clock.advance(1000);
 		expect(view.reading('D0')).toBe(before);
 		expect(view.reading('D1')).toEqual(live(5));
+	});
+
+	it('ages each value by its own last read', async () => {
+		const rig = new Rig();
+		const view = rig.open(new ValueSource([D(0), D(1)]), null);
+		await rig.clock.until(view.feed.refresh());
+		await rig.clock.advance(5000);
+		await rig.change(write(D(1), 1));
+		await rig.clock.advance(5000);
+		expect(view.snapshots.at(-1)?.readings).toEqual({
+			D0: stale(0),
+			D1: live(1),
+		});
+	});
+
+	it("lets no poll in between the exchanges of a user's read", async () => {
+		const rig = new Rig();
+		const scattered = Array.from({ length: 65 }, (_, index) => D(index * 60));
+		const read = rig.open(new ValueSource(scattered), null).feed.refresh();
+		rig.poll(statusSource, 1000);
+		await rig.clock.until(read);
+		expect(rig.wire).toEqual(['4E', 'read', 'read']);
+	});
+
+	it("polls on after a user's read has found the PLC offline", async () => {
+		const rig = new Rig();
+		const view = rig.poll(new ValueSource([D(0)]), null);
+		rig.module.silent = true;
+		await rig.clock.until(view.feed.refresh());
+		rig.module.silent = false;
+		await rig.clock.advance(8000);
+		expect(view.reading('D0')).toEqual(live(0));
 	});
 
 	it('shows only its own PLC', async () => {

@@ -56,6 +56,23 @@ describe('the socket', () => {
 		expect(rig.wire).toEqual(['40', '4E', 'read', '40', '40']);
 	});
 
+	it('is shared by two spellings of one host name', () => {
+		const { link } = new Rig();
+		expect(link.channel({ host: 'PLC.local', port: 500 })).toBe(
+			link.channel({ host: 'plc.local', port: 500 }),
+		);
+	});
+
+	it('gives up on a dialler that never reports', async () => {
+		const rig = new Rig({
+			wrapDial: (dial) => (endpoint, _, events) =>
+				dial(endpoint, Infinity, events),
+		});
+		rig.network.place(PRESS, 'noAnswer');
+		expect(await rig.read(D(0))).toEqual(failedWith({ code: 'noAnswer' }));
+		expect([rig.clock.now(), rig.network.openSockets]).toEqual([4000, 0]);
+	});
+
 	it('survives a dialler that throws', async () => {
 		const rig = new Rig({
 			wrapDial: () => () => {

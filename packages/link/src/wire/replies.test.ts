@@ -151,6 +151,18 @@ describe('the loop-back', () => {
 		expect(rig.wire).toEqual(['4E', 'read', 'read', '4E', 'read']);
 	});
 
+	it.each([true, false])(
+		'is one on each new socket while it is answered (refused: %s)',
+		async (isRefused) => {
+			const rig = rigWithValues(3);
+			if (isRefused) rig.plc.refusedCommands.add('4E');
+			else rig.module.queueFault('4E', { kind: 'loseRequest' });
+			rig.spoilNextRead({ kind: 'loseReply' });
+			await rig.read(D(0));
+			expect(rig.wire.slice(-4)).toEqual(['4E', 'read', '4E', 'read']);
+		},
+	);
+
 	it('calls a garbled echo damage, not silence', async () => {
 		const rig = rigWithValues(0);
 		rig.module.queueFault('4E', { kind: 'badLrc' });
