@@ -1,41 +1,60 @@
 import type { Dial, SocketFailure } from '@plc/link';
 import type { RelayMessage } from './relay-message';
 
+/** Chromium delays a handshake by seconds when many are pending, so they take turns. */
+let lastHandshake: Promise<unknown> = Promise.resolve();
+
 /** A browser has no TCP, so the preview's relay holds the socket. */
 export const dial: Dial = ({ host, port }, timeoutMs, events) => {
-	const query = new URLSearchParams({
-		host,
-		port: String(port),
-		timeoutMs: String(Math.ceil(timeoutMs)),
-	});
-	const relay = new WebSocket(`ws://${location.host}/relay?${query}`);
+	let relay: WebSocket | null = null;
 	let opened = false;
+	let over = false;
 
 	function close() {
-		relay.onmessage = relay.onclose = null;
-		// Closing during the handshake counts as a failure, and browsers then delay later ones.
-		if (relay.readyState === WebSocket.CONNECTING) relay.onopen = close;
-		else relay.close();
+		over = true;
+		// Closing during the handshake counts as a failure, which also delays later ones.
+		if (relay?.readyState === WebSocket.OPEN) relay.close();
 	}
 
 	function end(failure: SocketFailure) {
+		if (over) return;
 		close();
 		events.onEnd(failure);
 	}
 
-	relay.onmessage = ({ data }: MessageEvent<string>) => {
+	function receive({ data }: MessageEvent<string>) {
+		if (over) return;
 		const message: RelayMessage = JSON.parse(data);
 		if (message.kind === 'end') return end(message.failure);
 		if (message.kind === 'data') return events.onData(message.chunk);
 		opened = true;
 		events.onOpen();
-	};
-	relay.onclose = () =>
-		end({ code: opened ? 'connectionClosed' : 'noNetwork' });
+	}
+
+	function shakeHands(done: () => void) {
+		if (over) return done();
+		const query = new URLSearchParams({
+			host,
+			port: String(port),
+			timeoutMs: String(Math.ceil(timeoutMs)),
+		});
+		relay = new WebSocket(`ws://${location.host}/relay?${query}`);
+		relay.onmessage = receive;
+		relay.onopen = () => {
+			done();
+			if (over) close();
+		};
+		relay.onclose = () => {
+			done();
+			end({ code: opened ? 'connectionClosed' : 'noNetwork' });
+		};
+	}
+
+	lastHandshake = lastHandshake.then(() => new Promise<void>(shakeHands));
 
 	return {
 		write(text) {
-			if (relay.readyState !== WebSocket.OPEN)
+			if (relay?.readyState !== WebSocket.OPEN)
 				throw new Error('The socket is not open.');
 			relay.send(text);
 		},
