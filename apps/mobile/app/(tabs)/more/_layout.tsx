@@ -1,0 +1,4 @@
+export {
+	default,
+	stackSettings as unstable_settings,
+} from '#/features/shell/TabStack';

@@ -1,0 +1,4 @@
+export {
+	default,
+	CrashScreen as ErrorBoundary,
+} from '#/features/shell/RootLayout';

@@ -1,0 +1,173 @@
+import {
+	checkRecord,
+	deletePreset,
+	findById,
+	LIMITS,
+	presetSchema,
+	savePreset,
+	type BatchStep,
+} from '@plc/records';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { EditorScreen } from '#/features/editing/EditorScreen';
+import { useRecordForm } from '#/features/editing/useRecordForm';
+import { profileOptions } from '#/features/plc/profile-text';
+import { t } from '#/i18n';
+import { problemText } from '#/i18n/problem-text';
+import { numberedStepText, stepText } from '#/i18n/run-text';
+import { newId } from '#/services/ids';
+import { useCollection, useProfileFor } from '#/states/selectors';
+import { saveRecords } from '#/states/vault';
+import { Button } from '#/ui/Button';
+import { Card } from '#/ui/Card';
+import { FormChoice, FormText } from '#/ui/FormControls';
+import { Heading } from '#/ui/Heading';
+import { Column, Row } from '#/ui/Layout';
+import { ReorderList } from '#/ui/ReorderList';
+import { Txt } from '#/ui/Txt';
+import { stepsOf, toRunStep } from './run-plan';
+import { StepEditor } from './StepEditor';
+
+export default function BatchScreen() {
+	const old = findById(
+		useCollection('presets'),
+		useLocalSearchParams<{ id?: string }>().id ?? null,
+	);
+	const profiles = useCollection('profiles');
+	const allSteps = useCollection('steps');
+	const active = useProfileFor(null);
+	const [id] = useState(() => old?.id ?? newId());
+	const [firstSteps] = useState(() => stepsOf(allSteps, id));
+	const [steps, setSteps] = useState(firstSteps);
+	const [editing, setEditing] = useState<{ old?: BatchStep } | null>(null);
+	const [isReordering, setIsReordering] = useState(false);
+	const [isSaved, setIsSaved] = useState(false);
+
+	const profileId = (old ? old.profileId : active?.id) ?? '';
+	const form = useRecordForm({
+		initial: { name: old?.name ?? '', profileId },
+		check(typed) {
+			// A faulty name must be on screen to be seen.
+			setIsReordering(false);
+			return checkRecord(presetSchema, {
+				id,
+				name: typed.name,
+				profileId: typed.profileId || null,
+				updatedAt: new Date().toISOString(),
+			});
+		},
+		save: (preset) =>
+			saveRecords((records) => savePreset(records, preset, steps)),
+		onSaved: () => setIsSaved(true),
+	});
+	const isFull = steps.length >= LIMITS.stepsPerPreset;
+	const putStep = (step: BatchStep) =>
+		setSteps((all) =>
+			findById(all, step.id)
+				? all.map((each) => (each.id === step.id ? step : each))
+				: [...all, step],
+		);
+
+	return (
+		<EditorScreen
+			title={t(old ? 'batches.editTitle' : 'batches.create')}
+			form={{ ...form, isDirty: form.isDirty || steps !== firstSteps }}
+			isSaved={isSaved}
+			ownScroll={isReordering}
+			removal={
+				old && {
+					name: old.name,
+					text: t('batches.deleteText'),
+					action: t('batches.deleteAction'),
+					edit: (records) => deletePreset(records, id),
+				}
+			}
+		>
+			{isReordering ? (
+				<>
+					<Button
+						look="quiet"
+						label={t('common.done')}
+						onPress={() => setIsReordering(false)}
+					/>
+					<ReorderList
+						items={steps.map((step) => ({
+							id: step.id,
+							text: stepText(toRunStep(step)),
+						}))}
+						onReorder={(ids) =>
+							setSteps(ids.flatMap((stepId) => findById(steps, stepId) ?? []))
+						}
+					/>
+				</>
+			) : (
+				<>
+					<FormText
+						control={form.control}
+						name="name"
+						label={t('common.name')}
+					/>
+					<FormChoice
+						control={form.control}
+						name="profileId"
+						label={t('link.profile')}
+						options={profileOptions(profiles, profileId)}
+					/>
+					<Heading text={t('batches.steps')}>
+						{steps.length > 1 && (
+							<Button
+								look="quiet"
+								icon="swap-vertical"
+								label={t('reorder.start')}
+								onPress={() => setIsReordering(true)}
+							/>
+						)}
+					</Heading>
+					{steps.length === 0 && <Txt tone="muted">{t('batches.noSteps')}</Txt>}
+					{steps.map((step, index) => {
+						const name = numberedStepText(toRunStep(step), index);
+						return (
+							<Row key={step.id} gap={0}>
+								<Column grow>
+									<Card name={name} onPress={() => setEditing({ old: step })}>
+										<Txt tone="strong">{name}</Txt>
+									</Card>
+								</Column>
+								<Button
+									iconOnly
+									icon="trash-outline"
+									label={t('common.deleteNamed', { name })}
+									onPress={() =>
+										setSteps(steps.filter((other) => other !== step))
+									}
+								/>
+							</Row>
+						);
+					})}
+					{isFull && (
+						<Txt tone="muted">
+							{problemText({
+								code: 'tooManySteps',
+								max: LIMITS.stepsPerPreset,
+							})}
+						</Txt>
+					)}
+					<Button
+						icon="add"
+						label={t('batches.addStep')}
+						disabled={isFull}
+						onPress={() => setEditing({})}
+					/>
+				</>
+			)}
+			{editing && (
+				<StepEditor
+					{...editing}
+					presetId={id}
+					onSave={putStep}
+					onClose={() => setEditing(null)}
+				/>
+			)}
+		</EditorScreen>
+	);
+}

@@ -1,0 +1,113 @@
+import { isUnderWay, type StepReport } from '@plc/link';
+import { format } from 'date-fns/format';
+import { memo } from 'react';
+import { TargetBar } from '#/features/plc/TargetBar';
+import { t } from '#/i18n';
+import { outcomeWording } from '#/i18n/change-text';
+import {
+	changesMadeText,
+	haltWording,
+	numberedStepText,
+	type ShownStep,
+} from '#/i18n/run-text';
+import { valueText } from '#/i18n/value-text';
+import { useConsoleState } from '#/states/selectors';
+import { Badge } from '#/ui/Badge';
+import { Callout } from '#/ui/Callout';
+import { Card } from '#/ui/Card';
+import { EmptyState } from '#/ui/EmptyState';
+import { Heading } from '#/ui/Heading';
+import { Column } from '#/ui/Layout';
+import { ProgressBar } from '#/ui/ProgressBar';
+import { Screen } from '#/ui/Screen';
+import { Txt } from '#/ui/Txt';
+
+const LOOKS = {
+	pending: { icon: 'ellipse-outline', tone: 'muted' },
+	skipped: { icon: 'remove-circle-outline', tone: 'muted' },
+	active: { icon: 'play-circle', tone: 'accent' },
+	done: { icon: 'checkmark-circle', tone: 'ok' },
+	halted: { icon: 'alert-circle', tone: 'danger' },
+} as const;
+
+const StepCard = memo(function StepCard({
+	step,
+	index,
+	report,
+	isOver,
+}: {
+	step: ShownStep;
+	index: number;
+	report: StepReport;
+	isOver: boolean;
+}) {
+	const { raw, until, record } = report;
+	const state = isOver && report.state === 'pending' ? 'skipped' : report.state;
+	return (
+		<Card selected={state === 'active'}>
+			<Txt kind="action" tone="strong">
+				{numberedStepText(step, index)}
+			</Txt>
+			<Badge {...LOOKS[state]} text={t(`run.stepStates.${state}`)} />
+			{until !== undefined && state === 'active' && (
+				<Txt>
+					{t('run.until', { time: format(until, 'EEE d MMM yyyy, HH:mm:ss') })}
+				</Txt>
+			)}
+			{raw !== undefined && 'ref' in step && (
+				<Txt>
+					{t('run.saw', {
+						value: valueText(
+							raw,
+							step.ref,
+							step.kind === 'waitFor' && step.signed ? 'SDEC' : 'DEC',
+						),
+					})}
+				</Txt>
+			)}
+			{record && <Txt>{outcomeWording(record).title}</Txt>}
+		</Card>
+	);
+});
+
+export default function RunScreen() {
+	const run = useConsoleState((state) => state.run);
+	if (!run)
+		return (
+			<Screen title={t('run.title')}>
+				<EmptyState
+					icon="layers-outline"
+					title={t('run.emptyTitle')}
+					text={t('run.emptyText')}
+				/>
+			</Screen>
+		);
+	const { name, target, steps, progress } = run;
+	const isOver = !isUnderWay(progress);
+	const halt = haltWording(progress);
+	return (
+		<Screen isForm title={name} pinned={<TargetBar target={target} />}>
+			<Heading text={t(`run.states.${progress.state}`)} />
+			<ProgressBar
+				name={t('batches.steps')}
+				done={progress.reports.filter(({ state }) => state === 'done').length}
+				total={steps.length}
+			/>
+			{halt && <Callout tone="danger" {...halt} />}
+			<Txt tone="muted">
+				{isOver ? changesMadeText(steps, progress) : t('run.keepOpen')}
+			</Txt>
+			<Column>
+				{steps.map((step, index) => (
+					<StepCard
+						key={index}
+						step={step}
+						index={index}
+						report={progress.reports[index] as StepReport}
+						isOver={isOver}
+					/>
+				))}
+			</Column>
+		</Screen>
+	);
+}

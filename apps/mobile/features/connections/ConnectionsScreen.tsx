@@ -1,0 +1,96 @@
+import { deleteProfile, type Profile } from '@plc/records';
+import { router } from 'expo-router';
+import { useCallback, useState } from 'react';
+import { t } from '#/i18n';
+import { useCollection, useConsoleState } from '#/states/selectors';
+import { saveRecords } from '#/states/vault';
+import { Button } from '#/ui/Button';
+import { ConfirmDialog } from '#/ui/ConfirmDialog';
+import { EmptyState } from '#/ui/EmptyState';
+import { Shares } from '#/ui/Layout';
+import { LongList } from '#/ui/LongList';
+import { Screen } from '#/ui/Screen';
+import { ProfileCard } from './ProfileCard';
+
+function DeleteProfile({
+	profile: { id, name },
+	onClose,
+}: {
+	profile: Profile;
+	onClose(): void;
+}) {
+	const users = useConsoleState(
+		({ records }) =>
+			[...records.devices, ...records.watchlists, ...records.presets].filter(
+				({ profileId }) => profileId === id,
+			).length,
+	);
+	return (
+		<ConfirmDialog
+			title={t('common.deleteQuestion', { name })}
+			text={
+				users
+					? t('connections.deleteUsed', { users })
+					: t('connections.deleteText')
+			}
+			action={t('connections.deleteAction')}
+			onConfirm={() => saveRecords((records) => deleteProfile(records, id))}
+			onClose={onClose}
+		/>
+	);
+}
+
+export default function ConnectionsScreen() {
+	const profiles = useCollection('profiles');
+	const [doomed, setDoomed] = useState<Profile | null>(null);
+	const render = useCallback(
+		(profile: Profile) => (
+			<ProfileCard profile={profile} onDelete={setDoomed} />
+		),
+		[],
+	);
+	const hasProfiles = profiles.length > 0;
+	const buttons = (
+		<Shares>
+			<Button
+				icon="search"
+				label={t('connections.discover')}
+				onPress={() => router.navigate('/discover')}
+			/>
+			<Button
+				look="main"
+				icon="add"
+				label={t('common.add')}
+				onPress={() => router.navigate('/profile')}
+			/>
+		</Shares>
+	);
+	return (
+		<Screen
+			isRoot
+			ownScroll={hasProfiles}
+			title={t('tabs.connections')}
+			footer={hasProfiles && buttons}
+		>
+			{hasProfiles ? (
+				<LongList
+					items={profiles}
+					keyOf={({ id }) => id}
+					render={render}
+					rowHeight={140}
+				/>
+			) : (
+				<EmptyState
+					icon="hardware-chip-outline"
+					title={t('connections.emptyTitle')}
+					text={t('connections.emptyText')}
+				>
+					{buttons}
+				</EmptyState>
+			)}
+			{doomed && (
+				<DeleteProfile profile={doomed} onClose={() => setDoomed(null)} />
+			)}
+		</Screen>
+	);
+}

@@ -1,0 +1,116 @@
+import {
+	detailSource,
+	STATUS_KEY,
+	statusSource,
+	type FixedTarget,
+} from '@plc/link';
+import type { Profile } from '@plc/records';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { NoProfile } from '#/features/plc/NoProfile';
+import { TargetBar } from '#/features/plc/TargetBar';
+import { useLinkBlock } from '#/features/plc/useChange';
+import { t } from '#/i18n';
+import { useLiveFeed, useReading } from '#/states/feed-hooks';
+import { link } from '#/states/link';
+import { useProfileFor, useStation } from '#/states/selectors';
+import { Button } from '#/ui/Button';
+import { Heading } from '#/ui/Heading';
+import { Shares } from '#/ui/Layout';
+import { Screen } from '#/ui/Screen';
+import { Txt } from '#/ui/Txt';
+import { Diagnostics } from './Diagnostics';
+import { RunStopSheet } from './RunStopSheet';
+import { StateTile } from './StateTile';
+
+const STATUS_PERIOD_SEC = 1;
+const DETAIL_PERIOD_SEC = 10;
+
+function Dashboard({ profile }: { profile: Profile }) {
+	const statusFeed = useLiveFeed(profile, statusSource, STATUS_PERIOD_SEC);
+	const detail = useReading(
+		useLiveFeed(profile, detailSource, DETAIL_PERIOD_SEC),
+		STATUS_KEY,
+	);
+	const status = useReading(statusFeed, STATUS_KEY);
+	const isDisconnected = useStation(profile, 'disconnected');
+	const block = useLinkBlock(profile);
+	const [asked, setAsked] = useState<{
+		kind: 'run' | 'stop';
+		target: FixedTarget;
+	} | null>(null);
+	const running =
+		status?.state === 'live' && !block ? status.value.running : null;
+
+	const button = (kind: 'run' | 'stop') => (
+		<Button
+			tall
+			look="main"
+			icon={kind === 'run' ? 'play' : 'stop'}
+			label={t(`dashboard.${kind}.button`)}
+			disabled={running !== (kind === 'stop')}
+			onPress={() => {
+				const target = link.fixTarget(null);
+				if (target) setAsked({ kind, target });
+			}}
+		/>
+	);
+
+	return (
+		<Screen
+			isRoot
+			title={t('tabs.dashboard')}
+			actions={
+				<Button
+					look="quiet"
+					label={t('dashboard.traffic')}
+					onPress={() => router.navigate('/dashboard/traffic')}
+				/>
+			}
+			footer={
+				<>
+					{profile.readOnly && block && (
+						<Txt
+							kind="caption"
+							tone="muted"
+						>{`${block.title}. ${block.text}`}</Txt>
+					)}
+					<Shares least={60}>
+						{button('run')}
+						{button('stop')}
+					</Shares>
+				</>
+			}
+		>
+			<TargetBar target={profile} />
+			<StateTile feed={statusFeed} status={status} />
+			<Heading text={t('dashboard.diagnostics')}>
+				{!isDisconnected && (
+					<Button
+						look="quiet"
+						icon="unlink"
+						label={t('link.disconnect')}
+						onPress={() => link.disconnect(profile)}
+					/>
+				)}
+			</Heading>
+			<Diagnostics status={status} detail={detail} />
+			{asked && (
+				<RunStopSheet
+					{...asked}
+					running={running}
+					onClose={() => setAsked(null)}
+				/>
+			)}
+		</Screen>
+	);
+}
+
+export default function DashboardScreen() {
+	const profile = useProfileFor(null);
+	return profile ? (
+		<Dashboard profile={profile} />
+	) : (
+		<NoProfile title={t('tabs.dashboard')} />
+	);
+}

@@ -1,0 +1,72 @@
+import type { FixedTarget } from '@plc/link';
+import { TargetBar } from '#/features/plc/TargetBar';
+import { useChange, useSheetBlock } from '#/features/plc/useChange';
+import { t } from '#/i18n';
+import { runStateText } from '#/i18n/value-text';
+import { Button } from '#/ui/Button';
+import { Callout } from '#/ui/Callout';
+import { HoldButton } from '#/ui/HoldButton';
+import { Sheet } from '#/ui/Sheet';
+import { Txt } from '#/ui/Txt';
+
+type Props = {
+	kind: 'run' | 'stop';
+	target: FixedTarget;
+	/** Null unless the status is live. */
+	running: boolean | null;
+	onClose(): void;
+};
+
+export function RunStopSheet({ kind, target, running, onClose }: Props) {
+	const { name } = target;
+	const block = useSheetBlock(target);
+	const { send, isSending, outcome } = useChange(target, onClose);
+	const doubt =
+		running === null
+			? t('dashboard.unsure')
+			: t('dashboard.changed', { state: runStateText(running) });
+	const objection =
+		block ?? (running === (kind === 'stop') ? null : { title: doubt });
+	const action = t(`dashboard.${kind}.action`, { name });
+	const isOver = isSending || outcome !== null;
+
+	return (
+		<Sheet
+			isSticky={isOver}
+			title={action}
+			onClose={onClose}
+			footer={
+				<>
+					{outcome && <Callout isNews {...outcome} />}
+					{isSending && (
+						<Button
+							tall
+							busy
+							label={t('dashboard.sending')}
+							onPress={onClose}
+						/>
+					)}
+					{!isOver && objection && (
+						<Callout isNews tone="warning" {...objection} />
+					)}
+					{!isOver && (
+						<HoldButton
+							label={t(`dashboard.${kind}.hold`, { name })}
+							action={action}
+							disabled={!!objection}
+							onHeld={() => send({ kind })}
+						/>
+					)}
+					<Button
+						label={t(isOver ? 'common.close' : 'common.cancel')}
+						onPress={onClose}
+					/>
+				</>
+			}
+		>
+			<TargetBar target={target} />
+			<Callout tone="warning" text={t(`dashboard.${kind}.warning`)} />
+			{!isOver && <Txt tone="muted">{t('dashboard.holdHint')}</Txt>}
+		</Sheet>
+	);
+}

@@ -1,0 +1,109 @@
+import { ETX, STX } from '@plc/fatek';
+import type { TrafficFrame } from '@plc/link';
+import type { Profile } from '@plc/records';
+import { format } from 'date-fns/format';
+import { TargetBar } from '#/features/plc/TargetBar';
+import GoneScreen from '#/features/shell/GoneScreen';
+import { t } from '#/i18n';
+import { addressText } from '#/i18n/value-text';
+import { shareTextFile } from '#/services/files';
+import { link } from '#/states/link';
+import { notify } from '#/states/notify';
+import { stationOf, useConsoleState, useProfileFor } from '#/states/selectors';
+import { Button } from '#/ui/Button';
+import { Card } from '#/ui/Card';
+import { EmptyState } from '#/ui/EmptyState';
+import { LongList } from '#/ui/LongList';
+import { Screen } from '#/ui/Screen';
+import { Txt } from '#/ui/Txt';
+
+const readable = (text: string) =>
+	text
+		.replaceAll(STX, '<STX>')
+		.replaceAll(ETX, '<ETX>')
+		.replace(/[^ -~]/g, (byte) => `<${byte.charCodeAt(0).toString(16)}>`);
+
+const caption = ({ at, direction }: TrafficFrame) =>
+	`${format(at, 'HH:mm:ss.SSS')} ${t(`traffic.${direction}`)}`;
+
+const renderFrame = (frame: TrafficFrame) => (
+	<Card>
+		<Txt kind="caption" tone="muted">
+			{caption(frame)}
+		</Txt>
+		<Txt
+			selectable
+			kind="code"
+			tone={frame.direction === 'sent' ? 'address' : 'strong'}
+		>
+			{readable(frame.text)}
+		</Txt>
+	</Card>
+);
+
+function Traffic({ profile }: { profile: Profile }) {
+	// The status changes with every reply and every failure, which is when frames do.
+	const { queued } = useConsoleState((state) => stationOf(state, profile));
+	const { frames, counts } = link.traffic(profile);
+	const totals = t('traffic.counts', counts);
+
+	function share() {
+		const lines = [
+			`${profile.name} ${addressText(profile)}`,
+			totals,
+			...frames.map((frame) => `${caption(frame)} ${readable(frame.text)}`),
+		];
+		shareTextFile(
+			'plc-traffic.txt',
+			`${lines.join('\n')}\n`,
+			'text/plain',
+		).catch((error: Error) =>
+			notify({
+				tone: 'danger',
+				title: t('traffic.shareFailed'),
+				text: error.message,
+			}),
+		);
+	}
+
+	return (
+		<Screen
+			ownScroll
+			title={t('dashboard.traffic')}
+			footer={
+				<Button
+					icon="share-outline"
+					label={t('traffic.share')}
+					onPress={share}
+				/>
+			}
+		>
+			<LongList
+				items={[...frames].reverse()}
+				keyOf={({ id }) => String(id)}
+				render={renderFrame}
+				rowHeight={60}
+				leastColumn={Infinity}
+				header={
+					<>
+						<TargetBar target={profile} />
+						<Txt>{totals}</Txt>
+						{queued > 0 && <Txt>{t('traffic.queued', { queued })}</Txt>}
+					</>
+				}
+				empty={
+					<EmptyState
+						icon="swap-vertical"
+						title={t('traffic.emptyTitle')}
+						text={t('traffic.emptyText')}
+					/>
+				}
+			/>
+		</Screen>
+	);
+}
+
+export default function TrafficScreen() {
+	const profile = useProfileFor(null);
+	return profile ? <Traffic profile={profile} /> : <GoneScreen />;
+}

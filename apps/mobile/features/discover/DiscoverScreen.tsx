@@ -1,0 +1,192 @@
+import { parseInteger } from '@plc/fatek';
+import {
+	formatSubnet,
+	HOSTS_IN_SUBNET,
+	LAST_STATION,
+	parseSubnet,
+	type Sighting,
+} from '@plc/link';
+import { LIMITS } from '@plc/records';
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { t } from '#/i18n';
+import { localAccessSteps } from '#/i18n/failure-text';
+import { problemText } from '#/i18n/problem-text';
+import { runStateText } from '#/i18n/value-text';
+import { discoveryPort } from '#/services/network';
+import { useConsoleState } from '#/states/selectors';
+import { Button } from '#/ui/Button';
+import { Callout } from '#/ui/Callout';
+import { Card } from '#/ui/Card';
+import { EmptyState } from '#/ui/EmptyState';
+import { Heading } from '#/ui/Heading';
+import { Shares } from '#/ui/Layout';
+import { OpenRow } from '#/ui/OpenRow';
+import { ProgressBar } from '#/ui/ProgressBar';
+import { Screen } from '#/ui/Screen';
+import { TextField } from '#/ui/TextField';
+import { Txt } from '#/ui/Txt';
+import { useScan } from './useScan';
+
+function FoundPlc({
+	host,
+	port,
+	station,
+	running,
+}: Extract<Sighting, { kind: 'plc' }>) {
+	const detail = [
+		station === null
+			? t('discover.stationUnknown')
+			: t('discover.station', { station }),
+		running === null ? t('discover.stateUnknown') : runStateText(running),
+	].join(' · ');
+	const params = { host, port, ...(station !== null && { station }) };
+	return (
+		<OpenRow
+			icon="hardware-chip-outline"
+			title={host}
+			detail={detail}
+			onPress={() => router.navigate({ pathname: '/profile', params })}
+		/>
+	);
+}
+
+function Scanner({
+	wifiAddress,
+	usualPort,
+}: {
+	wifiAddress: string;
+	usualPort: number;
+}) {
+	const own = parseSubnet(wifiAddress);
+	const [subnetText, setSubnetText] = useState(
+		own.ok ? formatSubnet(own.value) : '',
+	);
+	const [portText, setPortText] = useState(String(usualPort));
+	const [isTried, setIsTried] = useState(false);
+	const { sightings, checked, sweep, isBusy, scan, find, cancel } = useScan();
+	const subnet = parseSubnet(subnetText);
+	const port = parseInteger(portText, LIMITS.port.min, LIMITS.port.max);
+	const plcs = sightings.filter((sighting) => sighting.kind === 'plc');
+	const silent = sightings.filter(({ kind }) => kind === 'silent');
+
+	function start() {
+		setIsTried(true);
+		if (subnet.ok && port.ok) void scan(subnet.value, port.value);
+	}
+
+	return (
+		<Screen
+			isForm
+			title={t('connections.discover')}
+			footer={
+				isBusy ? (
+					<Button label={t('discover.cancel')} onPress={cancel} />
+				) : (
+					<Button
+						look="main"
+						icon="search"
+						label={t('discover.scan')}
+						onPress={start}
+					/>
+				)
+			}
+		>
+			<Shares>
+				<TextField
+					label={t('discover.subnet')}
+					keypad="symbols"
+					value={subnetText}
+					onChange={setSubnetText}
+					error={isTried && !subnet.ok ? problemText(subnet.error) : undefined}
+				/>
+				<TextField
+					label={t('profile.port')}
+					keypad="digits"
+					value={portText}
+					onChange={setPortText}
+					error={isTried && !port.ok ? problemText(port.error) : undefined}
+				/>
+			</Shares>
+			{checked !== null && (
+				<ProgressBar
+					name={t('discover.progressName')}
+					done={checked}
+					total={HOSTS_IN_SUBNET}
+				/>
+			)}
+			<Txt tone="muted">
+				{checked === null
+					? t('discover.hint')
+					: t('discover.progress', { done: checked, total: HOSTS_IN_SUBNET })}
+			</Txt>
+			{checked === HOSTS_IN_SUBNET && sightings.length === 0 && (
+				<Callout
+					isNews
+					tone="warning"
+					title={t('discover.nothingTitle')}
+					text={t('discover.nothingText', { access: localAccessSteps() })}
+				/>
+			)}
+			{plcs.length > 0 && <Heading text={t('discover.found')} />}
+			{plcs.map((plc) => (
+				<FoundPlc key={plc.host} {...plc} />
+			))}
+			{silent.length > 0 && (
+				<>
+					<Heading text={t('discover.silent')} />
+					<Txt tone="muted">{t('discover.silentText')}</Txt>
+				</>
+			)}
+			{silent.map((sighting) => (
+				<Card key={sighting.host}>
+					<Txt kind="rowTitle" tone="address">
+						{sighting.host}
+					</Txt>
+					{sweep?.host === sighting.host && (
+						<Txt tone="muted">
+							{sweep.station === null
+								? t('discover.notFound')
+								: t('discover.finding', {
+										station: sweep.station,
+										last: LAST_STATION,
+									})}
+						</Txt>
+					)}
+					<Button
+						label={t('discover.find')}
+						name={t('discover.findNamed', { host: sighting.host })}
+						disabled={isBusy}
+						onPress={() => find(sighting)}
+					/>
+				</Card>
+			))}
+		</Screen>
+	);
+}
+
+export default function DiscoverScreen() {
+	const network = useConsoleState((state) => state.surroundings.network);
+	const [usualPort, setUsualPort] = useState<number | null>(null);
+	useEffect(() => void discoveryPort().then(setUsualPort), []);
+	const wifiAddress = network?.wifiAddress;
+	if (wifiAddress && usualPort)
+		return (
+			<Scanner
+				key={wifiAddress}
+				wifiAddress={wifiAddress}
+				usualPort={usualPort}
+			/>
+		);
+	return (
+		<Screen title={t('connections.discover')}>
+			{network && !wifiAddress && (
+				<EmptyState
+					icon="wifi-outline"
+					title={t('discover.noWifiTitle')}
+					text={t('discover.noWifiText')}
+				/>
+			)}
+		</Screen>
+	);
+}

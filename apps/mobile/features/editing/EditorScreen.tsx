@@ -1,0 +1,106 @@
+import { router, useNavigation } from 'expo-router';
+import {
+	usePreventRemove,
+	type NavigationAction,
+} from 'expo-router/react-navigation';
+import { useEffect, useState, type ReactNode } from 'react';
+import { t } from '#/i18n';
+import { saveRecords } from '#/states/vault';
+import { Button } from '#/ui/Button';
+import { Callout } from '#/ui/Callout';
+import { ConfirmDialog } from '#/ui/ConfirmDialog';
+import { Screen } from '#/ui/Screen';
+import type { EditorForm, Removal } from './useRecordForm';
+
+type Props = {
+	title: string;
+	form: EditorForm;
+	isSaved: boolean;
+	/** Must keep its identity. */
+	leave?: () => void;
+	ownScroll?: boolean;
+	removal?: Removal;
+	children: ReactNode;
+};
+
+/** A form on a screen of its own, which asks before typed text is lost. */
+export function EditorScreen({
+	title,
+	form,
+	isSaved,
+	leave = router.back,
+	ownScroll,
+	removal,
+	children,
+}: Props) {
+	const navigation = useNavigation();
+	const [held, setHeld] = useState<NavigationAction | null>(null);
+	const [stage, setStage] = useState<'editing' | 'removing' | 'removed'>(
+		'editing',
+	);
+	const isOver = isSaved || stage === 'removed';
+
+	usePreventRemove(form.isDirty && !isOver, ({ data }) => setHeld(data.action));
+	useEffect(() => {
+		if (isOver) leave();
+	}, [isOver, leave]);
+
+	return (
+		<Screen
+			isForm
+			title={title}
+			ownScroll={ownScroll}
+			actions={
+				removal && (
+					<Button
+						iconOnly
+						icon="trash-outline"
+						label={t('common.deleteNamed', { name: removal.name })}
+						onPress={() => setStage('removing')}
+					/>
+				)
+			}
+			footer={
+				<>
+					{form.error && <Callout tone="danger" text={form.error} />}
+					<Button
+						look="main"
+						label={t('common.save')}
+						busy={form.isSaving || isOver}
+						onPress={form.submit}
+					/>
+				</>
+			}
+		>
+			{children}
+			{held && (
+				<ConfirmDialog
+					title={t('discard.title')}
+					text={t('discard.text')}
+					action={t('discard.action')}
+					keep={t('discard.keep')}
+					onConfirm={async () => {
+						navigation.dispatch(held);
+						return null;
+					}}
+					onClose={() => setHeld(null)}
+				/>
+			)}
+			{stage === 'removing' && removal && (
+				<ConfirmDialog
+					title={t('common.deleteQuestion', { name: removal.name })}
+					text={removal.text}
+					action={removal.action}
+					onConfirm={async () => {
+						const reason = await saveRecords(removal.edit);
+						if (!reason) setStage('removed');
+						return reason;
+					}}
+					onClose={() =>
+						setStage((now) => (now === 'removing' ? 'editing' : now))
+					}
+				/>
+			)}
+		</Screen>
+	);
+}

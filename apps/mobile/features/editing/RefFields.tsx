@@ -1,0 +1,57 @@
+import {
+	describeRanges,
+	hasWidthChoice,
+	makeRef,
+	parseInteger,
+	type RegisterRef,
+	type RegisterType,
+} from '@plc/fatek';
+import { useWatch, type Control } from 'react-hook-form';
+import { TYPE_OPTIONS } from '#/features/plc/choices';
+import { t } from '#/i18n';
+import { FormChoice, FormText, FormToggle } from '#/ui/FormControls';
+import { Shares } from '#/ui/Layout';
+
+type RefForm = { type: RegisterType; address: string; is32: boolean };
+
+export const refForm = (ref?: RegisterRef | null): RefForm => ({
+	type: ref?.type ?? 'D',
+	address: String(ref?.address ?? ''),
+	is32: ref?.is32 ?? false,
+});
+
+/** The address stays as typed, for the schema to judge. */
+export function typedRef({ type, address, is32 }: RefForm) {
+	const parsed = parseInteger(address, 0, Infinity);
+	return { ...makeRef(type, parsed.ok ? parsed.value : 0, is32), address };
+}
+
+export function RefFields<Form extends RefForm>(props: {
+	control: Control<Form>;
+}) {
+	// A form's control is invariant in its fields, though only these three are touched.
+	const control = props.control as unknown as Control<RefForm>;
+	const type = useWatch({ control, name: 'type' });
+	return (
+		<>
+			<Shares>
+				<FormChoice
+					control={control}
+					name="type"
+					label={t('value.type')}
+					options={TYPE_OPTIONS}
+				/>
+				<FormText
+					control={control}
+					name="address"
+					label={t('value.address')}
+					keypad="digits"
+					hint={describeRanges(type)}
+				/>
+			</Shares>
+			{hasWidthChoice(type) && (
+				<FormToggle control={control} name="is32" label={t('value.wide')} />
+			)}
+		</>
+	);
+}

@@ -1,0 +1,75 @@
+import type { Result } from '@plc/fatek';
+import type { Edited, FieldProblem, Records } from '@plc/records';
+import { useState } from 'react';
+import {
+	useForm,
+	type DefaultValues,
+	type FieldErrors,
+	type FieldValues,
+} from 'react-hook-form';
+import { useSingleFlight } from '#/hooks/useSingleFlight';
+import { problemText } from '#/i18n/problem-text';
+
+type Options<Form, T> = {
+	initial: Form;
+	/** Applies the record's own schema, so that a form has no rules of its own. */
+	check(form: Form): Result<T, Record<string, FieldProblem>>;
+	/** Gives the reason if it could not be saved. */
+	save(record: T): Promise<string | null> | null;
+	onSaved(): void;
+};
+
+export type EditorForm = {
+	submit(): void;
+	isSaving: boolean;
+	isDirty: boolean;
+	error: string | null;
+};
+
+export type Removal = {
+	name: string;
+	text: string;
+	action: string;
+	edit(records: Records): Edited;
+};
+
+export function useRecordForm<Form extends FieldValues, T extends FieldValues>({
+	initial,
+	check,
+	save,
+	onSaved,
+}: Options<Form, T>) {
+	const [error, setError] = useState<string | null>(null);
+	const form = useForm<Form, unknown, T>({
+		defaultValues: initial as DefaultValues<Form>,
+		resolver(values) {
+			const checked = check(values);
+			if (checked.ok) return { values: checked.value, errors: {} };
+			const errors = Object.entries(checked.error).map(([field, problem]) => [
+				field === 'ref' ? 'address' : field,
+				{ type: problem.code, message: problemText(problem) },
+			]);
+			return {
+				values: {},
+				errors: Object.fromEntries(errors) as FieldErrors<Form>,
+			};
+		},
+	});
+	const [submit, isSaving] = useSingleFlight(() =>
+		form.handleSubmit(async (record) => {
+			const reason = await save(record);
+			setError(reason);
+			if (!reason) onSaved();
+		})(),
+	);
+	const { control, watch, setValue } = form;
+	return {
+		control,
+		watch,
+		setValue,
+		submit,
+		isSaving,
+		error,
+		isDirty: form.formState.isDirty,
+	};
+}

@@ -1,0 +1,154 @@
+import { HISTORY_KINDS, type History, type HistoryEntry } from '@plc/records';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, useState } from 'react';
+import { t } from '#/i18n';
+import { getVault, reasonFor } from '#/states/vault';
+import { Button } from '#/ui/Button';
+import { Callout } from '#/ui/Callout';
+import { Choice } from '#/ui/Choice';
+import { ConfirmDialog } from '#/ui/ConfirmDialog';
+import { EmptyState } from '#/ui/EmptyState';
+import { Shares } from '#/ui/Layout';
+import { LongList } from '#/ui/LongList';
+import { Screen } from '#/ui/Screen';
+import { Toggle } from '#/ui/Toggle';
+import { Txt } from '#/ui/Txt';
+import { HistoryCard } from './HistoryCard';
+
+const renderEntry = (entry: HistoryEntry) => <HistoryCard entry={entry} />;
+
+/** Loaded only while on screen: 10,000 entries are too many for the store. */
+function useHistory(): History | null {
+	const [history, setHistory] = useState<History | null>(null);
+	useFocusEffect(
+		useCallback(() => {
+			const load = () => void getVault().loadHistory().then(setHistory);
+			load();
+			return getVault().subscribe((change) => change.history && load());
+		}, []),
+	);
+	return history;
+}
+
+function Entries({ history: { entries, unreadable } }: { history: History }) {
+	const [profile, setProfile] = useState('');
+	const [kind, setKind] = useState('');
+	const [failuresOnly, setFailuresOnly] = useState(false);
+	const names = useMemo(
+		() =>
+			[...new Set([profile, ...entries.map((entry) => entry.profileName)])]
+				.filter(Boolean)
+				.sort(),
+		[entries, profile],
+	);
+	const shown = useMemo(
+		() =>
+			entries.filter(
+				(entry) =>
+					(!profile || entry.profileName === profile) &&
+					(!kind || entry.kind === kind) &&
+					!(failuresOnly && entry.ok),
+			),
+		[entries, profile, kind, failuresOnly],
+	);
+	const all = { value: '', label: t('common.all') };
+	const header = (
+		<>
+			{unreadable > 0 && (
+				<Callout tone="danger" text={t('history.unreadable', { unreadable })} />
+			)}
+			<Shares>
+				<Choice
+					label={t('link.profile')}
+					options={[
+						all,
+						...names.map((name) => ({ value: name, label: name })),
+					]}
+					value={profile}
+					onChange={setProfile}
+				/>
+				<Choice
+					label={t('common.kind')}
+					options={[
+						all,
+						...HISTORY_KINDS.map((value) => ({
+							value,
+							label: t(`history.kinds.${value}`),
+						})),
+					]}
+					value={kind}
+					onChange={setKind}
+				/>
+			</Shares>
+			<Toggle
+				label={t('history.failuresOnly')}
+				value={failuresOnly}
+				onChange={setFailuresOnly}
+			/>
+			<Txt kind="caption" tone="muted">
+				{t('history.shown', { shown: shown.length, total: entries.length })}
+			</Txt>
+		</>
+	);
+	return (
+		<LongList
+			items={shown}
+			keyOf={({ id }) => id}
+			render={renderEntry}
+			rowHeight={110}
+			leastColumn={Infinity}
+			header={header}
+			empty={
+				<EmptyState
+					icon="options-outline"
+					title={t('history.noMatchTitle')}
+					text={t('history.noMatchText')}
+				/>
+			}
+		/>
+	);
+}
+
+export default function HistoryScreen() {
+	const history = useHistory();
+	const [isClearing, setIsClearing] = useState(false);
+	const hasEntries =
+		!!history && history.entries.length + history.unreadable > 0;
+	return (
+		<Screen
+			isForm
+			ownScroll={hasEntries}
+			title={t('history.title')}
+			actions={
+				hasEntries && (
+					<Button
+						look="quiet"
+						label={t('history.clear')}
+						onPress={() => setIsClearing(true)}
+					/>
+				)
+			}
+		>
+			{hasEntries ? (
+				<Entries history={history} />
+			) : (
+				history && (
+					<EmptyState
+						icon="time-outline"
+						title={t('history.emptyTitle')}
+						text={t('history.emptyText')}
+					/>
+				)
+			)}
+			{isClearing && (
+				<ConfirmDialog
+					title={t('history.clearTitle')}
+					text={t('history.clearText')}
+					action={t('history.clearAction')}
+					onConfirm={() => getVault().clearHistory().then(reasonFor)}
+					onClose={() => setIsClearing(false)}
+				/>
+			)}
+		</Screen>
+	);
+}

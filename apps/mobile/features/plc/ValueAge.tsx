@@ -1,0 +1,28 @@
+import { t } from '#/i18n';
+import { ageText, roundAge } from '#/i18n/value-text';
+import { useConsoleState } from '#/states/selectors';
+import { Badge } from '#/ui/Badge';
+import { Txt } from '#/ui/Txt';
+
+type Props = { feed: string; valueKey: string; isStale: boolean };
+
+/** Apart from its value, so that time passing redraws only this. */
+export function ValueAge({ feed, valueKey, isStale }: Props) {
+	const seconds = useConsoleState(({ feeds, surroundings: { now } }) =>
+		roundAge(now - (feeds[feed]?.readAt[valueKey] ?? now)),
+	);
+	const age = ageText(seconds);
+	if (!isStale)
+		return (
+			<Txt kind="caption" tone="muted">
+				{age}
+			</Txt>
+		);
+	return (
+		<Badge
+			icon="time"
+			tone="warning"
+			text={seconds ? t('value.staleAged', { age }) : t('value.stale')}
+		/>
+	);
+}

@@ -1,0 +1,110 @@
+import { refKey, refLabel, type RegisterRef } from '@plc/fatek';
+import type { ReactNode } from 'react';
+import { t } from '#/i18n';
+import { failureTitle } from '#/i18n/failure-text';
+import { refText } from '#/i18n/value-text';
+import type { FeedId } from '#/states/feed-group';
+import { useReading } from '#/states/feed-hooks';
+import { Badge } from '#/ui/Badge';
+import { Card } from '#/ui/Card';
+import type { GlyphName } from '#/ui/Glyph';
+import { Column, Row } from '#/ui/Layout';
+import { Txt } from '#/ui/Txt';
+import { ValueAge } from './ValueAge';
+
+const LONGEST_LARGE_VALUE = 12;
+
+type Props = {
+	/** In place of a feed, why there is none. */
+	from: { feed: FeedId<number> } | { missing: string };
+	register: RegisterRef;
+	show(raw: number): string;
+	label?: string;
+	note?: string;
+	showsAge?: boolean;
+	ornament?: GlyphName;
+	onPress?: () => void;
+	controls?: ReactNode;
+};
+
+/** One address's value: not read yet, live, stale or failed. */
+export function ValueCard({
+	from,
+	register,
+	show,
+	label,
+	note,
+	showsAge,
+	ornament,
+	onPress,
+	controls,
+}: Props) {
+	const feed = 'feed' in from ? from.feed : '';
+	const valueKey = refKey(register);
+	const reading = useReading<number>(feed, valueKey);
+	const error =
+		'missing' in from
+			? from.missing
+			: reading?.state === 'failed' && failureTitle(reading.failure);
+	const known =
+		reading && reading.state !== 'failed' ? show(reading.value) : null;
+	const value = error ? t('value.none') : known;
+	const isStale = reading?.state === 'stale';
+	const name = [
+		error,
+		isStale && t('value.stale'),
+		label,
+		refLabel(register),
+		value ?? t('value.unread'),
+	]
+		.filter(Boolean)
+		.join(', ');
+
+	const content = (
+		<>
+			{!!label && (
+				<Txt kind="action" tone="strong">
+					{label}
+				</Txt>
+			)}
+			<Row wrap spread>
+				<Txt kind="code" tone="address">
+					{refText(register)}
+				</Txt>
+				<Txt
+					kind={value && value.length > LONGEST_LARGE_VALUE ? 'code' : 'value'}
+					tone="strong"
+				>
+					{value ?? t('value.waiting')}
+				</Txt>
+			</Row>
+			{!!note && (
+				<Txt kind="caption" tone="muted">
+					{note}
+				</Txt>
+			)}
+			{error ? (
+				<Badge icon="alert-circle" tone="danger" text={error} />
+			) : (
+				known !== null &&
+				(showsAge || isStale) && (
+					<ValueAge feed={feed} valueKey={valueKey} isStale={isStale} />
+				)
+			)}
+		</>
+	);
+	if (!controls)
+		return (
+			<Card name={name} ornament={ornament} onPress={onPress}>
+				{content}
+			</Card>
+		);
+	return (
+		<Card ornament={ornament}>
+			<Column accessible role="group" aria-label={name} gap={2}>
+				{content}
+			</Column>
+			{controls}
+		</Card>
+	);
+}

@@ -1,0 +1,61 @@
+import type { ValueFormat } from '@plc/fatek';
+import type { Change, ChangeRecord, FixedTarget, Target } from '@plc/link';
+import { useEffect, useRef, useState } from 'react';
+import { useSingleFlight } from '#/hooks/useSingleFlight';
+import { t } from '#/i18n';
+import { outcomeWording, type OutcomeWording } from '#/i18n/change-text';
+import { failureWording, type Wording } from '#/i18n/failure-text';
+import { haptics } from '#/services/haptics';
+import { link } from '#/states/link';
+import { notify } from '#/states/notify';
+import { useLapse, useStation } from '#/states/selectors';
+
+/** Why this PLC's controls are disabled, if they are. */
+export function useLinkBlock(
+	target: Target & { readOnly: boolean },
+	isChange = true,
+): Wording | null {
+	const isOffline = useStation(target, 'state') === 'offline';
+	const isDisconnected = useStation(target, 'disconnected');
+	if (isChange && target.readOnly) return failureWording({ code: 'readOnly' });
+	if (isDisconnected) return failureWording({ code: 'disconnected' });
+	return isOffline
+		? { title: t('link.isOffline'), text: t('link.offlineNext') }
+		: null;
+}
+
+/** As `useLinkBlock`, for a sheet whose target was fixed when it opened. */
+export function useSheetBlock(
+	target: FixedTarget,
+	isChange = true,
+): Wording | null {
+	const lapse = useLapse(target);
+	const block = useLinkBlock(target, isChange);
+	return lapse ? failureWording(lapse) : block;
+}
+
+export const notifyOutcome = (record: ChangeRecord, format?: ValueFormat) =>
+	notify(outcomeWording(record, format));
+
+/** Sends a sheet's change. A confirmed one closes the sheet; any other outcome stays in it. */
+export function useChange(target: FixedTarget, onConfirmed: () => void) {
+	const [outcome, setOutcome] = useState<OutcomeWording | null>(null);
+	const isOpen = useRef(true);
+	useEffect(() => {
+		isOpen.current = true;
+		return () => void (isOpen.current = false);
+	}, []);
+
+	const [send, isSending] = useSingleFlight(
+		async (change: Change, format?: ValueFormat) => {
+			const record = await link.change(target, change);
+			if (isOpen.current && record.outcome !== 'confirmed') {
+				haptics.failure();
+				return setOutcome(outcomeWording(record, format));
+			}
+			notifyOutcome(record, format);
+			if (isOpen.current) onConfirmed();
+		},
+	);
+	return { send, isSending, outcome, forgetOutcome: () => setOutcome(null) };
+}

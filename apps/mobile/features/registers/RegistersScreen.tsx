@@ -1,0 +1,167 @@
+import {
+	hasWidthChoice,
+	refKey,
+	widthOf,
+	type RegisterRef,
+	type ValueFormat,
+} from '@plc/fatek';
+import { isLinkFault, type FixedTarget } from '@plc/link';
+import type { Profile } from '@plc/records';
+import { useCallback, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { FORMAT_OPTIONS, TYPE_OPTIONS } from '#/features/plc/choices';
+import { NoProfile } from '#/features/plc/NoProfile';
+import { TargetBar } from '#/features/plc/TargetBar';
+import { ValueCard } from '#/features/plc/ValueCard';
+import { t } from '#/i18n';
+import { failureWording } from '#/i18n/failure-text';
+import { valueText } from '#/i18n/value-text';
+import { link } from '#/states/link';
+import { usePreference, useProfileFor } from '#/states/selectors';
+import { Button } from '#/ui/Button';
+import { Callout } from '#/ui/Callout';
+import { Choice } from '#/ui/Choice';
+import { Shares } from '#/ui/Layout';
+import { LongList } from '#/ui/LongList';
+import { Screen } from '#/ui/Screen';
+import { TextField } from '#/ui/TextField';
+import { Toggle } from '#/ui/Toggle';
+import { Txt } from '#/ui/Txt';
+import { useRegisterRead, type ReadQuery } from './useRegisterRead';
+import { WriteSheet } from './WriteSheet';
+
+function Registers({ profile }: { profile: Profile }) {
+	const [query, setQuery] = useState<ReadQuery>({
+		type: 'D',
+		start: '0',
+		count: '8',
+		is32: false,
+	});
+	const defaultFormat = usePreference('defaultFormat');
+	const [chosenFormat, setFormat] = useState<ValueFormat | null>(null);
+	const format = chosenFormat ?? defaultFormat;
+	const { read, isReading, errors, feed, refs, failure } =
+		useRegisterRead(profile);
+	const [opened, setOpened] = useState<{
+		register: RegisterRef;
+		target: FixedTarget;
+	} | null>(null);
+
+	const edit =
+		<Key extends keyof ReadQuery>(key: Key) =>
+		(value: ReadQuery[Key]) =>
+			setQuery((old) => ({ ...old, [key]: value }));
+	const submit = () => {
+		Keyboard.dismiss();
+		void read(query);
+	};
+	const render = useCallback(
+		(register: RegisterRef) => (
+			<ValueCard
+				from={{ feed }}
+				register={register}
+				show={(raw) => valueText(raw, register, format)}
+				onPress={() => {
+					const target = link.fixTarget(null);
+					if (target) setOpened({ register, target });
+				}}
+			/>
+		),
+		[feed, format],
+	);
+
+	const header = (
+		<>
+			<Shares>
+				<Choice
+					label={t('value.type')}
+					options={TYPE_OPTIONS}
+					value={query.type}
+					onChange={edit('type')}
+				/>
+				<Choice
+					label={t('value.format')}
+					options={FORMAT_OPTIONS}
+					value={format}
+					onChange={setFormat}
+				/>
+			</Shares>
+			<Shares>
+				<TextField
+					label={t('registers.start')}
+					keypad="digits"
+					value={query.start}
+					error={errors.start}
+					onChange={edit('start')}
+					onSubmit={submit}
+				/>
+				<TextField
+					label={t('registers.count')}
+					keypad="digits"
+					value={query.count}
+					error={errors.count}
+					onChange={edit('count')}
+					onSubmit={submit}
+				/>
+			</Shares>
+			{hasWidthChoice(query.type) && (
+				<Toggle
+					label={t('value.wide')}
+					value={query.is32}
+					onChange={edit('is32')}
+				/>
+			)}
+			{failure && !isLinkFault(failure) && (
+				<Callout tone="danger" {...failureWording(failure)} />
+			)}
+			{refs.length === 0 && <Txt tone="muted">{t('registers.hint')}</Txt>}
+			{format === 'FLOAT' && refs.some((ref) => widthOf(ref) === 16) && (
+				<Txt tone="muted">{t('registers.floatHint')}</Txt>
+			)}
+		</>
+	);
+
+	return (
+		<Screen
+			isRoot
+			ownScroll
+			title={t('tabs.registers')}
+			pinned={<TargetBar target={profile} />}
+			footer={
+				<Button
+					look="main"
+					icon="download-outline"
+					label={t('registers.read')}
+					busy={isReading}
+					onPress={submit}
+				/>
+			}
+		>
+			<LongList
+				items={refs}
+				keyOf={refKey}
+				render={render}
+				rowHeight={52}
+				gap={4}
+				header={header}
+			/>
+			{opened && (
+				<WriteSheet
+					canWatch
+					{...opened}
+					format={format}
+					onClose={() => setOpened(null)}
+				/>
+			)}
+		</Screen>
+	);
+}
+
+export default function RegistersScreen() {
+	const profile = useProfileFor(null);
+	return profile ? (
+		<Registers profile={profile} />
+	) : (
+		<NoProfile title={t('tabs.registers')} />
+	);
+}

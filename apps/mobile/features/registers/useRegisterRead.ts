@@ -1,0 +1,86 @@
+import {
+	makeRef,
+	parseInteger,
+	refLabel,
+	refsFrom,
+	type RegisterRef,
+	type RegisterType,
+} from '@plc/fatek';
+import { plcKey, ValueSource, type Failure, type Target } from '@plc/link';
+import { useState } from 'react';
+import { useSingleFlight } from '#/hooks/useSingleFlight';
+import { t } from '#/i18n';
+import { problemText } from '#/i18n/problem-text';
+import { withWidth } from '#/i18n/value-text';
+import { haptics } from '#/services/haptics';
+import { useFeedGroup } from '#/states/feed-hooks';
+
+const MOST_VALUES = 64;
+
+export type ReadQuery = {
+	type: RegisterType;
+	start: string;
+	count: string;
+	is32: boolean;
+};
+export type ReadErrors = { start?: string; count?: string };
+
+function checkQuery(query: ReadQuery): {
+	refs: RegisterRef[];
+	errors: ReadErrors;
+} {
+	const start = parseInteger(query.start, -Infinity, Infinity);
+	const count = parseInteger(query.count, 1, MOST_VALUES);
+	const from = (length: number) =>
+		start.ok
+			? refsFrom(makeRef(query.type, start.value, query.is32), length)
+			: start;
+	const first = from(1);
+	const all = count.ok ? from(first.ok ? count.value : 0) : count;
+	const errors = {
+		start: first.ok ? undefined : problemText(first.error),
+		count:
+			all.ok || (count.ok && !first.ok) ? undefined : problemText(all.error),
+	};
+	return { refs: first.ok && all.ok ? all.value : [], errors };
+}
+
+/** The table of the last Read, which belongs to the PLC that gave it. */
+export function useRegisterRead(target: Target) {
+	const feeds = useFeedGroup<number>();
+	const [errors, setErrors] = useState<ReadErrors>({});
+	const [table, setTable] = useState<{
+		plc: string;
+		refs: RegisterRef[];
+		failure: Failure | null;
+	} | null>(null);
+
+	const [read, isReading] = useSingleFlight(async (query: ReadQuery) => {
+		const { refs, errors } = checkQuery(query);
+		setErrors(errors);
+		const [first, ...rest] = refs;
+		if (!first) return;
+		const plc = plcKey(target);
+		// An earlier read's values must not pass for this one's.
+		feeds.clear();
+		feeds.follow([{ target, source: new ValueSource(refs) }], null);
+		setTable({ plc, refs, failure: null });
+		const range = [first, ...rest.slice(-1)].map(refLabel).join('–');
+		const [failure] = await feeds.refresh(
+			withWidth(t('registers.summary', { range }), first),
+		);
+		if (!failure) return;
+		haptics.failure();
+		setTable({ plc, refs, failure });
+	});
+
+	const shown = table?.plc === plcKey(target) ? table : null;
+	return {
+		read,
+		isReading,
+		errors,
+		feed: feeds.idFor(target),
+		refs: shown?.refs ?? [],
+		failure: shown?.failure,
+	};
+}

@@ -1,0 +1,35 @@
+import {
+	formatFor,
+	formatValue,
+	parseValue,
+	type ValueFormat,
+	type WordWidth,
+} from '@plc/fatek';
+import { useState } from 'react';
+import { problemText } from '#/i18n/problem-text';
+
+/** A value being typed in one notation. Switching notation converts it. */
+export function useTypedValue(width: WordWidth, firstFormat: ValueFormat) {
+	const [text, setText] = useState('');
+	const [format, setFormat] = useState(formatFor(width, firstFormat));
+	const [isTried, setIsTried] = useState(false);
+	const parsed = parseValue(text, width, format);
+	return {
+		text,
+		setText,
+		format,
+		error:
+			!parsed.ok && (isTried || /\w/.test(text))
+				? problemText(parsed.error)
+				: undefined,
+		switchTo(next: ValueFormat) {
+			if (parsed.ok) setText(formatValue(parsed.value, width, next));
+			setFormat(next);
+		},
+		/** The raw value, or null with the reason now on show. */
+		take(): number | null {
+			setIsTried(true);
+			return parsed.ok ? parsed.value : null;
+		},
+	};
+}

@@ -1,0 +1,101 @@
+import { previewImport, type ImportMode } from '@plc/records';
+import { useMemo, useState } from 'react';
+import { useSingleFlight } from '#/hooks/useSingleFlight';
+import { t } from '#/i18n';
+import { problemText } from '#/i18n/problem-text';
+import { addressText } from '#/i18n/value-text';
+import { notify } from '#/states/notify';
+import { Button } from '#/ui/Button';
+import { Callout } from '#/ui/Callout';
+import { Card } from '#/ui/Card';
+import { Shares } from '#/ui/Layout';
+import { Sheet } from '#/ui/Sheet';
+import { Txt } from '#/ui/Txt';
+import { importBackup, type PendingImport } from './backup-actions';
+
+function Preview({
+	title,
+	preview,
+}: {
+	title: string;
+	preview: ReturnType<typeof previewImport>;
+}) {
+	if (!preview.ok)
+		return (
+			<Callout tone="danger" title={title} text={problemText(preview.error)} />
+		);
+	const { records, history, addressChanges, deactivated } = preview.value;
+	return (
+		<Card>
+			<Txt kind="action" tone="accent">
+				{title}
+			</Txt>
+			<Txt>{t('backup.records', records)}</Txt>
+			<Txt>{t('backup.history', history)}</Txt>
+			{addressChanges.map(({ from, to }) => (
+				<Txt key={from.id} tone="warning">
+					{t('backup.addressChange', {
+						name: from.name,
+						from: addressText(from),
+						to: addressText(to),
+					})}
+				</Txt>
+			))}
+			{deactivated && (
+				<Txt tone="warning">
+					{t('backup.deactivated', { name: deactivated.name })}
+				</Txt>
+			)}
+		</Card>
+	);
+}
+
+export function ImportSheet({
+	own,
+	file,
+	onClose,
+}: PendingImport & { onClose(): void }) {
+	const merged = useMemo(() => previewImport(own, file, 'merge'), [own, file]);
+	const replaced = useMemo(
+		() => previewImport(own, file, 'replace'),
+		[own, file],
+	);
+	const [error, setError] = useState<string | null>(null);
+	const [apply, isBusy] = useSingleFlight(async (mode: ImportMode) => {
+		const reason = await importBackup(file, mode);
+		if (reason) return setError(reason);
+		notify({ tone: 'ok', title: t('backup.imported') });
+		onClose();
+	});
+	return (
+		<Sheet
+			title={t('backup.previewTitle')}
+			onClose={onClose}
+			footer={
+				<>
+					{error && (
+						<Callout tone="danger" title={t('backup.refused')} text={error} />
+					)}
+					<Shares>
+						<Button
+							look="danger"
+							label={t('backup.replace')}
+							disabled={!replaced.ok || isBusy}
+							onPress={() => apply('replace')}
+						/>
+						<Button
+							look="main"
+							label={t('backup.merge')}
+							disabled={!merged.ok || isBusy}
+							onPress={() => apply('merge')}
+						/>
+					</Shares>
+					<Button label={t('common.cancel')} busy={isBusy} onPress={onClose} />
+				</>
+			}
+		>
+			<Preview title={t('backup.ifMerge')} preview={merged} />
+			<Preview title={t('backup.ifReplace')} preview={replaced} />
+		</Sheet>
+	);
+}

@@ -1,0 +1,145 @@
+import {
+	checkRecord,
+	LIMITS,
+	preferencesSchema,
+	setPreferences,
+	type Preferences,
+} from '@plc/records';
+import { useState } from 'react';
+import { EditorSheet } from '#/features/editing/EditorSheet';
+import { useRecordForm } from '#/features/editing/useRecordForm';
+import { FORMAT_OPTIONS } from '#/features/plc/choices';
+import { SafetyPoints } from '#/features/shell/SafetyNotice';
+import { useSingleFlight } from '#/hooks/useSingleFlight';
+import { t } from '#/i18n';
+import { rangeText } from '#/i18n/problem-text';
+import { useCollection } from '#/states/selectors';
+import { savePreferences, saveRecords } from '#/states/vault';
+import { Button } from '#/ui/Button';
+import { Callout } from '#/ui/Callout';
+import { Choice } from '#/ui/Choice';
+import { FormText } from '#/ui/FormControls';
+import { Heading } from '#/ui/Heading';
+import { OpenRow } from '#/ui/OpenRow';
+import { Screen } from '#/ui/Screen';
+import { Sheet } from '#/ui/Sheet';
+import { Toggle } from '#/ui/Toggle';
+import { exportBackup, pickBackup } from './backup-actions';
+import { ImportSheet } from './ImportSheet';
+
+function RetentionEditor({
+	preferences,
+	onClose,
+}: {
+	preferences: Preferences;
+	onClose(): void;
+}) {
+	const form = useRecordForm({
+		initial: { historyMax: String(preferences.historyMax) },
+		check: (typed) =>
+			checkRecord(preferencesSchema, { ...preferences, ...typed }),
+		save: ({ historyMax }) =>
+			saveRecords((records) => setPreferences(records, { historyMax })),
+		onSaved: onClose,
+	});
+	return (
+		<EditorSheet title={t('settings.retention')} form={form} onClose={onClose}>
+			<FormText
+				control={form.control}
+				name="historyMax"
+				label={t('settings.entries')}
+				hint={t('settings.entriesHint', {
+					range: rangeText(LIMITS.historyMax),
+				})}
+				keypad="digits"
+			/>
+		</EditorSheet>
+	);
+}
+
+export default function SettingsScreen() {
+	const preferences = useCollection('preferences');
+	const [sheet, setSheet] = useState<'retention' | 'safety' | null>(null);
+	const [picked, setPicked] = useState<Awaited<
+		ReturnType<typeof pickBackup>
+	> | null>(null);
+	const [pick] = useSingleFlight(async () => {
+		setPicked(null);
+		setPicked(await pickBackup());
+	});
+	const [share, isSharing] = useSingleFlight(exportBackup);
+	const close = () => setSheet(null);
+
+	return (
+		<Screen
+			isForm
+			title={t('settings.title')}
+			footer={
+				picked?.ok === false && (
+					<Callout
+						tone="danger"
+						title={t('backup.refused')}
+						text={picked.error}
+					/>
+				)
+			}
+		>
+			<Heading text={t('settings.values')} />
+			<Choice
+				label={t('settings.defaultFormat')}
+				options={FORMAT_OPTIONS}
+				value={preferences.defaultFormat}
+				onChange={(defaultFormat) => savePreferences({ defaultFormat })}
+			/>
+			<Toggle
+				label={t('settings.confirm')}
+				hint={t('settings.confirmHint')}
+				value={preferences.confirmWrites}
+				onChange={(confirmWrites) => savePreferences({ confirmWrites })}
+			/>
+			<OpenRow
+				icon="shield-checkmark-outline"
+				title={t('safety.title')}
+				detail={t('settings.safetyDetail')}
+				onPress={() => setSheet('safety')}
+			/>
+			<Heading text={t('settings.data')} />
+			<OpenRow
+				icon="time-outline"
+				title={t('settings.retention')}
+				detail={t('settings.retentionDetail', { max: preferences.historyMax })}
+				onPress={() => setSheet('retention')}
+			/>
+			<OpenRow
+				icon="share-outline"
+				title={t('backup.export')}
+				name={t('backup.export')}
+				detail={t('backup.exportDetail')}
+				disabled={isSharing}
+				onPress={share}
+			/>
+			<OpenRow
+				icon="download-outline"
+				title={t('backup.import')}
+				name={t('backup.import')}
+				detail={t('backup.importDetail')}
+				onPress={pick}
+			/>
+			{sheet === 'retention' && (
+				<RetentionEditor preferences={preferences} onClose={close} />
+			)}
+			{sheet === 'safety' && (
+				<Sheet
+					title={t('safety.title')}
+					onClose={close}
+					footer={<Button label={t('common.close')} onPress={close} />}
+				>
+					<SafetyPoints />
+				</Sheet>
+			)}
+			{picked?.ok && picked.value && (
+				<ImportSheet {...picked.value} onClose={() => setPicked(null)} />
+			)}
+		</Screen>
+	);
+}

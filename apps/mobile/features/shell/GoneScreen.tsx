@@ -1,0 +1,23 @@
+import { router } from 'expo-router';
+import { t } from '#/i18n';
+import { Button } from '#/ui/Button';
+import { EmptyState } from '#/ui/EmptyState';
+import { Screen } from '#/ui/Screen';
+
+export default function GoneScreen() {
+	return (
+		<Screen title={t('common.goneTitle')}>
+			<EmptyState
+				icon="help-circle-outline"
+				title={t('common.goneTitle')}
+				text={t('common.goneText')}
+			>
+				<Button
+					look="main"
+					label={t('common.goHome')}
+					onPress={() => router.navigate('/')}
+				/>
+			</EmptyState>
+		</Screen>
+	);
+}

@@ -1,0 +1,113 @@
+import type { RecordProblem } from '@plc/records';
+import { useFonts } from 'expo-font';
+import { Slot, type ErrorBoundaryProps } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { Provider } from 'react-redux';
+import { t } from '#/i18n';
+import { problemText } from '#/i18n/problem-text';
+import { bestEffort } from '#/services/best-effort';
+import { stopBatch } from '#/states/batch-control';
+import { usePreference } from '#/states/selectors';
+import { followSurroundings, loadRecords } from '#/states/startup';
+import { store } from '#/states/store';
+import { fontAssets } from '#/styles/fonts';
+import { palettes } from '#/styles/palette';
+import { SchemeContext } from '#/styles/theme';
+import { Button } from '#/ui/Button';
+import { EmptyState } from '#/ui/EmptyState';
+import { FirstLaunch } from './SafetyNotice';
+
+void bestEffort(SplashScreen.preventAutoHideAsync());
+
+function Themed({ children }: { children: ReactNode }) {
+	const scheme = useColorScheme() === 'light' ? 'light' : 'dark';
+	const backgroundColor = palettes[scheme].page;
+	useEffect(
+		() => void bestEffort(setBackgroundColorAsync(backgroundColor)),
+		[backgroundColor],
+	);
+	return (
+		<SchemeContext value={scheme}>
+			<StatusBar style="auto" />
+			<GestureHandlerRootView style={{ flex: 1, backgroundColor }}>
+				{children}
+			</GestureHandlerRootView>
+		</SchemeContext>
+	);
+}
+
+function Trouble({
+	title,
+	text,
+	onRetry,
+}: {
+	title: string;
+	text: string;
+	onRetry(): void;
+}) {
+	return (
+		<EmptyState icon="alert-circle-outline" title={title} text={text}>
+			<Button look="main" label={t('common.tryAgain')} onPress={onRetry} />
+		</EmptyState>
+	);
+}
+
+function Gate() {
+	const [hasFonts, fontError] = useFonts(fontAssets);
+	const [problem, setProblem] = useState<RecordProblem | null>();
+	const load = () => void loadRecords().then(setProblem);
+	const isAcknowledged = usePreference('safetyAck');
+	const isReady = (hasFonts || !!fontError) && problem !== undefined;
+
+	useEffect(load, []);
+	useEffect(followSurroundings, []);
+	useEffect(() => {
+		if (isReady) SplashScreen.hide();
+	}, [isReady]);
+
+	if (!isReady) return null;
+	if (problem)
+		return (
+			<Trouble
+				title={t('trouble.storageTitle')}
+				text={problemText(problem)}
+				onRetry={load}
+			/>
+		);
+	return isAcknowledged ? <Slot /> : <FirstLaunch />;
+}
+
+export default function RootLayout() {
+	return (
+		<Provider store={store}>
+			<Themed>
+				<KeyboardProvider>
+					<Gate />
+				</KeyboardProvider>
+			</Themed>
+		</Provider>
+	);
+}
+
+export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
+	useEffect(() => {
+		// The bar with "Stop batch" has gone with the screens.
+		stopBatch();
+		SplashScreen.hide();
+	}, []);
+	return (
+		<Themed>
+			<Trouble
+				title={t('trouble.crashTitle')}
+				text={t('trouble.crashText', { message: error.message })}
+				onRetry={retry}
+			/>
+		</Themed>
+	);
+}

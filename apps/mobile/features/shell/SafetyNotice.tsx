@@ -1,0 +1,51 @@
+import { setPreferences } from '@plc/records';
+import { useState } from 'react';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSingleFlight } from '#/hooks/useSingleFlight';
+import { t } from '#/i18n';
+import { saveRecords } from '#/states/vault';
+import { Button } from '#/ui/Button';
+import { Callout } from '#/ui/Callout';
+import { Screen } from '#/ui/Screen';
+
+export function SafetyPoints() {
+	return (['moves', 'check', 'stop'] as const).map((point) => (
+		<Callout
+			key={point}
+			tone="soft"
+			title={t(`safety.${point}Title`)}
+			text={t(`safety.${point}`)}
+		/>
+	));
+}
+
+export function FirstLaunch() {
+	const [error, setError] = useState<string | null>(null);
+	const [accept, isSaving] = useSingleFlight(async () =>
+		setError(
+			await saveRecords((records) =>
+				setPreferences(records, { safetyAck: true }),
+			),
+		),
+	);
+	return (
+		<SafeAreaView edges={['bottom']} style={{ flex: 1 }}>
+			<Screen
+				isRoot
+				isForm
+				title={t('safety.title')}
+				footer={
+					<Button
+						look="main"
+						label={t('safety.accept')}
+						busy={isSaving}
+						onPress={accept}
+					/>
+				}
+			>
+				{error && <Callout tone="danger" text={error} />}
+				<SafetyPoints />
+			</Screen>
+		</SafeAreaView>
+	);
+}

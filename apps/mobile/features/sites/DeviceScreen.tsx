@@ -1,0 +1,148 @@
+import {
+	checkRecord,
+	deleteDevice,
+	DEVICE_KINDS,
+	deviceSchema,
+	findById,
+	saveDevice,
+} from '@plc/records';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { EditorScreen } from '#/features/editing/EditorScreen';
+import { RefFields, refForm, typedRef } from '#/features/editing/RefFields';
+import { useRecordForm } from '#/features/editing/useRecordForm';
+import { profileOptions } from '#/features/plc/profile-text';
+import { t } from '#/i18n';
+import { newId } from '#/services/ids';
+import { useCollection, useProfileFor } from '#/states/selectors';
+import { saveRecords } from '#/states/vault';
+import { FormChoice, FormText, FormToggle } from '#/ui/FormControls';
+import { Shares } from '#/ui/Layout';
+import { Txt } from '#/ui/Txt';
+
+export default function DeviceScreen() {
+	const params = useLocalSearchParams<{ id?: string; zoneId: string }>();
+	const old = findById(useCollection('devices'), params.id ?? null);
+	const profiles = useCollection('profiles');
+	const presets = useCollection('presets');
+	const active = useProfileFor(null);
+	const [id] = useState(() => old?.id ?? newId());
+	const [isSaved, setIsSaved] = useState(false);
+	const profileId = old?.profileId ?? active?.id ?? '';
+
+	const form = useRecordForm({
+		initial: {
+			...refForm(old?.ref),
+			name: old?.name ?? '',
+			kind: old?.kind ?? 'sensor',
+			profileId,
+			presetId: old?.presetId ?? '',
+			scale: String(old?.scale ?? 1),
+			offset: String(old?.offset ?? 0),
+			unit: old?.unit ?? '',
+			decimals: String(old?.decimals ?? 0),
+			signed: old?.signed ?? true,
+		},
+		check: (typed) =>
+			checkRecord(deviceSchema, {
+				...typed,
+				id,
+				zoneId: params.zoneId,
+				ref: typedRef(typed),
+			}),
+		save: (device) => saveRecords((records) => saveDevice(records, device)),
+		onSaved: () => setIsSaved(true),
+	});
+	const { control } = form;
+	const kind = form.watch('kind');
+
+	return (
+		<EditorScreen
+			title={t(old ? 'devices.editTitle' : 'devices.create')}
+			form={form}
+			isSaved={isSaved}
+			removal={
+				old && {
+					name: old.name,
+					text: t('devices.deleteText'),
+					action: t('devices.deleteAction'),
+					edit: (records) => deleteDevice(records, id),
+				}
+			}
+		>
+			<FormText control={control} name="name" label={t('common.name')} />
+			<Shares>
+				<FormChoice
+					control={control}
+					name="kind"
+					label={t('common.kind')}
+					options={DEVICE_KINDS.map((value) => ({
+						value,
+						label: t(`devices.kinds.${value}`),
+					}))}
+				/>
+				<FormChoice
+					control={control}
+					name="profileId"
+					label={t('link.profile')}
+					options={profileOptions(profiles, profileId, t('devices.choose'))}
+				/>
+			</Shares>
+			{kind === 'action' ? (
+				<FormChoice
+					control={control}
+					name="presetId"
+					label={t('devices.batch')}
+					options={[
+						{ value: '', label: t('devices.choose') },
+						...presets.map((preset) => ({
+							value: preset.id,
+							label: preset.name,
+						})),
+					]}
+				/>
+			) : (
+				<RefFields control={control} />
+			)}
+			{kind === 'sensor' && (
+				<>
+					<Txt tone="muted">{t('devices.formula')}</Txt>
+					<Shares>
+						<FormText
+							control={control}
+							name="scale"
+							label={t('devices.scale')}
+							keypad="signed"
+						/>
+						<FormText
+							control={control}
+							name="offset"
+							label={t('devices.offset')}
+							keypad="signed"
+						/>
+					</Shares>
+					<Shares>
+						<FormText
+							control={control}
+							name="unit"
+							label={t('devices.unit')}
+							keypad="literal"
+						/>
+						<FormText
+							control={control}
+							name="decimals"
+							label={t('devices.decimals')}
+							keypad="digits"
+						/>
+					</Shares>
+					<FormToggle
+						control={control}
+						name="signed"
+						label={t('step.signed')}
+						hint={t('step.signedHint')}
+					/>
+				</>
+			)}
+		</EditorScreen>
+	);
+}

@@ -1,0 +1,87 @@
+import {
+	checkRecord,
+	deleteSite,
+	deleteZone,
+	saveSite,
+	saveZone,
+	siteSchema,
+	zoneSchema,
+	type Site,
+	type Zone,
+} from '@plc/records';
+import { useState } from 'react';
+import { EditorSheet } from '#/features/editing/EditorSheet';
+import { useRecordForm } from '#/features/editing/useRecordForm';
+import { t } from '#/i18n';
+import { newId } from '#/services/ids';
+import { saveRecords } from '#/states/vault';
+import { FormText } from '#/ui/FormControls';
+
+export function SiteEditor({ old, onClose }: { old?: Site; onClose(): void }) {
+	const [id] = useState(() => old?.id ?? newId());
+	const form = useRecordForm({
+		initial: { name: old?.name ?? '', note: old?.note ?? '' },
+		check: (typed) => checkRecord(siteSchema, { ...typed, id }),
+		save: (site) => saveRecords((records) => saveSite(records, site)),
+		onSaved: onClose,
+	});
+	return (
+		<EditorSheet
+			title={t(old ? 'sites.editTitle' : 'sites.create')}
+			form={form}
+			removal={
+				old && {
+					name: old.name,
+					text: t('sites.deleteText'),
+					action: t('sites.deleteAction'),
+					edit: (records) => deleteSite(records, id),
+				}
+			}
+			onClose={onClose}
+		>
+			<FormText control={form.control} name="name" label={t('common.name')} />
+			<FormText
+				multiline
+				control={form.control}
+				name="note"
+				label={t('sites.note')}
+			/>
+		</EditorSheet>
+	);
+}
+
+export function ZoneEditor({
+	siteId,
+	old,
+	onClose,
+}: {
+	siteId: string;
+	old?: Zone;
+	onClose(): void;
+}) {
+	const [id] = useState(() => old?.id ?? newId());
+	const form = useRecordForm({
+		initial: { name: old?.name ?? '' },
+		check: (typed) =>
+			checkRecord(zoneSchema, { ...typed, id, siteId, position: 0 }),
+		save: (zone) => saveRecords((records) => saveZone(records, zone)),
+		onSaved: onClose,
+	});
+	return (
+		<EditorSheet
+			title={t(old ? 'zones.editTitle' : 'zones.create')}
+			form={form}
+			removal={
+				old && {
+					name: old.name,
+					text: t('zones.deleteText'),
+					action: t('zones.deleteAction'),
+					edit: (records) => deleteZone(records, id),
+				}
+			}
+			onClose={onClose}
+		>
+			<FormText control={form.control} name="name" label={t('common.name')} />
+		</EditorSheet>
+	);
+}

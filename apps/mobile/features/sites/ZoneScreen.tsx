@@ -1,0 +1,186 @@
+import {
+	DEVICE_KINDS,
+	findById,
+	ZONE_REFRESH_SECONDS,
+	type Device,
+	type Zone,
+} from '@plc/records';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useCallback, useState } from 'react';
+import { StartSheet } from '#/features/batches/StartSheet';
+import { RefreshBar } from '#/features/plc/RefreshBar';
+import { TargetBar } from '#/features/plc/TargetBar';
+import { WriteSheet } from '#/features/registers/WriteSheet';
+import GoneScreen from '#/features/shell/GoneScreen';
+import { useSingleFlight } from '#/hooks/useSingleFlight';
+import { t } from '#/i18n';
+import { useCollection, usePreference } from '#/states/selectors';
+import type { RunPlan } from '#/states/slices/run';
+import { savePreferences } from '#/states/vault';
+import { measures } from '#/styles/measures';
+import { Button } from '#/ui/Button';
+import { Choice } from '#/ui/Choice';
+import { EmptyState } from '#/ui/EmptyState';
+import { Shares } from '#/ui/Layout';
+import { LongList } from '#/ui/LongList';
+import { Screen } from '#/ui/Screen';
+import { Segments } from '#/ui/Segments';
+import { TextField } from '#/ui/TextField';
+import { Toggle } from '#/ui/Toggle';
+import type { ActorRequest } from './ActorControls';
+import { DeviceCard } from './DeviceCard';
+import { useZoneDevices, type ZoneFilter } from './useZoneDevices';
+
+function ZoneView({ zone }: { zone: Zone }) {
+	const view = usePreference('zoneView');
+	const period = usePreference('zoneRefreshSec');
+	const [filter, setFilter] = useState<ZoneFilter>({
+		kind: '',
+		search: '',
+		onlyErrors: false,
+	});
+	const { isEmpty, shown, targets, feeds } = useZoneDevices(
+		zone.id,
+		filter,
+		period,
+	);
+	const [refresh, isRefreshing] = useSingleFlight(() =>
+		feeds.refresh(t('value.refreshed', { name: zone.name })),
+	);
+	const [isEditing, setIsEditing] = useState(false);
+	const [request, setRequest] = useState<ActorRequest | null>(null);
+	const [plan, setPlan] = useState<RunPlan | null>(null);
+	const isTile = view === 'grid';
+	const render = useCallback(
+		(device: Device) => (
+			<DeviceCard
+				device={device}
+				feeds={feeds}
+				isTile={isTile}
+				isEditing={isEditing}
+				onConfirm={setRequest}
+				onPlan={setPlan}
+			/>
+		),
+		[feeds, isTile, isEditing],
+	);
+
+	const kinds = [
+		{ value: '' as const, label: t('common.all') },
+		...DEVICE_KINDS.map((value) => ({
+			value,
+			label: t(`devices.kinds.${value}`),
+		})),
+	];
+	const header = (
+		<>
+			{targets.map((target) => (
+				<TargetBar key={target.id} target={target} />
+			))}
+			<Shares>
+				<TextField
+					label={t('zones.search')}
+					keypad="literal"
+					value={filter.search}
+					onChange={(search) => setFilter({ ...filter, search })}
+				/>
+				<Choice
+					label={t('common.kind')}
+					options={kinds}
+					value={filter.kind}
+					onChange={(kind) => setFilter({ ...filter, kind })}
+				/>
+			</Shares>
+			<Shares least={150}>
+				<Toggle
+					label={t('zones.onlyErrors')}
+					value={filter.onlyErrors}
+					onChange={(onlyErrors) => setFilter({ ...filter, onlyErrors })}
+				/>
+				<Segments
+					label={t('zones.view')}
+					options={(['list', 'grid'] as const).map((value) => ({
+						value,
+						label: t(`zones.${value}`),
+					}))}
+					value={view}
+					onChange={(zoneView) => savePreferences({ zoneView })}
+				/>
+			</Shares>
+		</>
+	);
+
+	return (
+		<Screen
+			ownScroll
+			title={zone.name}
+			actions={
+				<>
+					{!isEmpty && (
+						<Button
+							iconOnly
+							icon={isEditing ? 'checkmark' : 'create-outline'}
+							label={t(isEditing ? 'common.done' : 'zones.editDevices')}
+							onPress={() => setIsEditing(!isEditing)}
+						/>
+					)}
+					<Button
+						iconOnly
+						icon="add"
+						label={t('devices.create')}
+						onPress={() =>
+							router.navigate({
+								pathname: '/sites/device',
+								params: { zoneId: zone.id },
+							})
+						}
+					/>
+				</>
+			}
+			footer={
+				<RefreshBar
+					periods={ZONE_REFRESH_SECONDS}
+					period={period}
+					onPeriod={(zoneRefreshSec) => savePreferences({ zoneRefreshSec })}
+					isRefreshing={isRefreshing}
+					onRefresh={refresh}
+				/>
+			}
+		>
+			<LongList
+				items={shown}
+				keyOf={({ id }) => id}
+				render={render}
+				rowHeight={100}
+				leastColumn={isTile ? measures.tileColumn : Infinity}
+				gap={isTile ? measures.tileGap : measures.rowGap}
+				header={isEmpty ? undefined : header}
+				empty={
+					<EmptyState
+						icon="options-outline"
+						title={t(isEmpty ? 'devices.emptyTitle' : 'zones.noMatchTitle')}
+						text={t(isEmpty ? 'devices.emptyText' : 'zones.noMatchText')}
+					/>
+				}
+				refreshing={isRefreshing}
+				onRefresh={refresh}
+			/>
+			{request && (
+				<WriteSheet
+					{...request}
+					format="DEC"
+					onClose={() => setRequest(null)}
+				/>
+			)}
+			{plan && <StartSheet plan={plan} onClose={() => setPlan(null)} />}
+		</Screen>
+	);
+}
+
+export default function ZoneScreen() {
+	const zone = findById(
+		useCollection('zones'),
+		useLocalSearchParams<{ id: string }>().id,
+	);
+	return zone ? <ZoneView zone={zone} /> : <GoneScreen />;
+}

@@ -1,0 +1,76 @@
+import { refKey } from '@plc/fatek';
+import { plcKey, ValueSource } from '@plc/link';
+import { findById, type Device, type Profile } from '@plc/records';
+import { useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
+import { readingIn, useLiveFeeds } from '#/states/feed-hooks';
+import { stationOf, useCollection, useConsoleState } from '#/states/selectors';
+
+export type ZoneFilter = {
+	kind: Device['kind'] | '';
+	search: string;
+	onlyErrors: boolean;
+};
+
+/** The devices that pass the filter, and a feed for each PLC that they are on. */
+export function useZoneDevices(
+	zoneId: string,
+	{ kind, search, onlyErrors }: ZoneFilter,
+	periodSec: number,
+) {
+	const allDevices = useCollection('devices');
+	const profiles = useCollection('profiles');
+	const inZone = useMemo(
+		() => allDevices.filter((device) => device.zoneId === zoneId),
+		[allDevices, zoneId],
+	);
+	const matching = useMemo(() => {
+		const sought = search.trim().toLowerCase();
+		return inZone.filter(
+			(device) =>
+				(!kind || device.kind === kind) &&
+				device.name.toLowerCase().includes(sought),
+		);
+	}, [inZone, kind, search]);
+
+	// "Only errors" hides healthy devices but still reads them, or none could ever join the list.
+	const { specs, targets } = useMemo(() => {
+		const byPlc = new Map<string, { target: Profile; devices: Device[] }>();
+		for (const device of matching) {
+			const target = findById(profiles, device.profileId);
+			if (!target) continue;
+			const group = byPlc.get(plcKey(target)) ?? { target, devices: [] };
+			group.devices.push(device);
+			byPlc.set(plcKey(target), group);
+		}
+		const groups = [...byPlc.values()];
+		const sources = groups.map(({ target, devices }) => ({
+			target,
+			source: new ValueSource(devices.flatMap(({ ref }) => ref ?? [])),
+		}));
+		return {
+			specs: sources.filter(({ source }) => source.keys.length > 0),
+			targets: groups.map(({ target }) => target),
+		};
+	}, [matching, profiles]);
+	const feeds = useLiveFeeds(specs, periodSec);
+
+	const shown = useConsoleState((state) => {
+		if (!onlyErrors) return matching;
+		return matching.filter((device) => {
+			const profile = findById(profiles, device.profileId);
+			if (!profile) return true;
+			if (!device.ref)
+				return (
+					device.presetId === null ||
+					stationOf(state, profile).state === 'offline'
+				);
+			return (
+				readingIn(state, feeds.idFor(profile), refKey(device.ref))?.state ===
+				'failed'
+			);
+		});
+	}, shallowEqual);
+
+	return { isEmpty: inZone.length === 0, shown, targets, feeds };
+}

@@ -1,0 +1,62 @@
+import {
+	checkRecord,
+	deleteWatchlist,
+	saveWatchlist,
+	watchlistSchema,
+	type Watchlist,
+} from '@plc/records';
+import { useState } from 'react';
+import { EditorSheet } from '#/features/editing/EditorSheet';
+import { useRecordForm } from '#/features/editing/useRecordForm';
+import { profileOptions } from '#/features/plc/profile-text';
+import { t } from '#/i18n';
+import { useCollection, useProfileFor } from '#/states/selectors';
+import { saveRecords } from '#/states/vault';
+import { FormChoice, FormText } from '#/ui/FormControls';
+import { newWatchlist } from './new-watchlist';
+
+export function WatchlistEditor({
+	old,
+	onClose,
+}: {
+	old?: Watchlist;
+	onClose(): void;
+}) {
+	const profiles = useCollection('profiles');
+	const active = useProfileFor(null);
+	const [list] = useState(() => old ?? newWatchlist(active?.id ?? null));
+	const form = useRecordForm({
+		initial: { name: list.name, profileId: list.profileId ?? '' },
+		check: ({ name, profileId }) =>
+			checkRecord(watchlistSchema, {
+				...list,
+				name,
+				profileId: profileId || null,
+			}),
+		save: (saved) => saveRecords((records) => saveWatchlist(records, saved)),
+		onSaved: onClose,
+	});
+	return (
+		<EditorSheet
+			title={t(old ? 'watchlists.editTitle' : 'watchlists.create')}
+			form={form}
+			removal={
+				old && {
+					name: old.name,
+					text: t('watchlists.deleteText'),
+					action: t('watchlists.deleteAction'),
+					edit: (records) => deleteWatchlist(records, old.id),
+				}
+			}
+			onClose={onClose}
+		>
+			<FormText control={form.control} name="name" label={t('common.name')} />
+			<FormChoice
+				control={form.control}
+				name="profileId"
+				label={t('link.profile')}
+				options={profileOptions(profiles, list.profileId ?? '')}
+			/>
+		</EditorSheet>
+	);
+}

@@ -1,0 +1,174 @@
+import { ValueSource } from '@plc/link';
+import {
+	findById,
+	inOrder,
+	reorderWatchItems,
+	saveWatchlist,
+	WATCHLIST_REFRESH_SECONDS,
+	type WatchItem,
+	type Watchlist,
+} from '@plc/records';
+import { useLocalSearchParams } from 'expo-router';
+import { useCallback, useMemo, useState } from 'react';
+import { RefreshBar } from '#/features/plc/RefreshBar';
+import { TargetBar } from '#/features/plc/TargetBar';
+import { ValueCard } from '#/features/plc/ValueCard';
+import GoneScreen from '#/features/shell/GoneScreen';
+import { useSingleFlight } from '#/hooks/useSingleFlight';
+import { t } from '#/i18n';
+import { refText, valueText } from '#/i18n/value-text';
+import { useLiveFeeds } from '#/states/feed-hooks';
+import { useCollection, useProfileFor } from '#/states/selectors';
+import { saveOrNotify } from '#/states/vault';
+import { Button } from '#/ui/Button';
+import { Callout } from '#/ui/Callout';
+import { EmptyState } from '#/ui/EmptyState';
+import { LongList } from '#/ui/LongList';
+import { ReorderList } from '#/ui/ReorderList';
+import { Screen } from '#/ui/Screen';
+import { WatchItemEditor } from './WatchItemEditor';
+
+function Watched({ list }: { list: Watchlist }) {
+	const allItems = useCollection('watchItems');
+	const items = useMemo(
+		() =>
+			inOrder(allItems.filter(({ watchlistId }) => watchlistId === list.id)),
+		[allItems, list.id],
+	);
+	const profile = useProfileFor(list.profileId);
+	const specs = useMemo(
+		() =>
+			profile && items.length > 0
+				? [
+						{
+							target: profile,
+							source: new ValueSource(items.map(({ ref }) => ref)),
+						},
+					]
+				: [],
+		[profile, items],
+	);
+	const feeds = useLiveFeeds(specs, list.refreshSec);
+	const [refresh, isRefreshing] = useSingleFlight(() =>
+		feeds.refresh(t('value.refreshed', { name: list.name })),
+	);
+	const [editing, setEditing] = useState<{ old?: WatchItem } | null>(null);
+	const [isReordering, setIsReordering] = useState(false);
+
+	const feed = profile && feeds.idFor(profile);
+	const followsActive = list.profileId === null;
+	const missing = t(followsActive ? 'link.noActive' : 'link.noConnection');
+	const render = useCallback(
+		(item: WatchItem) => (
+			<ValueCard
+				showsAge
+				from={feed ? { feed } : { missing }}
+				register={item.ref}
+				label={item.label}
+				show={(raw) => valueText(raw, item.ref, item.format)}
+				onPress={() => setEditing({ old: item })}
+			/>
+		),
+		[feed, missing],
+	);
+
+	return (
+		<Screen
+			ownScroll
+			title={list.name}
+			pinned={
+				profile ? (
+					<TargetBar target={profile} />
+				) : (
+					<Callout
+						tone="warning"
+						title={missing}
+						text={t(followsActive ? 'link.pickText' : 'link.profileGone')}
+					/>
+				)
+			}
+			actions={
+				!isReordering && (
+					<>
+						{items.length > 1 && (
+							<Button
+								iconOnly
+								icon="swap-vertical"
+								label={t('reorder.start')}
+								onPress={() => setIsReordering(true)}
+							/>
+						)}
+						<Button
+							iconOnly
+							icon="add"
+							label={t('watchlists.addItem')}
+							onPress={() => setEditing({})}
+						/>
+					</>
+				)
+			}
+			footer={
+				isReordering ? (
+					<Button
+						look="main"
+						label={t('common.done')}
+						onPress={() => setIsReordering(false)}
+					/>
+				) : (
+					<RefreshBar
+						periods={WATCHLIST_REFRESH_SECONDS}
+						period={list.refreshSec}
+						onPeriod={(refreshSec) =>
+							saveOrNotify((records) =>
+								saveWatchlist(records, { ...list, refreshSec }),
+							)
+						}
+						isRefreshing={isRefreshing}
+						onRefresh={refresh}
+					/>
+				)
+			}
+		>
+			{isReordering ? (
+				<ReorderList
+					items={items.map(({ id, label, ref }) => ({
+						id,
+						text: label || refText(ref),
+					}))}
+					onReorder={(ids) =>
+						saveOrNotify((records) => reorderWatchItems(records, list.id, ids))
+					}
+				/>
+			) : (
+				<LongList
+					items={items}
+					keyOf={({ id }) => id}
+					render={render}
+					rowHeight={90}
+					empty={
+						<EmptyState
+							icon="eye-outline"
+							title={t('watchlists.noItemsTitle')}
+							text={t('watchlists.noItemsText')}
+						/>
+					}
+				/>
+			)}
+			{editing && (
+				<WatchItemEditor
+					{...editing}
+					watchlistId={list.id}
+					onClose={() => setEditing(null)}
+				/>
+			)}
+		</Screen>
+	);
+}
+
+export default function WatchlistScreen() {
+	const list = findById(
+		useCollection('watchlists'),
+		useLocalSearchParams<{ id: string }>().id,
+	);
+	return list ? <Watched list={list} /> : <GoneScreen />;
+}

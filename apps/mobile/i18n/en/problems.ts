@@ -1,0 +1,56 @@
+export const problems = {
+	problem: {
+		required: 'Fill this in.',
+		invalid: 'This is not one of the allowed values.',
+		notWhole: 'Enter a whole number, in digits.',
+		notNumber: 'Enter a number, such as 12.5.',
+		separator:
+			'Enter a whole number with no decimal point or thousands separator.',
+		ambiguousComma:
+			'That comma could mark decimals or thousands. Use a point, or leave it out.',
+		range: 'Out of range. Use {{range}}.',
+		notBinary: 'Use only 0 and 1, up to {{digits}} digits.',
+		notHex: 'Use hex digits in the range 0–{{max}}.',
+		floatRange:
+			'Out of range. A FLOAT is 0, or of a size from 1e-45 to 3.4e38.',
+		floatWidth: 'FLOAT needs a 32-bit value.',
+		tooLong: 'Too long. Use up to {{max}} characters.',
+		notHost: 'Enter an IPv4 address such as 192.168.2.3, or a host name.',
+		notSubnet: 'Enter a /24 subnet, such as 192.168.2.0/24.',
+		notTimeOfDay: 'Enter a time from 00:00 to 23:59, as HH:mm.',
+		addressOutsideMap: '{{address}} is out of range. An FBs has {{ranges}}.',
+		addressWidth: '{{address}} is always {{width}}-bit.',
+		inputAddress: '{{address}} is an input, and cannot be written.',
+		notBit: '{{address}} is not a bit. Use Y or M.',
+		tooManyItems: 'A watchlist holds at most {{max}} items.',
+		tooManySteps: 'A batch has at most {{max}} steps.',
+		presetOnOtherProfile:
+			'The action {{action}} and the batch {{preset}} name different profiles.',
+		missingRecord: 'It refers to a record that does not exist.',
+		duplicateId: 'Duplicate id: another record has the same one.',
+		duplicatePosition: 'Another record has the same position.',
+		storageReadFailed:
+			'The device’s storage could not be read. Nothing has been overwritten.',
+		storageWriteFailed:
+			'The device’s storage refused the save, so the old data was kept. Free some space and try again.',
+		storageDamaged:
+			'The stored data is damaged. It has not been overwritten. To start again, clear the app’s data and import a backup.',
+		storageNewer:
+			'The stored data comes from a newer version of this app. It has not been overwritten. Update the app.',
+		storageFull:
+			'There is too much data to fit in a backup. Delete some records first.',
+		storageChanged:
+			'Another copy of the app has saved since this one opened. Reopen the app.',
+		backupTooLarge: 'The file is too large. The limit is {{megabytes}} MB.',
+		backupNotJson: 'The file is not valid JSON. It may be truncated.',
+		backupForeign: 'The file is not a PLC Console backup.',
+		backupNewer:
+			'The file is from a newer version of this app (format version {{version}}). Update the app.',
+		backupSectionMissing: 'The file has no “{{section}}” section.',
+		backupHistoryTooLong:
+			'The file has more history entries than the limit of {{max}}.',
+		backupRecord:
+			'In {{section}}, record “{{record}}”, field “{{field}}”: {{cause}}',
+	},
+	rangeFrom: '{{min}} to {{max}}',
+} as const;

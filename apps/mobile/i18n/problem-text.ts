@@ -1,0 +1,26 @@
+import type { ValueProblem } from '@plc/fatek';
+import type { RecordProblem } from '@plc/records';
+import { t, type english } from './index';
+
+export type InputProblem = RecordProblem | ValueProblem | { code: 'notSubnet' };
+
+/** A dash between the two would be hard to tell from a minus. */
+export const rangeText = ({ min, max }: { min: number; max: number }) =>
+	min < 0
+		? t('rangeFrom', { min: String(min).replace('-', '−'), max })
+		: `${min}–${max}`;
+
+export function problemText(problem: InputProblem): string {
+	const replace = {
+		...problem,
+		...(problem.code === 'range' && { range: rangeText(problem) }),
+		...(problem.code === 'backupRecord' && {
+			cause: problemText(problem.problem),
+		}),
+	};
+	// Each code's text takes its own fields, which one call cannot show the compiler.
+	return t(
+		`problem.${problem.code}` satisfies `problem.${keyof typeof english.problem}` as 'problem.required',
+		{ replace },
+	);
+}

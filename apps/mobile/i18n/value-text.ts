@@ -1,0 +1,46 @@
+import {
+	formatValue,
+	refLabel,
+	widthOf,
+	type RegisterRef,
+	type ValueFormat,
+} from '@plc/fatek';
+import type { PlcAddress } from '@plc/link';
+import { t } from './index';
+
+export function valueText(
+	raw: number,
+	ref: RegisterRef,
+	format: ValueFormat,
+): string {
+	const width = widthOf(ref);
+	if (width === 1) return t(raw ? 'value.on' : 'value.off');
+	return formatValue(raw, width, format);
+}
+
+export const runStateText = (running: boolean) =>
+	t(running ? 'value.run' : 'value.stop');
+
+export const withWidth = (text: string, ref: RegisterRef) =>
+	ref.is32 ? t('change.wide', { text }) : text;
+
+export const refText = (ref: RegisterRef) => withWidth(refLabel(ref), ref);
+
+export const addressText = ({ host, port, station }: PlcAddress) =>
+	t('link.address', { host, port, station });
+
+/** Rounded down to the unit that `ageText` shows, so that it changes only when the text does. */
+export function roundAge(ms: number): number {
+	const seconds = Math.floor(ms / 1000);
+	if (seconds < 2) return 0;
+	const unit = [3600, 60].find((size) => seconds >= size) ?? 1;
+	return seconds - (seconds % unit);
+}
+
+export function ageText(seconds: number): string {
+	if (seconds === 0) return t('value.now');
+	if (seconds < 60) return t('value.seconds', { n: seconds });
+	return seconds < 3600
+		? t('value.minutes', { n: seconds / 60 })
+		: t('value.hours', { n: seconds / 3600 });
+}

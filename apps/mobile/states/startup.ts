@@ -1,0 +1,41 @@
+import { clock } from '#/services/clock';
+import { watchAppState } from '#/services/lifecycle';
+import { watchNetwork } from '#/services/network';
+import { link } from './link';
+import { recordsSlice } from './slices/records';
+import { surroundingsSlice } from './slices/surroundings';
+import { store } from './store';
+import { openStoredData } from './vault';
+
+const TICK_MS = 1000;
+
+export const loadRecords = () =>
+	openStoredData((records) => {
+		link.setProfiles(records.profiles);
+		store.dispatch(recordsSlice.actions.stored(records));
+	});
+
+/** Keeps the link and the store told of time, network and app state. Returns the way to stop. */
+export function followSurroundings(): () => void {
+	const { ticked, networkChanged } = surroundingsSlice.actions;
+	const tick = () => store.dispatch(ticked(clock.wallTime()));
+	const ticker = setInterval(tick, TICK_MS);
+
+	const stopAppState = watchAppState((state) => {
+		tick();
+		// iOS is `inactive` under a notification or a prompt, with the app still running.
+		if (state !== 'inactive') link.setForeground(state === 'active');
+	});
+	const stopNetwork = watchNetwork((network) => {
+		const known = store.getState().surroundings.network;
+		if (known && known.ownAddress !== network.ownAddress)
+			link.noteNetworkChange();
+		store.dispatch(networkChanged(network));
+	});
+
+	return () => {
+		clearInterval(ticker);
+		stopAppState();
+		stopNetwork();
+	};
+}

@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { measures } from '#/styles/measures';
+import { themedStyles } from '#/styles/theme';
+import { Glyph, type GlyphName } from './Glyph';
+
+type Props = {
+	/** Read out in place of the content, as one item. */
+	name?: string;
+	selected?: boolean;
+	/** Makes it a tile, with this icon tilted into its corner. */
+	ornament?: GlyphName;
+	disabled?: boolean;
+	onPress?: () => void;
+	children: ReactNode;
+};
+
+export function Card({
+	name,
+	selected,
+	ornament,
+	disabled,
+	onPress,
+	children,
+}: Props) {
+	const styles = useStyles();
+	const style = [
+		styles.card,
+		ornament && styles.tile,
+		selected && styles.selected,
+	];
+	const corner = ornament && (
+		<Glyph name={ornament} size={48} tone="muted" style={styles.ornament} />
+	);
+	if (!onPress) {
+		return (
+			<View
+				style={style}
+				{...(name && { accessible: true, role: 'group', 'aria-label': name })}
+			>
+				{corner}
+				{children}
+			</View>
+		);
+	}
+	return (
+		<Pressable
+			role="button"
+			aria-label={name}
+			disabled={disabled}
+			onPress={onPress}
+			style={({ pressed }) => [style, pressed && styles.pressed]}
+		>
+			{corner}
+			{children}
+		</Pressable>
+	);
+}
+
+const useStyles = themedStyles((palette) => ({
+	card: {
+		flexGrow: 1,
+		minHeight: measures.touch,
+		justifyContent: 'center',
+		gap: 2,
+		paddingHorizontal: 12,
+		paddingVertical: 10,
+		borderRadius: measures.radius,
+		borderWidth: 1,
+		borderColor: palette.card,
+		backgroundColor: palette.card,
+		overflow: 'hidden',
+	},
+	tile: {
+		minHeight: 76,
+		justifyContent: 'flex-start',
+		paddingRight: 36,
+		borderColor: palette.raised,
+		backgroundColor: palette.raised,
+	},
+	selected: { borderColor: palette.accent },
+	pressed: { backgroundColor: palette.divider },
+	ornament: {
+		position: 'absolute',
+		right: -10,
+		bottom: -10,
+		opacity: 0.5,
+		transform: [{ rotate: '-15deg' }],
+	},
+}));

@@ -1,0 +1,105 @@
+import { Picker } from '@react-native-picker/picker';
+import { useState } from 'react';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { measures } from '#/styles/measures';
+import { usePalette } from '#/styles/theme';
+import { FieldFrame, useFieldStyles, type FieldProps } from './FieldFrame';
+import { Glyph } from './Glyph';
+import { Txt } from './Txt';
+
+export type ChoiceOption<T> = { value: T; label: string };
+
+export type ChoiceProps<T> = FieldProps & {
+	options: readonly ChoiceOption<T>[];
+	value: T;
+	onChange(value: T): void;
+};
+
+/** The platform's picker. On iOS that is a tall wheel, so it unfolds from a row. */
+export function Choice<T extends string | number>({
+	options,
+	value,
+	onChange,
+	...frame
+}: ChoiceProps<T>) {
+	const field = useFieldStyles();
+	const palette = usePalette();
+	const [isUnfolded, setIsUnfolded] = useState(false);
+	const chosen = options.find((option) => option.value === value)?.label;
+	const box = [field.box, !!frame.error && field.faulty];
+
+	const picker = (style: object) => (
+		<Picker
+			aria-label={frame.label}
+			accessibilityLabel={frame.label}
+			mode="dropdown"
+			selectedValue={String(value)}
+			onValueChange={(_, index) => {
+				const option = options[index];
+				if (option && option.value !== value) onChange(option.value);
+			}}
+			dropdownIconColor={palette.soft}
+			itemStyle={{ color: palette.strong }}
+			style={style}
+		>
+			{options.map((option) => (
+				<Picker.Item
+					key={option.value}
+					value={String(option.value)}
+					label={option.label}
+				/>
+			))}
+		</Picker>
+	);
+
+	if (Platform.OS !== 'ios') {
+		return (
+			<FieldFrame {...frame}>
+				<View style={[box, styles.clipped]}>
+					{picker([
+						field.text,
+						styles.dropDown,
+						{ backgroundColor: palette.raised },
+					])}
+				</View>
+			</FieldFrame>
+		);
+	}
+	return (
+		<FieldFrame {...frame}>
+			<Pressable
+				role="button"
+				aria-label={frame.label}
+				aria-valuetext={chosen}
+				aria-expanded={isUnfolded}
+				onPress={() => setIsUnfolded(!isUnfolded)}
+				style={({ pressed }) => [
+					box,
+					styles.row,
+					pressed && { backgroundColor: palette.pressed },
+				]}
+			>
+				<Txt kind="input" tone="strong">
+					{chosen}
+				</Txt>
+				<Glyph name={isUnfolded ? 'chevron-up' : 'chevron-down'} size={18} />
+			</Pressable>
+			{isUnfolded && picker({})}
+		</FieldFrame>
+	);
+}
+
+const styles = StyleSheet.create({
+	clipped: { overflow: 'hidden' },
+	dropDown: {
+		minHeight: measures.touch - 2,
+		borderWidth: 0,
+		paddingHorizontal: 8,
+	},
+	row: {
+		flexDirection: 'row',
+		alignItems: 'center',
+		justifyContent: 'space-between',
+		paddingHorizontal: 12,
+	},
+});

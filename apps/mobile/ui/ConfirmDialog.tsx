@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+import { useSingleFlight } from '#/hooks/useSingleFlight';
+import { t } from '#/i18n';
+import { measures } from '#/styles/measures';
+import { themedStyles } from '#/styles/theme';
+import { Button } from './Button';
+import { Callout } from './Callout';
+import { Overlay } from './Overlay';
+import { Txt } from './Txt';
+
+type Props = {
+	title: string;
+	text: string;
+	/** The verb and its target, never "OK". */
+	action: string;
+	keep?: string;
+	/** Gives the reason if it failed, and the dialog then stays open. */
+	onConfirm(): Promise<string | null>;
+	onClose(): void;
+};
+
+/** Asks before something is lost. Open for as long as it is mounted. */
+export function ConfirmDialog({
+	title,
+	text,
+	action,
+	keep = t('common.cancel'),
+	onConfirm,
+	onClose,
+}: Props) {
+	const styles = useStyles();
+	const [error, setError] = useState<string | null>(null);
+	const [confirm, isBusy] = useSingleFlight(async () => {
+		const reason = await onConfirm();
+		if (reason) setError(reason);
+		else onClose();
+	});
+	return (
+		<Overlay name={title} at="center" onBack={onClose} onTapOutside={onClose}>
+			<ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
+				<Txt
+					role="heading"
+					aria-level={2}
+					kind="title"
+					tone="accent"
+					style={styles.centred}
+				>
+					{title}
+				</Txt>
+				<Txt style={styles.centred}>{text}</Txt>
+				{error && <Callout tone="danger" text={error} />}
+				<Button look="danger" label={action} busy={isBusy} onPress={confirm} />
+				<Button label={keep} onPress={onClose} />
+			</ScrollView>
+		</Overlay>
+	);
+}
+
+const useStyles = themedStyles((palette) => ({
+	dialog: {
+		flexGrow: 0,
+		alignSelf: 'center',
+		width: '88%',
+		maxWidth: 400,
+		marginBottom: 24,
+		borderRadius: measures.radius,
+		backgroundColor: palette.card,
+	},
+	content: { gap: 12, padding: 16 },
+	centred: { textAlign: 'center' },
+}));

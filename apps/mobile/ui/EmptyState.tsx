@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Glyph, type GlyphName } from './Glyph';
+import { Column } from './Layout';
+import { Txt } from './Txt';
+
+type Props = {
+	icon: GlyphName;
+	title: string;
+	text: string;
+	children?: ReactNode;
+};
+
+export function EmptyState({ icon, title, text, children }: Props) {
+	return (
+		<Column gap={12} style={styles.state}>
+			<Glyph name={icon} size={56} tone="muted" style={styles.centred} />
+			<Txt
+				role="heading"
+				aria-level={2}
+				kind="emptyTitle"
+				tone="strong"
+				style={styles.centred}
+			>
+				{title}
+			</Txt>
+			<Txt tone="muted" style={styles.centred}>
+				{text}
+			</Txt>
+			{children && <Column style={styles.actions}>{children}</Column>}
+		</Column>
+	);
+}
+
+const styles = StyleSheet.create({
+	state: {
+		flexGrow: 1,
+		alignSelf: 'center',
+		justifyContent: 'center',
+		width: '100%',
+		maxWidth: 400,
+		paddingHorizontal: 12,
+		paddingVertical: 24,
+	},
+	centred: { textAlign: 'center' },
+	actions: { marginTop: 12 },
+});

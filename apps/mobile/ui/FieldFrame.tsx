@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { typeScale } from '#/styles/fonts';
+import { measures } from '#/styles/measures';
+import { themedStyles } from '#/styles/theme';
+import { Column } from './Layout';
+import { Txt } from './Txt';
+
+export type FieldProps = { label: string; hint?: string; error?: string };
+
+/** A control's label above it, and its error or hint below. */
+export function FieldFrame({
+	label,
+	hint,
+	error,
+	children,
+}: FieldProps & { children: ReactNode }) {
+	return (
+		<Column gap={4}>
+			<Txt aria-hidden kind="label" tone="soft">
+				{label}
+			</Txt>
+			{children}
+			{error ? (
+				<Txt role="alert" aria-live="polite" kind="label" tone="danger">
+					{error}
+				</Txt>
+			) : (
+				!!hint && (
+					<Txt kind="caption" tone="muted">
+						{hint}
+					</Txt>
+				)
+			)}
+		</Column>
+	);
+}
+
+export const useFieldStyles = themedStyles((palette) => ({
+	box: {
+		minHeight: measures.touch,
+		borderRadius: measures.radius,
+		borderWidth: 1,
+		borderColor: palette.outline,
+		backgroundColor: palette.raised,
+	},
+	text: {
+		...typeScale.input,
+		color: palette.strong,
+		paddingHorizontal: 12,
+		width: '100%',
+	},
+	faulty: { borderColor: palette.danger },
+}));

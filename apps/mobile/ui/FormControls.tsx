@@ -1,0 +1,66 @@
+import {
+	useController,
+	type Control,
+	type FieldPathByValue,
+	type FieldValues,
+} from 'react-hook-form';
+import { Choice, type ChoiceProps } from './Choice';
+import { TextField, type TextFieldProps } from './TextField';
+import { Toggle, type ToggleProps } from './Toggle';
+
+type Bound<Props, Form extends FieldValues, Value> = Omit<
+	Props,
+	'value' | 'onChange'
+> & {
+	control: Control<Form>;
+	name: FieldPathByValue<Form, Value>;
+};
+
+export function FormText<Form extends FieldValues>({
+	control,
+	name,
+	onTyped,
+	...rest
+}: Bound<TextFieldProps, Form, string> & {
+	onTyped?: (text: string, before: string) => void;
+}) {
+	const { field, fieldState } = useController({ control, name });
+	return (
+		<TextField
+			{...rest}
+			ref={field.ref}
+			value={field.value}
+			error={fieldState.error?.message}
+			onChange={(text) => {
+				const before = field.value;
+				field.onChange(text);
+				onTyped?.(text, before);
+			}}
+		/>
+	);
+}
+
+export function FormChoice<Form extends FieldValues>({
+	control,
+	name,
+	...rest
+}: Bound<ChoiceProps<string | number>, Form, string | number>) {
+	const { field, fieldState } = useController({ control, name });
+	return (
+		<Choice
+			{...rest}
+			value={field.value}
+			error={fieldState.error?.message}
+			onChange={field.onChange}
+		/>
+	);
+}
+
+export function FormToggle<Form extends FieldValues>({
+	control,
+	name,
+	...rest
+}: Bound<ToggleProps, Form, boolean>) {
+	const { field } = useController({ control, name });
+	return <Toggle {...rest} value={field.value} onChange={field.onChange} />;
+}

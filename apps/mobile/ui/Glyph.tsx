@@ -1,0 +1,26 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { StyleProp, TextStyle } from 'react-native';
+import type { Tone } from '#/styles/palette';
+import { usePalette } from '#/styles/theme';
+
+export type GlyphName = keyof typeof Ionicons.glyphMap;
+
+type Props = {
+	name: GlyphName;
+	tone?: Tone;
+	size?: number;
+	style?: StyleProp<TextStyle>;
+};
+
+/** Always decoration: the words beside it, or its button's name, carry the meaning. */
+export function Glyph({ name, tone = 'soft', size = 22, style }: Props) {
+	return (
+		<Ionicons
+			aria-hidden
+			name={name}
+			size={size}
+			color={usePalette()[tone]}
+			style={style}
+		/>
+	);
+}

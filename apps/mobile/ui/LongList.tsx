@@ -1,0 +1,68 @@
+import { LegendList } from '@legendapp/list/react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { measures } from '#/styles/measures';
+import { Column, useColumns } from './Layout';
+
+type Props<T> = {
+	items: readonly T[];
+	keyOf(item: T): string;
+	/** Rows redraw when this function's identity changes, so memoise it. */
+	render(item: T): ReactElement;
+	rowHeight: number;
+	leastColumn?: number;
+	gap?: number;
+	header?: ReactElement;
+	empty?: ReactElement;
+	refreshing?: boolean;
+	onRefresh?: () => void;
+};
+
+/** Draws only what is near the screen. Goes in a `Screen` with `ownScroll`. */
+export function LongList<T>({
+	items,
+	keyOf,
+	render,
+	rowHeight,
+	leastColumn = measures.cardColumn,
+	gap = measures.rowGap,
+	header,
+	empty,
+	...refresh
+}: Props<T>) {
+	const columns = useColumns(leastColumn);
+	const cell = { padding: gap / 2, flexGrow: 1 };
+	return (
+		<LegendList
+			{...refresh}
+			key={columns}
+			tabIndex={0}
+			data={items}
+			extraData={render}
+			keyExtractor={keyOf}
+			renderItem={({ item }) => <View style={cell}>{render(item)}</View>}
+			// A recycled row could show one address's state under another for a frame.
+			recycleItems={false}
+			maintainVisibleContentPosition={false}
+			numColumns={columns}
+			estimatedItemSize={rowHeight + gap}
+			keyboardShouldPersistTaps="handled"
+			keyboardDismissMode="on-drag"
+			ListHeaderComponent={
+				header && (
+					<Column gap={measures.tileGap} style={cell}>
+						{header}
+					</Column>
+				)
+			}
+			ListEmptyComponent={empty}
+			style={styles.list}
+			contentContainerStyle={{
+				paddingHorizontal: measures.gutter - gap / 2,
+				paddingBottom: measures.gutter,
+			}}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({ list: { flex: 1 } });

@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { measures } from '#/styles/measures';
+import { themedStyles } from '#/styles/theme';
+import { Glyph, type GlyphName } from './Glyph';
+import { Column, Row } from './Layout';
+import { Txt } from './Txt';
+
+type Props = {
+	icon: GlyphName;
+	title: string;
+	detail?: string;
+	/** The title and detail, unless given. */
+	name?: string;
+	endIcon?: GlyphName;
+	disabled?: boolean;
+	onPress(): void;
+	/** Buttons that act on the row without opening it. */
+	children?: ReactNode;
+};
+
+/** A list row with no card behind it: a boxed icon, a gold title and a grey line. */
+export function OpenRow({
+	icon,
+	title,
+	detail,
+	name,
+	endIcon = 'chevron-forward',
+	disabled,
+	onPress,
+	children,
+}: Props) {
+	const styles = useStyles();
+	return (
+		<Row gap={0}>
+			<Pressable
+				role="button"
+				aria-label={name ?? [title, detail].filter(Boolean).join(', ')}
+				disabled={disabled}
+				onPress={onPress}
+				style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+			>
+				<View style={styles.box}>
+					<Glyph name={icon} />
+				</View>
+				<Column grow gap={2}>
+					<Txt kind="rowTitle" tone={disabled ? 'muted' : 'accent'}>
+						{title}
+					</Txt>
+					{!!detail && <Txt tone="soft">{detail}</Txt>}
+				</Column>
+				{!children && <Glyph name={endIcon} />}
+			</Pressable>
+			{children}
+		</Row>
+	);
+}
+
+const useStyles = themedStyles((palette) => ({
+	row: {
+		flex: 1,
+		minWidth: 0,
+		flexDirection: 'row',
+		alignItems: 'center',
+		gap: 12,
+		padding: 4,
+		borderRadius: measures.radius,
+	},
+	pressed: { backgroundColor: palette.pressed },
+	box: {
+		width: 52,
+		height: 52,
+		alignItems: 'center',
+		justifyContent: 'center',
+		borderRadius: 12,
+		borderWidth: 2,
+		borderColor: palette.divider,
+	},
+}));

@@ -1,0 +1,104 @@
+import { ActivityIndicator, Pressable, View } from 'react-native';
+import { haptics } from '#/services/haptics';
+import { measures } from '#/styles/measures';
+import { themedStyles, usePalette } from '#/styles/theme';
+import { Column } from './Layout';
+import { Txt } from './Txt';
+
+export type ToggleProps = {
+	label: string;
+	hint?: string;
+	/** Shows only the switch; the label is still its name. */
+	bare?: boolean;
+	value: boolean;
+	disabled?: boolean;
+	busy?: boolean;
+	onChange(value: boolean): void;
+};
+
+/** Drawn here because the platforms' switches move when touched, before a PLC has agreed. */
+export function Toggle({
+	label,
+	hint,
+	bare,
+	value,
+	disabled,
+	busy,
+	onChange,
+}: ToggleProps) {
+	const styles = useStyles();
+	const palette = usePalette();
+	return (
+		<Pressable
+			role="switch"
+			aria-label={label}
+			aria-checked={value}
+			aria-busy={busy}
+			accessibilityHint={hint}
+			disabled={disabled || busy}
+			onPress={() => {
+				haptics.tick();
+				onChange(!value);
+			}}
+			style={({ pressed }) => [
+				styles.row,
+				(pressed || disabled) && styles.dimmed,
+			]}
+		>
+			{!bare && (
+				<Column grow gap={2}>
+					<Txt kind="action" tone="strong">
+						{label}
+					</Txt>
+					{!!hint && (
+						<Txt kind="caption" tone="muted">
+							{hint}
+						</Txt>
+					)}
+				</Column>
+			)}
+			<View style={[styles.track, value && styles.trackOn]}>
+				{busy ? (
+					<ActivityIndicator
+						aria-hidden
+						color={value ? palette.onAccent : palette.muted}
+					/>
+				) : (
+					<View style={[styles.thumb, value && styles.thumbOn]} />
+				)}
+			</View>
+		</Pressable>
+	);
+}
+
+const useStyles = themedStyles((palette) => ({
+	row: {
+		minHeight: measures.touch,
+		flexDirection: 'row',
+		alignItems: 'center',
+		gap: 12,
+	},
+	dimmed: { opacity: 0.5 },
+	track: {
+		width: 52,
+		height: 32,
+		padding: 3,
+		justifyContent: 'center',
+		alignItems: 'flex-start',
+		borderRadius: 16,
+		borderWidth: 2,
+		borderColor: palette.outline,
+	},
+	trackOn: {
+		alignItems: 'flex-end',
+		borderColor: palette.accent,
+		backgroundColor: palette.accentFill,
+	},
+	thumb: {
+		width: 22,
+		height: 22,
+		borderRadius: 11,
+		backgroundColor: palette.outline,
+	},
+	thumbOn: { backgroundColor: palette.onAccent },
+}));

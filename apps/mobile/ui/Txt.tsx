@@ -1,0 +1,36 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { typeScale } from '#/styles/fonts';
+import type { Tone } from '#/styles/palette';
+import { themedStyles } from '#/styles/theme';
+
+type Props = TextProps & { kind?: keyof typeof typeScale; tone?: Tone };
+
+/** Large type grows less, as the platforms' own headings do. */
+const LARGEST_SIZE = 44;
+
+export function Txt({ kind = 'body', tone = 'text', style, ...rest }: Props) {
+	const tones = useTones();
+	return (
+		<Text
+			maxFontSizeMultiplier={Math.max(
+				1,
+				LARGEST_SIZE / typeScale[kind].fontSize,
+			)}
+			{...rest}
+			style={[styles.wraps, kinds[kind], tones[tone], style]}
+		/>
+	);
+}
+
+const kinds = StyleSheet.create(typeScale);
+
+const styles = StyleSheet.create({
+	wraps: { flexShrink: 1, maxWidth: '100%', minWidth: 0 },
+});
+
+const useTones = themedStyles(
+	(palette) =>
+		Object.fromEntries(
+			Object.entries(palette).map(([tone, color]) => [tone, { color }]),
+		) as Record<Tone, { color: string }>,
+);
