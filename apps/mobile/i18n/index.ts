@@ -6,7 +6,7 @@ import { data } from './en/data';
 import { plc } from './en/plc';
 import { problems } from './en/problems';
 
-export const english = {
+const english = {
 	...common,
 	...problems,
 	...plc,

@@ -1,6 +1,6 @@
 import type { ValueProblem } from '@plc/fatek';
 import type { RecordProblem } from '@plc/records';
-import { t, type english } from './index';
+import { t } from './index';
 
 export type InputProblem = RecordProblem | ValueProblem | { code: 'notSubnet' };
 
@@ -18,9 +18,5 @@ export function problemText(problem: InputProblem): string {
 			cause: problemText(problem.problem),
 		}),
 	};
-	// Each code's text takes its own fields, which one call cannot show the compiler.
-	return t(
-		`problem.${problem.code}` satisfies `problem.${keyof typeof english.problem}` as 'problem.required',
-		{ replace },
-	);
+	return t(`problem.${problem.code}`, { replace });
 }

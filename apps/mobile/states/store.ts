@@ -1,4 +1,4 @@
-import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { configureStore } from '@reduxjs/toolkit';
 import { feedsSlice } from './slices/feeds';
 import { noticesSlice } from './slices/notices';
 import { recordsSlice } from './slices/records';
@@ -7,14 +7,14 @@ import { stationsSlice } from './slices/stations';
 import { surroundingsSlice } from './slices/surroundings';
 
 export const store = configureStore({
-	reducer: combineSlices(
-		recordsSlice,
-		stationsSlice,
-		feedsSlice,
-		runSlice,
-		noticesSlice,
-		surroundingsSlice,
-	),
+	reducer: {
+		records: recordsSlice.reducer,
+		stations: stationsSlice.reducer,
+		feeds: feedsSlice.reducer,
+		run: runSlice.reducer,
+		notices: noticesSlice.reducer,
+		surroundings: surroundingsSlice.reducer,
+	},
 	// The development checks walk every record on every poll.
 	middleware: (defaults) =>
 		defaults({ serializableCheck: false, immutableCheck: false }),

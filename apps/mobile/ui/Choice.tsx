@@ -12,7 +12,7 @@ export type ChoiceOption<T> = { value: T; label: string };
 export type ChoiceProps<T> = FieldProps & {
 	options: readonly ChoiceOption<T>[];
 	value: T;
-	onChange(value: T): void;
+	onChange(value: NoInfer<T>): void;
 };
 
 /** The platform's picker. On iOS that is a tall wheel, so it unfolds from a row. */

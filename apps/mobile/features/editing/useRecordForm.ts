@@ -3,6 +3,7 @@ import type { Edited, FieldProblem, Records } from '@plc/records';
 import { useState } from 'react';
 import {
 	useForm,
+	type Control,
 	type DefaultValues,
 	type FieldErrors,
 	type FieldValues,
@@ -62,7 +63,9 @@ export function useRecordForm<Form extends FieldValues, T extends FieldValues>({
 			if (!reason) onSaved();
 		})(),
 	);
-	const { control, watch, setValue } = form;
+	const { watch, setValue } = form;
+	// Fields deal only in what is typed, whatever record it becomes.
+	const control = form.control as unknown as Control<Form>;
 	return {
 		control,
 		watch,

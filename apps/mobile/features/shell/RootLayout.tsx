@@ -23,7 +23,7 @@ import { Button } from '#/ui/Button';
 import { EmptyState } from '#/ui/EmptyState';
 import { FirstLaunch } from './SafetyNotice';
 
-void bestEffort(SplashScreen.preventAutoHideAsync());
+void SplashScreen.preventAutoHideAsync();
 
 function Themed({ children }: { children: ReactNode }) {
 	const scheme = useColorScheme() === 'light' ? 'light' : 'dark';

@@ -16,7 +16,6 @@ export const automation = {
 		removeText: 'Only the watchlist changes, not the PLC.',
 		removeAction: 'Remove item',
 		addTo: 'Add to watchlist',
-		addToNamed: 'Add to {{name}}',
 		added: 'Added {{address}} to {{name}}',
 		newName: 'New watchlist’s name',
 		createAndAdd: 'Create and add',
@@ -36,8 +35,6 @@ export const automation = {
 		addStep: 'Add step',
 		editStep: 'Edit step',
 		stepName: '{{number}}. {{text}}',
-		removeText: 'It goes when you save the batch.',
-		removeAction: 'Remove step',
 	},
 	step: {
 		kinds: {
@@ -155,4 +152,4 @@ export const automation = {
 		deleteText: 'Only this app changes, not the PLC.',
 		deleteAction: 'Delete device',
 	},
-} as const;
+};

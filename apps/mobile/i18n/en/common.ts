@@ -71,4 +71,4 @@ export const common = {
 		crashText:
 			'Any running batch has been stopped. Your saved data is untouched. {{message}}',
 	},
-} as const;
+};

@@ -54,7 +54,6 @@ export const core = {
 		nothingTitle: 'Nothing answered',
 		nothingText:
 			'Check the subnet, the port and the module’s power. {{access}}',
-		openSettings: 'Open system settings',
 	},
 	dashboard: {
 		traffic: 'Traffic',
@@ -119,10 +118,7 @@ export const core = {
 		notation: 'Notation',
 		set: 'Set',
 		reset: 'Reset',
-		from: 'Now',
-		to: 'After writing',
 		decAndHex: '{{dec}} · hex {{hex}}',
-		range: 'From {{min}} to {{max}}',
 		change: 'Change value',
 	},
-} as const;
+};

@@ -65,4 +65,4 @@ export const data = {
 		deactivated: '{{name}} will no longer be active.',
 		imported: 'Backup imported',
 	},
-} as const;
+};

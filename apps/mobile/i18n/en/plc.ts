@@ -213,4 +213,4 @@ export const plc = {
 			'It is a special relay, which controls the PLC’s own behaviour.',
 		systemData: 'D4000 to D4095 hold the PLC’s system values.',
 	},
-} as const;
+};

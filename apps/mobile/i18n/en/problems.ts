@@ -53,4 +53,4 @@ export const problems = {
 			'In {{section}}, record “{{record}}”, field “{{field}}”: {{cause}}',
 	},
 	rangeFrom: '{{min}} to {{max}}',
-} as const;
+};

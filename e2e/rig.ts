@@ -1,0 +1,114 @@
+import { test as base, expect } from '@playwright/test';
+import { StandInModule, StandInPlc } from '@plc/stand-in';
+import { nodeClock, serveStandIn } from '@plc/stand-in/server';
+import { readFileSync } from 'node:fs';
+import { startPreview } from '../tools/preview/server';
+
+export { expect };
+
+export function sampleBackup(port) {
+	const backup = JSON.parse(
+		readFileSync('packages/records/testing/sample-backup.json', 'utf8'),
+	);
+	backup.profiles[0].port = port;
+	return backup;
+}
+
+/** The app as a user meets it: by the roles and names of what is on screen. */
+function drive(page, port) {
+	const named = (role) => (name) => page.getByRole(role, { name, exact: true });
+	const app = {
+		button: named('button'),
+		field: named('textbox'),
+		picker: named('combobox'),
+		toggle: named('switch'),
+		value: (name) =>
+			page.getByLabel(name, { exact: true }).filter({ visible: true }),
+		text: (text) => page.getByText(text).filter({ visible: true }).first(),
+		async press(...names) {
+			for (const name of names) await app.button(name).click();
+		},
+		async fill(fields) {
+			for (const [name, text] of Object.entries(fields))
+				await app.field(name).fill(String(text));
+		},
+		tab: (name) => named('tab')(name).click(),
+		async more(name) {
+			await app.tab('More');
+			await app.tab('More');
+			await app.press(name);
+		},
+		async addProfile() {
+			await app.press('Add');
+			await app.fill({ Name: 'Line 1', Host: '127.0.0.1', Port: port });
+			await app.press('Save');
+		},
+		async activate() {
+			await app.tab('Connections');
+			await app.press('Activate Line 1');
+			await expect(app.value('PLC state, RUN')).toBeVisible();
+		},
+		async pickBackup(content) {
+			await app.more('Settings');
+			const chooser = page.waitForEvent('filechooser');
+			await app.press('Import');
+			const buffer = Buffer.from(
+				typeof content === 'string' ? content : JSON.stringify(content),
+			);
+			await (
+				await chooser
+			).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
+		},
+		async restore(content) {
+			await app.pickBackup(content);
+			await app.press('Replace all');
+			await expect(app.text('Backup imported')).toBeVisible();
+		},
+		async read(start, count = 1) {
+			await app.fill({ 'Start address': start, Count: count });
+			await app.press('Read');
+		},
+		async hold(name, ms, meanwhile?) {
+			await app.button(name).hover();
+			await page.mouse.down();
+			await meanwhile?.();
+			await page.waitForTimeout(ms);
+			await page.mouse.up();
+		},
+	};
+	return app;
+}
+
+export const test = base.extend({
+	// eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+	plant: async ({}, use) => {
+		const plc = new StandInPlc();
+		const module = new StandInModule(nodeClock, [plc]);
+		const server = await serveStandIn(module);
+		await use({ plc, module, ...server });
+		await server.close();
+	},
+	app: async ({ page, plant }, use) => {
+		const preview = await startPreview({
+			port: 0,
+			standInPort: plant.port,
+			allowedHosts: [],
+		});
+		const problems = [];
+		page.on('pageerror', (error) => problems.push(error.message));
+		page.on('request', (request) => {
+			if (
+				!request.url().includes(new URL(preview.url).host) &&
+				request.url().startsWith('http')
+			)
+				problems.push(`Requested ${request.url()}`);
+		});
+		const app = drive(page, plant.port);
+		await page.goto(preview.url);
+		await app.press('I understand');
+		await use(app);
+		await page.close();
+		await preview.close();
+		expect(problems).toEqual([]);
+	},
+});
