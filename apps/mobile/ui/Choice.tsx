@@ -7,7 +7,7 @@ import { FieldFrame, useFieldStyles, type FieldProps } from './FieldFrame';
 import { Glyph } from './Glyph';
 import { Txt } from './Txt';
 
-export type ChoiceOption<T> = { value: T; label: string };
+type ChoiceOption<T> = { value: T; label: string };
 
 export type ChoiceProps<T> = FieldProps & {
 	options: readonly ChoiceOption<T>[];

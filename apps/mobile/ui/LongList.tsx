@@ -31,6 +31,7 @@ export function LongList<T>({
 	...refresh
 }: Props<T>) {
 	const columns = useColumns(leastColumn);
+	const inset = measures.gutter - gap / 2;
 	const cell = { padding: gap / 2, flexGrow: 1 };
 	return (
 		<LegendList
@@ -58,7 +59,8 @@ export function LongList<T>({
 			ListEmptyComponent={empty}
 			style={styles.list}
 			contentContainerStyle={{
-				paddingHorizontal: measures.gutter - gap / 2,
+				paddingLeft: inset,
+				paddingRight: inset,
 				paddingBottom: measures.gutter,
 			}}
 		/>

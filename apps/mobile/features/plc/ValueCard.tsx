@@ -14,6 +14,15 @@ import { ValueAge } from './ValueAge';
 
 const LONGEST_LARGE_VALUE = 12;
 
+const Stacked = ({ children }: { children: ReactNode }) => (
+	<Column gap={0}>{children}</Column>
+);
+const SideBySide = ({ children }: { children: ReactNode }) => (
+	<Row wrap spread>
+		{children}
+	</Row>
+);
+
 type Props = {
 	/** In place of a feed, why there is none. */
 	from: { feed: FeedId<number> } | { missing: string };
@@ -60,6 +69,7 @@ export function ValueCard({
 		.filter(Boolean)
 		.join(', ');
 
+	const Line = ornament ? Stacked : SideBySide;
 	const content = (
 		<>
 			{!!label && (
@@ -67,7 +77,7 @@ export function ValueCard({
 					{label}
 				</Txt>
 			)}
-			<Row wrap spread>
+			<Line>
 				<Txt kind="code" tone="address">
 					{refText(register)}
 				</Txt>
@@ -77,7 +87,7 @@ export function ValueCard({
 				>
 					{value ?? t('value.waiting')}
 				</Txt>
-			</Row>
+			</Line>
 			{!!note && (
 				<Txt kind="caption" tone="muted">
 					{note}

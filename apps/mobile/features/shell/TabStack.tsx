@@ -1,16 +1,21 @@
-import { Stack } from 'expo-router';
+import { Stack, useIsFocused } from 'expo-router';
+import { Platform, View } from 'react-native';
 import { usePalette } from '#/styles/theme';
 
 /** A screen opened by a link still has its tab's first screen behind it. */
 export const stackSettings = { anchor: 'index' };
 
 export default function TabStack() {
+	// A browser only covers the other tabs, so a keyboard could still press their controls.
+	const isHidden = !useIsFocused() && Platform.OS === 'web';
 	return (
-		<Stack
-			screenOptions={{
-				headerShown: false,
-				contentStyle: { backgroundColor: usePalette().page },
-			}}
-		/>
+		<View style={{ flex: 1, display: isHidden ? 'none' : 'flex' }}>
+			<Stack
+				screenOptions={{
+					headerShown: false,
+					contentStyle: { backgroundColor: usePalette().page },
+				}}
+			/>
+		</View>
 	);
 }
