@@ -37,7 +37,6 @@ test('a poll that changes one of 64 values renders one, and stores nothing', asy
 		ref: { type: 'D', address, is32: false },
 	}));
 	await app.restore(backup);
-	await page.setViewportSize({ width: 1100, height: 2800 });
 	await page.addInitScript(spy);
 	await page.reload();
 	await app.tab('Watchlists');

@@ -14,6 +14,8 @@ type Props<T> = {
 	gap?: number;
 	header?: ReactElement;
 	empty?: ReactElement;
+	/** How far beyond the screen rows are drawn. */
+	drawDistance?: number;
 	refreshing?: boolean;
 	onRefresh?: () => void;
 };
@@ -28,14 +30,14 @@ export function LongList<T>({
 	gap = measures.rowGap,
 	header,
 	empty,
-	...refresh
+	...rest
 }: Props<T>) {
 	const columns = useColumns(leastColumn);
 	const inset = measures.gutter - gap / 2;
 	const cell = { padding: gap / 2, flexGrow: 1 };
 	return (
 		<LegendList
-			{...refresh}
+			{...rest}
 			key={columns}
 			tabIndex={0}
 			data={items}

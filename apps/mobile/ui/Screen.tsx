@@ -1,12 +1,6 @@
 import { router } from 'expo-router';
-import {
-	createContext,
-	useContext,
-	useState,
-	type ReactElement,
-	type ReactNode,
-} from 'react';
-import { View, type RefreshControlProps } from 'react-native';
+import { createContext, useContext, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import {
 	KeyboardAwareScrollView,
 	KeyboardStickyView,
@@ -33,7 +27,6 @@ type Props = {
 	/** Stays under the title while the content scrolls. */
 	pinned?: ReactNode;
 	footer?: ReactNode;
-	refreshControl?: ReactElement<RefreshControlProps>;
 	children: ReactNode;
 };
 
@@ -45,7 +38,6 @@ export function Screen({
 	actions,
 	pinned,
 	footer,
-	refreshControl,
 	children,
 }: Props) {
 	const styles = useStyles();
@@ -93,7 +85,6 @@ export function Screen({
 					tabIndex={0}
 					bottomOffset={footerHeight + measures.touch}
 					keyboardShouldPersistTaps="handled"
-					refreshControl={refreshControl}
 					style={styles.fill}
 					contentContainerStyle={[width, styles.content]}
 				>

@@ -43,14 +43,10 @@ const KEYPADS = {
 export type Keypad = keyof typeof KEYPADS;
 
 export type TextFieldProps = FieldProps &
-	Pick<
-		TextInputProps,
-		'placeholder' | 'autoFocus' | 'multiline' | 'editable'
-	> & {
+	Pick<TextInputProps, 'placeholder' | 'multiline'> & {
 		keypad?: Keypad;
 		value: string;
 		onChange(text: string): void;
-		onBlur?: () => void;
 		onSubmit?: () => void;
 		ref?: Ref<TextInput>;
 	};

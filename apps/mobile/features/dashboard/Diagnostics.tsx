@@ -1,5 +1,6 @@
 import { hasFault, type PlcDetail } from '@plc/fatek';
 import type { Reading, TimedStatus } from '@plc/link';
+import { memo } from 'react';
 import { t } from '#/i18n';
 import { measures } from '#/styles/measures';
 import { Badge } from '#/ui/Badge';
@@ -52,7 +53,7 @@ const modelName = ({ points, pointsCode, unitType: unit }: PlcDetail) =>
 		? t('dashboard.modelName', { points, unit })
 		: t('dashboard.modelCodes', { unit, points: pointsCode });
 
-export function Diagnostics({
+export const Diagnostics = memo(function Diagnostics({
 	status,
 	detail,
 }: {
@@ -96,4 +97,4 @@ export function Diagnostics({
 			}))}
 		</Grid>
 	);
-}
+});

@@ -37,7 +37,6 @@ export function RefreshBar<Seconds extends number>({
 			<Column grow>
 				<Button
 					look="main"
-					icon="refresh"
 					label={t('value.refresh')}
 					busy={isRefreshing}
 					onPress={onRefresh}

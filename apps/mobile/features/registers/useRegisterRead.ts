@@ -7,7 +7,7 @@ import {
 	type RegisterType,
 } from '@plc/fatek';
 import { plcKey, ValueSource, type Failure, type Target } from '@plc/link';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
 import { problemText } from '#/i18n/problem-text';
@@ -16,6 +16,7 @@ import { haptics } from '#/services/haptics';
 import { useFeedGroup } from '#/states/feed-hooks';
 
 const MOST_VALUES = 64;
+const NO_REFS: RegisterRef[] = [];
 
 export type ReadQuery = {
 	type: RegisterType;
@@ -75,12 +76,14 @@ export function useRegisterRead(target: Target) {
 	});
 
 	const shown = table?.plc === plcKey(target) ? table : null;
+	// The button answers first, and the rows follow.
+	const refs = useDeferredValue(shown?.refs ?? NO_REFS);
 	return {
 		read,
 		isReading,
 		errors,
 		feed: feeds.idFor(target),
-		refs: shown?.refs ?? [],
+		refs,
 		failure: shown?.failure,
 	};
 }

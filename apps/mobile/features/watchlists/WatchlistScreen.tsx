@@ -2,6 +2,7 @@ import { ValueSource } from '@plc/link';
 import {
 	findById,
 	inOrder,
+	LIMITS,
 	reorderWatchItems,
 	saveWatchlist,
 	WATCHLIST_REFRESH_SECONDS,
@@ -27,6 +28,8 @@ import { LongList } from '#/ui/LongList';
 import { ReorderList } from '#/ui/ReorderList';
 import { Screen } from '#/ui/Screen';
 import { WatchItemEditor } from './WatchItemEditor';
+
+const ROW_HEIGHT = 90;
 
 function Watched({ list }: { list: Watchlist }) {
 	const allItems = useCollection('watchItems');
@@ -144,7 +147,8 @@ function Watched({ list }: { list: Watchlist }) {
 					items={items}
 					keyOf={({ id }) => id}
 					render={render}
-					rowHeight={90}
+					rowHeight={ROW_HEIGHT}
+					drawDistance={LIMITS.itemsPerWatchlist * ROW_HEIGHT * 2}
 					empty={
 						<EmptyState
 							icon="eye-outline"

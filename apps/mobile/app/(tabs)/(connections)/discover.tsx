@@ -1,1 +1,1 @@
-export { default } from '#/features/discover/DiscoverScreen';
+export { default } from '#/features/discover/ScanScreen';

@@ -165,7 +165,7 @@ function Scanner({
 	);
 }
 
-export default function DiscoverScreen() {
+export default function ScanScreen() {
 	const network = useConsoleState((state) => state.surroundings.network);
 	const [usualPort, setUsualPort] = useState<number | null>(null);
 	useEffect(() => void discoveryPort().then(setUsualPort), []);
