@@ -30,9 +30,12 @@ export class Plant {
 		private readonly clock: Clock,
 		private readonly dice: Dice,
 		private readonly tally: Tally,
+		everySite: Partial<SitePlan>,
 	) {
 		this.network = new StandInNetwork(clock, LATENCY_MS);
-		this.sites = PLANS.map((plan) => new Site(clock, dice, tally, plan));
+		this.sites = PLANS.map(
+			(plan) => new Site(clock, dice, tally, { ...plan, ...everySite }),
+		);
 		this.place();
 	}
 

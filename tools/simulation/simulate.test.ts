@@ -24,6 +24,16 @@ describe('the fault simulation', () => {
 		expect(tally.valuesJudged).toBeGreaterThan(tally.operations);
 	});
 
+	it('finds only second requests where old refusals of the loop-back reach new sockets', async () => {
+		const { breaches } = await simulate(12_000, 1, {
+			refusesLoopBack: true,
+			handsOverLateReplies: true,
+		});
+		expect(Object.entries(breaches).filter(([, count]) => count > 0)).toEqual([
+			['secondRequest', expect.any(Number)],
+		]);
+	});
+
 	it('runs the same from the same seed', async () => {
 		expect(await simulate(300, 7)).toEqual(await simulate(300, 7));
 	});

@@ -1,6 +1,7 @@
 import { VirtualClock } from '@plc/stand-in/testing';
 import { Dice } from './dice';
 import { Plant } from './plant';
+import type { SitePlan } from './site';
 import { Tally } from './tally';
 import { User } from './user';
 
@@ -9,10 +10,15 @@ const EPISODE_OPERATIONS = 2000;
 const PAUSES_MS = [0, 3, 10, 30, 300, 1000, 1000];
 const WIND_DOWN_MS = 300_000;
 
-async function runEpisode(seed: number, operations: number, tally: Tally) {
+async function runEpisode(
+	seed: number,
+	operations: number,
+	tally: Tally,
+	everySite: Partial<SitePlan>,
+) {
 	const clock = new VirtualClock();
 	const dice = new Dice(seed);
-	const plant = new Plant(clock, dice, tally);
+	const plant = new Plant(clock, dice, tally, everySite);
 	const user = new User(clock, dice, plant, tally);
 	for (let done = 0; done < operations; done++) {
 		user.act();
@@ -29,6 +35,7 @@ async function runEpisode(seed: number, operations: number, tally: Tally) {
 export async function simulate(
 	operations: number,
 	firstSeed = 1,
+	everySite: Partial<SitePlan> = {},
 ): Promise<Tally> {
 	const tally = new Tally();
 	for (let seed = firstSeed; tally.operations < operations; seed++) {
@@ -36,6 +43,7 @@ export async function simulate(
 			seed,
 			Math.min(EPISODE_OPERATIONS, operations - tally.operations),
 			tally,
+			everySite,
 		);
 	}
 	return tally;

@@ -126,6 +126,7 @@ export class Channel {
 		const isWorking = this.socket !== null && this.lastStation !== null;
 		if (isWorking || this.turn || !this.queue.isIdle) return null;
 		this.closeSocket({ code: 'moduleBusy' });
+		this.prover.noteRequest();
 		return (this.loan = new Cancellation());
 	}
 

@@ -3,24 +3,32 @@ import type { TransportError } from '../ports';
 import type { Connection } from './connection';
 import { deadlineMs } from './exchange';
 
+/** Loop-backs by station, since a refusal names the station that gave it. */
+type Counts = Map<number, number>;
+
+const add = (counts: Counts, station: number, amount: number) =>
+	counts.set(station, (counts.get(station) ?? 0) + amount);
+
 /**
  * The loop-backs of one module. An echo carries its nonce, but a refusal does
  * not: it may be left from an earlier socket, with a late data reply behind it.
  * The line keeps its order, so one more refusal than can be left is proof.
  */
 export class Prover {
-	private unanswered = 0;
-	private aheadOfData = 0;
+	private readonly unanswered: Counts = new Map();
+	private aheadOfData: Counts = new Map();
 
 	constructor(private readonly random: () => number) {}
 
+	/** Anything but a loop-back is about to leave, on any socket to this module. */
 	noteRequest(): void {
-		this.aheadOfData = this.unanswered;
+		this.aheadOfData = new Map(this.unanswered);
 	}
 
 	/** Whatever was asked before this has been answered or lost. */
 	noteTrueReply(): void {
-		this.unanswered = this.aheadOfData = 0;
+		this.unanswered.clear();
+		this.aheadOfData.clear();
 	}
 
 	/** One loop-back, after which the socket is proven, ended, or needs another. */
@@ -39,12 +47,12 @@ export class Prover {
 				return false;
 			}
 			if (reply.length === frame.length) this.noteTrueReply();
-			else this.unanswered--;
-			if (this.aheadOfData > 0) this.aheadOfData--;
+			else add(this.unanswered, station, -1);
+			if (this.aheadOfData.get(station)) add(this.aheadOfData, station, -1);
 			else connection.markProven(reply);
 			return true;
 		};
-		this.unanswered++;
+		add(this.unanswered, station, 1);
 		await connection
 			.sift(
 				frame,

@@ -1,8 +1,8 @@
 import { encodeFrame, STX } from '@plc/fatek';
 import type { Fault } from '@plc/stand-in';
 import { describe, expect, it } from 'vitest';
-import { ValueSource } from '..';
-import { D, failedWith, live, PRESS, Rig } from '../../testing/rig';
+import { Cancellation, findStation, ValueSource } from '..';
+import { D, failedWith, live, OVEN, PRESS, Rig } from '../../testing/rig';
 
 function rigWithValues(retries: number) {
 	const rig = new Rig({ profile: { retries } });
@@ -136,6 +136,43 @@ describe('the loop-back', () => {
 		}
 		expect(rig.wire).toEqual(['4E', '4E', 'read']);
 		expect(await rig.read(D(100))).toEqual(live(999));
+	});
+
+	it("is not fooled by a late refusal with discovery's reply behind it", async () => {
+		const rig = new Rig();
+		const { clock, link, module } = rig;
+		const oven = { ...OVEN, retries: 0 };
+		rig.oven.refusedCommands.add('4E');
+		rig.oven.set('D0', 10);
+		rig.oven.set('D100', 999);
+		module.handsOverLateReplies = true;
+		module.chooseFault = () => ({ kind: 'delay', ms: 20 });
+		for (const ms of [2500, 2500])
+			module.queueFault('4E', { kind: 'delay', ms });
+		await rig.read(D(0), oven);
+		const sweep = new Cancellation();
+		void findStation(link, oven, sweep, () => undefined);
+		await clock.advance(50);
+		sweep.cancel({ code: 'cancelled' });
+		expect(rig.wire).toEqual(['4E', '40']);
+
+		// Taking discovery's reply for Test's would leave every later one behind.
+		await clock.until(link.test(oven));
+		await rig.read(D(0), oven);
+		await clock.until(link.test(oven));
+		expect(await rig.read(D(100), oven)).toEqual(live(999));
+	});
+
+	it('needs one refusal only, after discovery has corrected the station', async () => {
+		const rig = rigWithValues(3);
+		rig.oven.refusedCommands.add('4E');
+		await rig.read(D(0), { ...rig.profile, station: 9 });
+		await rig.clock.until(
+			findStation(rig.link, OVEN, new Cancellation(), () => undefined),
+		);
+		rig.module.log.length = 0;
+		await rig.read(D(0), OVEN);
+		expect(rig.wire).toEqual(['4E', 'read']);
 	});
 
 	it('needs one refusal only, however long the PLC was silent', async () => {
