@@ -33,12 +33,13 @@ export function writeBackup(
 	exportedAt: Date,
 ): { text: string; historyLeftOut: number } {
 	const head = { format: FORMAT, version: VERSION, exportedAt, ...records };
-	let room =
-		MAX_BACKUP_BYTES - byteSize(JSON.stringify({ ...head, history: [] }));
-	const kept = history.filter((entry) => {
-		room -= byteSize(JSON.stringify(entry)) + 1;
-		return room >= 0;
-	});
+	const text = JSON.stringify({ ...head, history });
+	let excess = byteSize(text) - MAX_BACKUP_BYTES;
+	if (excess <= 0) return { text, historyLeftOut: 0 };
+
+	const kept = [...history];
+	while (excess > 0 && kept.length > 0)
+		excess -= byteSize(JSON.stringify(kept.pop())) + 1;
 	return {
 		text: JSON.stringify({ ...head, history: kept }),
 		historyLeftOut: history.length - kept.length,

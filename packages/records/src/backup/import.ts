@@ -1,7 +1,7 @@
 import { fail, succeed, type Result } from '@plc/fatek';
 import type { HistoryEntry } from '../model/history-entry';
-import { isSameAddress, type Profile } from '../model/profile';
-import { findById, idsOf, type Records } from '../model/records';
+import { addressKey, isSameAddress, type Profile } from '../model/profile';
+import { byId, idsOf, type Records } from '../model/records';
 import type { RecordProblem } from '../problem';
 import type { Backup } from './file';
 import { checkIntegrity } from './integrity';
@@ -11,8 +11,7 @@ export type ImportMode = 'merge' | 'replace';
 /** A record that is replaced keeps its place, and new ones go last. */
 function mergeById<T extends { id: string }>(own: T[], incoming: T[]): T[] {
 	if (incoming.length === 0) return own;
-	const pairs = [...own, ...incoming].map((each) => [each.id, each] as const);
-	return [...new Map(pairs).values()];
+	return [...byId([...own, ...incoming]).values()];
 }
 
 function mergeRecords(own: Records, file: Records): Records {
@@ -23,9 +22,12 @@ function mergeRecords(own: Records, file: Records): Records {
 		watchItems: mergeById(own.watchItems, file.watchItems),
 		presets: mergeById(own.presets, file.presets),
 		// A preset is replaced whole: a mix of two is a sequence that nobody wrote.
-		steps: own.steps
-			.filter((step) => !presetsInFile.has(step.presetId))
-			.concat(file.steps),
+		steps:
+			file.presets.length === 0
+				? own.steps
+				: own.steps
+						.filter((step) => !presetsInFile.has(step.presetId))
+						.concat(file.steps),
 		sites: mergeById(own.sites, file.sites),
 		zones: mergeById(own.zones, file.zones),
 		devices: mergeById(own.devices, file.devices),
@@ -40,25 +42,29 @@ function mergeRecords(own: Records, file: Records): Records {
 	};
 }
 
-function guardProfile(profile: Profile, own: Profile[]): Profile {
-	const old = findById(own, profile.id);
-	const staysPut = old !== undefined && isSameAddress(old, profile);
-	// Another id must not be a way round a PLC's read-only flag.
-	const reachesGuardedPlc =
-		!staysPut &&
-		own.some((other) => other.readOnly && isSameAddress(other, profile));
-	return {
-		...profile,
-		// Left active at a new address, it would turn the app to another PLC.
-		isActive: staysPut && old.isActive,
-		readOnly: profile.readOnly || Boolean(old?.readOnly) || reachesGuardedPlc,
-	};
+function guardProfiles(incoming: Profile[], own: Profile[]): Profile[] {
+	const ownById = byId(own);
+	const guardedPlcs = new Set(
+		own.filter(({ readOnly }) => readOnly).map(addressKey),
+	);
+	return incoming.map((profile) => {
+		const old = ownById.get(profile.id);
+		const staysPut = old !== undefined && isSameAddress(old, profile);
+		// Another id must not be a way round a PLC's read-only flag.
+		const reachesGuardedPlc = !staysPut && guardedPlcs.has(addressKey(profile));
+		return {
+			...profile,
+			// Left active at a new address, it would turn the app to another PLC.
+			isActive: staysPut && old.isActive,
+			readOnly: profile.readOnly || Boolean(old?.readOnly) || reachesGuardedPlc,
+		};
+	});
 }
 
 /** A file can neither redirect nor disarm this device. */
 const guard = (file: Records, own: Records): Records => ({
 	...file,
-	profiles: file.profiles.map((profile) => guardProfile(profile, own.profiles)),
+	profiles: guardProfiles(file.profiles, own.profiles),
 	preferences: {
 		...file.preferences,
 		confirmWrites:

@@ -1,6 +1,6 @@
 import { succeed, type Result } from '@plc/fatek';
 import { isSameAddress, type Profile } from '../model/profile';
-import { COLLECTIONS, findById, idsOf } from '../model/records';
+import { byId, COLLECTIONS, idsOf } from '../model/records';
 import type { RecordProblem } from '../problem';
 import type { Backup } from './file';
 import { applyImport, type ImportMode } from './import';
@@ -44,6 +44,7 @@ export function previewImport(
 	const { records, history } = imported.value;
 	const active = own.records.profiles.find((profile) => profile.isActive);
 	const staysActive = records.profiles.some((profile) => profile.isActive);
+	const profiles = byId(records.profiles);
 	return succeed({
 		records: countChanges(
 			COLLECTIONS.map((name) => [
@@ -54,7 +55,7 @@ export function previewImport(
 		),
 		history: countChanges([[own.history, file.history, history]]),
 		addressChanges: own.records.profiles.flatMap((from) => {
-			const to = findById(records.profiles, from.id);
+			const to = profiles.get(from.id);
 			return to && !isSameAddress(from, to) ? [{ from, to }] : [];
 		}),
 		deactivated: active && !staysActive ? active : null,

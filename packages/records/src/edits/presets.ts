@@ -50,7 +50,7 @@ export const savePreset = (
 				},
 				(changed) =>
 					findDuplicate('steps', changed.steps) ??
-					checkStepLinks(changed) ??
+					checkStepLinks({ ...changed, steps }) ??
 					checkActionProfiles(changed),
 			),
 		);

@@ -1,6 +1,6 @@
 import { LIMITS } from '../limits';
 import type { FieldProblem } from '../problem';
-import { idsOf, type Collection, type Records } from './records';
+import { byId, idsOf, type Collection, type Records } from './records';
 
 /** A broken rule between records, and the record that it is blamed on. */
 export type LinkFault = {
@@ -75,7 +75,7 @@ export function checkStepLinks({ presets, steps }: Records) {
 
 /** An action runs on its own PLC, so its preset may not name another. */
 export function checkActionProfiles({ presets, devices }: Records) {
-	const presetsById = new Map(presets.map((preset) => [preset.id, preset]));
+	const presetsById = byId(presets);
 	for (const device of devices) {
 		const preset = device.presetId && presetsById.get(device.presetId);
 		if (preset && preset.profileId && preset.profileId !== device.profileId) {

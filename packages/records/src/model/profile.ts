@@ -34,7 +34,8 @@ export const PROFILE_DEFAULTS = {
 	readOnly: false,
 } satisfies Partial<Profile>;
 
+export const addressKey = ({ host, port, station }: PlcAddress) =>
+	`${host}:${port}#${station}`;
+
 export const isSameAddress = (one: PlcAddress, other: PlcAddress) =>
-	one.host === other.host &&
-	one.port === other.port &&
-	one.station === other.station;
+	addressKey(one) === addressKey(other);

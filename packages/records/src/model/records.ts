@@ -60,3 +60,7 @@ export const findById = <T extends { id: string }>(
 
 export const idsOf = (list: readonly { id: string }[]) =>
 	new Set(list.map((record) => record.id));
+
+/** For many look-ups, where `findById` would search the list each time. */
+export const byId = <T extends { id: string }>(list: readonly T[]) =>
+	new Map(list.map((record) => [record.id, record]));

@@ -1,12 +1,14 @@
-import { fail } from '@plc/fatek';
+import { fail, succeed } from '@plc/fatek';
 import { describe, expect, it, vi } from 'vitest';
 import {
 	deleteDevice,
+	deleteSite,
 	EMPTY_RECORDS,
 	openVault,
 	saveSite,
 	setPreferences,
 	type Records,
+	type Site,
 } from '..';
 import {
 	contentsOf,
@@ -25,6 +27,14 @@ const MANIFEST = 'plc-console/manifest';
 
 const addSite = (id: string) => (records: Records) =>
 	saveSite(records, { id, name: id, note: '' });
+
+/** About 3 KB as JSON. */
+const LARGE_SITE = { id: 'site', name: 'Site', note: '\u0001'.repeat(500) };
+
+const holdingSites = (count: number) => ({
+	records: { ...EMPTY_RECORDS, sites: copiesOf(LARGE_SITE, count) },
+	history: [],
+});
 
 function alter(store: MemoryStore, from: string, to: string) {
 	const holders = [...store.disk].filter(([, text]) => text.includes(from));
@@ -144,6 +154,55 @@ describe('updating', () => {
 		]);
 	});
 
+	it('writes only the pages that changed, and leaves other records as they were', async () => {
+		const store = await storeHolding(holdingSites(1000));
+		const vault = unwrap(await openVault(store));
+		const before = vault.records;
+		unwrap(await vault.update(addSite('site/500')));
+		expect(store.bytesWritten).toBeLessThan(2 * 256 * 1024);
+		expect(vault.records.devices).toBe(before.devices);
+		expect(
+			vault.records.sites.filter((site, index) => site !== before.sites[index]),
+		).toEqual([{ id: 'site/500', name: 'site/500', note: '' }]);
+	});
+
+	it('reads back any sequence of edits to a collection of many pages', async () => {
+		const store = await storeHolding(holdingSites(400));
+		const vault = unwrap(await openVault(store));
+		for (let turn = 0; turn < 60; turn++) {
+			const id = `site/${(turn * 83) % 450}`;
+			const edits = [
+				addSite(id),
+				(records: Records) => deleteSite(records, id),
+				(records: Records) => saveSite(records, { ...LARGE_SITE, id }),
+			];
+			unwrap(await vault.update(first(edits.slice(turn % 3))));
+			expect((await contentsOf(store)).records).toEqual(vault.records);
+		}
+	});
+
+	it('packs part-full pages before it calls the storage full', async () => {
+		const store = await storeHolding(holdingSites(5000));
+		const vault = unwrap(await openVault(store));
+		const withSites = (edit: (sites: Site[]) => Site[]) =>
+			vault.update((records) =>
+				succeed({ ...records, sites: edit(records.sites) }),
+			);
+		// Empties every other page but for one record, so that none can merge.
+		const page = first(
+			[...store.disk.values()].filter((text) => text[0] === '['),
+		);
+		const size = (JSON.parse(page) as Site[]).length;
+		unwrap(
+			await withSites((sites) =>
+				sites.filter((_, index) => index % (2 * size) <= size),
+			),
+		);
+		const added = copiesOf({ ...LARGE_SITE, id: 'more' }, 2000);
+		unwrap(await withSites((sites) => [...sites, ...added]));
+		expect((await contentsOf(store)).records).toEqual(vault.records);
+	});
+
 	it('tells listeners what changed, once it is stored', async () => {
 		const store = await storeHolding(sampleWithHistory(makeHistory(600)));
 		const vault = unwrap(await openVault(store));
@@ -175,15 +234,10 @@ describe('updating', () => {
 	});
 
 	it("spreads a collection over values that Android can read, up to a backup's size", async () => {
-		const site = { id: 'site', name: 'Site', note: '\u0001'.repeat(500) };
-		const holding = (count: number) => ({
-			records: { ...EMPTY_RECORDS, sites: copiesOf(site, count) },
-			history: [],
-		});
-		const store = await storeHolding(holding(1000));
+		const store = await storeHolding(holdingSites(1000));
 		const vault = unwrap(await openVault(store));
-		expect(vault.records).toEqual(holding(1000).records);
-		expect(await vault.importBackup(holding(6000), 'merge')).toEqual(
+		expect(vault.records).toEqual(holdingSites(1000).records);
+		expect(await vault.importBackup(holdingSites(6000), 'merge')).toEqual(
 			fail({ code: 'storageFull' }),
 		);
 	});
