@@ -9,38 +9,64 @@ const NODE = {
 	regex: `^(node:.*|${builtinModules.join('|')})$`,
 	message: 'A phone has no Node modules.',
 };
-const REACT = {
-	regex: '^(react|expo|@expo|@react-native|@reduxjs|#/)',
-	message: 'Packages get the platform passed in.',
-};
 const NETINFO = {
 	regex: '^@react-native-community/netinfo',
 	message: 'Only services/network may import netinfo: it configures it first.',
 };
-const STAND_IN = {
-	regex: '^@plc/stand-in',
-	message: 'The stand-in is no part of the app.',
+const TEST_CODE = {
+	regex: '^@plc/stand-in|/testing(/|$)',
+	message: 'The stand-in and test helpers are no part of the app.',
 };
 const oneWay = (regex) => ({
 	regex,
 	message: 'Imports run one way: see docs/architecture.md.',
 });
-const forbid = (files, patterns, ignores = []) => ({
+const STORE = oneWay('^(react-redux|@reduxjs/)');
+
+const forbid = (files, patterns) => ({
 	files: [files].flat(),
-	ignores: [...TESTS, ...ignores],
+	ignores: TESTS,
 	rules: { 'no-restricted-imports': ['error', { patterns }] },
 });
-const inPackage = (name, others, ignores) =>
-	forbid(
-		`packages/${name}/src/**`,
-		[NODE, REACT, oneWay(`^@plc/(${others})`)],
-		ignores,
-	);
-const inApp = (folders, above, more = [NETINFO]) =>
-	forbid(
-		folders.map((folder) => `apps/mobile/${folder}/**`),
-		[NODE, STAND_IN, oneWay(`^#/(${above})/`), oneWay('^\\.\\./'), ...more],
-	);
+/** A package imports its own files and `allowed`, and nothing else. */
+const inPackage = (files, ...allowed) =>
+	forbid(`packages/${files}`, [
+		{
+			regex: `^(?!${['\\.', ...allowed].join('|')})`,
+			message: 'Packages get the platform passed in: see docs/architecture.md.',
+		},
+		oneWay('\\.\\./\\.\\./'),
+		TEST_CODE,
+	]);
+const inApp = (files, above, more = [NETINFO]) =>
+	forbid(`apps/mobile/${files}`, [
+		NODE,
+		TEST_CODE,
+		oneWay(`^#/(${above})(/|$)`),
+		oneWay('(^|/)\\.\\.(/|$)'),
+		...more,
+	]);
+
+const STATIC_IMPORTS = {
+	selector: 'ImportExpression, TSImportType',
+	message: 'Use an import statement, which the import rules can check.',
+};
+
+const COLOUR = String.raw`/(^|\s)#([\da-f]{3,4}|[\da-f]{6}|[\da-f]{8})\b|\b(rgb|hsl|hwb)a?\(|^(black|white|red|green|gr[ae]y)$/i`;
+const COLOUR_SLOT =
+	':matches(Property[key.name=/colou?r$/i], JSXAttribute[name.name=/colou?r$/i])';
+const WORD = 'Literal[value=/^(?!transparent$)[a-z]+$/i]';
+const NO_COLOURS = {
+	selector: [
+		`Literal[value=${COLOUR}]`,
+		`TemplateElement[value.raw=${COLOUR}]`,
+		`${COLOUR_SLOT} > ${WORD}.value`,
+		`${COLOUR_SLOT} > JSXExpressionContainer > ${WORD}`,
+		`${COLOUR_SLOT} > ConditionalExpression > ${WORD}`,
+		`${COLOUR_SLOT} > JSXExpressionContainer > ConditionalExpression > ${WORD}`,
+	].join(', '),
+	message: 'Colours live in styles/palette.ts.',
+};
 
 export default ts.config(
 	{
@@ -72,29 +98,25 @@ export default ts.config(
 		rules: {
 			'react-hooks/rules-of-hooks': 'error',
 			'react-hooks/exhaustive-deps': 'error',
-			'no-restricted-syntax': [
-				'error',
-				{
-					selector:
-						'Literal[value=/^(#[\\da-f]{3,8}$|rgba?\\(|hsla?\\(|(black|white|red|green|gr[ae]y)$)/i]',
-					message: 'Colours live in styles/palette.ts.',
-				},
-			],
+			'no-restricted-syntax': ['error', STATIC_IMPORTS, NO_COLOURS],
 		},
 	},
-	inPackage('fatek', 'link|records|stand-in'),
-	inPackage('link', 'records|stand-in'),
-	inPackage('records', 'link|stand-in'),
-	inPackage('stand-in', 'records', ['packages/stand-in/src/server.ts']),
-	inApp(['app'], 'services|states'),
-	inApp(['features'], 'app'),
-	inApp(['hooks', 'states'], 'app|features|ui'),
-	inApp(['ui'], 'app|features|states'),
-	inApp(['styles', 'i18n'], 'app|features|ui|states|services|hooks'),
-	inApp(['services'], 'app|features|ui|states|hooks'),
-	forbid('apps/mobile/services/network.ts', [
-		NODE,
-		STAND_IN,
-		oneWay('^#/(app|features|ui|states|hooks)/'),
-	]),
+	{
+		files: ['packages/*/src/**'],
+		ignores: TESTS,
+		rules: { 'no-restricted-syntax': ['error', STATIC_IMPORTS] },
+	},
+	inPackage('fatek/src/**'),
+	inPackage('link/src/**', '@plc/fatek$', 'date-fns/'),
+	inPackage('records/src/**', '@plc/fatek$', 'zod$'),
+	inPackage('stand-in/src/**', '@plc/(fatek|link)$'),
+	inPackage('stand-in/src/server.ts', '@plc/(fatek|link)$', 'node:'),
+	forbid('apps/mobile/app/**', [oneWay('^(?!#/features/)|\\.\\.')]),
+	inApp('features/**', 'app'),
+	inApp('states/**', 'app|features|ui'),
+	inApp('ui/**', 'app|features|states', [NETINFO, STORE]),
+	inApp('hooks/**', 'app|features|ui|states', [NETINFO, STORE]),
+	inApp('services/**', 'app|features|ui|states|hooks'),
+	inApp('services/network.ts', 'app|features|ui|states|hooks', []),
+	inApp('{styles,i18n}/**', 'app|features|ui|states|services|hooks'),
 );
