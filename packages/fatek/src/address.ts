@@ -75,10 +75,12 @@ export const refLabel = (ref: RegisterRef) => `${ref.type}${ref.address}`;
 export const refKey = (ref: RegisterRef) =>
 	ref.is32 ? `${refLabel(ref)}:32` : refLabel(ref);
 
-export function isInMap(type: RegisterType, [low, high]: Span): boolean {
+function isInMap(type: RegisterType, address: number): boolean {
 	return (
-		Number.isInteger(low) &&
-		ADDRESS_MAP[type].some(([first, last]) => low >= first && high <= last)
+		Number.isInteger(address) &&
+		ADDRESS_MAP[type].some(
+			([first, last]) => address >= first && address <= last,
+		)
 	);
 }
 
@@ -89,9 +91,7 @@ export const describeRanges = (type: RegisterType) =>
 
 export function checkRef(ref: RegisterRef): AddressProblem | null {
 	const { type } = ref;
-	const outside = spanOf(ref).find(
-		(address) => !isInMap(type, [address, address]),
-	);
+	const outside = spanOf(ref).find((address) => !isInMap(type, address));
 	if (outside !== undefined) {
 		return {
 			code: 'addressOutsideMap',

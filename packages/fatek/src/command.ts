@@ -18,7 +18,7 @@ export type Command<T> = {
 	decode(data: string): T | null;
 };
 
-export type ReplyDamage =
+type ReplyDamage =
 	FrameDamage | 'station' | 'command' | 'characters' | 'length';
 
 export type ReplyFault =

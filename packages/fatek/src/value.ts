@@ -1,3 +1,4 @@
+import { widthOf, type RegisterRef } from './address';
 import { fail, succeed, type Result } from './result';
 import {
 	parseDecimal,
@@ -22,6 +23,12 @@ export type ValueProblem =
 
 export const toSigned = (raw: number, width: WordWidth) =>
 	raw >= 2 ** (width - 1) ? raw - 2 ** width : raw;
+
+/** The number that an address holds. A bit has no sign. */
+export function numberAt(ref: RegisterRef, raw: number, signed: boolean) {
+	const width = widthOf(ref);
+	return signed && width !== 1 ? toSigned(raw, width) : raw;
+}
 
 export const toRaw = (value: number, width: WordWidth) =>
 	value < 0 ? value + 2 ** width : value;

@@ -19,7 +19,7 @@ export type TargetLapse = {
 };
 
 /** The app's own reasons for not going on. None says anything about the PLC. */
-export type Withdrawal =
+type Withdrawal =
 	| TargetLapse
 	| AddressProblem
 	| {

@@ -10,6 +10,7 @@ import type { Clock, Dial, Endpoint } from './ports';
 import {
 	Station,
 	type StationEvent,
+	type StationHost,
 	type StationStatus,
 	type TimedStatus,
 } from './station';
@@ -37,12 +38,7 @@ export type LinkOptions = {
 	journal: Journal;
 	/** `key` is the PLC's `plcKey`. */
 	onStatus(key: string, status: StationStatus): void;
-	/** A PLC went offline with `failure`, or came back. */
-	onReachability(
-		target: Target,
-		failure: Failure | null,
-		durationMs: number,
-	): void;
+	onReachability: StationHost['onReachability'];
 };
 
 /** Everything that the app says to PLCs goes through the one Link. */

@@ -8,7 +8,7 @@ export * from './edits/profiles';
 export * from './edits/sites';
 export * from './edits/watchlists';
 export * from './host';
-export { ANDROID_STORAGE_MB, LIMITS, MAX_BACKUP_BYTES } from './limits';
+export { LIMITS, MAX_BACKUP_BYTES } from './limits';
 export * from './model/batch';
 export { checkRecord } from './model/check';
 export {
@@ -17,12 +17,7 @@ export {
 	type LogEntry,
 } from './model/history-entry';
 export * from './model/preferences';
-export {
-	isSameAddress,
-	PROFILE_DEFAULTS,
-	profileSchema,
-	type Profile,
-} from './model/profile';
+export { PROFILE_DEFAULTS, profileSchema, type Profile } from './model/profile';
 export {
 	EMPTY_RECORDS,
 	findById,

@@ -1,4 +1,5 @@
 import type { AddressProblem, NumberProblem } from '@plc/fatek';
+import type { Records } from './model/records';
 
 /** What is wrong with one field of a record. */
 export type FieldProblem =
@@ -34,17 +35,7 @@ type StorageProblem = {
 		| 'storageChanged';
 };
 
-export type BackupSection =
-	| 'profiles'
-	| 'watchlists'
-	| 'watchItems'
-	| 'presets'
-	| 'steps'
-	| 'history'
-	| 'sites'
-	| 'zones'
-	| 'devices'
-	| 'preferences';
+export type BackupSection = keyof Records | 'history';
 
 type BackupProblem =
 	| { code: 'backupTooLarge'; megabytes: number }

@@ -1,4 +1,4 @@
-import { toSigned, widthOf } from '@plc/fatek';
+import { numberAt } from '@plc/fatek';
 import type { Sensor } from './model/site';
 
 /** `digits` × 10^`exponent`. In binary 1.005 is 1.00499…, and would round down. */
@@ -21,8 +21,7 @@ export function scaleSensorValue(
 	sensor: Pick<Sensor, 'ref' | 'signed' | 'scale' | 'offset' | 'decimals'>,
 ): string {
 	const { decimals } = sensor;
-	const width = widthOf(sensor.ref);
-	const reading = sensor.signed && width !== 1 ? toSigned(raw, width) : raw;
+	const reading = numberAt(sensor.ref, raw, sensor.signed);
 	const scale = toDecimal(sensor.scale);
 	const offset = toDecimal(sensor.offset);
 

@@ -1,4 +1,4 @@
-import { toSigned, widthOf, type RegisterRef } from '@plc/fatek';
+import { numberAt, type RegisterRef } from '@plc/fatek';
 import type { Change, ChangeRecord } from '../changes/change';
 import type { Failure } from '../failure';
 
@@ -54,8 +54,7 @@ export function isMet(
 	{ ref, op, value, signed }: Condition,
 	raw: number,
 ): boolean {
-	const width = widthOf(ref);
-	const read = signed && width !== 1 ? toSigned(raw, width) : raw;
+	const read = numberAt(ref, raw, signed);
 	return {
 		'=': read === value,
 		'!=': read !== value,

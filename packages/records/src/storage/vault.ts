@@ -16,7 +16,7 @@ import type { Page } from './page';
 import { PageStore } from './page-store';
 import { readRecords, stageRecords } from './record-pages';
 
-export type VaultChange = { records: boolean; history: boolean };
+type VaultChange = { records: boolean; history: boolean };
 
 /**
  * Everything that the app stores. Calls take effect in the order made, each
