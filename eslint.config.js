@@ -48,8 +48,9 @@ const inApp = (files, above, more = [NETINFO]) =>
 	]);
 
 const STATIC_IMPORTS = {
-	selector: 'ImportExpression, TSImportType',
-	message: 'Use an import statement, which the import rules can check.',
+	selector: String.raw`ImportExpression:not([source.value=/^\.\u002F[\w-]+$/]), TSImportType`,
+	message:
+		'The import rules cannot see import(), so it may load only a file in the same folder.',
 };
 
 const COLOUR = String.raw`/(^|\s)#([\da-f]{3,4}|[\da-f]{6}|[\da-f]{8})\b|\b(rgb|hsl|hwb)a?\(|^(black|white|red|green|gr[ae]y)$/i`;
