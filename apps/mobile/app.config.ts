@@ -62,8 +62,9 @@ const config: ExpoConfig = {
 		),
 	},
 	web: { output: 'single', favicon: './assets/favicon.png' },
+	experiments: { reactCompiler: true },
 	plugins: [
-		'expo-router',
+		['expo-router', { sitemap: false }],
 		[
 			'expo-splash-screen',
 			{

@@ -12,12 +12,10 @@ export function useSingleFlight<Args extends unknown[]>(
 		if (isUnderWay.current) return;
 		isUnderWay.current = true;
 		setIsBusy(true);
-		try {
-			await action(...args);
-		} finally {
+		await action(...args).finally(() => {
 			isUnderWay.current = false;
 			setIsBusy(false);
-		}
+		});
 	}
 	return [run, isBusy] as const;
 }

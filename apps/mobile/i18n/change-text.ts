@@ -1,36 +1,40 @@
-import { refLabel, widthOf, type ValueFormat } from '@plc/fatek';
+import { refLabel, widthOf } from '@plc/fatek';
 import type { Change, ChangeRecord } from '@plc/link';
 import { failureWording, type Wording } from './failure-text';
 import { t } from './index';
 import { runStateText, valueText, withWidth } from './value-text';
 
 /** The verb and its target, as on a confirmation's button. */
-export function changeText(
-	change: Change,
-	format: ValueFormat = 'DEC',
-): string {
+export function changeText(change: Change): string {
 	if (change.kind !== 'write') return t(`change.${change.kind}`);
-	const { ref, raw } = change;
+	const { ref, raw, format = 'DEC' } = change;
 	const address = refLabel(ref);
 	if (widthOf(ref) === 1)
 		return t(raw ? 'change.set' : 'change.reset', { address });
 	return t('change.write', { value: valueText(raw, ref, format), address });
 }
 
-export const changeSummary = (change: Change, format?: ValueFormat) =>
+export const changeSummary = (change: Change) =>
 	change.kind === 'write'
-		? withWidth(changeText(change, format), change.ref)
+		? withWidth(changeText(change), change.ref)
 		: changeText(change);
+
+/** History's old and new values are in DEC, so any other notation is spelled out. */
+export function changeLogText(change: Change): string {
+	const text = changeSummary(change);
+	if (change.kind !== 'write') return text;
+	const { ref, raw, format = 'DEC' } = change;
+	return valueText(raw, ref, format) === valueText(raw, ref, 'DEC')
+		? text
+		: t('change.inNotation', { text, format, raw });
+}
 
 export type OutcomeWording = Wording & { tone: 'ok' | 'warning' | 'danger' };
 
 const sentences = (...parts: (string | null)[]) =>
 	parts.filter(Boolean).join(' ');
 
-export function outcomeWording(
-	record: ChangeRecord,
-	format: ValueFormat = 'DEC',
-): OutcomeWording {
+export function outcomeWording(record: ChangeRecord): OutcomeWording {
 	const { change, outcome, after, failure } = record;
 	const isWrite = change.kind === 'write';
 	const subject = isWrite ? refLabel(change.ref) : t('change.plc');
@@ -40,7 +44,7 @@ export function outcomeWording(
 			: t('outcome.nowReads', {
 					subject,
 					value: isWrite
-						? valueText(after, change.ref, format)
+						? valueText(after, change.ref, change.format ?? 'DEC')
 						: runStateText(after === 1),
 				});
 	const cause = failure && failureWording(failure);

@@ -4,10 +4,7 @@ import { failureWording, type Wording } from './failure-text';
 import { t } from './index';
 import { refText } from './value-text';
 
-/** A step as it runs, with the way that its value was typed. */
-export type ShownStep = RunStep & { isNegative?: boolean };
-
-export function stepText(step: ShownStep): string {
+export function stepText(step: RunStep): string {
 	switch (step.kind) {
 		case 'read':
 			return t('step.reads', { address: refText(step.ref) });
@@ -23,11 +20,11 @@ export function stepText(step: ShownStep): string {
 				ms: step.timeoutMs,
 			});
 		default:
-			return changeSummary(step, step.isNegative ? 'SDEC' : 'DEC');
+			return changeSummary(step);
 	}
 }
 
-export const numberedStepText = (step: ShownStep, index: number) =>
+export const numberedStepText = (step: RunStep, index: number) =>
 	t('batches.stepName', { number: index + 1, text: stepText(step) });
 
 const LISTED_STEPS = 6;

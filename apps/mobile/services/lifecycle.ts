@@ -9,3 +9,5 @@ export function watchAppState(
 	});
 	return () => subscription.remove();
 }
+
+export const isInBackground = () => AppState.currentState === 'background';

@@ -1,7 +1,7 @@
 import type { ChangeRecord, Failure, Target } from '@plc/link';
 import type { LogEntry } from '@plc/records';
 import { t } from '#/i18n';
-import { changeSummary, outcomeWording } from '#/i18n/change-text';
+import { changeLogText, outcomeWording } from '#/i18n/change-text';
 import { failureTitle } from '#/i18n/failure-text';
 import { clock } from '#/services/clock';
 import { newId } from '#/services/ids';
@@ -61,7 +61,7 @@ export function logChange(record: ChangeRecord): Promise<void> {
 		id,
 		at,
 		kind: change.kind,
-		summary: changeSummary(change),
+		summary: changeLogText(change),
 		ok,
 		error,
 		outcome,

@@ -1,5 +1,5 @@
 import { clock } from '#/services/clock';
-import { watchAppState } from '#/services/lifecycle';
+import { isInBackground, watchAppState } from '#/services/lifecycle';
 import { watchNetwork } from '#/services/network';
 import { link } from './link';
 import { recordsSlice } from './slices/records';
@@ -21,6 +21,8 @@ export function followSurroundings(): () => void {
 	const tick = () => store.dispatch(ticked(clock.wallTime()));
 	const ticker = setInterval(tick, TICK_MS);
 
+	// Android can rebuild the screens, and report its return before they listen again.
+	link.setForeground(!isInBackground());
 	const stopAppState = watchAppState((state) => {
 		tick();
 		// iOS is `inactive` under a notification or a prompt, with the app still running.

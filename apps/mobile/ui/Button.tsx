@@ -1,4 +1,5 @@
 import { ActivityIndicator, Pressable } from 'react-native';
+import { useIsSettled } from '#/hooks/double-tap';
 import { measures } from '#/styles/measures';
 import type { Tone } from '#/styles/palette';
 import { themedStyles, usePalette } from '#/styles/theme';
@@ -18,6 +19,8 @@ export type ButtonProps = {
 	tall?: boolean;
 	disabled?: boolean;
 	busy?: boolean;
+	/** Takes no press, but does not look disabled. */
+	inert?: boolean;
 	onPress(): void;
 };
 
@@ -37,6 +40,7 @@ export function Button({
 	tall,
 	disabled,
 	busy,
+	inert,
 	onPress,
 }: ButtonProps) {
 	const styles = useStyles();
@@ -48,7 +52,7 @@ export function Button({
 			role="button"
 			aria-label={name ?? label}
 			aria-busy={busy}
-			disabled={disabled || busy}
+			disabled={disabled || busy || inert}
 			onPress={onPress}
 			style={({ pressed }) => [
 				styles.button,
@@ -71,6 +75,11 @@ export function Button({
 		</Pressable>
 	);
 }
+
+/** For a press that cannot be undone: the second tap of a double tap on what came before is ignored. */
+export const GuardedButton = (props: ButtonProps) => (
+	<Button {...props} inert={!useIsSettled()} />
+);
 
 const useStyles = themedStyles((palette) => ({
 	button: {

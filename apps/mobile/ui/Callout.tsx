@@ -1,6 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { announce } from '#/services/screen-reader';
+import { useAnnouncement } from '#/hooks/useAnnouncement';
 import { measures } from '#/styles/measures';
 import { themedStyles } from '#/styles/theme';
 import { Glyph } from './Glyph';
@@ -23,20 +23,12 @@ export type CalloutProps = {
 	children?: ReactNode;
 };
 
-export function Callout({
-	tone,
-	title,
-	text,
-	isNews = tone === 'danger',
-	children,
-}: CalloutProps) {
+export function Callout({ tone, title, text, isNews, children }: CalloutProps) {
 	const styles = useStyles();
-	const spoken = isNews ? [title, text].filter(Boolean).join('. ') : null;
-	useEffect(() => {
-		if (spoken) announce(spoken);
-	}, [spoken]);
+	const isAlert = isNews ?? tone === 'danger';
+	useAnnouncement(isAlert && [title, text].filter(Boolean).join('. '));
 	return (
-		<View role={isNews ? 'alert' : undefined} style={styles.callout}>
+		<View role={isAlert ? 'alert' : undefined} style={styles.callout}>
 			<Glyph name={ICONS[tone]} tone={tone} size={20} />
 			<Column grow gap={2}>
 				{!!title && (

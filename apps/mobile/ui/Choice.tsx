@@ -1,6 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { typeScale } from '#/styles/fonts';
 import { measures } from '#/styles/measures';
 import { usePalette } from '#/styles/theme';
 import { FieldFrame, useFieldStyles, type FieldProps } from './FieldFrame';
@@ -25,21 +26,26 @@ export function Choice<T extends string | number>({
 	const field = useFieldStyles();
 	const palette = usePalette();
 	const [isUnfolded, setIsUnfolded] = useState(false);
+	const [picks, setPicks] = useState(0);
+	const isAndroid = Platform.OS === 'android';
 	const chosen = options.find((option) => option.value === value)?.label;
 	const box = [field.box, !!frame.error && field.faulty];
 
 	const picker = (style: object) => (
 		<Picker
+			// Android's picker keeps a choice that was refused, and the old scheme's colours.
+			key={isAndroid ? `${palette.page} ${picks}` : undefined}
 			aria-label={frame.label}
-			accessibilityLabel={frame.label}
+			accessibilityLabel={isAndroid ? `${frame.label}, ${chosen}` : frame.label}
 			mode="dropdown"
 			selectedValue={String(value)}
 			onValueChange={(_, index) => {
+				setPicks(picks + 1);
 				const option = options[index];
 				if (option && option.value !== value) onChange(option.value);
 			}}
 			dropdownIconColor={palette.soft}
-			itemStyle={{ color: palette.strong }}
+			itemStyle={{ color: palette.strong, fontSize: typeScale.input.fontSize }}
 			style={style}
 		>
 			{options.map((option) => (

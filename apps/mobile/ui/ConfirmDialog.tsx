@@ -4,7 +4,7 @@ import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
 import { measures } from '#/styles/measures';
 import { themedStyles } from '#/styles/theme';
-import { Button } from './Button';
+import { Button, GuardedButton } from './Button';
 import { Callout } from './Callout';
 import { Overlay } from './Overlay';
 import { Txt } from './Txt';
@@ -38,7 +38,12 @@ export function ConfirmDialog({
 	});
 	return (
 		<Overlay name={title} at="center" onBack={onClose} onTapOutside={onClose}>
-			<ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
+			<ScrollView
+				tabIndex={0}
+				keyboardShouldPersistTaps="handled"
+				style={styles.dialog}
+				contentContainerStyle={styles.content}
+			>
 				<Txt
 					role="heading"
 					aria-level={2}
@@ -50,7 +55,12 @@ export function ConfirmDialog({
 				</Txt>
 				<Txt style={styles.centred}>{text}</Txt>
 				{error && <Callout tone="danger" text={error} />}
-				<Button look="danger" label={action} busy={isBusy} onPress={confirm} />
+				<GuardedButton
+					look="danger"
+					label={action}
+					busy={isBusy}
+					onPress={confirm}
+				/>
 				<Button label={keep} onPress={onClose} />
 			</ScrollView>
 		</Overlay>

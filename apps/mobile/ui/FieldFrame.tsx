@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useAnnouncement } from '#/hooks/useAnnouncement';
 import { typeScale } from '#/styles/fonts';
 import { measures } from '#/styles/measures';
 import { themedStyles } from '#/styles/theme';
@@ -14,6 +15,7 @@ export function FieldFrame({
 	error,
 	children,
 }: FieldProps & { children: ReactNode }) {
+	useAnnouncement(error && `${label}. ${error}`);
 	return (
 		<Column gap={4}>
 			<Txt aria-hidden kind="label" tone="soft">
@@ -21,7 +23,7 @@ export function FieldFrame({
 			</Txt>
 			{children}
 			{error ? (
-				<Txt role="alert" aria-live="polite" kind="label" tone="danger">
+				<Txt role="alert" kind="label" tone="danger">
 					{error}
 				</Txt>
 			) : (

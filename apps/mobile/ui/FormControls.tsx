@@ -24,17 +24,19 @@ export function FormText<Form extends FieldValues>({
 }: Bound<TextFieldProps, Form, string> & {
 	onTyped?: (text: string, before: string) => void;
 }) {
-	const { field, fieldState } = useController({ control, name });
+	const {
+		field: { ref, value, onChange },
+		fieldState,
+	} = useController({ control, name });
 	return (
 		<TextField
 			{...rest}
-			ref={field.ref}
-			value={field.value}
+			ref={ref}
+			value={value}
 			error={fieldState.error?.message}
 			onChange={(text) => {
-				const before = field.value;
-				field.onChange(text);
-				onTyped?.(text, before);
+				onChange(text);
+				onTyped?.(text, value);
 			}}
 		/>
 	);
@@ -43,15 +45,21 @@ export function FormText<Form extends FieldValues>({
 export function FormChoice<Form extends FieldValues>({
 	control,
 	name,
+	onChosen,
 	...rest
-}: Bound<ChoiceProps<string | number>, Form, string | number>) {
+}: Bound<ChoiceProps<string | number>, Form, string | number> & {
+	onChosen?: (value: string | number) => void;
+}) {
 	const { field, fieldState } = useController({ control, name });
 	return (
 		<Choice
 			{...rest}
 			value={field.value}
 			error={fieldState.error?.message}
-			onChange={field.onChange}
+			onChange={(value) => {
+				field.onChange(value);
+				onChosen?.(value);
+			}}
 		/>
 	);
 }

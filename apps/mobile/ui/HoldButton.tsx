@@ -19,6 +19,7 @@ import { TwoStepButton } from './TwoStepButton';
 import { Txt } from './Txt';
 
 const HOLD_MS = 1500;
+const JITTER_MS = 100;
 /** Room for a gloved thumb to roll without cancelling. */
 const WOBBLE = 40;
 
@@ -74,8 +75,10 @@ function TimedHold({ label, disabled, onHeld }: Props) {
 					}),
 				);
 			})
-			.onStart(() => {
-				if (!isUnbroken.current || latest.current.disabled) return;
+			.onStart(({ duration }) => {
+				// On iOS a second finger begins again, which shortens the duration but not the timer.
+				const isWhole = isUnbroken.current && duration > HOLD_MS - JITTER_MS;
+				if (!isWhole || latest.current.disabled) return;
 				release();
 				haptics.success();
 				latest.current.onHeld();
@@ -106,8 +109,7 @@ function TimedHold({ label, disabled, onHeld }: Props) {
 				<Txt
 					kind="title"
 					tone={tone}
-					numberOfLines={3}
-					maxFontSizeMultiplier={1.4}
+					maxFontSizeMultiplier={1.2}
 					style={styles.label}
 				>
 					{label}

@@ -1,13 +1,14 @@
 import { LegendList } from '@legendapp/list/react-native';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useDeferredValue, type ReactElement } from 'react';
+import { Platform, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { measures } from '#/styles/measures';
 import { Column, useColumns } from './Layout';
 
 type Props<T> = {
 	items: readonly T[];
 	keyOf(item: T): string;
-	/** Rows redraw when this function's identity changes, so memoise it. */
 	render(item: T): ReactElement;
 	rowHeight: number;
 	leastColumn?: number;
@@ -16,9 +17,21 @@ type Props<T> = {
 	empty?: ReactElement;
 	/** How far beyond the screen rows are drawn. */
 	drawDistance?: number;
-	refreshing?: boolean;
-	onRefresh?: () => void;
+	onPull?: () => Promise<unknown>;
 };
+
+const { cardColumn, rowGap } = measures;
+
+/** Keeps the header's fields clear of the keyboard, and of the footer that rides on it. */
+const keyboardAware = (props: ScrollViewProps) => (
+	<KeyboardAwareScrollView {...props} bottomOffset={2.5 * measures.touch} />
+);
+
+// The list's own columns would leave the cells of a row at different heights.
+const inRows = <T,>(items: readonly T[], columns: number) =>
+	Array.from({ length: Math.ceil(items.length / columns) }, (_, row) =>
+		items.slice(row * columns, (row + 1) * columns),
+	);
 
 /** Draws only what is near the screen. Goes in a `Screen` with `ownScroll`. */
 export function LongList<T>({
@@ -26,39 +39,54 @@ export function LongList<T>({
 	keyOf,
 	render,
 	rowHeight,
-	leastColumn = measures.cardColumn,
-	gap = measures.rowGap,
+	leastColumn = cardColumn,
+	gap = rowGap,
 	header,
 	empty,
-	...rest
+	drawDistance,
+	onPull,
 }: Props<T>) {
 	const columns = useColumns(leastColumn);
+	// The control that changed the items answers first, and the rows follow.
+	const rows = inRows(useDeferredValue(items), columns);
+	// Only a pull shows the spinner, which on iOS moves the rows.
+	const [pull, isPulled] = useSingleFlight(async () => onPull?.());
 	const inset = measures.gutter - gap / 2;
-	const cell = { padding: gap / 2, flexGrow: 1 };
+	const padding = gap / 2;
+	const renderRow = ({ item: row }: { item: T[] }) => (
+		<View style={styles.row}>
+			{row.map((item) => (
+				<View key={keyOf(item)} style={{ padding, width: `${100 / columns}%` }}>
+					{render(item)}
+				</View>
+			))}
+		</View>
+	);
 	return (
 		<LegendList
-			{...rest}
-			key={columns}
 			tabIndex={0}
-			data={items}
-			extraData={render}
-			keyExtractor={keyOf}
-			renderItem={({ item }) => <View style={cell}>{render(item)}</View>}
+			data={rows}
+			extraData={renderRow}
+			keyExtractor={(row) => row.map(keyOf).join(' ')}
+			renderItem={renderRow}
 			// A recycled row could show one address's state under another for a frame.
 			recycleItems={false}
 			maintainVisibleContentPosition={false}
-			numColumns={columns}
 			estimatedItemSize={rowHeight + gap}
+			drawDistance={drawDistance}
+			refreshing={isPulled}
+			onRefresh={onPull && pull}
+			renderScrollComponent={Platform.OS === 'web' ? undefined : keyboardAware}
 			keyboardShouldPersistTaps="handled"
 			keyboardDismissMode="on-drag"
 			ListHeaderComponent={
 				header && (
-					<Column gap={measures.tileGap} style={cell}>
+					<Column gap={measures.tileGap} style={{ padding }}>
 						{header}
 					</Column>
 				)
 			}
-			ListEmptyComponent={empty}
+			ListEmptyComponent={items.length === 0 ? empty : undefined}
 			style={styles.list}
 			contentContainerStyle={{
 				paddingLeft: inset,
@@ -69,4 +97,7 @@ export function LongList<T>({
 	);
 }
 
-const styles = StyleSheet.create({ list: { flex: 1 } });
+const styles = StyleSheet.create({
+	list: { flex: 1 },
+	row: { flexDirection: 'row' },
+});

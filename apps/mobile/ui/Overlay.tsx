@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,7 +15,8 @@ type Props = {
 
 /** What a sheet and a dialog share: above everything, clear of the keyboard, closed by Back. */
 export function Overlay({ name, at, onBack, onTapOutside, children }: Props) {
-	const { top } = useSafeAreaInsets();
+	const { top, bottom, left, right } = useSafeAreaInsets();
+	useEffect(() => Keyboard.dismiss(), []);
 	return (
 		<Modal
 			visible
@@ -32,7 +33,17 @@ export function Overlay({ name, at, onBack, onTapOutside, children }: Props) {
 			>
 				<KeyboardAvoidingView
 					behavior="padding"
-					style={[styles.fill, { justifyContent: at, paddingTop: top + 24 }]}
+					// The keyboard covers the home bar, so that inset needs no room.
+					keyboardVerticalOffset={-bottom}
+					style={[
+						styles.fill,
+						{
+							justifyContent: at,
+							paddingTop: top + 24,
+							paddingLeft: left,
+							paddingRight: right,
+						},
+					]}
 				>
 					<Pressable
 						aria-hidden

@@ -1,89 +1,12 @@
-import { useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
-import { t } from '#/i18n';
-import { measures } from '#/styles/measures';
-import { Button } from './Button';
-import { Card } from './Card';
-import { Glyph } from './Glyph';
-import { Column, Row } from './Layout';
-import { Txt } from './Txt';
+import { lazy, Suspense } from 'react';
+import type { SortableRowsProps } from './SortableRows';
 
-type Item = { id: string; text: string };
+// Loading the drag library takes longer than opening a screen should.
+const SortableRows = lazy(() => import('./SortableRows'));
 
 /** Rows put in order by their handles or their arrows. Goes in a `Screen` with `ownScroll`. */
-export function ReorderList({
-	items,
-	onReorder,
-}: {
-	items: Item[];
-	onReorder(ids: string[]): void;
-}) {
-	const scroller = useAnimatedRef<Animated.ScrollView>();
-	const renderItem = useCallback<SortableGridRenderItem<Item>>(
-		({ item: { id, text: name }, index }) => {
-			const move = (by: number) => {
-				const ids = items
-					.map((item) => item.id)
-					.filter((other) => other !== id);
-				ids.splice(index + by, 0, id);
-				onReorder(ids);
-			};
-			return (
-				<Card>
-					<Row gap={0}>
-						<Sortable.Handle>
-							<View testID={`drag ${name}`} style={styles.handle}>
-								<Glyph name="reorder-three" size={28} />
-							</View>
-						</Sortable.Handle>
-						<Column grow>
-							<Txt tone="strong">{name}</Txt>
-						</Column>
-						<Button
-							iconOnly
-							icon="arrow-up"
-							label={t('reorder.up', { name })}
-							disabled={index === 0}
-							onPress={() => move(-1)}
-						/>
-						<Button
-							iconOnly
-							icon="arrow-down"
-							label={t('reorder.down', { name })}
-							disabled={index === items.length - 1}
-							onPress={() => move(1)}
-						/>
-					</Row>
-				</Card>
-			);
-		},
-		[items, onReorder],
-	);
-	return (
-		<Animated.ScrollView ref={scroller} contentContainerStyle={styles.content}>
-			<Txt tone="muted">{t('reorder.hint')}</Txt>
-			<Sortable.Grid
-				customHandle
-				data={items}
-				renderItem={renderItem}
-				rowGap={measures.rowGap}
-				scrollableRef={scroller}
-				dragActivationDelay={0}
-				activeItemScale={1.02}
-				activeItemShadowOpacity={0}
-				onDragEnd={({ data }) => onReorder(data.map(({ id }) => id))}
-			/>
-		</Animated.ScrollView>
-	);
-}
-
-const styles = StyleSheet.create({
-	content: { gap: measures.tileGap, padding: measures.gutter },
-	handle: {
-		width: measures.touch,
-		height: measures.touch,
-		justifyContent: 'center',
-	},
-});
+export const ReorderList = (props: SortableRowsProps) => (
+	<Suspense>
+		<SortableRows {...props} />
+	</Suspense>
+);

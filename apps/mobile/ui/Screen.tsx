@@ -1,31 +1,31 @@
-import { router } from 'expo-router';
-import { createContext, useContext, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import {
-	KeyboardAwareScrollView,
-	KeyboardStickyView,
-} from 'react-native-keyboard-controller';
+	createContext,
+	useContext,
+	useDeferredValue,
+	useState,
+	type ReactNode,
+} from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { t } from '#/i18n';
 import { measures } from '#/styles/measures';
 import { themedStyles } from '#/styles/theme';
-import { Button } from './Button';
-import { Txt } from './Txt';
+import { Band } from './Band';
+import { ScreenFooter } from './ScreenFooter';
+import { TitleBar, type TitleBarProps } from './TitleBar';
 
-/** How far above the window's bottom edge screens end. */
-export const DockHeightContext = createContext(0);
+/** Goes between every screen's content and its footer, where it covers nothing and moves nothing. */
+export const NoticeSlotContext = createContext<ReactNode>(null);
 
-type Props = {
-	title: string;
-	/** A tab's first screen has a large title and no way back. */
-	isRoot?: boolean;
+type Props = TitleBarProps & {
 	/** Caps the width on tablets. */
 	isForm?: boolean;
 	/** The content is a list that scrolls by itself. */
 	ownScroll?: boolean;
-	actions?: ReactNode;
 	/** Stays under the title while the content scrolls. */
 	pinned?: ReactNode;
+	/** What has just happened, kept in view above the footer. */
+	news?: ReactNode;
 	footer?: ReactNode;
 	children: ReactNode;
 };
@@ -33,17 +33,20 @@ type Props = {
 export function Screen({
 	title,
 	isRoot,
+	actions,
 	isForm,
 	ownScroll,
-	actions,
 	pinned,
+	news,
 	footer,
 	children,
 }: Props) {
 	const styles = useStyles();
 	const { top, left, right } = useSafeAreaInsets();
-	const dockHeight = useContext(DockHeightContext);
+	const notices = useContext(NoticeSlotContext);
 	const [footerHeight, setFooterHeight] = useState(0);
+	// An opened screen answers with its title at once, and the rest follows.
+	const isFilled = useDeferredValue(true, !!isRoot);
 	const width = [
 		styles.centred,
 		{ maxWidth: isForm ? measures.formWidth : measures.pageWidth },
@@ -55,53 +58,34 @@ export function Screen({
 				{ paddingTop: top, paddingLeft: left, paddingRight: right },
 			]}
 		>
-			<View style={[styles.header, isRoot && styles.rootHeader]}>
-				{!isRoot && (
-					<Button
-						iconOnly
-						icon="chevron-back"
-						label={t('common.back')}
-						onPress={router.back}
-					/>
-				)}
-				<Txt
-					role="heading"
-					aria-level={1}
-					kind={isRoot ? 'tabTitle' : 'rowTitle'}
-					tone="strong"
-					numberOfLines={2}
-					maxFontSizeMultiplier={1.3}
-					style={[styles.title, !isRoot && styles.stackTitle]}
-				>
-					{title}
-				</Txt>
-				<View style={styles.actions}>{actions}</View>
-			</View>
-			{pinned && <View style={[width, styles.pinned]}>{pinned}</View>}
-			{ownScroll ? (
-				<View style={[width, styles.fill]}>{children}</View>
-			) : (
-				<KeyboardAwareScrollView
-					tabIndex={0}
-					bottomOffset={footerHeight + measures.touch}
-					keyboardShouldPersistTaps="handled"
-					style={styles.fill}
-					contentContainerStyle={[width, styles.content]}
-				>
-					{children}
-				</KeyboardAwareScrollView>
-			)}
-			{footer && (
-				<KeyboardStickyView offset={{ opened: dockHeight }}>
-					<View
-						style={[width, styles.footer]}
-						onLayout={(event) =>
-							setFooterHeight(event.nativeEvent.layout.height)
-						}
-					>
-						{footer}
-					</View>
-				</KeyboardStickyView>
+			<TitleBar title={title} isRoot={isRoot} actions={actions} />
+			{isFilled && (
+				<>
+					{pinned && (
+						<View style={width}>
+							<Band share={0.25}>{pinned}</Band>
+						</View>
+					)}
+					{ownScroll ? (
+						<View style={[width, styles.fill]}>{children}</View>
+					) : (
+						<KeyboardAwareScrollView
+							tabIndex={0}
+							bottomOffset={footerHeight + measures.touch}
+							keyboardShouldPersistTaps="handled"
+							style={styles.fill}
+							contentContainerStyle={[width, styles.content]}
+						>
+							{children}
+						</KeyboardAwareScrollView>
+					)}
+					<View style={width}>{notices}</View>
+					{(news || footer) && (
+						<ScreenFooter style={width} news={news} onHeight={setFooterHeight}>
+							{footer}
+						</ScreenFooter>
+					)}
+				</>
 			)}
 		</View>
 	);
@@ -111,29 +95,10 @@ const useStyles = themedStyles((palette) => ({
 	screen: { flex: 1, backgroundColor: palette.page },
 	fill: { flex: 1 },
 	centred: { width: '100%', alignSelf: 'center' },
-	header: {
-		minHeight: measures.stackHeader,
-		width: '100%',
-		maxWidth: measures.pageWidth,
-		alignSelf: 'center',
-		flexDirection: 'row',
-		alignItems: 'center',
-	},
-	rootHeader: { minHeight: measures.tabHeader, paddingLeft: measures.gutter },
-	title: { flex: 1 },
-	stackTitle: { textAlign: 'center' },
-	actions: { minWidth: measures.touch, flexDirection: 'row' },
-	pinned: { paddingHorizontal: measures.gutter, paddingBottom: 4 },
 	content: {
 		flexGrow: 1,
 		gap: measures.tileGap,
 		padding: measures.gutter,
 		paddingTop: 8,
-	},
-	footer: {
-		gap: measures.rowGap,
-		paddingHorizontal: measures.gutter,
-		paddingVertical: 8,
-		backgroundColor: palette.page,
 	},
 }));

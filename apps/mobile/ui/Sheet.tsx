@@ -1,14 +1,18 @@
-import { useEffect, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import Animated, {
 	useAnimatedStyle,
 	useSharedValue,
 	withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '#/i18n';
 import { measures } from '#/styles/measures';
 import { themedStyles } from '#/styles/theme';
+import { askInSheet } from './ask-in-sheet';
+import { Band } from './Band';
 import { Overlay } from './Overlay';
+import { SheetScroll } from './SheetScroll';
 import { Txt } from './Txt';
 
 const OPEN_MS = 200;
@@ -16,8 +20,12 @@ const RISE = 48;
 
 type Props = {
 	title: string;
-	/** Holds typed text or an outcome, which a stray tap outside must not throw away. */
+	/** Holds an outcome or a confirmation, which a stray tap outside must not throw away. */
 	isSticky?: boolean;
+	/** Holds typed text, so Back asks before it closes. */
+	isDirty?: boolean;
+	/** What has just happened, kept in view above the footer. */
+	news?: ReactNode;
 	/** Stays in view while the content scrolls. */
 	footer: ReactNode;
 	onClose(): void;
@@ -25,8 +33,27 @@ type Props = {
 };
 
 /** Open for as long as it is mounted. */
-export function Sheet({ title, isSticky, footer, onClose, children }: Props) {
+export function Sheet({
+	title,
+	isSticky,
+	isDirty,
+	onClose,
+	children,
+	...own
+}: Props) {
 	const styles = useStyles();
+	const [isAsking, setIsAsking] = useState(false);
+	const leave = () => (isDirty ? setIsAsking(true) : onClose());
+	const { news, footer } =
+		isAsking && isDirty
+			? askInSheet({
+					title: t('discard.title'),
+					text: t('discard.text'),
+					action: t('discard.action'),
+					onConfirm: onClose,
+					onKeep: () => setIsAsking(false),
+				})
+			: own;
 	const { bottom } = useSafeAreaInsets();
 	const offset = useSharedValue(RISE);
 	useEffect(() => offset.set(withTiming(0, { duration: OPEN_MS })), [offset]);
@@ -37,11 +64,11 @@ export function Sheet({ title, isSticky, footer, onClose, children }: Props) {
 		<Overlay
 			name={title}
 			at="flex-end"
-			onBack={onClose}
-			onTapOutside={isSticky ? undefined : onClose}
+			onBack={leave}
+			onTapOutside={isSticky ? undefined : leave}
 		>
 			<Animated.View
-				onAccessibilityEscape={onClose}
+				onAccessibilityEscape={leave}
 				style={[
 					styles.sheet,
 					{ paddingBottom: bottom + measures.gutter },
@@ -49,17 +76,19 @@ export function Sheet({ title, isSticky, footer, onClose, children }: Props) {
 				]}
 			>
 				<View style={styles.handle} />
-				<ScrollView
-					tabIndex={0}
-					keyboardShouldPersistTaps="handled"
-					style={styles.scroll}
-					contentContainerStyle={styles.content}
-				>
-					<Txt role="heading" aria-level={2} kind="title" tone="strong">
+				<SheetScroll>
+					<Txt
+						role="heading"
+						aria-level={2}
+						kind="title"
+						tone="strong"
+						maxFontSizeMultiplier={1.2}
+					>
 						{title}
 					</Txt>
 					{children}
-				</ScrollView>
+				</SheetScroll>
+				{news && <Band share={0.3}>{news}</Band>}
 				<View style={styles.footer}>{footer}</View>
 			</Animated.View>
 		</Overlay>
@@ -84,15 +113,9 @@ const useStyles = themedStyles((palette) => ({
 		borderRadius: 2,
 		backgroundColor: palette.outline,
 	},
-	scroll: { flexGrow: 0, flexShrink: 1 },
-	content: {
-		gap: measures.tileGap,
-		paddingHorizontal: measures.gutter,
-		paddingBottom: 4,
-	},
 	footer: {
 		gap: measures.rowGap,
 		paddingHorizontal: measures.gutter,
-		paddingTop: measures.gutter,
+		paddingTop: measures.rowGap,
 	},
 }));

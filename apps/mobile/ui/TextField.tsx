@@ -65,6 +65,8 @@ export function TextField({
 	return (
 		<FieldFrame label={label} hint={hint} error={error}>
 			<TextInput
+				// A mounted input keeps part of its old keypad: Android would show dots after HEX.
+				key={keypad}
 				{...KEYPADS[keypad]}
 				{...rest}
 				aria-label={label}

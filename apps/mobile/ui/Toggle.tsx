@@ -1,4 +1,5 @@
 import { ActivityIndicator, Pressable, View } from 'react-native';
+import { useIsSettled } from '#/hooks/double-tap';
 import { haptics } from '#/services/haptics';
 import { measures } from '#/styles/measures';
 import { themedStyles, usePalette } from '#/styles/theme';
@@ -13,6 +14,8 @@ export type ToggleProps = {
 	value: boolean;
 	disabled?: boolean;
 	busy?: boolean;
+	/** Takes no press, but does not look disabled. */
+	inert?: boolean;
 	onChange(value: boolean): void;
 };
 
@@ -24,6 +27,7 @@ export function Toggle({
 	value,
 	disabled,
 	busy,
+	inert,
 	onChange,
 }: ToggleProps) {
 	const styles = useStyles();
@@ -35,13 +39,14 @@ export function Toggle({
 			aria-checked={value}
 			aria-busy={busy}
 			accessibilityHint={hint}
-			disabled={disabled || busy}
+			disabled={disabled || busy || inert}
 			onPress={() => {
 				haptics.tick();
 				onChange(!value);
 			}}
 			style={({ pressed }) => [
 				styles.row,
+				bare && styles.bare,
 				(pressed || disabled) && styles.dimmed,
 			]}
 		>
@@ -71,6 +76,11 @@ export function Toggle({
 	);
 }
 
+/** As `GuardedButton`. */
+export const GuardedToggle = (props: ToggleProps) => (
+	<Toggle {...props} inert={!useIsSettled()} />
+);
+
 const useStyles = themedStyles((palette) => ({
 	row: {
 		minHeight: measures.touch,
@@ -78,6 +88,8 @@ const useStyles = themedStyles((palette) => ({
 		alignItems: 'center',
 		gap: 12,
 	},
+	// Stretched, the blank space beside it would switch it too.
+	bare: { alignSelf: 'flex-start' },
 	dimmed: { opacity: 0.5 },
 	track: {
 		width: 52,

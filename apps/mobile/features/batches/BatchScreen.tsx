@@ -10,6 +10,7 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { EditorScreen } from '#/features/editing/EditorScreen';
+import { removalOf } from '#/features/editing/removal';
 import { useRecordForm } from '#/features/editing/useRecordForm';
 import { profileOptions } from '#/features/plc/profile-text';
 import { t } from '#/i18n';
@@ -74,14 +75,7 @@ export default function BatchScreen() {
 			form={{ ...form, isDirty: form.isDirty || steps !== firstSteps }}
 			isSaved={isSaved}
 			ownScroll={isReordering}
-			removal={
-				old && {
-					name: old.name,
-					text: t('batches.deleteText'),
-					action: t('batches.deleteAction'),
-					edit: (records) => deletePreset(records, id),
-				}
-			}
+			removal={removalOf('batches', old, deletePreset)}
 		>
 			{isReordering ? (
 				<>

@@ -1,26 +1,70 @@
+import type { BatchPreset } from '@plc/records';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { profileName } from '#/features/plc/profile-text';
 import { t } from '#/i18n';
+import { useCountOf } from '#/states/counts';
 import { resolveProfile, useCollection } from '#/states/selectors';
 import type { RunPlan } from '#/states/slices/run';
-import { measures } from '#/styles/measures';
 import { Button } from '#/ui/Button';
 import { Card } from '#/ui/Card';
 import { EmptyState } from '#/ui/EmptyState';
-import { Grid, Row } from '#/ui/Layout';
+import { Row } from '#/ui/Layout';
+import { LongList } from '#/ui/LongList';
 import { Screen } from '#/ui/Screen';
 import { Txt } from '#/ui/Txt';
-import { planRun, stepsOf } from './run-plan';
+import { planRun } from './run-plan';
 import { StartSheet } from './StartSheet';
+
+function BatchCard({
+	preset,
+	onPlan,
+}: {
+	preset: BatchPreset;
+	onPlan(plan: RunPlan | null): void;
+}) {
+	const { id, name, profileId } = preset;
+	const profiles = useCollection('profiles');
+	const count = useCountOf('steps')(id);
+	return (
+		<Card>
+			<Txt kind="rowTitle" tone="strong">
+				{name}
+			</Txt>
+			<Txt tone="soft">
+				{t('batches.detail', {
+					count,
+					profile: profileName(profiles, profileId),
+				})}
+			</Txt>
+			<Row wrap style={{ marginTop: 6 }}>
+				<Button
+					icon="play"
+					label={t('batches.run')}
+					name={t('common.runNamed', { name })}
+					disabled={count === 0 || !resolveProfile(profiles, profileId)}
+					onPress={() => onPlan(planRun(preset))}
+				/>
+				<Button
+					icon="create-outline"
+					label={t('common.edit')}
+					name={t('common.editNamed', { name })}
+					onPress={() =>
+						router.navigate({ pathname: '/more/batch', params: { id } })
+					}
+				/>
+			</Row>
+		</Card>
+	);
+}
 
 export default function BatchesScreen() {
 	const presets = useCollection('presets');
-	const allSteps = useCollection('steps');
-	const profiles = useCollection('profiles');
 	const [plan, setPlan] = useState<RunPlan | null>(null);
+	const hasPresets = presets.length > 0;
 	return (
 		<Screen
+			ownScroll={hasPresets}
 			title={t('batches.title')}
 			footer={
 				<Button
@@ -31,49 +75,20 @@ export default function BatchesScreen() {
 				/>
 			}
 		>
-			{presets.length === 0 && (
+			{hasPresets ? (
+				<LongList
+					items={presets}
+					keyOf={({ id }) => id}
+					render={(preset) => <BatchCard preset={preset} onPlan={setPlan} />}
+					rowHeight={120}
+				/>
+			) : (
 				<EmptyState
 					icon="layers-outline"
 					title={t('batches.emptyTitle')}
 					text={t('batches.emptyText')}
 				/>
 			)}
-			<Grid least={measures.cardColumn} gap={measures.rowGap}>
-				{presets.map((preset) => {
-					const { id, name, profileId } = preset;
-					const steps = stepsOf(allSteps, id).length;
-					return (
-						<Card key={id}>
-							<Txt kind="rowTitle" tone="strong">
-								{name}
-							</Txt>
-							<Txt tone="soft">
-								{t('batches.detail', {
-									steps,
-									profile: profileName(profiles, profileId),
-								})}
-							</Txt>
-							<Row wrap style={{ marginTop: 6 }}>
-								<Button
-									icon="play"
-									label={t('batches.run')}
-									name={t('common.runNamed', { name })}
-									disabled={steps === 0 || !resolveProfile(profiles, profileId)}
-									onPress={() => setPlan(planRun(preset))}
-								/>
-								<Button
-									icon="create-outline"
-									label={t('common.edit')}
-									name={t('common.editNamed', { name })}
-									onPress={() =>
-										router.navigate({ pathname: '/more/batch', params: { id } })
-									}
-								/>
-							</Row>
-						</Card>
-					);
-				})}
-			</Grid>
 			{plan && (
 				<StartSheet
 					plan={plan}

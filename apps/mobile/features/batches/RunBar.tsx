@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '#/i18n';
 import { stopBatch } from '#/states/batch-control';
 import { isBatchRunning, useConsoleState } from '#/states/selectors';
@@ -13,10 +14,17 @@ export function RunBar() {
 	const run = useConsoleState((state) =>
 		isBatchRunning(state) ? state.run : null,
 	);
+	const { left, right } = useSafeAreaInsets();
 	if (!run) return null;
 	const { name, steps, progress } = run;
 	return (
-		<Row style={{ paddingHorizontal: measures.gutter, paddingVertical: 4 }}>
+		<Row
+			style={{
+				paddingLeft: left + measures.gutter,
+				paddingRight: right + measures.gutter,
+				paddingVertical: 4,
+			}}
+		>
 			<Column grow>
 				<Card
 					selected

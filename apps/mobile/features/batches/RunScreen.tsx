@@ -1,6 +1,5 @@
-import { isUnderWay, type StepReport } from '@plc/link';
+import { isUnderWay, type RunStep, type StepReport } from '@plc/link';
 import { format } from 'date-fns/format';
-import { memo } from 'react';
 import { TargetBar } from '#/features/plc/TargetBar';
 import { t } from '#/i18n';
 import { outcomeWording } from '#/i18n/change-text';
@@ -8,7 +7,6 @@ import {
 	changesMadeText,
 	haltWording,
 	numberedStepText,
-	type ShownStep,
 } from '#/i18n/run-text';
 import { valueText } from '#/i18n/value-text';
 import { useConsoleState } from '#/states/selectors';
@@ -17,7 +15,7 @@ import { Callout } from '#/ui/Callout';
 import { Card } from '#/ui/Card';
 import { EmptyState } from '#/ui/EmptyState';
 import { Heading } from '#/ui/Heading';
-import { Column } from '#/ui/Layout';
+import { LongList } from '#/ui/LongList';
 import { ProgressBar } from '#/ui/ProgressBar';
 import { Screen } from '#/ui/Screen';
 import { Txt } from '#/ui/Txt';
@@ -30,17 +28,14 @@ const LOOKS = {
 	halted: { icon: 'alert-circle', tone: 'danger' },
 } as const;
 
-const StepCard = memo(function StepCard({
-	step,
-	index,
-	report,
-	isOver,
-}: {
-	step: ShownStep;
+type StepProps = {
+	step: RunStep;
 	index: number;
 	report: StepReport;
 	isOver: boolean;
-}) {
+};
+
+function StepCard({ step, index, report, isOver }: StepProps) {
 	const { raw, until, record } = report;
 	const state = isOver && report.state === 'pending' ? 'skipped' : report.state;
 	return (
@@ -68,7 +63,9 @@ const StepCard = memo(function StepCard({
 			{record && <Txt>{outcomeWording(record).title}</Txt>}
 		</Card>
 	);
-});
+}
+
+const renderStep = (props: StepProps) => <StepCard {...props} />;
 
 export default function RunScreen() {
 	const run = useConsoleState((state) => state.run);
@@ -85,8 +82,8 @@ export default function RunScreen() {
 	const { name, target, steps, progress } = run;
 	const isOver = !isUnderWay(progress);
 	const halt = haltWording(progress);
-	return (
-		<Screen isForm title={name} pinned={<TargetBar target={target} />}>
+	const header = (
+		<>
 			<Heading text={t(`run.states.${progress.state}`)} />
 			<ProgressBar
 				name={t('batches.steps')}
@@ -97,17 +94,28 @@ export default function RunScreen() {
 			<Txt tone="muted">
 				{isOver ? changesMadeText(steps, progress) : t('run.keepOpen')}
 			</Txt>
-			<Column>
-				{steps.map((step, index) => (
-					<StepCard
-						key={index}
-						step={step}
-						index={index}
-						report={progress.reports[index] as StepReport}
-						isOver={isOver}
-					/>
-				))}
-			</Column>
+		</>
+	);
+	return (
+		<Screen
+			isForm
+			ownScroll
+			title={name}
+			pinned={<TargetBar target={target} />}
+		>
+			<LongList
+				items={steps.map((step, index) => ({
+					step,
+					index,
+					report: progress.reports[index] as StepReport,
+					isOver,
+				}))}
+				keyOf={({ index }) => String(index)}
+				render={renderStep}
+				rowHeight={64}
+				leastColumn={Infinity}
+				header={header}
+			/>
 		</Screen>
 	);
 }

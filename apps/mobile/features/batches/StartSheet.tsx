@@ -1,18 +1,30 @@
-import { cautionFor, refLabel } from '@plc/fatek';
+import { cautionFor, refKey } from '@plc/fatek';
 import { isChange, switchesPlc } from '@plc/link';
+import { CautionCallout } from '#/features/plc/CautionCallout';
 import { TargetBar } from '#/features/plc/TargetBar';
 import { useSheetBlock } from '#/features/plc/useChange';
+import { outlastDoubleTap } from '#/hooks/double-tap';
+import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
 import { numberedStepText } from '#/i18n/run-text';
 import { startBatch } from '#/states/batch-control';
 import { isBatchRunning, useConsoleState } from '#/states/selectors';
 import type { RunPlan } from '#/states/slices/run';
-import { Button } from '#/ui/Button';
+import { Button, GuardedButton } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
 import { HoldButton } from '#/ui/HoldButton';
-import { Column } from '#/ui/Layout';
 import { Sheet } from '#/ui/Sheet';
 import { Txt } from '#/ui/Txt';
+
+/** The system addresses that the steps write, each once. */
+function cautioned(steps: RunPlan['steps']) {
+	const written = steps.flatMap((step) =>
+		step.kind === 'write' ? step.ref : [],
+	);
+	return [...new Map(written.map((ref) => [refKey(ref), ref])).values()].filter(
+		cautionFor,
+	);
+}
 
 /** A run's one confirmation. */
 export function StartSheet({
@@ -27,66 +39,74 @@ export function StartSheet({
 	const { name, target, steps } = plan;
 	const hasChanges = steps.some(isChange);
 	const linkBlock = useSheetBlock(target, hasChanges);
-	const block = useConsoleState(isBatchRunning)
-		? { title: t('run.busy'), text: t('run.busyNext') }
-		: linkBlock;
-	const start = () => {
+	const isRunning = useConsoleState(isBatchRunning);
+	const [start, isStarting] = useSingleFlight(async () => {
 		void startBatch(plan);
+		// "Stop batch" appears under this sheet's button, where a double tap would hit it.
+		await outlastDoubleTap();
 		onClose();
 		onStarted?.();
-	};
+	});
+	const block =
+		isRunning && !isStarting
+			? { title: t('run.busy'), text: t('run.busyNext') }
+			: linkBlock;
 	return (
 		<Sheet
 			title={name}
+			isSticky={isStarting}
 			onClose={onClose}
+			news={block && <Callout isNews tone="warning" {...block} />}
 			footer={
 				<>
-					{block && <Callout isNews tone="warning" {...block} />}
 					{switchesPlc(steps) ? (
 						<HoldButton
 							label={t('run.hold')}
 							action={t('run.start')}
-							disabled={!!block}
+							disabled={!!block || isStarting}
 							onHeld={start}
 						/>
 					) : (
-						<Button
+						<GuardedButton
+							busy={isStarting}
 							look="main"
 							label={t('run.start')}
 							disabled={!!block}
 							onPress={start}
 						/>
 					)}
-					<Button label={t('common.cancel')} onPress={onClose} />
+					<Button
+						label={t('common.cancel')}
+						disabled={isStarting}
+						onPress={onClose}
+					/>
 				</>
 			}
 		>
+			{(['run', 'stop'] as const).map(
+				(kind) =>
+					steps.some((step) => step.kind === kind) && (
+						<Callout
+							key={kind}
+							tone="warning"
+							text={t(`dashboard.${kind}.warning`)}
+						/>
+					),
+			)}
 			<TargetBar target={target} />
+			{cautioned(steps).map((register) => (
+				<CautionCallout key={refKey(register)} register={register} />
+			))}
 			<Txt tone="muted">{t(hasChanges ? 'run.changes' : 'run.noChanges')}</Txt>
-			{steps.map((step, index) => {
-				if (!isChange(step)) return null;
-				const caution = step.kind === 'write' && cautionFor(step.ref);
-				return (
-					<Column key={index} gap={4}>
-						<Txt kind="action" tone="strong">
-							{numberedStepText(step, index)}
-						</Txt>
-						{caution && (
-							<Callout
-								tone="warning"
-								title={t('caution.title', { address: refLabel(step.ref) })}
-								text={t(`caution.${caution}`)}
-							/>
-						)}
-						{step.kind !== 'write' && (
-							<Callout
-								tone="warning"
-								text={t(`dashboard.${step.kind}.warning`)}
-							/>
-						)}
-					</Column>
-				);
-			})}
+			{hasChanges && (
+				<Txt kind="action" tone="strong" style={{ lineHeight: 26 }}>
+					{steps
+						.flatMap((step, index) =>
+							isChange(step) ? numberedStepText(step, index) : [],
+						)
+						.join('\n')}
+				</Txt>
+			)}
 			<Txt kind="caption" tone="muted">
 				{t('run.keepOpen')}
 			</Txt>

@@ -7,6 +7,7 @@ import {
 	type BatchStep,
 } from '@plc/records';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { EditorSheet } from '#/features/editing/EditorSheet';
 import { RefFields, refForm, typedRef } from '#/features/editing/RefFields';
 import { useRecordForm } from '#/features/editing/useRecordForm';
@@ -52,7 +53,7 @@ export function StepEditor({ presetId, old, onSave, onClose }: Props) {
 		onSaved: onClose,
 	});
 	const { control } = form;
-	const kind = form.watch('kind');
+	const kind = useWatch({ control, name: 'kind' });
 	return (
 		<EditorSheet
 			title={t(old ? 'batches.editStep' : 'batches.addStep')}

@@ -1,18 +1,18 @@
 import { toRaw } from '@plc/fatek';
+import type { RunStep } from '@plc/link';
 import { inOrder, type BatchPreset, type BatchStep } from '@plc/records';
-import type { ShownStep } from '#/i18n/run-text';
 import { link } from '#/states/link';
 import type { RunPlan } from '#/states/slices/run';
 import { store } from '#/states/store';
 
-export function toRunStep(step: BatchStep): ShownStep {
+export function toRunStep(step: BatchStep): RunStep {
 	if (step.kind !== 'write') return step;
 	const { kind, ref, value } = step;
 	return {
 		kind,
 		ref,
 		raw: toRaw(value, ref.is32 ? 32 : 16),
-		isNegative: value < 0,
+		format: value < 0 ? 'SDEC' : 'DEC',
 	};
 }
 

@@ -1,6 +1,6 @@
 import { deleteProfile, type Profile } from '@plc/records';
 import { router } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { t } from '#/i18n';
 import { useCollection, useConsoleState } from '#/states/selectors';
 import { saveRecords } from '#/states/vault';
@@ -43,11 +43,8 @@ function DeleteProfile({
 export default function ConnectionsScreen() {
 	const profiles = useCollection('profiles');
 	const [doomed, setDoomed] = useState<Profile | null>(null);
-	const render = useCallback(
-		(profile: Profile) => (
-			<ProfileCard profile={profile} onDelete={setDoomed} />
-		),
-		[],
+	const render = (profile: Profile) => (
+		<ProfileCard profile={profile} onDelete={setDoomed} />
 	);
 	const hasProfiles = profiles.length > 0;
 	const buttons = (

@@ -1,9 +1,4 @@
-import {
-	detailSource,
-	STATUS_KEY,
-	statusSource,
-	type FixedTarget,
-} from '@plc/link';
+import { detailSource, STATUS_KEY, type FixedTarget } from '@plc/link';
 import type { Profile } from '@plc/records';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -22,12 +17,12 @@ import { Txt } from '#/ui/Txt';
 import { Diagnostics } from './Diagnostics';
 import { RunStopSheet } from './RunStopSheet';
 import { StateTile } from './StateTile';
+import { useStatusFeed } from './useStatusFeed';
 
-const STATUS_PERIOD_SEC = 1;
 const DETAIL_PERIOD_SEC = 10;
 
 function Dashboard({ profile }: { profile: Profile }) {
-	const statusFeed = useLiveFeed(profile, statusSource, STATUS_PERIOD_SEC);
+	const statusFeed = useStatusFeed(profile);
 	const detail = useReading(
 		useLiveFeed(profile, detailSource, DETAIL_PERIOD_SEC),
 		STATUS_KEY,

@@ -1,6 +1,5 @@
 import { hasFault, type PlcDetail } from '@plc/fatek';
 import type { Reading, TimedStatus } from '@plc/link';
-import { memo } from 'react';
 import { t } from '#/i18n';
 import { measures } from '#/styles/measures';
 import { Badge } from '#/ui/Badge';
@@ -53,7 +52,7 @@ const modelName = ({ points, pointsCode, unitType: unit }: PlcDetail) =>
 		? t('dashboard.modelName', { points, unit })
 		: t('dashboard.modelCodes', { unit, points: pointsCode });
 
-export const Diagnostics = memo(function Diagnostics({
+export function Diagnostics({
 	status,
 	detail,
 }: {
@@ -97,4 +96,4 @@ export const Diagnostics = memo(function Diagnostics({
 			}))}
 		</Grid>
 	);
-});
+}

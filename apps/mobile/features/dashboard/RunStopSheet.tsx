@@ -35,9 +35,16 @@ export function RunStopSheet({ kind, target, running, onClose }: Props) {
 			isSticky={isOver}
 			title={action}
 			onClose={onClose}
+			news={
+				outcome ? (
+					<Callout isNews {...outcome} />
+				) : (
+					!isSending &&
+					objection && <Callout isNews tone="warning" {...objection} />
+				)
+			}
 			footer={
 				<>
-					{outcome && <Callout isNews {...outcome} />}
 					{isSending && (
 						<Button
 							tall
@@ -45,9 +52,6 @@ export function RunStopSheet({ kind, target, running, onClose }: Props) {
 							label={t('dashboard.sending')}
 							onPress={onClose}
 						/>
-					)}
-					{!isOver && objection && (
-						<Callout isNews tone="warning" {...objection} />
 					)}
 					{!isOver && (
 						<HoldButton
@@ -64,8 +68,8 @@ export function RunStopSheet({ kind, target, running, onClose }: Props) {
 				</>
 			}
 		>
-			<TargetBar target={target} />
 			<Callout tone="warning" text={t(`dashboard.${kind}.warning`)} />
+			<TargetBar target={target} />
 			{!isOver && <Txt tone="muted">{t('dashboard.holdHint')}</Txt>}
 		</Sheet>
 	);

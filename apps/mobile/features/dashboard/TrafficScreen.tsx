@@ -16,6 +16,7 @@ import { EmptyState } from '#/ui/EmptyState';
 import { LongList } from '#/ui/LongList';
 import { Screen } from '#/ui/Screen';
 import { Txt } from '#/ui/Txt';
+import { useStatusFeed } from './useStatusFeed';
 
 const readable = (text: string) =>
 	text
@@ -42,7 +43,9 @@ const renderFrame = (frame: TrafficFrame) => (
 );
 
 function Traffic({ profile }: { profile: Profile }) {
-	// The status changes with every reply and every failure, which is when frames do.
+	'use no memo';
+	useStatusFeed(profile);
+	// The frames are not in the store. The status is, and changes whenever they do.
 	const { queued } = useConsoleState((state) => stationOf(state, profile));
 	const { frames, counts } = link.traffic(profile);
 	const totals = t('traffic.counts', counts);

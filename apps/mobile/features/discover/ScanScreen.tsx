@@ -118,7 +118,12 @@ function Scanner({
 			<Txt tone="muted">
 				{checked === null
 					? t('discover.hint')
-					: t('discover.progress', { done: checked, total: HOSTS_IN_SUBNET })}
+					: t(
+							isBusy || checked === HOSTS_IN_SUBNET
+								? 'discover.progress'
+								: 'discover.cancelled',
+							{ done: checked, total: HOSTS_IN_SUBNET },
+						)}
 			</Txt>
 			{checked === HOSTS_IN_SUBNET && sightings.length === 0 && (
 				<Callout

@@ -10,7 +10,8 @@ import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
 import { ConfirmDialog } from '#/ui/ConfirmDialog';
 import { Screen } from '#/ui/Screen';
-import type { EditorForm, Removal } from './useRecordForm';
+import { removalWording, type Removal } from './removal';
+import type { EditorForm } from './useRecordForm';
 
 type Props = {
 	title: string;
@@ -60,16 +61,14 @@ export function EditorScreen({
 					/>
 				)
 			}
+			news={form.error && <Callout tone="danger" text={form.error} />}
 			footer={
-				<>
-					{form.error && <Callout tone="danger" text={form.error} />}
-					<Button
-						look="main"
-						label={t('common.save')}
-						busy={form.isSaving || isOver}
-						onPress={form.submit}
-					/>
-				</>
+				<Button
+					look="main"
+					label={t('common.save')}
+					busy={form.isSaving || isOver}
+					onPress={form.submit}
+				/>
 			}
 		>
 			{children}
@@ -88,9 +87,7 @@ export function EditorScreen({
 			)}
 			{stage === 'removing' && removal && (
 				<ConfirmDialog
-					title={t('common.deleteQuestion', { name: removal.name })}
-					text={removal.text}
-					action={removal.action}
+					{...removalWording(removal)}
 					onConfirm={async () => {
 						const reason = await saveRecords(removal.edit);
 						if (!reason) setStage('removed');

@@ -2,99 +2,79 @@ import { useState, type ReactNode } from 'react';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
 import { saveRecords } from '#/states/vault';
+import { askInSheet } from '#/ui/ask-in-sheet';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
 import { Shares } from '#/ui/Layout';
 import { Sheet } from '#/ui/Sheet';
-import type { EditorForm, Removal } from './useRecordForm';
+import { removalWording, type Removal } from './removal';
+import type { EditorForm } from './useRecordForm';
+
+/** With no `old` record, an editor makes a new one. */
+export type EditorProps<T> = { old?: T; onClose(): void };
 
 type Props = {
 	title: string;
 	form: EditorForm;
 	removal?: Removal;
-	onRemoved?: () => void;
 	onClose(): void;
 	children: ReactNode;
 };
 
-/** Its questions take the footer's place, because iOS cannot close two modals at once. */
 export function EditorSheet({
 	title,
 	form,
 	removal,
 	onClose,
-	onRemoved = onClose,
 	children,
 }: Props) {
-	const [question, setQuestion] = useState<'discard' | 'remove' | null>(null);
+	const [isAsking, setIsAsking] = useState(false);
 	const [removalError, setRemovalError] = useState<string | null>(null);
 	const [remove, isRemoving] = useSingleFlight(async ({ edit }: Removal) => {
 		const reason = await saveRecords(edit);
-		if (reason) setRemovalError(reason);
-		else onRemoved();
+		if (!reason) return onClose();
+		setRemovalError(reason);
+		setIsAsking(false);
 	});
-	const error = removalError ?? form.error;
-	const keep = (
-		<Button label={t('discard.keep')} onPress={() => setQuestion(null)} />
-	);
+	const error = form.error ?? removalError;
 
-	const footer =
-		question === 'discard' ? (
-			<>
-				<Callout
-					isNews
-					tone="warning"
-					title={t('discard.title')}
-					text={t('discard.text')}
-				/>
-				<Button look="danger" label={t('discard.action')} onPress={onClose} />
-				{keep}
-			</>
-		) : question && removal ? (
-			<>
-				<Callout
-					isNews
-					tone="warning"
-					title={t('common.deleteQuestion', { name: removal.name })}
-					text={removal.text}
-				/>
-				<Button
-					look="danger"
-					label={removal.action}
-					busy={isRemoving}
-					onPress={() => remove(removal)}
-				/>
-				{keep}
-			</>
-		) : (
-			<Shares>
-				<Button label={t('common.cancel')} onPress={onClose} />
-				<Button
-					look="main"
-					label={t('common.save')}
-					busy={form.isSaving}
-					onPress={form.submit}
-				/>
-			</Shares>
-		);
+	const { news, footer } =
+		isAsking && removal
+			? askInSheet({
+					...removalWording(removal),
+					isBusy: isRemoving,
+					onConfirm: () => remove(removal),
+					onKeep: () => setIsAsking(false),
+				})
+			: {
+					news: error && <Callout tone="danger" text={error} />,
+					footer: (
+						<Shares>
+							<Button label={t('common.cancel')} onPress={onClose} />
+							<Button
+								look="main"
+								label={t('common.save')}
+								busy={form.isSaving}
+								onPress={form.submit}
+							/>
+						</Shares>
+					),
+				};
 	return (
 		<Sheet
 			title={title}
-			footer={
-				<>
-					{error && <Callout tone="danger" text={error} />}
-					{footer}
-				</>
-			}
-			onClose={() => (form.isDirty ? setQuestion('discard') : onClose())}
+			isDirty={form.isDirty}
+			news={news}
+			footer={footer}
+			onClose={onClose}
 		>
 			{children}
-			{removal && !question && (
+			{removal && !isAsking && (
 				<Button
 					look="danger"
 					icon="trash-outline"
 					label={t('common.delete')}
-					onPress={() => setQuestion('remove')}
+					onPress={() => setIsAsking(true)}
 				/>
 			)}
 		</Sheet>

@@ -3,11 +3,13 @@ import {
 	hasWidthChoice,
 	makeRef,
 	parseInteger,
+	REGISTER_TYPES,
 	type RegisterRef,
 	type RegisterType,
 } from '@plc/fatek';
 import { useWatch, type Control } from 'react-hook-form';
-import { TYPE_OPTIONS } from '#/features/plc/choices';
+import { asOptions } from '#/features/plc/choices';
+import { withoutTypeLetter } from '#/features/plc/typed-address';
 import { t } from '#/i18n';
 import { FormChoice, FormText, FormToggle } from '#/ui/FormControls';
 import { Shares } from '#/ui/Layout';
@@ -21,13 +23,15 @@ export const refForm = (ref?: RegisterRef | null): RefForm => ({
 });
 
 /** The address stays as typed, for the schema to judge. */
-export function typedRef({ type, address, is32 }: RefForm) {
+export function typedRef({ type, is32, ...typed }: RefForm) {
+	const address = withoutTypeLetter(typed.address, type);
 	const parsed = parseInteger(address, 0, Infinity);
 	return { ...makeRef(type, parsed.ok ? parsed.value : 0, is32), address };
 }
 
 export function RefFields<Form extends RefForm>(props: {
 	control: Control<Form>;
+	types?: readonly RegisterType[];
 }) {
 	// A form's control is invariant in its fields, though only these three are touched.
 	const control = props.control as unknown as Control<RefForm>;
@@ -39,7 +43,7 @@ export function RefFields<Form extends RefForm>(props: {
 					control={control}
 					name="type"
 					label={t('value.type')}
-					options={TYPE_OPTIONS}
+					options={asOptions(props.types ?? REGISTER_TYPES)}
 				/>
 				<FormText
 					control={control}

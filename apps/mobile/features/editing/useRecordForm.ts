@@ -1,5 +1,5 @@
 import type { Result } from '@plc/fatek';
-import type { Edited, FieldProblem, Records } from '@plc/records';
+import type { FieldProblem } from '@plc/records';
 import { useState } from 'react';
 import {
 	useForm,
@@ -25,13 +25,6 @@ export type EditorForm = {
 	isSaving: boolean;
 	isDirty: boolean;
 	error: string | null;
-};
-
-export type Removal = {
-	name: string;
-	text: string;
-	action: string;
-	edit(records: Records): Edited;
 };
 
 export function useRecordForm<Form extends FieldValues, T extends FieldValues>({
@@ -63,13 +56,11 @@ export function useRecordForm<Form extends FieldValues, T extends FieldValues>({
 			if (!reason) onSaved();
 		})(),
 	);
-	const { watch, setValue } = form;
 	// Fields deal only in what is typed, whatever record it becomes.
 	const control = form.control as unknown as Control<Form>;
 	return {
 		control,
-		watch,
-		setValue,
+		setValue: form.setValue,
 		submit,
 		isSaving,
 		error,

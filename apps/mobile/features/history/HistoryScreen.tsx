@@ -1,6 +1,6 @@
 import { HISTORY_KINDS, type History, type HistoryEntry } from '@plc/records';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { t } from '#/i18n';
 import { getVault, reasonFor } from '#/states/vault';
 import { Button } from '#/ui/Button';
@@ -41,7 +41,7 @@ function Entries({ history: { entries, unreadable } }: { history: History }) {
 				.sort(),
 		[entries, profile],
 	);
-	const matching = useMemo(
+	const shown = useMemo(
 		() =>
 			entries.filter(
 				(entry) =>
@@ -51,8 +51,6 @@ function Entries({ history: { entries, unreadable } }: { history: History }) {
 			),
 		[entries, profile, kind, failuresOnly],
 	);
-	// The filter's control answers first, and the rows follow.
-	const shown = useDeferredValue(matching);
 	const all = { value: '', label: t('common.all') };
 	const header = (
 		<>

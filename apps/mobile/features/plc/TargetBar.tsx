@@ -1,4 +1,6 @@
 import type { Target } from '@plc/link';
+import { useIsFocused } from 'expo-router';
+import { useAnnouncement } from '#/hooks/useAnnouncement';
 import { t } from '#/i18n';
 import { failureWording } from '#/i18n/failure-text';
 import { addressText, ageText, roundAge } from '#/i18n/value-text';
@@ -35,10 +37,11 @@ export function TargetBar({
 	});
 	const shown = isDisconnected ? 'disconnected' : state;
 	const cause = failure && failureWording(failure);
+	useAnnouncement(useIsFocused() && cause && `${target.name}. ${cause.title}`);
 	return (
 		<Column gap={2}>
 			<Row wrap spread>
-				<Txt kind="action" tone="strong" numberOfLines={2}>
+				<Txt kind="action" tone="strong">
 					{target.name}
 				</Txt>
 				<Row wrap>

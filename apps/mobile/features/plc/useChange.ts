@@ -1,14 +1,25 @@
-import type { ValueFormat } from '@plc/fatek';
+import { cautionFor, type RegisterRef } from '@plc/fatek';
 import type { Change, ChangeRecord, FixedTarget, Target } from '@plc/link';
 import { useEffect, useRef, useState } from 'react';
+import { outlastDoubleTap } from '#/hooks/double-tap';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
-import { outcomeWording, type OutcomeWording } from '#/i18n/change-text';
+import {
+	changeSummary,
+	outcomeWording,
+	type OutcomeWording,
+} from '#/i18n/change-text';
 import { failureWording, type Wording } from '#/i18n/failure-text';
 import { haptics } from '#/services/haptics';
 import { link } from '#/states/link';
 import { notify } from '#/states/notify';
-import { useLapse, useStation } from '#/states/selectors';
+import { store } from '#/states/store';
+import {
+	isBatchRunning,
+	useLapse,
+	usePreference,
+	useStation,
+} from '#/states/selectors';
 
 /** Why this PLC's controls are disabled, if they are. */
 export function useLinkBlock(
@@ -34,8 +45,23 @@ export function useSheetBlock(
 	return lapse ? failureWording(lapse) : block;
 }
 
-export const notifyOutcome = (record: ChangeRecord, format?: ValueFormat) =>
-	notify(outcomeWording(record, format));
+/** System addresses ask even with confirmations off. */
+export const useMustConfirm = (register: RegisterRef) =>
+	usePreference('confirmWrites') || cautionFor(register) !== null;
+
+/** Trouble outlasts its screen, so it also names the change and the PLC. */
+export function notifyOutcome(record: ChangeRecord) {
+	const wording = outcomeWording(record);
+	const about = t('outcome.about', {
+		change: changeSummary(record.change),
+		name: record.target.name,
+	});
+	notify(
+		wording.tone === 'ok'
+			? wording
+			: { ...wording, text: `${about} ${wording.text}` },
+	);
+}
 
 /** Sends a sheet's change. A confirmed one closes the sheet; any other outcome stays in it. */
 export function useChange(target: FixedTarget, onConfirmed: () => void) {
@@ -46,16 +72,16 @@ export function useChange(target: FixedTarget, onConfirmed: () => void) {
 		return () => void (isOpen.current = false);
 	}, []);
 
-	const [send, isSending] = useSingleFlight(
-		async (change: Change, format?: ValueFormat) => {
-			const record = await link.change(target, change);
-			if (isOpen.current && record.outcome !== 'confirmed') {
-				haptics.failure();
-				return setOutcome(outcomeWording(record, format));
-			}
-			notifyOutcome(record, format);
-			if (isOpen.current) onConfirmed();
-		},
-	);
+	const [send, isSending] = useSingleFlight(async (change: Change) => {
+		const record = await link.change(target, change);
+		if (isOpen.current && record.outcome !== 'confirmed') {
+			haptics.failure();
+			return setOutcome(outcomeWording(record));
+		}
+		notifyOutcome(record);
+		// "Stop batch" lies under the sheet's buttons.
+		if (isBatchRunning(store.getState())) await outlastDoubleTap();
+		if (isOpen.current) onConfirmed();
+	});
 	return { send, isSending, outcome, forgetOutcome: () => setOutcome(null) };
 }

@@ -7,7 +7,7 @@ import {
 } from '@plc/fatek';
 import { isLinkFault, type FixedTarget } from '@plc/link';
 import type { Profile } from '@plc/records';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { FORMAT_OPTIONS, TYPE_OPTIONS } from '#/features/plc/choices';
 import { NoProfile } from '#/features/plc/NoProfile';
@@ -55,19 +55,16 @@ function Registers({ profile }: { profile: Profile }) {
 		Keyboard.dismiss();
 		void read(query);
 	};
-	const render = useCallback(
-		(register: RegisterRef) => (
-			<ValueCard
-				from={{ feed }}
-				register={register}
-				show={(raw) => valueText(raw, register, format)}
-				onPress={() => {
-					const target = link.fixTarget(null);
-					if (target) setOpened({ register, target });
-				}}
-			/>
-		),
-		[feed, format],
+	const render = (register: RegisterRef) => (
+		<ValueCard
+			from={{ feed }}
+			register={register}
+			show={(raw) => valueText(raw, register, format)}
+			onPress={() => {
+				const target = link.fixTarget(null);
+				if (target) setOpened({ register, target });
+			}}
+		/>
 	);
 
 	const header = (

@@ -7,7 +7,8 @@ import {
 	type RegisterType,
 } from '@plc/fatek';
 import { plcKey, ValueSource, type Failure, type Target } from '@plc/link';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
+import { withoutTypeLetter } from '#/features/plc/typed-address';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
 import { problemText } from '#/i18n/problem-text';
@@ -30,7 +31,11 @@ function checkQuery(query: ReadQuery): {
 	refs: RegisterRef[];
 	errors: ReadErrors;
 } {
-	const start = parseInteger(query.start, -Infinity, Infinity);
+	const start = parseInteger(
+		withoutTypeLetter(query.start, query.type),
+		-Infinity,
+		Infinity,
+	);
 	const count = parseInteger(query.count, 1, MOST_VALUES);
 	const from = (length: number) =>
 		start.ok
@@ -76,14 +81,12 @@ export function useRegisterRead(target: Target) {
 	});
 
 	const shown = table?.plc === plcKey(target) ? table : null;
-	// The button answers first, and the rows follow.
-	const refs = useDeferredValue(shown?.refs ?? NO_REFS);
 	return {
 		read,
 		isReading,
 		errors,
 		feed: feeds.idFor(target),
-		refs,
+		refs: shown?.refs ?? NO_REFS,
 		failure: shown?.failure,
 	};
 }

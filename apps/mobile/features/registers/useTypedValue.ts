@@ -6,6 +6,7 @@ import {
 	type WordWidth,
 } from '@plc/fatek';
 import { useState } from 'react';
+import { t } from '#/i18n';
 import { problemText } from '#/i18n/problem-text';
 
 /** A value being typed in one notation. Switching notation converts it. */
@@ -14,13 +15,15 @@ export function useTypedValue(width: WordWidth, firstFormat: ValueFormat) {
 	const [format, setFormat] = useState(formatFor(width, firstFormat));
 	const [isTried, setIsTried] = useState(false);
 	const parsed = parseValue(text, width, format);
+	const hint =
+		format === 'DEC' && /^\s*[-−]/.test(text) ? ` ${t('write.useSigned')}` : '';
 	return {
 		text,
 		setText,
 		format,
 		error:
 			!parsed.ok && (isTried || /\w/.test(text))
-				? problemText(parsed.error)
+				? problemText(parsed.error) + hint
 				: undefined,
 		switchTo(next: ValueFormat) {
 			if (parsed.ok) setText(formatValue(parsed.value, width, next));

@@ -71,11 +71,13 @@ export function ImportSheet({
 		<Sheet
 			title={t('backup.previewTitle')}
 			onClose={onClose}
+			news={
+				error && (
+					<Callout tone="danger" title={t('backup.refused')} text={error} />
+				)
+			}
 			footer={
 				<>
-					{error && (
-						<Callout tone="danger" title={t('backup.refused')} text={error} />
-					)}
 					<Shares>
 						<Button
 							look="danger"

@@ -74,7 +74,7 @@ export default function SettingsScreen() {
 		<Screen
 			isForm
 			title={t('settings.title')}
-			footer={
+			news={
 				picked?.ok === false && (
 					<Callout
 						tone="danger"

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,62 +8,73 @@ import { dismissNotice } from '#/states/notify';
 import { useConsoleState } from '#/states/selectors';
 import { measures } from '#/styles/measures';
 import { themedStyles } from '#/styles/theme';
+import { Band } from '#/ui/Band';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
 
 const GOOD_NEWS_MS = 3500;
 
-/** Floats over the title, so that no control moves under a thumb. */
-export function Notices() {
+/** Floats over the title for a moment, and lets touches through. */
+export function GoodNews() {
 	const styles = useStyles();
-	const { top } = useSafeAreaInsets();
-	const notices = useConsoleState((state) => state.notices);
-	const goodNews = notices.find(({ tone }) => tone === 'ok')?.id;
-	useEffect(
-		() =>
-			goodNews
-				? clock.after(GOOD_NEWS_MS, () => dismissNotice(goodNews))
-				: undefined,
-		[goodNews],
+	const { top, left, right } = useSafeAreaInsets();
+	const news = useConsoleState(({ notices }) =>
+		notices.find(({ tone }) => tone === 'ok'),
 	);
+	useEffect(
+		() => news && clock.after(GOOD_NEWS_MS, () => dismissNotice(news.id)),
+		[news],
+	);
+	if (!news) return null;
 	return (
-		<View style={[styles.layer, { top }]}>
-			{notices.map(({ id, ...notice }) => (
-				<View
-					key={id}
-					style={[styles.notice, notice.tone === 'ok' && styles.untouchable]}
-				>
-					<Callout isNews {...notice}>
-						{notice.tone !== 'ok' && (
-							<Button
-								iconOnly
-								icon="close"
-								label={t('common.dismiss')}
-								onPress={() => dismissNotice(id)}
-							/>
-						)}
-					</Callout>
-				</View>
-			))}
+		<View style={[styles.layer, { top, left, right }]}>
+			<View style={styles.floating}>
+				<Callout
+					key={news.id}
+					isNews
+					tone="ok"
+					title={news.title}
+					text={news.text}
+				/>
+			</View>
 		</View>
+	);
+}
+
+/** Stays on whichever screen is open until it is dismissed, the newest first. */
+export function BadNews() {
+	const notices = useConsoleState((state) => state.notices);
+	const isFocused = useIsFocused();
+	const troubles = notices.filter(({ tone }) => tone !== 'ok').reverse();
+	if (!isFocused || troubles.length === 0) return null;
+	return (
+		<Band share={0.25}>
+			{troubles.map(({ id, ...notice }) => (
+				<Callout key={id} isNews {...notice}>
+					<Button
+						iconOnly
+						icon="close"
+						label={t('common.dismiss')}
+						onPress={() => dismissNotice(id)}
+					/>
+				</Callout>
+			))}
+		</Band>
 	);
 }
 
 const useStyles = themedStyles((palette) => ({
 	layer: {
 		position: 'absolute',
-		left: 4,
-		right: 4,
+		padding: 4,
 		alignItems: 'center',
-		pointerEvents: 'box-none',
+		pointerEvents: 'none',
 	},
-	notice: {
+	floating: {
 		width: '100%',
 		maxWidth: measures.formWidth,
-		marginTop: 4,
 		borderRadius: measures.radius + 1,
 		borderWidth: 1,
 		borderColor: palette.outline,
 	},
-	untouchable: { pointerEvents: 'none' },
 }));

@@ -34,6 +34,7 @@ export function FirstLaunch() {
 				isRoot
 				isForm
 				title={t('safety.title')}
+				news={error && <Callout tone="danger" text={error} />}
 				footer={
 					<Button
 						look="main"
@@ -43,7 +44,6 @@ export function FirstLaunch() {
 					/>
 				}
 			>
-				{error && <Callout tone="danger" text={error} />}
 				<SafetyPoints />
 			</Screen>
 		</SafeAreaView>

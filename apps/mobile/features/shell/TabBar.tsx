@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Platform, Pressable, useWindowDimensions, View } from 'react-native';
 import { t } from '#/i18n';
 import { measures } from '#/styles/measures';
 import { themedStyles } from '#/styles/theme';
@@ -17,9 +17,55 @@ export const TABS = [
 
 const LABELS_FIT_FROM = 350;
 
+// iOS has no trait for a tab, and would announce it as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
+function Tab({
+	tab: { route, key, icon },
+	routeKey,
+	isSelected,
+	navigation,
+}: Pick<BottomTabBarProps, 'navigation'> & {
+	tab: (typeof TABS)[number];
+	routeKey?: string;
+	isSelected: boolean;
+}) {
+	const styles = useStyles();
+	const hasLabel = useWindowDimensions().width >= LABELS_FIT_FROM;
+	const tone = isSelected ? 'accent' : 'muted';
+	function open() {
+		// Pressing the open tab takes its stack back to the first screen.
+		navigation.emit({
+			type: 'tabPress',
+			target: routeKey,
+			canPreventDefault: true,
+		});
+		if (!isSelected) navigation.navigate(route);
+	}
+	return (
+		<Pressable
+			role={TAB_ROLE}
+			aria-label={t(`tabs.${key}`)}
+			aria-selected={isSelected}
+			onPress={open}
+			style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
+		>
+			<Glyph
+				name={isSelected ? icon : `${icon}-outline`}
+				tone={tone}
+				size={24}
+			/>
+			{hasLabel && (
+				<Txt kind="tab" tone={tone} allowFontScaling={false}>
+					{t(`tabs.${key}`)}
+				</Txt>
+			)}
+		</Pressable>
+	);
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 	const styles = useStyles();
-	const hasLabels = useWindowDimensions().width >= LABELS_FIT_FROM;
 	return (
 		<View
 			role="tablist"
@@ -32,40 +78,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 				},
 			]}
 		>
-			{TABS.map(({ route, key, icon }) => {
-				const isSelected = state.routes[state.index]?.name === route;
-				const tone = isSelected ? 'accent' : 'muted';
-				const open = () => {
-					// Pressing the open tab takes its stack back to the first screen.
-					navigation.emit({
-						type: 'tabPress',
-						target: state.routes.find(({ name }) => name === route)?.key,
-						canPreventDefault: true,
-					});
-					if (!isSelected) navigation.navigate(route);
-				};
-				return (
-					<Pressable
-						key={route}
-						role="tab"
-						aria-label={t(`tabs.${key}`)}
-						aria-selected={isSelected}
-						onPress={open}
-						style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
-					>
-						<Glyph
-							name={isSelected ? icon : `${icon}-outline`}
-							tone={tone}
-							size={24}
-						/>
-						{hasLabels && (
-							<Txt kind="tab" tone={tone} allowFontScaling={false}>
-								{t(`tabs.${key}`)}
-							</Txt>
-						)}
-					</Pressable>
-				);
-			})}
+			{TABS.map((tab) => (
+				<Tab
+					key={tab.route}
+					tab={tab}
+					routeKey={state.routes.find(({ name }) => name === tab.route)?.key}
+					isSelected={state.routes[state.index]?.name === tab.route}
+					navigation={navigation}
+				/>
+			))}
 		</View>
 	);
 }

@@ -1,23 +1,21 @@
-import { cautionFor, refKey, type RegisterRef } from '@plc/fatek';
+import { refKey, type RegisterRef } from '@plc/fatek';
 import type { FixedTarget } from '@plc/link';
 import type { Profile } from '@plc/records';
-import { notifyOutcome, useLinkBlock } from '#/features/plc/useChange';
+import {
+	notifyOutcome,
+	useLinkBlock,
+	useMustConfirm,
+} from '#/features/plc/useChange';
+import { outlastDoubleTap } from '#/hooks/double-tap';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
-import { clock } from '#/services/clock';
 import type { FeedId } from '#/states/feed-group';
 import { useReading } from '#/states/feed-hooks';
 import { link } from '#/states/link';
-import { usePreference } from '#/states/selectors';
-import { Button } from '#/ui/Button';
+import { GuardedButton } from '#/ui/Button';
 import { Row } from '#/ui/Layout';
-import { Toggle } from '#/ui/Toggle';
+import { GuardedToggle } from '#/ui/Toggle';
 import { Txt } from '#/ui/Txt';
-
-/** A quick PLC answers between the taps of a double tap, and the second would undo the first. */
-const DOUBLE_TAP_MS = 500;
-const outlastDoubleTap = () =>
-	new Promise<void>((resolve) => clock.after(DOUBLE_TAP_MS, resolve));
 
 export type ActorRequest = {
 	target: FixedTarget;
@@ -34,6 +32,34 @@ type Props = {
 	onConfirm(request: ActorRequest): void;
 };
 
+/** For an actor whose state is not known, which a switch would have to guess. */
+export function OnOffButtons({
+	name,
+	disabled,
+	onTurn,
+}: {
+	name: string;
+	disabled: boolean;
+	onTurn?: (raw: number) => void;
+}) {
+	return (
+		<Row wrap>
+			<GuardedButton
+				label={t('devices.on')}
+				name={t('devices.turnOn', { name })}
+				disabled={disabled}
+				onPress={() => onTurn?.(1)}
+			/>
+			<GuardedButton
+				label={t('devices.off')}
+				name={t('devices.turnOff', { name })}
+				disabled={disabled}
+				onPress={() => onTurn?.(0)}
+			/>
+		</Row>
+	);
+}
+
 export function ActorControls({
 	name,
 	register,
@@ -43,14 +69,14 @@ export function ActorControls({
 }: Props) {
 	const reading = useReading(feed, refKey(register));
 	const block = useLinkBlock(profile);
-	const mustConfirm =
-		usePreference('confirmWrites') || cautionFor(register) !== null;
+	const mustConfirm = useMustConfirm(register);
 
 	const [turn, isBusy] = useSingleFlight(async (raw: number) => {
 		const target = link.fixTarget(profile.id);
 		if (!target) return;
 		if (mustConfirm)
 			return onConfirm({ target, register, label: name, proposed: raw });
+		// A quick PLC answers between the taps of a double tap, and the second would undo the first.
 		await Promise.all([
 			link
 				.change(target, { kind: 'write', ref: register, raw })
@@ -62,7 +88,7 @@ export function ActorControls({
 	return (
 		<>
 			{reading?.state === 'live' ? (
-				<Toggle
+				<GuardedToggle
 					bare
 					label={name}
 					value={reading.value === 1}
@@ -71,20 +97,7 @@ export function ActorControls({
 					onChange={(isOn) => turn(Number(isOn))}
 				/>
 			) : (
-				<Row wrap>
-					<Button
-						label={t('devices.on')}
-						name={t('devices.turnOn', { name })}
-						disabled={!!block || isBusy}
-						onPress={() => turn(1)}
-					/>
-					<Button
-						label={t('devices.off')}
-						name={t('devices.turnOff', { name })}
-						disabled={!!block || isBusy}
-						onPress={() => turn(0)}
-					/>
-				</Row>
+				<OnOffButtons name={name} disabled={!!block || isBusy} onTurn={turn} />
 			)}
 			{block && (
 				<Txt kind="caption" tone="muted">

@@ -10,14 +10,24 @@ import { ValueCard } from '#/features/plc/ValueCard';
 import { t } from '#/i18n';
 import { valueText } from '#/i18n/value-text';
 import type { FeedGroup } from '#/states/feed-group';
-import { useCollection, useProfileFor } from '#/states/selectors';
+import {
+	stationOf,
+	useCollection,
+	useConsoleState,
+	useProfileFor,
+} from '#/states/selectors';
 import type { RunPlan } from '#/states/slices/run';
 import { Badge } from '#/ui/Badge';
 import { Button } from '#/ui/Button';
 import { Card } from '#/ui/Card';
 import type { GlyphName } from '#/ui/Glyph';
+import { Row } from '#/ui/Layout';
 import { Txt } from '#/ui/Txt';
-import { ActorControls, type ActorRequest } from './ActorControls';
+import {
+	ActorControls,
+	OnOffButtons,
+	type ActorRequest,
+} from './ActorControls';
 
 const ICONS = {
 	actor: 'power',
@@ -46,30 +56,36 @@ function ActionCard({
 	onPlan: Props['onPlan'];
 }) {
 	const preset = findById(useCollection('presets'), presetId);
+	const isOffline = useConsoleState(
+		(state) => !!profile && stationOf(state, profile).state === 'offline',
+	);
+	const trouble =
+		(!profile && t('link.noConnection')) ||
+		(!preset && t('devices.noBatch')) ||
+		(isOffline && t('link.isOffline'));
 	return (
 		<Card ornament={ornament}>
 			<Txt kind="action" tone="strong">
 				{name}
 			</Txt>
-			{preset && profile ? (
+			{preset && profile && (
 				<Txt
 					kind="caption"
 					tone="muted"
 				>{`${preset.name} · ${profile.name}`}</Txt>
-			) : (
-				<Badge
-					icon="alert-circle"
-					tone="danger"
-					text={t(profile ? 'devices.noBatch' : 'link.noConnection')}
-				/>
 			)}
-			<Button
-				icon="play"
-				label={t('batches.run')}
-				name={t('common.runNamed', { name })}
-				disabled={!preset || !profile}
-				onPress={() => preset && profile && onPlan(planRun(preset, profile.id))}
-			/>
+			{trouble && <Badge icon="alert-circle" tone="danger" text={trouble} />}
+			<Row style={{ marginTop: 6 }}>
+				<Button
+					icon="play"
+					label={t('batches.run')}
+					name={t('common.runNamed', { name })}
+					disabled={!!trouble}
+					onPress={() =>
+						preset && profile && onPlan(planRun(preset, profile.id))
+					}
+				/>
+			</Row>
 		</Card>
 	);
 }
@@ -131,7 +147,7 @@ export function DeviceCard({
 			}
 			controls={
 				device.kind === 'actor' &&
-				profile && (
+				(profile ? (
 					<ActorControls
 						name={name}
 						register={device.ref}
@@ -139,7 +155,9 @@ export function DeviceCard({
 						feed={feeds.idFor(profile)}
 						onConfirm={onConfirm}
 					/>
-				)
+				) : (
+					<OnOffButtons disabled name={name} />
+				))
 			}
 		/>
 	);

@@ -8,8 +8,10 @@ import {
 } from '@plc/records';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { EditorScreen } from '#/features/editing/EditorScreen';
 import { RefFields, refForm, typedRef } from '#/features/editing/RefFields';
+import { removalOf } from '#/features/editing/removal';
 import { useRecordForm } from '#/features/editing/useRecordForm';
 import { profileOptions } from '#/features/plc/profile-text';
 import { t } from '#/i18n';
@@ -19,6 +21,8 @@ import { saveRecords } from '#/states/vault';
 import { FormChoice, FormText, FormToggle } from '#/ui/FormControls';
 import { Shares } from '#/ui/Layout';
 import { Txt } from '#/ui/Txt';
+
+const ACTOR_TYPES = ['Y', 'M'] as const;
 
 export default function DeviceScreen() {
 	const params = useLocalSearchParams<{ id?: string; zoneId: string }>();
@@ -54,27 +58,28 @@ export default function DeviceScreen() {
 		onSaved: () => setIsSaved(true),
 	});
 	const { control } = form;
-	const kind = form.watch('kind');
+	const kind = useWatch({ control, name: 'kind' });
+	const type = useWatch({ control, name: 'type' });
+	// The address is cleared with the type, because D3 and Y3 have nothing in common.
+	function fitActor(chosen: string | number) {
+		if (chosen !== 'actor' || ACTOR_TYPES.some((bit) => bit === type)) return;
+		form.setValue('type', 'Y');
+		form.setValue('address', '');
+	}
 
 	return (
 		<EditorScreen
 			title={t(old ? 'devices.editTitle' : 'devices.create')}
 			form={form}
 			isSaved={isSaved}
-			removal={
-				old && {
-					name: old.name,
-					text: t('devices.deleteText'),
-					action: t('devices.deleteAction'),
-					edit: (records) => deleteDevice(records, id),
-				}
-			}
+			removal={removalOf('devices', old, deleteDevice)}
 		>
 			<FormText control={control} name="name" label={t('common.name')} />
 			<Shares>
 				<FormChoice
 					control={control}
 					name="kind"
+					onChosen={fitActor}
 					label={t('common.kind')}
 					options={DEVICE_KINDS.map((value) => ({
 						value,
@@ -102,7 +107,10 @@ export default function DeviceScreen() {
 					]}
 				/>
 			) : (
-				<RefFields control={control} />
+				<RefFields
+					control={control}
+					types={kind === 'actor' ? ACTOR_TYPES : undefined}
+				/>
 			)}
 			{kind === 'sensor' && (
 				<>

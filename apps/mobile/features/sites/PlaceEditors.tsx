@@ -10,14 +10,15 @@ import {
 	type Zone,
 } from '@plc/records';
 import { useState } from 'react';
-import { EditorSheet } from '#/features/editing/EditorSheet';
+import { EditorSheet, type EditorProps } from '#/features/editing/EditorSheet';
+import { removalOf } from '#/features/editing/removal';
 import { useRecordForm } from '#/features/editing/useRecordForm';
 import { t } from '#/i18n';
 import { newId } from '#/services/ids';
 import { saveRecords } from '#/states/vault';
 import { FormText } from '#/ui/FormControls';
 
-export function SiteEditor({ old, onClose }: { old?: Site; onClose(): void }) {
+export function SiteEditor({ old, onClose }: EditorProps<Site>) {
 	const [id] = useState(() => old?.id ?? newId());
 	const form = useRecordForm({
 		initial: { name: old?.name ?? '', note: old?.note ?? '' },
@@ -29,14 +30,7 @@ export function SiteEditor({ old, onClose }: { old?: Site; onClose(): void }) {
 		<EditorSheet
 			title={t(old ? 'sites.editTitle' : 'sites.create')}
 			form={form}
-			removal={
-				old && {
-					name: old.name,
-					text: t('sites.deleteText'),
-					action: t('sites.deleteAction'),
-					edit: (records) => deleteSite(records, id),
-				}
-			}
+			removal={removalOf('sites', old, deleteSite)}
 			onClose={onClose}
 		>
 			<FormText control={form.control} name="name" label={t('common.name')} />
@@ -54,11 +48,7 @@ export function ZoneEditor({
 	siteId,
 	old,
 	onClose,
-}: {
-	siteId: string;
-	old?: Zone;
-	onClose(): void;
-}) {
+}: EditorProps<Zone> & { siteId: string }) {
 	const [id] = useState(() => old?.id ?? newId());
 	const form = useRecordForm({
 		initial: { name: old?.name ?? '' },
@@ -71,14 +61,7 @@ export function ZoneEditor({
 		<EditorSheet
 			title={t(old ? 'zones.editTitle' : 'zones.create')}
 			form={form}
-			removal={
-				old && {
-					name: old.name,
-					text: t('zones.deleteText'),
-					action: t('zones.deleteAction'),
-					edit: (records) => deleteZone(records, id),
-				}
-			}
+			removal={removalOf('zones', old, deleteZone)}
 			onClose={onClose}
 		>
 			<FormText control={form.control} name="name" label={t('common.name')} />

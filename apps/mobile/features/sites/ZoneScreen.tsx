@@ -6,7 +6,7 @@ import {
 	type Zone,
 } from '@plc/records';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { StartSheet } from '#/features/batches/StartSheet';
 import { RefreshBar } from '#/features/plc/RefreshBar';
 import { TargetBar } from '#/features/plc/TargetBar';
@@ -51,20 +51,19 @@ function ZoneView({ zone }: { zone: Zone }) {
 	const [request, setRequest] = useState<ActorRequest | null>(null);
 	const [plan, setPlan] = useState<RunPlan | null>(null);
 	const isTile = view === 'grid';
-	const render = useCallback(
-		(device: Device) => (
-			<DeviceCard
-				device={device}
-				feeds={feeds}
-				isTile={isTile}
-				isEditing={isEditing}
-				onConfirm={setRequest}
-				onPlan={setPlan}
-			/>
-		),
-		[feeds, isTile, isEditing],
+	const render = (device: Device) => (
+		<DeviceCard
+			device={device}
+			feeds={feeds}
+			isTile={isTile}
+			isEditing={isEditing}
+			onConfirm={setRequest}
+			onPlan={setPlan}
+		/>
 	);
 
+	const addDevice = () =>
+		router.navigate({ pathname: '/sites/device', params: { zoneId: zone.id } });
 	const kinds = [
 		{ value: '' as const, label: t('common.all') },
 		...DEVICE_KINDS.map((value) => ({
@@ -115,36 +114,40 @@ function ZoneView({ zone }: { zone: Zone }) {
 			ownScroll
 			title={zone.name}
 			actions={
-				<>
-					{!isEmpty && (
+				!isEmpty && (
+					<>
 						<Button
 							iconOnly
 							icon={isEditing ? 'checkmark' : 'create-outline'}
 							label={t(isEditing ? 'common.done' : 'zones.editDevices')}
 							onPress={() => setIsEditing(!isEditing)}
 						/>
-					)}
-					<Button
-						iconOnly
-						icon="add"
-						label={t('devices.create')}
-						onPress={() =>
-							router.navigate({
-								pathname: '/sites/device',
-								params: { zoneId: zone.id },
-							})
-						}
-					/>
-				</>
+						<Button
+							iconOnly
+							icon="add"
+							label={t('devices.create')}
+							onPress={addDevice}
+						/>
+					</>
+				)
 			}
 			footer={
-				<RefreshBar
-					periods={ZONE_REFRESH_SECONDS}
-					period={period}
-					onPeriod={(zoneRefreshSec) => savePreferences({ zoneRefreshSec })}
-					isRefreshing={isRefreshing}
-					onRefresh={refresh}
-				/>
+				isEmpty ? (
+					<Button
+						look="main"
+						icon="add"
+						label={t('devices.create')}
+						onPress={addDevice}
+					/>
+				) : (
+					<RefreshBar
+						periods={ZONE_REFRESH_SECONDS}
+						period={period}
+						onPeriod={(zoneRefreshSec) => savePreferences({ zoneRefreshSec })}
+						isRefreshing={isRefreshing}
+						onRefresh={refresh}
+					/>
+				)
 			}
 		>
 			<LongList
@@ -162,8 +165,7 @@ function ZoneView({ zone }: { zone: Zone }) {
 						text={t(isEmpty ? 'devices.emptyText' : 'zones.noMatchText')}
 					/>
 				}
-				refreshing={isRefreshing}
-				onRefresh={refresh}
+				onPull={refresh}
 			/>
 			{request && (
 				<WriteSheet

@@ -1,7 +1,7 @@
-import { refKey } from '@plc/fatek';
+import { refKey, refLabel } from '@plc/fatek';
 import { plcKey, ValueSource } from '@plc/link';
 import { findById, type Device, type Profile } from '@plc/records';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { readingIn, useLiveFeeds } from '#/states/feed-hooks';
 import { stationOf, useCollection, useConsoleState } from '#/states/selectors';
@@ -11,6 +11,8 @@ export type ZoneFilter = {
 	search: string;
 	onlyErrors: boolean;
 };
+
+const NO_DEVICES: Device[] = [];
 
 /** The devices that pass the filter, and a feed for each PLC that they are on. */
 export function useZoneDevices(
@@ -24,33 +26,37 @@ export function useZoneDevices(
 		() => allDevices.filter((device) => device.zoneId === zoneId),
 		[allDevices, zoneId],
 	);
-	const matching = useMemo(() => {
+	const filtered = useMemo(() => {
 		const sought = search.trim().toLowerCase();
 		return inZone.filter(
 			(device) =>
 				(!kind || device.kind === kind) &&
-				device.name.toLowerCase().includes(sought),
+				(device.name.toLowerCase().includes(sought) ||
+					(device.ref && refLabel(device.ref).toLowerCase() === sought)),
 		);
 	}, [inZone, kind, search]);
+	// Planning the reads of a large zone would hold up the screen's opening, and each typed letter.
+	const matching = useDeferredValue(filtered, NO_DEVICES);
 
 	// "Only errors" hides healthy devices but still reads them, or none could ever join the list.
 	const { specs, targets } = useMemo(() => {
 		const byPlc = new Map<string, { target: Profile; devices: Device[] }>();
+		const used = new Set<Profile>();
 		for (const device of matching) {
 			const target = findById(profiles, device.profileId);
 			if (!target) continue;
+			used.add(target);
 			const group = byPlc.get(plcKey(target)) ?? { target, devices: [] };
 			group.devices.push(device);
 			byPlc.set(plcKey(target), group);
 		}
-		const groups = [...byPlc.values()];
-		const sources = groups.map(({ target, devices }) => ({
+		const sources = [...byPlc.values()].map(({ target, devices }) => ({
 			target,
 			source: new ValueSource(devices.flatMap(({ ref }) => ref ?? [])),
 		}));
 		return {
 			specs: sources.filter(({ source }) => source.keys.length > 0),
-			targets: groups.map(({ target }) => target),
+			targets: [...used],
 		};
 	}, [matching, profiles]);
 	const feeds = useLiveFeeds(specs, periodSec);

@@ -1,4 +1,4 @@
-import { refLabel } from '@plc/fatek';
+import { formatFor, refLabel } from '@plc/fatek';
 import {
 	checkRecord,
 	deleteWatchItem,
@@ -7,8 +7,9 @@ import {
 	type WatchItem,
 } from '@plc/records';
 import { useState } from 'react';
-import { EditorSheet } from '#/features/editing/EditorSheet';
+import { EditorSheet, type EditorProps } from '#/features/editing/EditorSheet';
 import { RefFields, refForm, typedRef } from '#/features/editing/RefFields';
+import { removalOf } from '#/features/editing/removal';
 import { useRecordForm } from '#/features/editing/useRecordForm';
 import { FORMAT_OPTIONS } from '#/features/plc/choices';
 import { t } from '#/i18n';
@@ -21,18 +22,14 @@ export function WatchItemEditor({
 	watchlistId,
 	old,
 	onClose,
-}: {
-	watchlistId: string;
-	old?: WatchItem;
-	onClose(): void;
-}) {
+}: EditorProps<WatchItem> & { watchlistId: string }) {
 	const [id] = useState(() => old?.id ?? newId());
 	const defaultFormat = usePreference('defaultFormat');
 	const form = useRecordForm({
 		initial: {
 			...refForm(old?.ref),
 			label: old?.label ?? '',
-			format: old?.format ?? defaultFormat,
+			format: old?.format ?? formatFor(16, defaultFormat),
 		},
 		check: (typed) =>
 			checkRecord(watchItemSchema, {
@@ -49,14 +46,11 @@ export function WatchItemEditor({
 		<EditorSheet
 			title={t(old ? 'watchlists.editItem' : 'watchlists.addItem')}
 			form={form}
-			removal={
-				old && {
-					name: old.label || refLabel(old.ref),
-					text: t('watchlists.removeText'),
-					action: t('watchlists.removeAction'),
-					edit: (records) => deleteWatchItem(records, id),
-				}
-			}
+			removal={removalOf(
+				'watchItems',
+				old && { id, name: old.label || refLabel(old.ref) },
+				deleteWatchItem,
+			)}
 			onClose={onClose}
 		>
 			<FormText

@@ -6,7 +6,8 @@ import {
 	type Watchlist,
 } from '@plc/records';
 import { useState } from 'react';
-import { EditorSheet } from '#/features/editing/EditorSheet';
+import { EditorSheet, type EditorProps } from '#/features/editing/EditorSheet';
+import { removalOf } from '#/features/editing/removal';
 import { useRecordForm } from '#/features/editing/useRecordForm';
 import { profileOptions } from '#/features/plc/profile-text';
 import { t } from '#/i18n';
@@ -15,13 +16,7 @@ import { saveRecords } from '#/states/vault';
 import { FormChoice, FormText } from '#/ui/FormControls';
 import { newWatchlist } from './new-watchlist';
 
-export function WatchlistEditor({
-	old,
-	onClose,
-}: {
-	old?: Watchlist;
-	onClose(): void;
-}) {
+export function WatchlistEditor({ old, onClose }: EditorProps<Watchlist>) {
 	const profiles = useCollection('profiles');
 	const active = useProfileFor(null);
 	const [list] = useState(() => old ?? newWatchlist(active?.id ?? null));
@@ -40,14 +35,7 @@ export function WatchlistEditor({
 		<EditorSheet
 			title={t(old ? 'watchlists.editTitle' : 'watchlists.create')}
 			form={form}
-			removal={
-				old && {
-					name: old.name,
-					text: t('watchlists.deleteText'),
-					action: t('watchlists.deleteAction'),
-					edit: (records) => deleteWatchlist(records, old.id),
-				}
-			}
+			removal={removalOf('watchlists', old, deleteWatchlist)}
 			onClose={onClose}
 		>
 			<FormText control={form.control} name="name" label={t('common.name')} />

@@ -10,7 +10,7 @@ import {
 	type Watchlist,
 } from '@plc/records';
 import { useLocalSearchParams } from 'expo-router';
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { RefreshBar } from '#/features/plc/RefreshBar';
 import { TargetBar } from '#/features/plc/TargetBar';
 import { ValueCard } from '#/features/plc/ValueCard';
@@ -61,18 +61,15 @@ function Watched({ list }: { list: Watchlist }) {
 	const feed = profile && feeds.idFor(profile);
 	const followsActive = list.profileId === null;
 	const missing = t(followsActive ? 'link.noActive' : 'link.noConnection');
-	const render = useCallback(
-		(item: WatchItem) => (
-			<ValueCard
-				showsAge
-				from={feed ? { feed } : { missing }}
-				register={item.ref}
-				label={item.label}
-				show={(raw) => valueText(raw, item.ref, item.format)}
-				onPress={() => setEditing({ old: item })}
-			/>
-		),
-		[feed, missing],
+	const render = (item: WatchItem) => (
+		<ValueCard
+			showsAge
+			from={feed ? { feed } : { missing }}
+			register={item.ref}
+			label={item.label}
+			show={(raw) => valueText(raw, item.ref, item.format)}
+			onPress={() => setEditing({ old: item })}
+		/>
 	);
 
 	return (
@@ -91,7 +88,8 @@ function Watched({ list }: { list: Watchlist }) {
 				)
 			}
 			actions={
-				!isReordering && (
+				!isReordering &&
+				items.length > 0 && (
 					<>
 						{items.length > 1 && (
 							<Button
@@ -116,6 +114,13 @@ function Watched({ list }: { list: Watchlist }) {
 						look="main"
 						label={t('common.done')}
 						onPress={() => setIsReordering(false)}
+					/>
+				) : items.length === 0 ? (
+					<Button
+						look="main"
+						icon="add"
+						label={t('watchlists.addItem')}
+						onPress={() => setEditing({})}
 					/>
 				) : (
 					<RefreshBar

@@ -1,68 +1,32 @@
-import type { Watchlist } from '@plc/records';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { RecordListScreen } from '#/features/editing/RecordListScreen';
 import { profileName } from '#/features/plc/profile-text';
 import { t } from '#/i18n';
+import { useCountOf } from '#/states/counts';
 import { useCollection } from '#/states/selectors';
-import { Button } from '#/ui/Button';
-import { EmptyState } from '#/ui/EmptyState';
-import { OpenRow } from '#/ui/OpenRow';
-import { Screen } from '#/ui/Screen';
 import { WatchlistEditor } from './WatchlistEditor';
 
 export default function WatchlistsScreen() {
 	const lists = useCollection('watchlists');
-	const allItems = useCollection('watchItems');
 	const profiles = useCollection('profiles');
-	const [editing, setEditing] = useState<{ old?: Watchlist } | null>(null);
+	const itemsIn = useCountOf('watchItems');
 	return (
-		<Screen
+		<RecordListScreen
 			isRoot
+			kind="watchlists"
 			title={t('tabs.watchlists')}
-			footer={
-				<Button
-					look="main"
-					icon="add"
-					label={t('watchlists.create')}
-					onPress={() => setEditing({})}
-				/>
+			icon="eye-outline"
+			records={lists}
+			detailOf={({ id, profileId }) =>
+				t('watchlists.detail', {
+					count: itemsIn(id),
+					profile: profileName(profiles, profileId),
+				})
 			}
-		>
-			{lists.length === 0 && (
-				<EmptyState
-					icon="eye-outline"
-					title={t('watchlists.emptyTitle')}
-					text={t('watchlists.emptyText')}
-				/>
-			)}
-			{lists.map((list) => (
-				<OpenRow
-					key={list.id}
-					icon="eye-outline"
-					title={list.name}
-					detail={t('watchlists.detail', {
-						items: allItems.filter(({ watchlistId }) => watchlistId === list.id)
-							.length,
-						profile: profileName(profiles, list.profileId),
-					})}
-					onPress={() =>
-						router.navigate({
-							pathname: '/watchlists/list',
-							params: { id: list.id },
-						})
-					}
-				>
-					<Button
-						iconOnly
-						icon="create-outline"
-						label={t('common.editNamed', { name: list.name })}
-						onPress={() => setEditing({ old: list })}
-					/>
-				</OpenRow>
-			))}
-			{editing && (
-				<WatchlistEditor {...editing} onClose={() => setEditing(null)} />
-			)}
-		</Screen>
+			onOpen={({ id }) =>
+				router.navigate({ pathname: '/watchlists/list', params: { id } })
+			}
+			renderEditor={(props) => <WatchlistEditor {...props} />}
+		/>
 	);
 }

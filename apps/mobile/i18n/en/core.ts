@@ -40,6 +40,7 @@ export const core = {
 		hint: 'Each address is asked for its status. Nothing is changed.',
 		progressName: 'Addresses checked',
 		progress: '{{done}} of {{total}} addresses checked',
+		cancelled: 'Cancelled, with {{done}} of {{total}} addresses checked',
 		found: 'PLCs',
 		silent: 'Open but silent',
 		silentText:
@@ -120,5 +121,6 @@ export const core = {
 		reset: 'Reset',
 		decAndHex: '{{dec}} · hex {{hex}}',
 		change: 'Change value',
+		useSigned: 'For a negative value, choose SDEC.',
 	},
 };

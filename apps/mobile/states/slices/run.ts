@@ -1,11 +1,10 @@
-import type { FixedTarget, RunProgress } from '@plc/link';
+import type { FixedTarget, RunProgress, RunStep } from '@plc/link';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { ShownStep } from '#/i18n/run-text';
 
 export type RunPlan = {
 	name: string;
 	target: FixedTarget;
-	steps: readonly ShownStep[];
+	steps: readonly RunStep[];
 };
 
 export type RunState = RunPlan & { progress: RunProgress };

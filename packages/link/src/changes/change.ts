@@ -1,10 +1,22 @@
-import { checkRef, isInput, widthOf, type RegisterRef } from '@plc/fatek';
+import {
+	checkRef,
+	isInput,
+	widthOf,
+	type RegisterRef,
+	type ValueFormat,
+} from '@plc/fatek';
 import type { Failure } from '../failure';
 import type { FixedTarget } from '../targets';
 
 /** A bit is set with raw 1 and reset with raw 0. */
 export type Change =
-	| { kind: 'write'; ref: RegisterRef; raw: number }
+	| {
+			kind: 'write';
+			ref: RegisterRef;
+			raw: number;
+			/** How the user wrote the value, for the messages about it. */
+			format?: ValueFormat;
+	  }
 	| { kind: 'run' }
 	| { kind: 'stop' };
 

@@ -1,0 +1,26 @@
+import type { Edited, Records } from '@plc/records';
+import { t } from '#/i18n';
+
+/** The part of the catalogue that says what deleting such a record does. */
+type Kind =
+	'watchlists' | 'watchItems' | 'batches' | 'sites' | 'zones' | 'devices';
+
+export type Removal = {
+	kind: Kind;
+	name: string;
+	edit(records: Records): Edited;
+};
+
+/** Nothing, for a record that has not been stored yet. */
+export const removalOf = (
+	kind: Kind,
+	old: { id: string; name: string } | undefined,
+	remove: (records: Records, id: string) => Edited,
+): Removal | undefined =>
+	old && { kind, name: old.name, edit: (records) => remove(records, old.id) };
+
+export const removalWording = ({ kind, name }: Removal) => ({
+	title: t('common.deleteQuestion', { name }),
+	text: t(`${kind}.deleteText`),
+	action: t(`${kind}.deleteAction`),
+});

@@ -1,0 +1,53 @@
+import { t } from '#/i18n';
+import { changeText } from '#/i18n/change-text';
+import { Button, GuardedButton } from '#/ui/Button';
+import { Shares } from '#/ui/Layout';
+import type { Write } from './useWrite';
+
+type Props = { write: Write; isBit: boolean; onClose(): void };
+
+/** The Write sheet's buttons, for the stage that it is at. */
+export function WriteActions({ write, isBit, onClose }: Props) {
+	const { typed, asked, outcome, isSending } = write;
+	const leave = {
+		label: t(isSending || outcome ? 'common.close' : 'common.cancel'),
+		onPress: onClose,
+	};
+	const sending = {
+		look: 'main',
+		disabled: !!write.block,
+		busy: isSending,
+	} as const;
+	if (outcome)
+		return (
+			<Shares key="outcome">
+				<GuardedButton label={t('write.change')} onPress={write.startAgain} />
+				<GuardedButton {...leave} />
+			</Shares>
+		);
+	if (asked)
+		return (
+			<>
+				<GuardedButton
+					{...sending}
+					label={changeText(asked)}
+					onPress={write.confirm}
+				/>
+				<GuardedButton {...leave} />
+			</>
+		);
+
+	const Choose = write.mustConfirm ? Button : GuardedButton;
+	const choice = (label: string, take: () => number | null) => (
+		<Choose {...sending} label={label} onPress={() => write.choose(take())} />
+	);
+	return (
+		<Shares least={isBit ? 50 : 80}>
+			<Button {...leave} />
+			{isBit && choice(t('write.reset'), () => 0)}
+			{isBit
+				? choice(t('write.set'), () => 1)
+				: choice(t('common.save'), typed.take)}
+		</Shares>
+	);
+}

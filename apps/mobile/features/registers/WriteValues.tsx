@@ -1,0 +1,78 @@
+import {
+	formatValue,
+	refKey,
+	widthOf,
+	type RegisterRef,
+	type ValueFormat,
+} from '@plc/fatek';
+import { ValueSource, type FixedTarget } from '@plc/link';
+import { useState } from 'react';
+import { ValueAge } from '#/features/plc/ValueAge';
+import { t } from '#/i18n';
+import { failureTitle } from '#/i18n/failure-text';
+import { valueText } from '#/i18n/value-text';
+import { useLiveFeeds, useReading } from '#/states/feed-hooks';
+import { useLapse } from '#/states/selectors';
+import { Card } from '#/ui/Card';
+import { Txt } from '#/ui/Txt';
+
+const NO_FEEDS: never[] = [];
+
+type Props = { register: RegisterRef; format: ValueFormat };
+
+/** In decimal and hex, whatever the notation, and in the notation too. */
+function inFull(raw: number, { register, format }: Props): string {
+	const width = widthOf(register);
+	if (width === 1) return valueText(raw, register, format);
+	const both = t('write.decAndHex', {
+		dec: raw,
+		hex: formatValue(raw, width, 'HEX'),
+	});
+	return format === 'DEC' || format === 'HEX'
+		? both
+		: `${formatValue(raw, width, format)}\n${both}`;
+}
+
+/** Read each second for as long as it shows. */
+export function CurrentValue({
+	target,
+	...shown
+}: Props & { target: FixedTarget }) {
+	const valueKey = refKey(shown.register);
+	const [specs] = useState(() => [
+		{ target, source: new ValueSource([shown.register]) },
+	]);
+	// Once the target has lapsed, its address may be another PLC's.
+	const isLapsed = useLapse(target) !== null;
+	const feed = useLiveFeeds(isLapsed ? NO_FEEDS : specs, 1).idFor(target);
+	const reading = useReading(feed, valueKey);
+	return (
+		<Card>
+			<Txt kind="label" tone="muted">
+				{t('write.current')}
+			</Txt>
+			<Txt kind="code" tone="strong">
+				{reading && reading.state !== 'failed'
+					? inFull(reading.value, shown)
+					: t(reading || isLapsed ? 'value.none' : 'value.waiting')}
+			</Txt>
+			{reading?.state === 'stale' && (
+				<ValueAge isStale feed={feed} valueKey={valueKey} />
+			)}
+			{reading?.state === 'failed' && reading.failure.code === 'plcError' && (
+				<Txt tone="danger">{failureTitle(reading.failure)}</Txt>
+			)}
+		</Card>
+	);
+}
+
+export const NewValue = ({ raw, ...shown }: Props & { raw: number }) => (
+	<Card selected>
+		<Txt kind="label" tone="accent">
+			{t('write.next')}
+		</Txt>
+		<Txt kind="code" tone="strong">
+			{inFull(raw, shown)}
+		</Txt>
+	</Card>
+);

@@ -1,0 +1,46 @@
+import { createContext, useContext, type ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { measures } from '#/styles/measures';
+import { themedStyles } from '#/styles/theme';
+import { Band } from './Band';
+
+/** How far above the window's bottom edge screens end. */
+export const DockHeightContext = createContext(0);
+
+type Props = {
+	style: StyleProp<ViewStyle>;
+	news: ReactNode;
+	onHeight(height: number): void;
+	children: ReactNode;
+};
+
+/** A screen's main actions, which ride on top of the keyboard. */
+export function ScreenFooter({ style, news, onHeight, children }: Props) {
+	const styles = useStyles();
+	const dockHeight = useContext(DockHeightContext);
+	const { height: keyboardTop } = useReanimatedKeyboardAnimation();
+	// A keyboard lower than the tab bar must not pull the footer down behind it.
+	const lifted = useAnimatedStyle(() => ({
+		transform: [{ translateY: Math.min(0, keyboardTop.get() + dockHeight) }],
+	}));
+	return (
+		<Animated.View
+			style={[style, styles.footer, lifted]}
+			onLayout={(event) => onHeight(event.nativeEvent.layout.height)}
+		>
+			{news && <Band share={0.25}>{news}</Band>}
+			{children && <View style={styles.actions}>{children}</View>}
+		</Animated.View>
+	);
+}
+
+const useStyles = themedStyles((palette) => ({
+	footer: { backgroundColor: palette.page },
+	actions: {
+		gap: measures.rowGap,
+		paddingHorizontal: measures.gutter,
+		paddingVertical: 8,
+	},
+}));

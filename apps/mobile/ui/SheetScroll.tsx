@@ -1,0 +1,56 @@
+import { useRef, type ReactNode, type RefObject } from 'react';
+import {
+	Platform,
+	ScrollView,
+	StyleSheet,
+	TextInput,
+	type LayoutChangeEvent,
+	type View,
+} from 'react-native';
+import { measures } from '#/styles/measures';
+
+const ROOM_FOR_ERROR = 28;
+
+/** A part of a sheet that scrolls when the sheet is short of room. */
+export function SheetScroll({ children }: { children: ReactNode }) {
+	const scroller = useRef<ScrollView>(null);
+	const content = useRef<View>(null);
+
+	// When the keyboard shrinks the sheet, only Android keeps the focused field in view by itself.
+	function showFocusedField(event: LayoutChangeEvent) {
+		const room = event.nativeEvent.layout.height;
+		if (!content.current) return;
+		TextInput.State.currentlyFocusedInput()?.measureLayout(
+			content.current,
+			(_x, top, _width, height) =>
+				scroller.current?.scrollTo({
+					y: Math.max(0, top + height + ROOM_FOR_ERROR - room),
+					animated: false,
+				}),
+		);
+	}
+	const isIos = Platform.OS === 'ios';
+
+	return (
+		<ScrollView
+			ref={scroller}
+			innerViewRef={isIos ? (content as RefObject<View>) : undefined}
+			onLayout={isIos ? showFocusedField : undefined}
+			tabIndex={0}
+			keyboardShouldPersistTaps="handled"
+			style={styles.scroll}
+			contentContainerStyle={styles.content}
+		>
+			{children}
+		</ScrollView>
+	);
+}
+
+const styles = StyleSheet.create({
+	scroll: { flexGrow: 0, flexShrink: 1 },
+	content: {
+		gap: measures.tileGap,
+		paddingHorizontal: measures.gutter,
+		paddingBottom: 4,
+	},
+});

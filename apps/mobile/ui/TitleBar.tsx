@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { t } from '#/i18n';
+import { measures } from '#/styles/measures';
+import { Button } from './Button';
+import { Txt } from './Txt';
+
+export type TitleBarProps = {
+	title: string;
+	/** A tab's first screen has a large title and no way back. */
+	isRoot?: boolean;
+	actions?: ReactNode;
+};
+
+export function TitleBar({ title, isRoot, actions }: TitleBarProps) {
+	return (
+		<View style={[styles.bar, isRoot && styles.rootBar]}>
+			{!isRoot && (
+				<Button
+					iconOnly
+					icon="chevron-back"
+					label={t('common.back')}
+					onPress={router.back}
+				/>
+			)}
+			<Txt
+				role="heading"
+				aria-level={1}
+				kind={isRoot ? 'tabTitle' : 'rowTitle'}
+				tone="strong"
+				numberOfLines={2}
+				maxFontSizeMultiplier={isRoot ? 1.1 : 1.3}
+				style={[styles.title, !isRoot && styles.stackTitle]}
+			>
+				{title}
+			</Txt>
+			<View style={styles.actions}>{actions}</View>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	bar: {
+		minHeight: measures.stackHeader,
+		width: '100%',
+		maxWidth: measures.pageWidth,
+		alignSelf: 'center',
+		flexDirection: 'row',
+		alignItems: 'center',
+	},
+	rootBar: { minHeight: measures.tabHeader, paddingLeft: measures.gutter },
+	title: { flex: 1 },
+	stackTitle: { textAlign: 'center' },
+	actions: { minWidth: measures.touch, flexDirection: 'row' },
+});
