@@ -1,3 +1,4 @@
+import { openFrozenDashboard } from './frozen-dashboard';
 import { expect, test } from './rig';
 
 test('a fresh install has no profiles, and refuses a bad port', async ({
@@ -49,6 +50,42 @@ test('Discover finds the one PLC, and prefills the form', async ({
 	await expect(app.field('Port')).toHaveValue(String(plant.port));
 	await app.press('Save');
 	await expect(app.button('Activate PLC 127.0.0.1')).toBeVisible();
+});
+
+test('a hold cut short by link loss sends nothing, though the link returns', async ({
+	app,
+	plant,
+	page,
+}) => {
+	await app.addProfile();
+	const pass = await openFrozenDashboard({ app, page, plant });
+	await app.press('Stop');
+	await pass(1000);
+	const hold = app.button('Hold to stop Line 1');
+
+	// The poll at 1 s is lost. The status goes stale at 3 s, just before the retry.
+	plant.module.queueFault('40', { kind: 'loseRequest' });
+	await page.clock.fastForward(1000);
+	await expect
+		.poll(() => plant.module.log.some(({ fault }) => fault))
+		.toBe(true);
+	await page.clock.fastForward(1500);
+	await hold.hover();
+	await expect(hold).toBeEnabled();
+	await page.mouse.down();
+	await page.clock.fastForward(500);
+	await expect(hold).toBeDisabled();
+	await page.clock.fastForward(500);
+	await expect(hold).toBeEnabled();
+	await pass(1000);
+	await page.mouse.up();
+	await expect(hold).toBeEnabled();
+	expect(plant.module.seen('41')).toEqual([]);
+
+	// The same hold, unbroken, sends.
+	await page.mouse.down();
+	await page.clock.fastForward(1500);
+	await expect.poll(() => plant.module.seen('41')).toHaveLength(1);
 });
 
 test.describe('with an active profile', () => {
@@ -115,28 +152,6 @@ test.describe('with an active profile', () => {
 		await app.hold('Hold to run Line 1', 2200);
 		await expect(app.value('PLC state, RUN')).toBeVisible();
 		expect(plant.module.seen('41').map(({ data }) => data)).toEqual(['0', '1']);
-	});
-
-	test('a hold cut short by link loss sends nothing, though the link returns', async ({
-		app,
-		plant,
-		page,
-	}) => {
-		// The page's timers run only when told to, so the hold outlasts the outage on any machine.
-		await page.clock.install();
-		await page.reload();
-		await app.press('Stop');
-		plant.module.silent = true;
-		await app.button('Hold to stop Line 1').hover();
-		await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1600));
-		await page.mouse.down();
-		await page.clock.runFor(1450);
-		await expect(app.button('Hold to stop Line 1')).toBeDisabled();
-		plant.module.silent = false;
-		await page.clock.resume();
-		await expect(app.button('Hold to stop Line 1')).toBeEnabled();
-		await page.mouse.up();
-		expect(plant.module.seen('41')).toEqual([]);
 	});
 
 	test('a silent PLC goes stale, then offline, and returns untouched', async ({

@@ -1,0 +1,63 @@
+import { openFrozenDashboard } from './frozen-dashboard';
+import { expect, test } from './rig';
+import { setForeground } from './situations';
+
+test('sliding off, a change of state and the background each cancel a hold for good', async ({
+	app,
+	plant,
+	page,
+}) => {
+	await app.addProfile();
+	const pass = await openFrozenDashboard({ app, page, plant });
+	await app.press('Stop');
+	await pass(1000);
+	const hold = app.button('Hold to stop Line 1');
+
+	async function press() {
+		await expect(hold).toBeEnabled();
+		await hold.hover();
+		await page.mouse.down();
+	}
+	async function outlastInVain() {
+		await expect(hold).toBeEnabled();
+		await pass(1500);
+		await page.mouse.up();
+		await expect(hold).toBeEnabled();
+		expect(plant.module.seen('41')).toEqual([]);
+	}
+
+	await test.step('sliding off and back', async () => {
+		await press();
+		const { x, y, width, height } = await hold.boundingBox();
+		await page.mouse.move(x + width / 2, y - 20);
+		await page.mouse.move(x + width / 2, y + height / 2);
+		await outlastInVain();
+	});
+
+	await test.step('STOP and RUN again', async () => {
+		// Two polls must fall within the hold.
+		await pass(900);
+		await press();
+		plant.plc.running = false;
+		await pass(100);
+		await expect(app.text('The PLC is now in STOP')).toBeVisible();
+		await expect(hold).toBeDisabled();
+		plant.plc.running = true;
+		await pass(1000);
+		await outlastInVain();
+	});
+
+	await test.step('the background and back', async () => {
+		await press();
+		await setForeground(page, false);
+		await expect.poll(() => plant.module.openSockets).toBe(0);
+		await setForeground(page, true);
+		await outlastInVain();
+	});
+
+	await test.step('the same hold, unbroken, sends', async () => {
+		await press();
+		await page.clock.fastForward(1500);
+		await expect.poll(() => plant.module.seen('41')).toHaveLength(1);
+	});
+});

@@ -1,0 +1,25 @@
+import { readFileSync } from 'node:fs';
+import { expect, test } from './rig';
+
+test('the traffic is shared as text, with its PLC, counts and timed frames', async ({
+	app,
+	plant,
+	page,
+}) => {
+	plant.module.queueFault('40', { kind: 'badLrc' });
+	await app.addProfile();
+	await app.activate();
+	await app.press('Traffic');
+	const download = page.waitForEvent('download');
+	await app.press('Share as text');
+	const text = readFileSync(await (await download).path(), 'utf8');
+
+	const [target, counts, ...frames] = text.trimEnd().split('\n');
+	expect(target).toBe(`Line 1 127.0.0.1:${plant.port} · station 1`);
+	expect(counts).toContain('Bad frames 1');
+	for (const frame of frames)
+		expect(frame).toMatch(/^[\d:]{8}\.\d{3} (Sent|Received) <STX>\w+<ETX>$/);
+	expect(frames[0]).toContain('Sent <STX>014E');
+	expect(text).toContain('Sent <STX>0140C7<ETX>');
+	expect(text).toContain('Received <STX>0140001000018<ETX>');
+});
