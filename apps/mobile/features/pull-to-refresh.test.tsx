@@ -1,0 +1,31 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+import { setAppState } from '#/testing/fake-app-state';
+import { layOutLists } from '#/testing/lay-out-lists';
+import { renderApp } from '#/testing/render-app';
+import { installSamplePlant } from '#/testing/sample-plant';
+
+const findChiller = (value: string) =>
+	waitFor(() => {
+		layOutLists();
+		screen.getByLabelText(`Chiller, D10, ${value} °C`, { exact: false });
+	});
+
+const spinner = () => screen.UNSAFE_getByType(RefreshControl);
+
+test('pulling a zone down reads it again, and spins until the PLC answers', async () => {
+	const { plc, module } = await installSamplePlant();
+	plc.set('D10', 41);
+	renderApp('/sites/zone?id=filling');
+	await findChiller('4.1');
+	expect(spinner().props.refreshing).toBe(false);
+
+	plc.set('D10', 57);
+	let wasSpinning = false;
+	module.onRequest = () => (wasSpinning = spinner().props.refreshing);
+	fireEvent(spinner(), 'refresh');
+	await findChiller('5.7');
+	expect(wasSpinning).toBe(true);
+	await waitFor(() => expect(spinner().props.refreshing).toBe(false));
+	await act(async () => setAppState('background'));
+});

@@ -1,0 +1,102 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import type { LongPressGesture } from 'react-native-gesture-handler';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { setAppState } from '#/testing/fake-app-state';
+import { HoldButton } from './HoldButton';
+
+const onHeld = jest.fn();
+const button = (disabled = false) => (
+	<HoldButton
+		label="Hold to stop Line 1"
+		action="Stop Line 1"
+		disabled={disabled}
+		onHeld={onHeld}
+	/>
+);
+
+async function show({ hasScreenReader }: { hasScreenReader: boolean }) {
+	jest
+		.mocked(AccessibilityInfo.isScreenReaderEnabled)
+		.mockResolvedValue(hasScreenReader);
+	render(button());
+	await act(async () => {});
+}
+
+const pass = (ms: number) => act(() => jest.advanceTimersByTime(ms));
+
+function interrupt() {
+	act(() => setAppState('inactive'));
+	act(() => setAppState('active'));
+}
+
+beforeEach(() => {
+	jest.useFakeTimers();
+	jest.clearAllMocks();
+});
+afterEach(() => jest.useRealTimers());
+
+describe('under a screen reader', () => {
+	const step = (name: string) =>
+		screen.getByRole('button', { name: `${name}: Stop Line 1` });
+	const prepare = () => fireEvent.press(step('Step 1 of 2. Prepare'));
+	const confirm = () => fireEvent.press(step('Step 2 of 2. Confirm'));
+
+	beforeEach(() => show({ hasScreenReader: true }));
+
+	it('acts once, on a second press that comes as late as a hold would end', () => {
+		confirm();
+		prepare();
+		pass(1499);
+		confirm();
+		expect(onHeld).not.toHaveBeenCalled();
+		expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+
+		pass(1);
+		expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+			expect.stringContaining('Confirm with the next button'),
+		);
+		confirm();
+		confirm();
+		expect(onHeld).toHaveBeenCalledTimes(1);
+	});
+
+	it.each([
+		['15 s', () => pass(15_000)],
+		['leaving the foreground', interrupt],
+		[
+			'being disabled for a moment',
+			() => {
+				screen.rerender(button(true));
+				screen.rerender(button(false));
+			},
+		],
+	])('is disarmed by %s', (_, disarm) => {
+		prepare();
+		pass(1500);
+		expect(step('Step 2 of 2. Confirm')).toBeEnabled();
+		disarm();
+		confirm();
+		expect(onHeld).not.toHaveBeenCalled();
+	});
+});
+
+it('drops a hold during which the app was inactive', async () => {
+	await show({ hasScreenReader: false });
+	// `fireGestureHandler` plays a whole gesture, with no way to act in the middle.
+	const recognise = (stage: 'onBegin' | 'onStart') =>
+		act(() =>
+			(getByGestureTestId('hold') as LongPressGesture).handlers[stage]?.(
+				{} as never,
+			),
+		);
+
+	recognise('onBegin');
+	interrupt();
+	recognise('onStart');
+	expect(onHeld).not.toHaveBeenCalled();
+
+	recognise('onBegin');
+	recognise('onStart');
+	expect(onHeld).toHaveBeenCalledTimes(1);
+});
