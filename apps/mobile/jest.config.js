@@ -1,22 +1,21 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- Jest loads this file as CommonJS. */
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- Jest loads this file as CommonJS.
 const expoPreset = require('jest-expo/jest-preset');
 
 const [untransformed, ...rest] = expoPreset.transformIgnorePatterns;
 /** Shipped as ES modules, or resolved to them under the `react-native` condition. */
 const ALSO_TRANSFORMED = 'react-redux|@reduxjs|immer|@legendapp';
-const SCRIPTS = '\\.[jt]sx?$';
-const APP_SOURCE = 'apps.mobile.(?!node_modules).+\\.tsx?$';
 
 function project(platform) {
-	const { transform } = require(`jest-expo/${platform}/jest-preset`);
-	const [transformer, { caller }] = transform[SCRIPTS];
+	const caller = {
+		name: 'metro',
+		bundler: 'jest',
+		platform,
+		supportsReactCompiler: true,
+	};
 	return {
 		// The app is built with the React Compiler, so it is tested with it.
 		transform: {
-			[APP_SOURCE]: [
-				transformer,
-				{ caller: { ...caller, supportsReactCompiler: true } },
-			],
+			'apps.mobile.(?!node_modules).+\\.tsx?$': ['babel-jest', { caller }],
 		},
 		preset: `jest-expo/${platform}`,
 		displayName: platform,

@@ -30,11 +30,16 @@ export async function startBatch(plan: RunPlan): Promise<void> {
 	});
 	const made = changesMadeText(steps, progress);
 	const halt = haltWording(progress);
-	notify(
-		halt
-			? { tone: 'danger', title, text: `${halt.title}. ${made}` }
-			: { tone: 'ok', title },
-	);
+	if (halt) {
+		const noticeId = notify({
+			tone: 'danger',
+			title,
+			text: `${halt.title}. ${made}`,
+		});
+		store.dispatch(
+			runSlice.actions.progressed({ ...plan, progress, noticeId }),
+		);
+	} else notify({ tone: 'ok', title });
 	await logCommand(target, {
 		kind: 'batch',
 		summary: `${title}. ${made}`,

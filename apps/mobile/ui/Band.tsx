@@ -13,6 +13,7 @@ export function Band({ share, children }: Props) {
 	const maxHeight = share * useWindowDimensions().height;
 	return (
 		<ScrollView
+			persistentScrollbar
 			tabIndex={0}
 			keyboardShouldPersistTaps="handled"
 			style={[styles.band, { maxHeight }]}

@@ -102,6 +102,6 @@ const useStyles = themedStyles((palette) => ({
 	quiet: {},
 	mainPressed: { backgroundColor: palette.accentFillPressed },
 	pressed: { backgroundColor: palette.pressed, opacity: 0.75 },
-	disabled: { backgroundColor: palette.raised, opacity: 0.6 },
+	disabled: { backgroundColor: palette.pressed, opacity: 0.6 },
 	quietDisabled: { opacity: 0.4 },
 }));

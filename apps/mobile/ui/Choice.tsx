@@ -96,7 +96,7 @@ export function Choice<T extends string | number>({
 }
 
 const styles = StyleSheet.create({
-	clipped: { overflow: 'hidden' },
+	clipped: { overflow: 'hidden', paddingRight: 6 },
 	dropDown: {
 		minHeight: measures.touch - 2,
 		borderWidth: 0,

@@ -49,6 +49,7 @@ export function ConfirmDialog({
 					aria-level={2}
 					kind="title"
 					tone="accent"
+					maxFontSizeMultiplier={1.3}
 					style={styles.centred}
 				>
 					{title}

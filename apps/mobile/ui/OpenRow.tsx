@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { measures } from '#/styles/measures';
 import { themedStyles } from '#/styles/theme';
 import { Glyph, type GlyphName } from './Glyph';
@@ -31,6 +31,7 @@ export function OpenRow({
 	children,
 }: Props) {
 	const styles = useStyles();
+	const hasRoomForIcon = useWindowDimensions().fontScale < 1.5;
 	return (
 		<Row gap={0}>
 			<Pressable
@@ -40,9 +41,11 @@ export function OpenRow({
 				onPress={onPress}
 				style={({ pressed }) => [styles.row, pressed && styles.pressed]}
 			>
-				<View style={styles.box}>
-					<Glyph name={icon} />
-				</View>
+				{hasRoomForIcon && (
+					<View style={styles.box}>
+						<Glyph name={icon} />
+					</View>
+				)}
 				<Column grow gap={2}>
 					<Txt kind="rowTitle" tone={disabled ? 'muted' : 'accent'}>
 						{title}

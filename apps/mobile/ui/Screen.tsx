@@ -81,7 +81,7 @@ export function Screen({
 					)}
 					<View style={width}>{notices}</View>
 					{(news || footer) && (
-						<ScreenFooter style={width} news={news} onHeight={setFooterHeight}>
+						<ScreenFooter news={news} onHeight={setFooterHeight}>
 							{footer}
 						</ScreenFooter>
 					)}

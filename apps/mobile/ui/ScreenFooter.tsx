@@ -1,5 +1,5 @@
 import { createContext, useContext, type ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { measures } from '#/styles/measures';
@@ -10,14 +10,13 @@ import { Band } from './Band';
 export const DockHeightContext = createContext(0);
 
 type Props = {
-	style: StyleProp<ViewStyle>;
 	news: ReactNode;
 	onHeight(height: number): void;
 	children: ReactNode;
 };
 
 /** A screen's main actions, which ride on top of the keyboard. */
-export function ScreenFooter({ style, news, onHeight, children }: Props) {
+export function ScreenFooter({ news, onHeight, children }: Props) {
 	const styles = useStyles();
 	const dockHeight = useContext(DockHeightContext);
 	const { height: keyboardTop } = useReanimatedKeyboardAnimation();
@@ -27,7 +26,7 @@ export function ScreenFooter({ style, news, onHeight, children }: Props) {
 	}));
 	return (
 		<Animated.View
-			style={[style, styles.footer, lifted]}
+			style={[styles.footer, lifted]}
 			onLayout={(event) => onHeight(event.nativeEvent.layout.height)}
 		>
 			{news && <Band share={0.25}>{news}</Band>}
@@ -37,7 +36,12 @@ export function ScreenFooter({ style, news, onHeight, children }: Props) {
 }
 
 const useStyles = themedStyles((palette) => ({
-	footer: { backgroundColor: palette.page },
+	footer: {
+		width: '100%',
+		maxWidth: measures.formWidth,
+		alignSelf: 'center',
+		backgroundColor: palette.page,
+	},
 	actions: {
 		gap: measures.rowGap,
 		paddingHorizontal: measures.gutter,

@@ -82,7 +82,7 @@ export function Sheet({
 						aria-level={2}
 						kind="title"
 						tone="strong"
-						maxFontSizeMultiplier={1.2}
+						maxFontSizeMultiplier={1.3}
 					>
 						{title}
 					</Txt>

@@ -36,6 +36,9 @@ export function SheetScroll({ children }: { children: ReactNode }) {
 			ref={scroller}
 			innerViewRef={isIos ? (content as RefObject<View>) : undefined}
 			onLayout={isIos ? showFocusedField : undefined}
+			// The footer can be used without scrolling, so it must show that there is more to read.
+			persistentScrollbar
+			onContentSizeChange={() => scroller.current?.flashScrollIndicators()}
 			tabIndex={0}
 			keyboardShouldPersistTaps="handled"
 			style={styles.scroll}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '#/i18n';
 import { measures } from '#/styles/measures';
 import { Button } from './Button';
-import { Txt } from './Txt';
+import { BarText, Txt } from './Txt';
 
 export type TitleBarProps = {
 	title: string;
@@ -15,28 +15,29 @@ export type TitleBarProps = {
 
 export function TitleBar({ title, isRoot, actions }: TitleBarProps) {
 	return (
-		<View style={[styles.bar, isRoot && styles.rootBar]}>
-			{!isRoot && (
-				<Button
-					iconOnly
-					icon="chevron-back"
-					label={t('common.back')}
-					onPress={router.back}
-				/>
-			)}
-			<Txt
-				role="heading"
-				aria-level={1}
-				kind={isRoot ? 'tabTitle' : 'rowTitle'}
-				tone="strong"
-				numberOfLines={2}
-				maxFontSizeMultiplier={isRoot ? 1.1 : 1.3}
-				style={[styles.title, !isRoot && styles.stackTitle]}
-			>
-				{title}
-			</Txt>
-			<View style={styles.actions}>{actions}</View>
-		</View>
+		<BarText>
+			<View style={[styles.bar, isRoot && styles.rootBar]}>
+				{!isRoot && (
+					<Button
+						iconOnly
+						icon="chevron-back"
+						label={t('common.back')}
+						onPress={router.back}
+					/>
+				)}
+				<Txt
+					role="heading"
+					aria-level={1}
+					kind={isRoot ? 'tabTitle' : 'rowTitle'}
+					tone="strong"
+					numberOfLines={2}
+					style={[styles.title, !isRoot && styles.stackTitle]}
+				>
+					{title}
+				</Txt>
+				<View style={styles.actions}>{actions}</View>
+			</View>
+		</BarText>
 	);
 }
 

@@ -6,6 +6,8 @@ import { themedStyles, usePalette } from '#/styles/theme';
 import { Column } from './Layout';
 import { Txt } from './Txt';
 
+const TRACK_WIDTH = 52;
+
 export type ToggleProps = {
 	label: string;
 	hint?: string;
@@ -89,10 +91,10 @@ const useStyles = themedStyles((palette) => ({
 		gap: 12,
 	},
 	// Stretched, the blank space beside it would switch it too.
-	bare: { alignSelf: 'flex-start' },
+	bare: { width: TRACK_WIDTH },
 	dimmed: { opacity: 0.5 },
 	track: {
-		width: 52,
+		width: TRACK_WIDTH,
 		height: 32,
 		padding: 3,
 		justifyContent: 'center',

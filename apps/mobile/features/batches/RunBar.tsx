@@ -7,7 +7,7 @@ import { measures } from '#/styles/measures';
 import { Button } from '#/ui/Button';
 import { Card } from '#/ui/Card';
 import { Column, Row } from '#/ui/Layout';
-import { Txt } from '#/ui/Txt';
+import { BarText, Txt } from '#/ui/Txt';
 
 /** Above the tabs, and so on every screen, for as long as a batch runs. */
 export function RunBar() {
@@ -18,37 +18,39 @@ export function RunBar() {
 	if (!run) return null;
 	const { name, steps, progress } = run;
 	return (
-		<Row
-			style={{
-				paddingLeft: left + measures.gutter,
-				paddingRight: right + measures.gutter,
-				paddingVertical: 4,
-			}}
-		>
-			<Column grow>
-				<Card
-					selected
-					name={t('run.open', { name })}
-					onPress={() => router.navigate('/more/run', { withAnchor: true })}
-				>
-					<Txt kind="label" tone="strong" numberOfLines={1}>
-						{name}
-					</Txt>
-					<Txt kind="caption" tone="muted" numberOfLines={1}>
-						{t('run.position', {
-							number: progress.stepIndex + 1,
-							total: steps.length,
-						})}
-					</Txt>
-				</Card>
-			</Column>
-			<Button
-				look="main"
-				icon="stop"
-				label={t('run.stop')}
-				busy={progress.state === 'stopping'}
-				onPress={stopBatch}
-			/>
-		</Row>
+		<BarText>
+			<Row
+				style={{
+					paddingLeft: left + measures.gutter,
+					paddingRight: right + measures.gutter,
+					paddingVertical: 4,
+				}}
+			>
+				<Column grow>
+					<Card
+						selected
+						name={t('run.open', { name })}
+						onPress={() => router.navigate('/more/run', { withAnchor: true })}
+					>
+						<Txt kind="label" tone="strong" numberOfLines={1}>
+							{name}
+						</Txt>
+						<Txt kind="caption" tone="muted" numberOfLines={1}>
+							{t('run.position', {
+								number: progress.stepIndex + 1,
+								total: steps.length,
+							})}
+						</Txt>
+					</Card>
+				</Column>
+				<Button
+					look="main"
+					icon="stop"
+					label={t('run.stop')}
+					busy={progress.state === 'stopping'}
+					onPress={stopBatch}
+				/>
+			</Row>
+		</BarText>
 	);
 }

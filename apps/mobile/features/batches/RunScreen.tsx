@@ -1,5 +1,7 @@
 import { isUnderWay, type RunStep, type StepReport } from '@plc/link';
 import { format } from 'date-fns/format';
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
 import { TargetBar } from '#/features/plc/TargetBar';
 import { t } from '#/i18n';
 import { outcomeWording } from '#/i18n/change-text';
@@ -9,6 +11,7 @@ import {
 	numberedStepText,
 } from '#/i18n/run-text';
 import { valueText } from '#/i18n/value-text';
+import { dismissNotice } from '#/states/notify';
 import { useConsoleState } from '#/states/selectors';
 import { Badge } from '#/ui/Badge';
 import { Callout } from '#/ui/Callout';
@@ -69,6 +72,12 @@ const renderStep = (props: StepProps) => <StepCard {...props} />;
 
 export default function RunScreen() {
 	const run = useConsoleState((state) => state.run);
+	const isFocused = useIsFocused();
+	const noticeId = run?.noticeId;
+	// This screen says all that the notice does.
+	useEffect(() => {
+		if (isFocused && noticeId) dismissNotice(noticeId);
+	}, [isFocused, noticeId]);
 	if (!run)
 		return (
 			<Screen title={t('run.title')}>
@@ -91,7 +100,7 @@ export default function RunScreen() {
 				total={steps.length}
 			/>
 			{halt && <Callout tone="danger" {...halt} />}
-			<Txt tone="muted">
+			<Txt tone={isOver ? 'strong' : 'muted'}>
 				{isOver ? changesMadeText(steps, progress) : t('run.keepOpen')}
 			</Txt>
 		</>

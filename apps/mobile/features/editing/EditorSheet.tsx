@@ -49,7 +49,7 @@ export function EditorSheet({
 			: {
 					news: error && <Callout tone="danger" text={error} />,
 					footer: (
-						<Shares>
+						<Shares least={80}>
 							<Button label={t('common.cancel')} onPress={onClose} />
 							<Button
 								look="main"

@@ -56,6 +56,7 @@ export function RecordListScreen<T extends { id: string; name: string }>({
 						items={records}
 						keyOf={({ id }) => id}
 						rowHeight={60}
+						leastColumn={Infinity}
 						header={header}
 						render={(record) => (
 							<OpenRow

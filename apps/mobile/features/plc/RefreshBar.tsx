@@ -2,6 +2,7 @@ import { t } from '#/i18n';
 import { Button } from '#/ui/Button';
 import { Choice } from '#/ui/Choice';
 import { Column, Row } from '#/ui/Layout';
+import { BarText } from '#/ui/Txt';
 
 type Props<Seconds> = {
 	periods: readonly Seconds[];
@@ -25,23 +26,25 @@ export function RefreshBar<Seconds extends number>({
 			: t('value.refreshOff'),
 	}));
 	return (
-		<Row gap={12} style={{ alignItems: 'flex-end' }}>
-			<Column grow>
-				<Choice
-					label={t('value.autoRefresh')}
-					options={options}
-					value={period}
-					onChange={onPeriod}
-				/>
-			</Column>
-			<Column grow>
-				<Button
-					look="main"
-					label={t('value.refresh')}
-					busy={isRefreshing}
-					onPress={onRefresh}
-				/>
-			</Column>
-		</Row>
+		<BarText>
+			<Row gap={12} style={{ alignItems: 'flex-end' }}>
+				<Column grow>
+					<Choice
+						label={t('value.autoRefresh')}
+						options={options}
+						value={period}
+						onChange={onPeriod}
+					/>
+				</Column>
+				<Column grow>
+					<Button
+						look="main"
+						label={t('value.refresh')}
+						busy={isRefreshing}
+						onPress={onRefresh}
+					/>
+				</Column>
+			</Row>
+		</BarText>
 	);
 }

@@ -9,7 +9,7 @@ import { stationOf, useConsoleState, useStation } from '#/states/selectors';
 import { Badge } from '#/ui/Badge';
 import { Button } from '#/ui/Button';
 import { Column, Row } from '#/ui/Layout';
-import { Txt } from '#/ui/Txt';
+import { BarText, Txt } from '#/ui/Txt';
 
 const LOOKS = {
 	idle: { icon: 'ellipse-outline', tone: 'muted' },
@@ -39,42 +39,44 @@ export function TargetBar({
 	const cause = failure && failureWording(failure);
 	useAnnouncement(useIsFocused() && cause && `${target.name}. ${cause.title}`);
 	return (
-		<Column gap={2}>
-			<Row wrap spread>
-				<Txt kind="action" tone="strong">
-					{target.name}
-				</Txt>
-				<Row wrap>
+		<BarText>
+			<Column gap={2}>
+				<Row style={{ alignItems: 'flex-start' }}>
+					<Column grow>
+						<Txt kind="action" tone="strong">
+							{target.name}
+						</Txt>
+					</Column>
+					<Badge {...LOOKS[shown]} text={t(`link.${shown}`)} />
+				</Row>
+				<Row wrap spread>
+					<Txt kind="caption" tone="address">
+						{addressText(target)}
+					</Txt>
 					{target.readOnly && (
 						<Badge icon="lock-closed" tone="soft" text={t('link.readOnly')} />
 					)}
-					<Badge {...LOOKS[shown]} text={t(`link.${shown}`)} />
+					{quietFor !== null && (
+						<Txt kind="caption" tone="muted">
+							{t('link.lastReply', { age: ageText(quietFor) })}
+						</Txt>
+					)}
 				</Row>
-			</Row>
-			<Row wrap spread>
-				<Txt kind="caption" tone="address">
-					{addressText(target)}
-				</Txt>
-				{quietFor !== null && (
-					<Txt kind="caption" tone="muted">
-						{t('link.lastReply', { age: ageText(quietFor) })}
-					</Txt>
+				{cause && (
+					<Txt
+						role="alert"
+						kind="caption"
+						tone="danger"
+					>{`${cause.title}. ${cause.text}`}</Txt>
 				)}
-			</Row>
-			{cause && (
-				<Txt
-					role="alert"
-					kind="caption"
-					tone="danger"
-				>{`${cause.title}. ${cause.text}`}</Txt>
-			)}
-			{isDisconnected && (
-				<Button
-					icon="link"
-					label={t('link.connect')}
-					onPress={() => link.connect(target)}
-				/>
-			)}
-		</Column>
+				{isDisconnected && (
+					<Button
+						icon="link"
+						label={t('link.connect')}
+						onPress={() => link.connect(target)}
+					/>
+				)}
+			</Column>
+		</BarText>
 	);
 }

@@ -7,6 +7,7 @@ import type { FeedId } from '#/states/feed-group';
 import { useReading } from '#/states/feed-hooks';
 import { Badge } from '#/ui/Badge';
 import { Card } from '#/ui/Card';
+import { ControlCard } from '#/ui/ControlCard';
 import type { GlyphName } from '#/ui/Glyph';
 import { Column, Row } from '#/ui/Layout';
 import { Txt } from '#/ui/Txt';
@@ -110,11 +111,8 @@ export function ValueCard({
 			</Card>
 		);
 	return (
-		<Card ornament={ornament}>
-			<Column accessible role="group" aria-label={name} gap={2}>
-				{content}
-			</Column>
-			{controls}
-		</Card>
+		<ControlCard name={name} ornament={ornament} controls={controls}>
+			{content}
+		</ControlCard>
 	);
 }

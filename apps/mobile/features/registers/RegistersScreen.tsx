@@ -69,37 +69,40 @@ function Registers({ profile }: { profile: Profile }) {
 
 	const header = (
 		<>
-			<Shares>
-				<Choice
-					label={t('value.type')}
-					options={TYPE_OPTIONS}
-					value={query.type}
-					onChange={edit('type')}
-				/>
-				<Choice
-					label={t('value.format')}
-					options={FORMAT_OPTIONS}
-					value={format}
-					onChange={setFormat}
-				/>
-			</Shares>
-			<Shares>
-				<TextField
-					label={t('registers.start')}
-					keypad="digits"
-					value={query.start}
-					error={errors.start}
-					onChange={edit('start')}
-					onSubmit={submit}
-				/>
-				<TextField
-					label={t('registers.count')}
-					keypad="digits"
-					value={query.count}
-					error={errors.count}
-					onChange={edit('count')}
-					onSubmit={submit}
-				/>
+			<Shares least={260}>
+				{' '}
+				<Shares>
+					<Choice
+						label={t('value.type')}
+						options={TYPE_OPTIONS}
+						value={query.type}
+						onChange={edit('type')}
+					/>
+					<Choice
+						label={t('value.format')}
+						options={FORMAT_OPTIONS}
+						value={format}
+						onChange={setFormat}
+					/>
+				</Shares>
+				<Shares>
+					<TextField
+						label={t('registers.start')}
+						keypad="digits"
+						value={query.start}
+						error={errors.start}
+						onChange={edit('start')}
+						onSubmit={submit}
+					/>
+					<TextField
+						label={t('registers.count')}
+						keypad="digits"
+						value={query.count}
+						error={errors.count}
+						onChange={edit('count')}
+						onSubmit={submit}
+					/>
+				</Shares>
 			</Shares>
 			{hasWidthChoice(query.type) && (
 				<Toggle

@@ -35,11 +35,12 @@ export async function exportBackup(): Promise<void> {
 			'application/json',
 		);
 	} catch (error) {
-		return notify({
+		notify({
 			tone: 'danger',
 			title: t('backup.exportFailed'),
 			text: (error as Error).message,
 		});
+		return;
 	}
 	const leftOut = unreadable + historyLeftOut;
 	if (leftOut > 0)

@@ -1,28 +1,14 @@
-import {
-	findById,
-	scaleSensorValue,
-	type Device,
-	type Profile,
-} from '@plc/records';
+import { scaleSensorValue, type Device } from '@plc/records';
 import { router } from 'expo-router';
-import { planRun } from '#/features/batches/run-plan';
 import { ValueCard } from '#/features/plc/ValueCard';
 import { t } from '#/i18n';
 import { valueText } from '#/i18n/value-text';
 import type { FeedGroup } from '#/states/feed-group';
-import {
-	stationOf,
-	useCollection,
-	useConsoleState,
-	useProfileFor,
-} from '#/states/selectors';
+import { useProfileFor } from '#/states/selectors';
 import type { RunPlan } from '#/states/slices/run';
-import { Badge } from '#/ui/Badge';
-import { Button } from '#/ui/Button';
 import { Card } from '#/ui/Card';
-import type { GlyphName } from '#/ui/Glyph';
-import { Row } from '#/ui/Layout';
 import { Txt } from '#/ui/Txt';
+import { ActionCard } from './ActionCard';
 import {
 	ActorControls,
 	OnOffButtons,
@@ -39,61 +25,18 @@ type Props = {
 	device: Device;
 	feeds: FeedGroup<number>;
 	isTile: boolean;
+	/** In a zone with several PLCs, each card says which is its own. */
+	namesPlc: boolean;
 	isEditing: boolean;
 	onConfirm(request: ActorRequest): void;
 	onPlan(plan: RunPlan | null): void;
 };
 
-function ActionCard({
-	device: { name, presetId },
-	profile,
-	ornament,
-	onPlan,
-}: {
-	device: Device;
-	profile?: Profile;
-	ornament?: GlyphName;
-	onPlan: Props['onPlan'];
-}) {
-	const preset = findById(useCollection('presets'), presetId);
-	const isOffline = useConsoleState(
-		(state) => !!profile && stationOf(state, profile).state === 'offline',
-	);
-	const trouble =
-		(!profile && t('link.noConnection')) ||
-		(!preset && t('devices.noBatch')) ||
-		(isOffline && t('link.isOffline'));
-	return (
-		<Card ornament={ornament}>
-			<Txt kind="action" tone="strong">
-				{name}
-			</Txt>
-			{preset && profile && (
-				<Txt
-					kind="caption"
-					tone="muted"
-				>{`${preset.name} · ${profile.name}`}</Txt>
-			)}
-			{trouble && <Badge icon="alert-circle" tone="danger" text={trouble} />}
-			<Row style={{ marginTop: 6 }}>
-				<Button
-					icon="play"
-					label={t('batches.run')}
-					name={t('common.runNamed', { name })}
-					disabled={!!trouble}
-					onPress={() =>
-						preset && profile && onPlan(planRun(preset, profile.id))
-					}
-				/>
-			</Row>
-		</Card>
-	);
-}
-
 export function DeviceCard({
 	device,
 	feeds,
 	isTile,
+	namesPlc,
 	isEditing,
 	onConfirm,
 	onPlan,
@@ -101,6 +44,7 @@ export function DeviceCard({
 	const { id, name } = device;
 	const profile = useProfileFor(device.profileId);
 	const ornament = isTile ? ICONS[device.kind] : undefined;
+	const plcName = namesPlc ? profile?.name : undefined;
 	if (isEditing) {
 		return (
 			<Card
@@ -125,6 +69,7 @@ export function DeviceCard({
 			<ActionCard
 				device={device}
 				profile={profile}
+				plcName={plcName}
 				ornament={ornament}
 				onPlan={onPlan}
 			/>
@@ -138,7 +83,7 @@ export function DeviceCard({
 			}
 			register={device.ref}
 			label={name}
-			note={profile?.name}
+			note={plcName}
 			ornament={ornament}
 			show={(raw) =>
 				device.kind === 'sensor'

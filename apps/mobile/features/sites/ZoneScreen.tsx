@@ -1,5 +1,4 @@
 import {
-	DEVICE_KINDS,
 	findById,
 	ZONE_REFRESH_SECONDS,
 	type Device,
@@ -19,17 +18,13 @@ import type { RunPlan } from '#/states/slices/run';
 import { savePreferences } from '#/states/vault';
 import { measures } from '#/styles/measures';
 import { Button } from '#/ui/Button';
-import { Choice } from '#/ui/Choice';
 import { EmptyState } from '#/ui/EmptyState';
-import { Shares } from '#/ui/Layout';
 import { LongList } from '#/ui/LongList';
 import { Screen } from '#/ui/Screen';
-import { Segments } from '#/ui/Segments';
-import { TextField } from '#/ui/TextField';
-import { Toggle } from '#/ui/Toggle';
 import type { ActorRequest } from './ActorControls';
 import { DeviceCard } from './DeviceCard';
 import { useZoneDevices, type ZoneFilter } from './useZoneDevices';
+import { ZoneFilters } from './ZoneFilters';
 
 function ZoneView({ zone }: { zone: Zone }) {
 	const view = usePreference('zoneView');
@@ -51,11 +46,16 @@ function ZoneView({ zone }: { zone: Zone }) {
 	const [request, setRequest] = useState<ActorRequest | null>(null);
 	const [plan, setPlan] = useState<RunPlan | null>(null);
 	const isTile = view === 'grid';
+	const hasManyPlcs = targets.length > 1;
+	const bars = targets.map((target) => (
+		<TargetBar key={target.id} target={target} />
+	));
 	const render = (device: Device) => (
 		<DeviceCard
 			device={device}
 			feeds={feeds}
 			isTile={isTile}
+			namesPlc={hasManyPlcs}
 			isEditing={isEditing}
 			onConfirm={setRequest}
 			onPlan={setPlan}
@@ -64,48 +64,10 @@ function ZoneView({ zone }: { zone: Zone }) {
 
 	const addDevice = () =>
 		router.navigate({ pathname: '/sites/device', params: { zoneId: zone.id } });
-	const kinds = [
-		{ value: '' as const, label: t('common.all') },
-		...DEVICE_KINDS.map((value) => ({
-			value,
-			label: t(`devices.kinds.${value}`),
-		})),
-	];
 	const header = (
 		<>
-			{targets.map((target) => (
-				<TargetBar key={target.id} target={target} />
-			))}
-			<Shares>
-				<TextField
-					label={t('zones.search')}
-					keypad="literal"
-					value={filter.search}
-					onChange={(search) => setFilter({ ...filter, search })}
-				/>
-				<Choice
-					label={t('common.kind')}
-					options={kinds}
-					value={filter.kind}
-					onChange={(kind) => setFilter({ ...filter, kind })}
-				/>
-			</Shares>
-			<Shares least={150}>
-				<Toggle
-					label={t('zones.onlyErrors')}
-					value={filter.onlyErrors}
-					onChange={(onlyErrors) => setFilter({ ...filter, onlyErrors })}
-				/>
-				<Segments
-					label={t('zones.view')}
-					options={(['list', 'grid'] as const).map((value) => ({
-						value,
-						label: t(`zones.${value}`),
-					}))}
-					value={view}
-					onChange={(zoneView) => savePreferences({ zoneView })}
-				/>
-			</Shares>
+			{hasManyPlcs && bars}
+			<ZoneFilters filter={filter} onChange={setFilter} />
 		</>
 	);
 
@@ -113,6 +75,7 @@ function ZoneView({ zone }: { zone: Zone }) {
 		<Screen
 			ownScroll
 			title={zone.name}
+			pinned={targets.length === 1 && bars}
 			actions={
 				!isEmpty && (
 					<>

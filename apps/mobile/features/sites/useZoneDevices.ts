@@ -39,13 +39,11 @@ export function useZoneDevices(
 	const matching = useDeferredValue(filtered, NO_DEVICES);
 
 	// "Only errors" hides healthy devices but still reads them, or none could ever join the list.
-	const { specs, targets } = useMemo(() => {
+	const specs = useMemo(() => {
 		const byPlc = new Map<string, { target: Profile; devices: Device[] }>();
-		const used = new Set<Profile>();
 		for (const device of matching) {
 			const target = findById(profiles, device.profileId);
 			if (!target) continue;
-			used.add(target);
 			const group = byPlc.get(plcKey(target)) ?? { target, devices: [] };
 			group.devices.push(device);
 			byPlc.set(plcKey(target), group);
@@ -54,10 +52,7 @@ export function useZoneDevices(
 			target,
 			source: new ValueSource(devices.flatMap(({ ref }) => ref ?? [])),
 		}));
-		return {
-			specs: sources.filter(({ source }) => source.keys.length > 0),
-			targets: [...used],
-		};
+		return sources.filter(({ source }) => source.keys.length > 0);
 	}, [matching, profiles]);
 	const feeds = useLiveFeeds(specs, periodSec);
 
@@ -78,5 +73,7 @@ export function useZoneDevices(
 		});
 	}, shallowEqual);
 
+	const used = new Set(inZone.map(({ profileId }) => profileId));
+	const targets = profiles.filter(({ id }) => used.has(id));
 	return { isEmpty: inZone.length === 0, shown, targets, feeds };
 }

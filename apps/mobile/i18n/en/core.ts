@@ -41,7 +41,7 @@ export const core = {
 		progressName: 'Addresses checked',
 		progress: '{{done}} of {{total}} addresses checked',
 		cancelled: 'Cancelled, with {{done}} of {{total}} addresses checked',
-		found: 'PLCs',
+		found: 'Found',
 		silent: 'Open but silent',
 		silentText:
 			'These hosts accept connections on this port, but answer neither station 1 nor station 0.',
@@ -89,7 +89,7 @@ export const core = {
 			action: 'Stop {{name}}',
 			hold: 'Hold to stop {{name}}',
 			warning:
-				'This is not an emergency stop. It halts the ladder over a network that can fail.',
+				'Stop is not an emergency stop. It halts the ladder over a network that can fail.',
 		},
 		holdHint: 'Press and hold for 1.5 seconds. Let go to cancel.',
 		sending: 'Sending, then checking',

@@ -7,7 +7,11 @@ export type RunPlan = {
 	steps: readonly RunStep[];
 };
 
-export type RunState = RunPlan & { progress: RunProgress };
+export type RunState = RunPlan & {
+	progress: RunProgress;
+	/** The notice that says why it ended early. */
+	noticeId?: string;
+};
 
 /** The batch run under way, or else the last one. */
 export const runSlice = createSlice({

@@ -1,0 +1,59 @@
+import { DEVICE_KINDS } from '@plc/records';
+import { t } from '#/i18n';
+import { usePreference } from '#/states/selectors';
+import { savePreferences } from '#/states/vault';
+import { Choice } from '#/ui/Choice';
+import { Shares } from '#/ui/Layout';
+import { Segments } from '#/ui/Segments';
+import { TextField } from '#/ui/TextField';
+import { Toggle } from '#/ui/Toggle';
+import type { ZoneFilter } from './useZoneDevices';
+
+const KINDS = [
+	{ value: '' as const, label: t('common.all') },
+	...DEVICE_KINDS.map((value) => ({
+		value,
+		label: t(`devices.kinds.${value}`),
+	})),
+];
+const VIEWS = (['list', 'grid'] as const).map((value) => ({
+	value,
+	label: t(`zones.${value}`),
+}));
+
+type Props = { filter: ZoneFilter; onChange(filter: ZoneFilter): void };
+
+export function ZoneFilters({ filter, onChange }: Props) {
+	const view = usePreference('zoneView');
+	return (
+		<>
+			<Shares>
+				<TextField
+					label={t('zones.search')}
+					keypad="literal"
+					value={filter.search}
+					onChange={(search) => onChange({ ...filter, search })}
+				/>
+				<Choice
+					label={t('common.kind')}
+					options={KINDS}
+					value={filter.kind}
+					onChange={(kind) => onChange({ ...filter, kind })}
+				/>
+			</Shares>
+			<Shares least={150}>
+				<Toggle
+					label={t('zones.onlyErrors')}
+					value={filter.onlyErrors}
+					onChange={(onlyErrors) => onChange({ ...filter, onlyErrors })}
+				/>
+				<Segments
+					label={t('zones.view')}
+					options={VIEWS}
+					value={view}
+					onChange={(zoneView) => savePreferences({ zoneView })}
+				/>
+			</Shares>
+		</>
+	);
+}
