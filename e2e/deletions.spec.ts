@@ -76,8 +76,9 @@ test('a watch item, a batch, a device and a zone are each deleted after a questi
 
 	await app.press('Back', 'Edit Filling hall', 'Delete');
 	await expect(app.text('Its devices are deleted with it')).toBeVisible();
-	await app.press('Delete zone', 'Back');
-	await expect(app.button('Bottling plant, Zones: 1')).toBeVisible();
+	await app.press('Delete zone');
+	await expect(app.button('Edit Filling hall')).toHaveCount(0);
+	await expect(app.button('Edit Yard')).toBeVisible();
 
 	// The profile's question counts what still uses it: the watchlist alone.
 	await app.tab('Connections');

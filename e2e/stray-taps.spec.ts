@@ -1,0 +1,61 @@
+import { expect, test } from './rig';
+import { backupWithLiveZones, openZone } from './situations';
+
+/** Taps twice near the control's right edge, with the page's clock stopped in between. */
+async function doubleTap(page, control, between) {
+	await control.click({ trial: true });
+	const { x, y, width, height } = await control.boundingBox();
+	const tap = () => page.touchscreen.tap(x + width - 25, y + height / 2);
+	await page.clock.pauseAt(Date.now() + 3_600_000);
+	await tap();
+	await between();
+	await tap();
+	await page.clock.resume();
+}
+
+test.beforeEach(async ({ app, plant, page }) => {
+	await app.restore(backupWithLiveZones(plant.port));
+	await app.toggle('Confirm before write').click();
+	await expect(app.toggle('Confirm before write')).not.toBeChecked();
+	await page.clock.install();
+	await page.reload();
+});
+
+test('a double tap on "Change value" sends nothing', async ({
+	app,
+	plant,
+	page,
+}) => {
+	await app.activate();
+	await app.tab('Registers');
+	await app.picker('Type').selectOption('Y');
+	await app.read(3);
+	plant.module.queueFault('42', { kind: 'dropSocket', applied: true });
+	await app.press('Y3, OFF', 'Set');
+	await doubleTap(page, app.button('Change value'), () =>
+		expect(app.button('Reset')).toBeVisible(),
+	);
+	await expect(app.button('Reset')).toBeEnabled();
+	expect(plant.module.seen('42')).toHaveLength(1);
+});
+
+test('a double tap on "Start batch" does not stop it', async ({
+	app,
+	plant,
+	page,
+}) => {
+	await app.more('Batches');
+	await app.press('Run Pulse D1');
+	await doubleTap(page, app.button('Start batch'), () =>
+		expect.poll(() => plant.plc.get('D1')).toBe(1),
+	);
+	await expect(app.text('Changes made: steps 1, 3.')).toBeVisible();
+});
+
+test('an actor’s switch takes no touch far from where it is drawn', async ({
+	app,
+}) => {
+	await openZone(app);
+	const { width } = await app.toggle('Pump').boundingBox();
+	expect(width).toBeLessThan(100);
+});
