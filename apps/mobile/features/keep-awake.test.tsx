@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { setAppState } from '#/testing/fake-app-state';
-import { press } from '#/testing/press';
+import { openTab, press } from '#/testing/press';
 import { renderApp } from '#/testing/render-app';
 import { installSamplePlant } from '#/testing/sample-plant';
 
@@ -13,8 +13,9 @@ jest.mock('../../../node_modules/expo-keep-awake/src/ExpoKeepAwake', () => ({
 
 test('the screen stays on for as long as a batch runs', async () => {
 	await installSamplePlant();
-	renderApp('/more/batches');
-	await press('Run Pulse D1');
+	renderApp();
+	await openTab('More');
+	await press('Batches', 'Run Pulse D1');
 	expect(mockLocks.size).toBe(0);
 	await press('Start batch');
 	await screen.findByText('Step 2 of 3');

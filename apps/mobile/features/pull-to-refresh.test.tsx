@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { setAppState } from '#/testing/fake-app-state';
 import { layOutLists } from '#/testing/lay-out-lists';
+import { openTab, press } from '#/testing/press';
 import { renderApp } from '#/testing/render-app';
 import { installSamplePlant } from '#/testing/sample-plant';
 
@@ -16,7 +17,9 @@ const spinner = () => screen.UNSAFE_getByType(RefreshControl);
 test('pulling a zone down reads it again, and spins until the PLC answers', async () => {
 	const { plc, module } = await installSamplePlant();
 	plc.set('D10', 41);
-	renderApp('/sites/zone?id=filling');
+	renderApp();
+	await openTab('Sites');
+	await press(/^Bottling plant/, /^Filling hall/);
 	await findChiller('4.1');
 	expect(spinner().props.refreshing).toBe(false);
 

@@ -1,7 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { layOutLists } from './lay-out-lists';
 
-/** Presses the button as soon as it is there and enabled. */
-export const press = (name: string) =>
-	waitFor(() =>
-		fireEvent.press(screen.getByRole('button', { name, disabled: false })),
-	);
+/** Presses each button in turn, as soon as it is there and enabled. */
+export async function press(...names: (string | RegExp)[]): Promise<void> {
+	for (const name of names)
+		await waitFor(() => {
+			layOutLists();
+			fireEvent.press(screen.getByRole('button', { name, disabled: false }));
+		});
+}
+
+/** By label, because a tab's role differs between the platforms. */
+export const openTab = async (name: string) =>
+	fireEvent.press(await screen.findByLabelText(name));

@@ -81,22 +81,24 @@ describe('under a screen reader', () => {
 	});
 });
 
-it('drops a hold during which the app was inactive', async () => {
+it('drops a hold that was interrupted, or that a second finger cut short', async () => {
 	await show({ hasScreenReader: false });
 	// `fireGestureHandler` plays a whole gesture, with no way to act in the middle.
-	const recognise = (stage: 'onBegin' | 'onStart') =>
+	const recognise = (stage: 'onBegin' | 'onStart', duration = 0) =>
 		act(() =>
-			(getByGestureTestId('hold') as LongPressGesture).handlers[stage]?.(
-				{} as never,
-			),
+			(getByGestureTestId('hold') as LongPressGesture).handlers[stage]?.({
+				duration,
+			} as never),
 		);
 
 	recognise('onBegin');
 	interrupt();
-	recognise('onStart');
+	recognise('onStart', 1500);
+	recognise('onBegin');
+	recognise('onStart', 700);
 	expect(onHeld).not.toHaveBeenCalled();
 
 	recognise('onBegin');
-	recognise('onStart');
+	recognise('onStart', 1500);
 	expect(onHeld).toHaveBeenCalledTimes(1);
 });
