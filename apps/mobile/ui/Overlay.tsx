@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -17,6 +17,8 @@ type Props = {
 export function Overlay({ name, at, onBack, onTapOutside, children }: Props) {
 	const { top, bottom, left, right } = useSafeAreaInsets();
 	useEffect(() => Keyboard.dismiss(), []);
+	// The screen dims at once, and the content follows.
+	const isFilled = useDeferredValue(true, false);
 	return (
 		<Modal
 			visible
@@ -52,7 +54,7 @@ export function Overlay({ name, at, onBack, onTapOutside, children }: Props) {
 						onPress={onTapOutside}
 						style={StyleSheet.absoluteFill}
 					/>
-					{children}
+					{isFilled && children}
 				</KeyboardAvoidingView>
 			</GestureHandlerRootView>
 		</Modal>

@@ -32,6 +32,35 @@ type Props = {
 	children?: ReactNode;
 };
 
+function Panel({
+	onEscape,
+	children,
+}: {
+	onEscape(): void;
+	children: ReactNode;
+}) {
+	const styles = useStyles();
+	const { bottom } = useSafeAreaInsets();
+	const offset = useSharedValue(RISE);
+	useEffect(() => offset.set(withTiming(0, { duration: OPEN_MS })), [offset]);
+	const rising = useAnimatedStyle(() => ({
+		transform: [{ translateY: offset.get() }],
+	}));
+	return (
+		<Animated.View
+			onAccessibilityEscape={onEscape}
+			style={[
+				styles.sheet,
+				{ paddingBottom: bottom + measures.gutter },
+				rising,
+			]}
+		>
+			<View style={styles.handle} />
+			{children}
+		</Animated.View>
+	);
+}
+
 /** Open for as long as it is mounted. */
 export function Sheet({
 	title,
@@ -54,12 +83,6 @@ export function Sheet({
 					onKeep: () => setIsAsking(false),
 				})
 			: own;
-	const { bottom } = useSafeAreaInsets();
-	const offset = useSharedValue(RISE);
-	useEffect(() => offset.set(withTiming(0, { duration: OPEN_MS })), [offset]);
-	const rising = useAnimatedStyle(() => ({
-		transform: [{ translateY: offset.get() }],
-	}));
 	return (
 		<Overlay
 			name={title}
@@ -67,15 +90,7 @@ export function Sheet({
 			onBack={leave}
 			onTapOutside={isSticky ? undefined : leave}
 		>
-			<Animated.View
-				onAccessibilityEscape={leave}
-				style={[
-					styles.sheet,
-					{ paddingBottom: bottom + measures.gutter },
-					rising,
-				]}
-			>
-				<View style={styles.handle} />
+			<Panel onEscape={leave}>
 				<SheetScroll>
 					<Txt
 						role="heading"
@@ -90,7 +105,7 @@ export function Sheet({
 				</SheetScroll>
 				{news && <Band share={0.3}>{news}</Band>}
 				<View style={styles.footer}>{footer}</View>
-			</Animated.View>
+			</Panel>
 		</Overlay>
 	);
 }
