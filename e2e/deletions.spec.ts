@@ -27,10 +27,9 @@ test('what used a deleted profile has no connection, and never falls back to the
 	await expect(app.value('No connection, Chiller, D10, —')).toBeVisible();
 	await expect(app.value('No connection, Pump, Y3, —')).toBeVisible();
 	await expect(app.button('Run Flush')).toBeDisabled();
-	for (const role of ['switch', 'button'])
-		await expect(
-			page.getByRole(role, { name: /^(Turn )?Pump/, disabled: false }),
-		).toHaveCount(0);
+	await expect(app.toggle('Pump')).toHaveCount(0);
+	for (const state of ['on', 'off'])
+		await expect(app.button(`Turn Pump ${state}`)).toBeDisabled();
 
 	await app.tab('Watchlists');
 	await app.press(/^Filler/);

@@ -1,10 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect, sampleBackup, test } from './rig';
-
-async function openZone(app) {
-	await app.tab('Sites');
-	await app.press(/^Bottling plant/, /^Filling hall/);
-}
+import { openZone } from './situations';
 
 test('a watchlist is dragged into order by touch, and shows dashes offline', async ({
 	app,

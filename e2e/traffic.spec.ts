@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from './rig';
 
-test('the traffic is shared as text, with its PLC, counts and timed frames', async ({
+test('the traffic keeps coming, and is shared as text, with its PLC, counts and timed frames', async ({
 	app,
 	plant,
 	page,
@@ -10,6 +10,10 @@ test('the traffic is shared as text, with its PLC, counts and timed frames', asy
 	await app.addProfile();
 	await app.activate();
 	await app.press('Traffic');
+	const requests = async () =>
+		Number((await app.text(/^Requests/).textContent()).split(' ')[1]);
+	const atFirst = await requests();
+	await expect.poll(requests).toBeGreaterThan(atFirst + 1);
 	const download = page.waitForEvent('download');
 	await app.press('Share as text');
 	const text = readFileSync(await (await download).path(), 'utf8');

@@ -7,6 +7,7 @@ import {
 import { setAppState } from '#/testing/fake-app-state';
 import { setPhoneNetwork } from '#/testing/fake-netinfo';
 import { layOutLists } from '#/testing/lay-out-lists';
+import { openTab, press } from '#/testing/press';
 import { renderApp } from '#/testing/render-app';
 import { startStandIn } from '#/testing/stand-in';
 
@@ -14,11 +15,6 @@ const getButton = (name: string) =>
 	screen.getByRole('button', { name, disabled: false });
 
 const findButton = (name: string) => waitFor(() => getButton(name));
-
-// Found and used in one turn: on a busy machine the status can go stale between two, which disables controls.
-const press = (name: string) => waitFor(() => fireEvent.press(getButton(name)));
-
-const openTab = (name: string) => fireEvent.press(screen.getByLabelText(name));
 
 const type = async (label: string, text: string) =>
 	fireEvent.changeText(await screen.findByLabelText(label), text);
@@ -73,12 +69,17 @@ test('a first launch connects to a PLC, stops it, reads and writes', async () =>
 	expect(plc.running).toBe(false);
 	expect(module.seen('41')).toHaveLength(1);
 
-	openTab('Registers');
+	await openTab('Registers');
 	await press('Read');
 	await findRow('D0, 4321');
 
 	fireEvent.press(await findRow('D5, 0'));
-	await type('New value', '1234');
+	// Android keeps part of a mounted field's old keypad, so each keypad needs a new field.
+	const decimalField = await screen.findByLabelText('New value');
+	await press('HEX');
+	await waitFor(() => expect(decimalField).not.toBeOnTheScreen());
+	await type('New value', '4d2');
+	await press('DEC');
 	await press('Save');
 	await findButton('Write 1234 to D5');
 	expect(plc.get('D5')).toBe(0);
@@ -89,7 +90,7 @@ test('a first launch connects to a PLC, stops it, reads and writes', async () =>
 	]);
 	await findRow('D5, 1234');
 
-	openTab('Dashboard');
+	await openTab('Dashboard');
 	await findButton('Run');
 	expect(module.openSockets).toBe(1);
 	await act(async () => setAppState('background'));
@@ -98,7 +99,15 @@ test('a first launch connects to a PLC, stops it, reads and writes', async () =>
 	await act(async () => setAppState('active'));
 	await screen.findByLabelText('PLC state, RUN');
 
-	openTab('Connections');
+	// Android rebuilds the screens, and reports its return before they listen again.
+	await act(async () => setAppState('background'));
+	screen.unmount();
+	setAppState('active');
+	renderApp();
+	await openTab('Dashboard');
+	await findButton('Stop');
+
+	await openTab('Connections');
 	await act(async () => setPhoneNetwork({ defaultType: 'cellular' }));
 	await press('Discover');
 	await screen.findByText('Connect to the plant network');
