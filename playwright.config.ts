@@ -5,7 +5,8 @@ export default defineConfig({
 	testDir: 'e2e',
 	globalSetup: './tools/test/browser-setup.ts',
 	fullyParallel: true,
-	workers: 2,
+	// More than two cores' worth, because tests wait out holds and timeouts.
+	workers: 3,
 	forbidOnly: true,
 	// Generous, because a busy machine must not fail a correct test.
 	timeout: 90_000,

@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import axe from 'axe-core';
 import { visitEveryScreen } from './every-screen';
 import { expect, test } from './rig';
 import { layoutFaults } from './layout-faults';
@@ -17,15 +17,18 @@ for (const setting of SETTINGS) {
 			page,
 		}, info) => {
 			test.slow();
+			await page.evaluate(axe.source);
 			const found = [];
 			let seen = 0;
 			async function inspect(name) {
 				await page.waitForTimeout(300);
 				const file = `${String(++seen).padStart(2, '0')}-${name}.png`;
 				await page.screenshot({ path: info.outputPath(file) });
-				const { violations } = await new AxeBuilder({ page })
-					.setLegacyMode()
-					.analyze();
+				const violations = await page.evaluate(() =>
+					window.axe
+						.run({ resultTypes: ['violations'] })
+						.then((results) => results.violations),
+				);
 				const faults = [
 					...violations
 						.filter(

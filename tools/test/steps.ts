@@ -76,13 +76,14 @@ export const STAGES: Record<string, Step>[] = [
 		types: checkTypes,
 		unused: () => runTool('knip', ['--no-progress']),
 		jest: unitTests('jest', ['--ci', '--json'], APP_DIR),
-		// Hermes's compiler is not built for every computer, Linux on Arm among them.
+		// This finds imports that only the web accepts. Bytecode would nearly double its time.
 		bundles: (scratch) =>
 			runExpo([
 				'export',
 				'--platform=android',
 				'--platform=ios',
-				...(process.arch === 'x64' ? [] : ['--no-bytecode']),
+				'--no-bytecode',
+				'--no-minify',
 				`--output-dir=${scratch}`,
 			]),
 		vitest: unitTests('vitest', [

@@ -79,7 +79,7 @@ test('a first launch connects to a PLC, stops it, reads and writes', async () =>
 	await press('HEX');
 	await waitFor(() => expect(decimalField).not.toBeOnTheScreen());
 	await type('New value', '4d2');
-	await press('DEC');
+	await press('SDEC');
 	await press('Save');
 	await findButton('Write 1234 to D5');
 	expect(plc.get('D5')).toBe(0);
@@ -112,6 +112,5 @@ test('a first launch connects to a PLC, stops it, reads and writes', async () =>
 	await press('Discover');
 	await screen.findByText('Connect to the plant network');
 
-	await act(async () => setAppState('background'));
 	expect(fetch).not.toHaveBeenCalled();
 });

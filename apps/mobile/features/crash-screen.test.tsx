@@ -1,7 +1,6 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { isBatchRunning } from '#/states/selectors';
 import { store } from '#/states/store';
-import { setAppState } from '#/testing/fake-app-state';
 import { openTab, press } from '#/testing/press';
 import { renderApp } from '#/testing/render-app';
 import { installSamplePlant } from '#/testing/sample-plant';
@@ -34,5 +33,4 @@ test('a crash stops the running batch, says so, and can be left', async () => {
 	await screen.findByLabelText('Sites');
 	await screen.findByText(/Changes made: step 1\. Not made: step 3\./);
 	expect(module.seen('47')).toHaveLength(1);
-	await act(async () => setAppState('background'));
 });

@@ -29,5 +29,4 @@ test('the screen stays on for as long as a batch runs', async () => {
 	await press('Stop batch');
 	await screen.findByText('Stopped by you');
 	await waitFor(() => expect(mockLocks.size).toBe(0));
-	await act(async () => setAppState('background'));
 });

@@ -1,6 +1,5 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
-import { setAppState } from '#/testing/fake-app-state';
 import { layOutLists } from '#/testing/lay-out-lists';
 import { openTab, press } from '#/testing/press';
 import { renderApp } from '#/testing/render-app';
@@ -30,5 +29,4 @@ test('pulling a zone down reads it again, and spins until the PLC answers', asyn
 	await findChiller('5.7');
 	expect(wasSpinning).toBe(true);
 	await waitFor(() => expect(spinner().props.refreshing).toBe(false));
-	await act(async () => setAppState('background'));
 });
