@@ -72,17 +72,17 @@ export function Sheet({
 }: Props) {
 	const styles = useStyles();
 	const [isAsking, setIsAsking] = useState(false);
+	if (isAsking && !isDirty) setIsAsking(false);
 	const leave = () => (isDirty ? setIsAsking(true) : onClose());
-	const { news, footer } =
-		isAsking && isDirty
-			? askInSheet({
-					title: t('discard.title'),
-					text: t('discard.text'),
-					action: t('discard.action'),
-					onConfirm: onClose,
-					onKeep: () => setIsAsking(false),
-				})
-			: own;
+	const { news, footer } = isAsking
+		? askInSheet({
+				title: t('discard.title'),
+				text: t('discard.text'),
+				action: t('discard.action'),
+				onConfirm: onClose,
+				onKeep: () => setIsAsking(false),
+			})
+		: own;
 	return (
 		<Overlay
 			name={title}
