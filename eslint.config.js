@@ -57,6 +57,11 @@ const COLOUR = String.raw`/(^|\s)#([\da-f]{3,4}|[\da-f]{6}|[\da-f]{8})\b|\b(rgb|
 const COLOUR_SLOT =
 	':matches(Property[key.name=/colou?r$/i], JSXAttribute[name.name=/colou?r$/i])';
 const WORD = 'Literal[value=/^(?!transparent$)[a-z]+$/i]';
+const NO_BARE_TEXT = {
+	selector:
+		':matches(JSXElement, JSXFragment) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type="Literal"])',
+	message: 'A phone cannot draw text outside Txt, and words come from i18n.',
+};
 const NO_COLOURS = {
 	selector: [
 		`Literal[value=${COLOUR}]`,
@@ -99,7 +104,12 @@ export default ts.config(
 		rules: {
 			'react-hooks/rules-of-hooks': 'error',
 			'react-hooks/exhaustive-deps': 'error',
-			'no-restricted-syntax': ['error', STATIC_IMPORTS, NO_COLOURS],
+			'no-restricted-syntax': [
+				'error',
+				STATIC_IMPORTS,
+				NO_COLOURS,
+				NO_BARE_TEXT,
+			],
 		},
 	},
 	{

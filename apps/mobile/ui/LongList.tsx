@@ -21,6 +21,7 @@ type Props<T> = {
 };
 
 const { cardColumn, rowGap } = measures;
+const SIDE = measures.tileGap / 2;
 
 /** Keeps the header's fields clear of the keyboard, and of the footer that rides on it. */
 const keyboardAware = (props: ScrollViewProps) => (
@@ -51,12 +52,16 @@ export function LongList<T>({
 	const rows = inRows(useDeferredValue(items), columns);
 	// Only a pull shows the spinner, which on iOS moves the rows.
 	const [pull, isPulled] = useSingleFlight(async () => onPull?.());
-	const inset = measures.gutter - gap / 2;
-	const padding = gap / 2;
+	// Columns keep their distance, or a value would seem to belong to the address beside it.
+	const padding = { paddingVertical: gap / 2, paddingHorizontal: SIDE };
+	const inset = measures.gutter - SIDE;
 	const renderRow = ({ item: row }: { item: T[] }) => (
 		<View style={styles.row}>
 			{row.map((item) => (
-				<View key={keyOf(item)} style={{ padding, width: `${100 / columns}%` }}>
+				<View
+					key={keyOf(item)}
+					style={{ ...padding, width: `${100 / columns}%` }}
+				>
 					{render(item)}
 				</View>
 			))}
@@ -81,7 +86,7 @@ export function LongList<T>({
 			keyboardDismissMode="on-drag"
 			ListHeaderComponent={
 				header && (
-					<Column gap={measures.tileGap} style={{ padding }}>
+					<Column gap={measures.tileGap} style={padding}>
 						{header}
 					</Column>
 				)

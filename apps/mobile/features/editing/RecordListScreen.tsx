@@ -37,7 +37,6 @@ export function RecordListScreen<T extends { id: string; name: string }>({
 	const hasRecords = records.length > 0;
 	return (
 		<>
-			{' '}
 			<Screen
 				title={title}
 				isRoot={isRoot}

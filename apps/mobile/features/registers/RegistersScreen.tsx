@@ -70,7 +70,6 @@ function Registers({ profile }: { profile: Profile }) {
 	const header = (
 		<>
 			<Shares least={260}>
-				{' '}
 				<Shares>
 					<Choice
 						label={t('value.type')}

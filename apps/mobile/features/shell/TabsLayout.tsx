@@ -12,7 +12,6 @@ export default function TabsLayout() {
 	return (
 		<DockHeightContext value={dockHeight}>
 			<NoticeSlotContext value={<BadNews />}>
-				{' '}
 				<Tabs
 					screenOptions={{ headerShown: false }}
 					tabBar={(props) => (

@@ -5,5 +5,9 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 export const recordsSlice = createSlice({
 	name: 'records',
 	initialState: EMPTY_RECORDS,
-	reducers: { stored: (_, { payload }: PayloadAction<Records>) => payload },
+	reducers: {
+		// Immer would walk every record of an object that is not frozen yet.
+		stored: (_, { payload }: PayloadAction<Records>) =>
+			Object.freeze({ ...payload }),
+	},
 });
