@@ -17,7 +17,7 @@ for (const setting of SETTINGS) {
 			page,
 		}, info) => {
 			test.slow();
-			await page.evaluate(axe.source);
+			await page.addInitScript(axe.source);
 			const found = [];
 			let seen = 0;
 			async function inspect(name) {
@@ -40,7 +40,7 @@ for (const setting of SETTINGS) {
 				found.push(...faults.map((fault) => `${name}: ${fault}`));
 			}
 			await visitEveryScreen(
-				{ app, plant },
+				{ app, plant, page },
 				inspect,
 				setting.viewport.width === 360,
 			);

@@ -22,6 +22,17 @@ function fullPlant({ port, plc }, hasLongNames) {
 			position,
 		});
 	backup.steps[1].ms = 60_000;
+	backup.watchlists.push({
+		...backup.watchlists[0],
+		id: 'spare',
+		name: 'Spare',
+	});
+	backup.zones.push({
+		...backup.zones[0],
+		id: 'yard',
+		name: 'Yard',
+		position: 1,
+	});
 	backup.watchItems[1].format = 'BIN';
 	backup.profiles[0].timeoutMs = 1000;
 	if (hasLongNames) {
@@ -49,7 +60,7 @@ function fullPlant({ port, plc }, hasLongNames) {
 
 /** Opens every screen and sheet, empty, full and failing, and calls `look` on each. */
 export async function visitEveryScreen(
-	{ app, plant },
+	{ app, plant, page },
 	look,
 	hasLongNames = false,
 ) {
@@ -67,7 +78,17 @@ export async function visitEveryScreen(
 		await look(name);
 	}
 
-	await look('connections-empty');
+	const { origin } = new URL(page.url());
+	await page.goto('about:blank');
+	const browser = await page.context().newCDPSession(page);
+	await browser.send('Storage.clearDataForOrigin', {
+		origin,
+		storageTypes: 'indexeddb',
+	});
+	await page.goto(origin);
+	await expect(app.button('I understand')).toBeVisible();
+	await look('first-launch');
+	await visit('connections-empty', 'I understand');
 	await visitTab('Dashboard', 'no-profile');
 	await visitTab('Watchlists', 'watchlists-empty');
 	await visitTab('Sites', 'sites-empty');
@@ -113,7 +134,8 @@ export async function visitEveryScreen(
 	await visitTab('Watchlists', 'watchlists', 'Cancel');
 	await visit('watchlist-editor', /^Edit Filler/);
 	await visit('watchlist-delete', 'Delete');
-	await visit('watchlist', 'Keep editing', 'Cancel', /^Filler/);
+	await visit('watchlist-empty', 'Keep editing', 'Cancel', /^Spare/);
+	await visit('watchlist', 'Back', /^Filler/);
 	await visit('watch-item', /^Bottles/);
 	await visit('reorder', 'Cancel', 'Reorder');
 
@@ -121,7 +143,8 @@ export async function visitEveryScreen(
 	await visit('site-editor', /^Edit Bottling/);
 	await visit('site', 'Cancel', /^Bottling/);
 	await visit('zone-editor', 'New zone');
-	await visit('zone-list', 'Cancel', /^Filling hall/);
+	await visit('zone-empty', 'Cancel', /^Yard/);
+	await visit('zone-list', 'Back', /^Filling hall/);
 	await visit('zone-grid', 'Grid');
 	await visit('zone-editing', 'Edit devices');
 	await visit('device', /^Edit Chiller/);
