@@ -55,10 +55,15 @@ export function widthOf(ref: RegisterRef): Width {
 	return ref.is32 ? 32 : 16;
 }
 
-/** The addresses that a value occupies. A 32-bit counter has only its own. */
-export function spanOf({ type, address, is32 }: RegisterRef): Span {
-	return [address, is32 && hasWidthChoice(type) ? address + 1 : address];
-}
+/** A 32-bit counter has only its own address. */
+export const lastAddressOf = ({ type, address, is32 }: RegisterRef) =>
+	is32 && hasWidthChoice(type) ? address + 1 : address;
+
+/** The addresses that a value occupies. */
+export const spanOf = (ref: RegisterRef): Span => [
+	ref.address,
+	lastAddressOf(ref),
+];
 
 export function touches(
 	ref: RegisterRef,

@@ -1,7 +1,7 @@
 import {
 	hasWidthChoice,
 	isBitType,
-	spanOf,
+	lastAddressOf,
 	widthOf,
 	type RegisterRef,
 	type RegisterType,
@@ -40,14 +40,20 @@ function runsFrom(
 	const runs: Source[] = [];
 	let run: Source | null = null;
 	for (let index = start; index < refs.length; index++) {
-		const [from, to] = spanOf(refs[index] as RegisterRef);
+		const ref = refs[index] as RegisterRef;
+		const to = lastAddressOf(ref);
+		// In a dense list, most refs lie in items that the run already has.
+		if (run && to < low + run.count * step && run.first.address === low) {
+			run.serves++;
+			continue;
+		}
 		const count = Math.ceil((to - low + 1) / step);
 		// At the top of the bounds, a group starts lower so as to stay inside.
 		const address = Math.min(low, align(bounds[1] + 1 - count * step));
 		if (count > limit || address < bounds[0] || address + count * step <= to)
 			break;
 		// A neighbour is always cheapest in the same block, so one ends only at a gap.
-		if (!run || from >= low + (run.count + 1) * step) {
+		if (!run || ref.address >= low + (run.count + 1) * step) {
 			// Groups bridge a gap between points in a quarter of the bytes.
 			if (run && width === 1) break;
 			run = { first: { type, address, width }, count, serves: 0 };
