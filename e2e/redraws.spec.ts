@@ -1,4 +1,5 @@
 import { expect, sampleBackup, test } from './rig';
+import { setForeground } from './situations';
 
 /** Runs in the page: notes each value row that React renders, and each write to storage. */
 function spy() {
@@ -53,4 +54,54 @@ test('a poll that changes one of 64 values renders one, and stores nothing', asy
 		rows: [2],
 		writes: 0,
 	});
+});
+
+test('a tab that is out of view is not redrawn, and is up to date as it returns', async ({
+	app,
+	page,
+}) => {
+	await app.addProfile();
+	await app.activate();
+	await page.addInitScript(spy);
+	await page.reload();
+	await app.tab('Registers');
+	await app.read(0);
+	const row = await app.value('D0, 0').elementHandle();
+	await app.tab('More');
+	await expect(app.button('Settings')).toBeVisible();
+
+	await page.evaluate(() => (window.seen.rows = []));
+	await setForeground(page, false);
+	await setForeground(page, true);
+	expect(await page.evaluate(() => window.seen.rows)).toEqual([]);
+
+	await row.evaluate((element) => {
+		new MutationObserver(() => {
+			if (element.checkVisibility()) window.firstShown ??= element.ariaLabel;
+		}).observe(document.body, { subtree: true, attributes: true });
+	});
+	await app.tab('Registers');
+	expect(await page.evaluate(() => window.firstShown)).toBe('Stale, D0, 0');
+});
+
+test('a tab that returns for another profile leaves the old PLC alone', async ({
+	app,
+	plant,
+}) => {
+	await app.addProfile();
+	await app.activate();
+	await app.tab('Connections');
+	await app.press('Add');
+	await app.fill({
+		Name: 'Line 2',
+		Host: '127.0.0.1',
+		Port: plant.port,
+		Station: 2,
+	});
+	await app.press('Save');
+	await expect(app.button('Activate Line 2')).toBeVisible();
+
+	const before = plant.module.seen('40').length;
+	await app.press('Activate Line 2');
+	await expect.poll(() => plant.module.seen('40')[before]?.station).toBe(2);
 });

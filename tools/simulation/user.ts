@@ -114,12 +114,12 @@ export class User {
 		source: Source<T>,
 		periodMs: number | null,
 	): Screen {
-		let last: FeedSnapshot<T> = { readings: {}, readAt: {} };
+		let last: FeedSnapshot<T> = { readings: new Map(), readAt: new Map() };
 		const onUpdate = (snapshot: FeedSnapshot<T>) => {
-			for (const [key, reading] of Object.entries(snapshot.readings)) {
+			for (const [key, reading] of snapshot.readings) {
 				const isOld =
-					reading === last.readings[key] &&
-					snapshot.readAt[key] === last.readAt[key];
+					reading === last.readings.get(key) &&
+					snapshot.readAt.get(key) === last.readAt.get(key);
 				if (reading.state !== 'live' || isOld) continue;
 				const { value } = reading;
 				this.plant

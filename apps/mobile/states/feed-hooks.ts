@@ -40,7 +40,7 @@ export const readingIn = <T>(
 	state: ConsoleState,
 	feed: FeedId<T>,
 	key: string,
-) => state.feeds[feed]?.readings[key] as Reading<T> | undefined;
+) => state.feeds[feed]?.readings.get(key) as Reading<T> | undefined;
 
 export const useReading = <T>(feed: FeedId<T>, key: string) =>
 	useConsoleState((state) => readingIn(state, feed, key));

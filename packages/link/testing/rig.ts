@@ -137,8 +137,9 @@ export class Rig {
 			periodMs,
 			onUpdate: (snapshot) => snapshots.push(snapshot),
 		});
-		const reading = (key: string) => snapshots.at(-1)?.readings[key];
-		return { feed, snapshots, reading };
+		const reading = (key: string) => snapshots.at(-1)?.readings.get(key);
+		const readings = () => Object.fromEntries(snapshots.at(-1)?.readings ?? []);
+		return { feed, snapshots, reading, readings };
 	}
 
 	poll<T>(source: Source<T>, periodMs: number | null, target?: Target) {

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { t } from '#/i18n';
 import { ageText, roundAge } from '#/i18n/value-text';
 import { useConsoleState } from '#/states/selectors';
@@ -9,12 +8,8 @@ type Props = { feed: string; valueKey: string; isStale: boolean };
 
 /** Apart from its value, so that time passing redraws only this. */
 export function ValueAge({ feed, valueKey, isStale }: Props) {
-	const isFocused = useIsFocused();
-	const seconds = useConsoleState(
-		({ feeds, surroundings: { now } }) =>
-			roundAge(now - (feeds[feed]?.readAt[valueKey] ?? now)),
-		// A screen left open behind another would otherwise redraw every row each second.
-		(shown, next) => !isFocused || shown === next,
+	const seconds = useConsoleState(({ feeds, surroundings: { now } }) =>
+		roundAge(now - (feeds[feed]?.readAt.get(valueKey) ?? now)),
 	);
 	const age = ageText(seconds);
 	if (!isStale)

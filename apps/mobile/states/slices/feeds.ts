@@ -8,14 +8,16 @@ export const feedsSlice = createSlice({
 	name: 'feeds',
 	initialState: {} as Feeds,
 	reducers: {
-		updated(
+		updated: (
 			feeds,
 			{
 				payload,
 			}: PayloadAction<{ id: string; snapshot: FeedSnapshot<unknown> }>,
-		) {
-			feeds[payload.id] = payload.snapshot;
-		},
+		) => ({
+			...feeds,
+			// Frozen, so that Immer does not walk every reading.
+			[payload.id]: Object.freeze(payload.snapshot),
+		}),
 		closed: (feeds, { payload }: PayloadAction<string>) =>
 			Object.fromEntries(
 				Object.entries(feeds).filter(([id]) => id !== payload),

@@ -145,7 +145,7 @@ export class BatchRun {
 			source,
 			periodMs: null,
 			onUpdate: ({ readings }) => {
-				for (const reading of Object.values(readings))
+				for (const reading of readings.values())
 					if (reading.state === 'live') onValue(reading.value);
 			},
 		});
@@ -207,7 +207,7 @@ export class BatchRun {
 			source: new ValueSource([ref]),
 			periodMs: CONDITION_POLL_MS,
 			onUpdate: ({ readings }) => {
-				const reading = readings[refKey(ref)];
+				const reading = readings.get(refKey(ref));
 				if (reading?.state === 'failed') onFailure(reading.failure);
 				if (reading?.state !== 'live') return;
 				this.report({ raw: reading.value });

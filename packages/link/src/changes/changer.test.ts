@@ -127,7 +127,7 @@ describe('a write', () => {
 		const bystander = rig.open(new ValueSource([D(9)]), null);
 		await rig.clock.until(view.feed.refresh());
 		await rig.change(write(D(5), 3));
-		expect(view.snapshots.at(-1)?.readings).toEqual({
+		expect(view.readings()).toEqual({
 			D5: live(3),
 			D6: live(0),
 			'D4:32': stale(0),

@@ -127,7 +127,7 @@ describe('a module that the app is using', () => {
 		expect(rig.module.socketsOpened).toBe(1);
 		expect(
 			view.snapshots.every(
-				({ readings }) => readings[STATUS_KEY]?.state === 'live',
+				({ readings }) => readings.get(STATUS_KEY)?.state === 'live',
 			),
 		).toBe(true);
 	});

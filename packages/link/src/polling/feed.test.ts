@@ -21,9 +21,9 @@ describe('a feed', () => {
 		expect(view.reading('D0')).toBeUndefined();
 		await rig.clock.advance(4500);
 		expect(countReads(rig)).toBe(5);
-		expect(view.snapshots.at(-1)?.readAt).toEqual({
-			D0: rig.status().lastReplyAt,
-		});
+		expect(view.snapshots.at(-1)?.readAt).toEqual(
+			new Map([['D0', rig.status().lastReplyAt]]),
+		);
 	});
 
 	it.each([
@@ -96,7 +96,7 @@ describe('a feed', () => {
 		await rig.clock.advance(5000);
 		await rig.change(write(D(1), 1));
 		await rig.clock.advance(5000);
-		expect(view.snapshots.at(-1)?.readings).toEqual({
+		expect(view.readings()).toEqual({
 			D0: stale(0),
 			D1: live(1),
 		});
@@ -143,7 +143,7 @@ describe('a feed', () => {
 			view.feed.retune(next, 2000);
 		}
 		await rig.clock.advance(1500);
-		expect(view.snapshots.at(-1)?.readings).toEqual({ D1: live(0) });
+		expect(view.readings()).toEqual({ D1: live(0) });
 		expect(countReads(rig)).toBe(2);
 	});
 

@@ -5,11 +5,12 @@ import type { Clock } from '../ports';
 export type Reading<T> =
 	{ state: 'live' | 'stale'; value: T } | { state: 'failed'; failure: Failure };
 
+/** In maps, which copy many times faster than objects: a long list is published after each exchange. */
 export type FeedSnapshot<T> = {
 	/** An unchanged reading keeps its identity, so its row need not redraw. */
-	readings: Readonly<Record<string, Reading<T>>>;
+	readings: ReadonlyMap<string, Reading<T>>;
 	/** Wall time of each value's last read. */
-	readAt: Readonly<Record<string, number>>;
+	readAt: ReadonlyMap<string, number>;
 };
 
 /** The latest value under each key, and the timer that turns it stale. */
@@ -81,8 +82,8 @@ export class Readings<T> {
 			);
 		}
 		this.onUpdate({
-			readings: Object.fromEntries(this.readings),
-			readAt: Object.fromEntries(this.readAt),
+			readings: new Map(this.readings),
+			readAt: new Map(this.readAt),
 		});
 	}
 }

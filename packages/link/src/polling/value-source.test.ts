@@ -43,7 +43,7 @@ describe('one refused address of 64', () => {
 			await ready;
 			rig.plc.refusedAddresses.add(bad);
 			expect(await refresh()).toBeGreaterThan(needed);
-			expect(view.snapshots.at(-1)?.readings).toEqual({
+			expect(view.readings()).toEqual({
 				...expected,
 				[bad]: REFUSED,
 			});
@@ -73,7 +73,7 @@ describe('one refused address of 64', () => {
 			expect(view.reading(bad)).toEqual(REFUSED);
 			rig.plc.refusedAddresses.clear();
 			await wait();
-			expect(view.snapshots.at(-1)?.readings).toEqual(expected);
+			expect(view.readings()).toEqual(expected);
 		}
 	});
 
@@ -95,7 +95,7 @@ describe('a list', () => {
 		const { rig, view, expected, ready } = watch64(2);
 		rig.plc.refusedAddresses.add('D21');
 		await ready;
-		expect(view.snapshots.at(-1)?.readings).toEqual(expected);
+		expect(view.readings()).toEqual(expected);
 	});
 
 	it('refuses an address outside the map with the range, without asking', async () => {
