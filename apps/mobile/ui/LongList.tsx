@@ -76,6 +76,7 @@ export function LongList<T>({
 			renderItem={renderRow}
 			// A recycled row could show one address's state under another for a frame.
 			recycleItems={false}
+			showImmediately
 			maintainVisibleContentPosition={false}
 			estimatedItemSize={rowHeight + gap}
 			drawDistance={drawDistance}

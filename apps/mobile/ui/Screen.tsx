@@ -58,7 +58,7 @@ export function Screen({
 				{ paddingTop: top, paddingLeft: left, paddingRight: right },
 			]}
 		>
-			<TitleBar title={title} isRoot={isRoot} actions={actions} />
+			<TitleBar title={title} isRoot={isRoot} actions={isFilled && actions} />
 			{isFilled && (
 				<>
 					{pinned && (

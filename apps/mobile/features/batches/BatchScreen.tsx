@@ -2,7 +2,6 @@ import {
 	checkRecord,
 	deletePreset,
 	findById,
-	LIMITS,
 	presetSchema,
 	savePreset,
 	type BatchStep,
@@ -14,20 +13,16 @@ import { removalOf } from '#/features/editing/removal';
 import { useRecordForm } from '#/features/editing/useRecordForm';
 import { profileOptions } from '#/features/plc/profile-text';
 import { t } from '#/i18n';
-import { problemText } from '#/i18n/problem-text';
-import { numberedStepText, stepText } from '#/i18n/run-text';
+import { stepText } from '#/i18n/run-text';
 import { newId } from '#/services/ids';
 import { useCollection, useProfileFor } from '#/states/selectors';
 import { saveRecords } from '#/states/vault';
 import { Button } from '#/ui/Button';
-import { Card } from '#/ui/Card';
 import { FormChoice, FormText } from '#/ui/FormControls';
-import { Heading } from '#/ui/Heading';
-import { Column, Row } from '#/ui/Layout';
 import { ReorderList } from '#/ui/ReorderList';
-import { Txt } from '#/ui/Txt';
 import { stepsOf, toRunStep } from './run-plan';
 import { StepEditor } from './StepEditor';
+import { StepList } from './StepList';
 
 export default function BatchScreen() {
 	const old = findById(
@@ -61,7 +56,6 @@ export default function BatchScreen() {
 			saveRecords((records) => savePreset(records, preset, steps)),
 		onSaved: () => setIsSaved(true),
 	});
-	const isFull = steps.length >= LIMITS.stepsPerPreset;
 	const putStep = (step: BatchStep) =>
 		setSteps((all) =>
 			findById(all, step.id)
@@ -107,50 +101,13 @@ export default function BatchScreen() {
 						label={t('link.profile')}
 						options={profileOptions(profiles, profileId)}
 					/>
-					<Heading text={t('batches.steps')}>
-						{steps.length > 1 && (
-							<Button
-								look="quiet"
-								icon="swap-vertical"
-								label={t('reorder.start')}
-								onPress={() => setIsReordering(true)}
-							/>
-						)}
-					</Heading>
-					{steps.length === 0 && <Txt tone="muted">{t('batches.noSteps')}</Txt>}
-					{steps.map((step, index) => {
-						const name = numberedStepText(toRunStep(step), index);
-						return (
-							<Row key={step.id} gap={0}>
-								<Column grow>
-									<Card name={name} onPress={() => setEditing({ old: step })}>
-										<Txt tone="strong">{name}</Txt>
-									</Card>
-								</Column>
-								<Button
-									iconOnly
-									icon="trash-outline"
-									label={t('common.deleteNamed', { name })}
-									onPress={() =>
-										setSteps(steps.filter((other) => other !== step))
-									}
-								/>
-							</Row>
-						);
-					})}
-					{isFull && (
-						<Txt tone="muted">
-							{problemText({
-								code: 'tooManySteps',
-								max: LIMITS.stepsPerPreset,
-							})}
-						</Txt>
-					)}
-					<Button
-						icon="add"
-						label={t('batches.addStep')}
-						disabled={isFull}
-						onPress={() => setEditing({})}
+					<StepList
+						steps={steps}
+						onEdit={(step) => setEditing({ old: step })}
+						onDelete={(step) =>
+							setSteps(steps.filter((other) => other !== step))
+						}
+						onReorder={() => setIsReordering(true)}
 					/>
 				</>
 			)}
