@@ -1,5 +1,5 @@
-import { LegendList } from '@legendapp/list/react-native';
-import { useDeferredValue, type ReactElement } from 'react';
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
@@ -14,6 +14,8 @@ type Props<T> = {
 	leastColumn?: number;
 	gap?: number;
 	header?: ReactElement;
+	/** Scrolls to new items if the header leaves them out of view, as it does with large text. */
+	revealsItems?: boolean;
 	empty?: ReactElement;
 	/** How far beyond the screen rows are drawn. */
 	drawDistance?: number;
@@ -43,13 +45,23 @@ export function LongList<T>({
 	leastColumn = cardColumn,
 	gap = rowGap,
 	header,
+	revealsItems,
 	empty,
 	drawDistance,
 	onPull,
 }: Props<T>) {
 	const columns = useColumns(leastColumn);
 	// The control that changed the items answers first, and the rows follow.
-	const rows = inRows(useDeferredValue(items), columns);
+	const drawnItems = useDeferredValue(items);
+	const rows = inRows(drawnItems, columns);
+	const list = useRef<LegendListRef>(null);
+	const headerHeight = useRef(0);
+	useEffect(() => {
+		if (!revealsItems || !list.current || drawnItems.length === 0) return;
+		const { scroll, scrollLength } = list.current.getState();
+		if (scroll + scrollLength < headerHeight.current + 2 * rowHeight)
+			void list.current.scrollToIndex({ index: 0 });
+	}, [revealsItems, drawnItems, rowHeight]);
 	// Only a pull shows the spinner, which on iOS moves the rows.
 	const [pull, isPulled] = useSingleFlight(async () => onPull?.());
 	// Columns keep their distance, or a value would seem to belong to the address beside it.
@@ -69,6 +81,7 @@ export function LongList<T>({
 	);
 	return (
 		<LegendList
+			ref={list}
 			tabIndex={0}
 			data={rows}
 			extraData={renderRow}
@@ -87,12 +100,18 @@ export function LongList<T>({
 			keyboardDismissMode="on-drag"
 			ListHeaderComponent={
 				header && (
-					<Column gap={measures.tileGap} style={padding}>
+					<Column
+						gap={measures.tileGap}
+						style={{ ...padding, paddingTop: rowGap }}
+						onLayout={({ nativeEvent }) => {
+							headerHeight.current = nativeEvent.layout.height;
+						}}
+					>
 						{header}
 					</Column>
 				)
 			}
-			ListEmptyComponent={items.length === 0 ? empty : undefined}
+			ListEmptyComponent={items.length === 0 ? <View>{empty}</View> : undefined}
 			style={styles.list}
 			contentContainerStyle={{
 				paddingLeft: inset,

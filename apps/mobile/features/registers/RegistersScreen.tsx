@@ -8,7 +8,6 @@ import {
 import { isLinkFault, type FixedTarget } from '@plc/link';
 import type { Profile } from '@plc/records';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { FORMAT_OPTIONS, TYPE_OPTIONS } from '#/features/plc/choices';
 import { NoProfile } from '#/features/plc/NoProfile';
 import { TargetBar } from '#/features/plc/TargetBar';
@@ -18,10 +17,11 @@ import { failureWording } from '#/i18n/failure-text';
 import { valueText } from '#/i18n/value-text';
 import { link } from '#/states/link';
 import { usePreference, useProfileFor } from '#/states/selectors';
+import { measures } from '#/styles/measures';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
 import { Choice } from '#/ui/Choice';
-import { Shares } from '#/ui/Layout';
+import { Grid, Shares } from '#/ui/Layout';
 import { LongList } from '#/ui/LongList';
 import { Screen } from '#/ui/Screen';
 import { TextField } from '#/ui/TextField';
@@ -40,8 +40,16 @@ function Registers({ profile }: { profile: Profile }) {
 	const defaultFormat = usePreference('defaultFormat');
 	const [chosenFormat, setFormat] = useState<ValueFormat | null>(null);
 	const format = chosenFormat ?? defaultFormat;
-	const { read, isReading, errors, feed, refs, failure } =
-		useRegisterRead(profile);
+	const {
+		read,
+		isReading,
+		errors,
+		startField,
+		countField,
+		feed,
+		refs,
+		failure,
+	} = useRegisterRead(profile);
 	const [opened, setOpened] = useState<{
 		register: RegisterRef;
 		target: FixedTarget;
@@ -51,10 +59,7 @@ function Registers({ profile }: { profile: Profile }) {
 		<Key extends keyof ReadQuery>(key: Key) =>
 		(value: ReadQuery[Key]) =>
 			setQuery((old) => ({ ...old, [key]: value }));
-	const submit = () => {
-		Keyboard.dismiss();
-		void read(query);
-	};
+	const submit = () => read(query);
 	const render = (register: RegisterRef) => (
 		<ValueCard
 			from={{ feed }}
@@ -86,6 +91,7 @@ function Registers({ profile }: { profile: Profile }) {
 				</Shares>
 				<Shares>
 					<TextField
+						ref={startField}
 						label={t('registers.start')}
 						keypad="digits"
 						value={query.start}
@@ -94,6 +100,7 @@ function Registers({ profile }: { profile: Profile }) {
 						onSubmit={submit}
 					/>
 					<TextField
+						ref={countField}
 						label={t('registers.count')}
 						keypad="digits"
 						value={query.count}
@@ -104,11 +111,13 @@ function Registers({ profile }: { profile: Profile }) {
 				</Shares>
 			</Shares>
 			{hasWidthChoice(query.type) && (
-				<Toggle
-					label={t('value.wide')}
-					value={query.is32}
-					onChange={edit('is32')}
-				/>
+				<Grid least={measures.cardColumn} gap={measures.tileGap}>
+					<Toggle
+						label={t('value.wide')}
+						value={query.is32}
+						onChange={edit('is32')}
+					/>
+				</Grid>
 			)}
 			{failure && !isLinkFault(failure) && (
 				<Callout tone="danger" {...failureWording(failure)} />
@@ -137,6 +146,7 @@ function Registers({ profile }: { profile: Profile }) {
 			}
 		>
 			<LongList
+				revealsItems
 				items={refs}
 				keyOf={refKey}
 				render={render}

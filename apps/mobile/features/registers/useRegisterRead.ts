@@ -7,7 +7,8 @@ import {
 	type RegisterType,
 } from '@plc/fatek';
 import { plcKey, ValueSource, type Failure, type Target } from '@plc/link';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
 import { withoutTypeLetter } from '#/features/plc/typed-address';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
@@ -55,6 +56,8 @@ function checkQuery(query: ReadQuery): {
 export function useRegisterRead(target: Target) {
 	const feeds = useFeedGroup<number>();
 	const [errors, setErrors] = useState<ReadErrors>({});
+	const startField = useRef<TextInput>(null);
+	const countField = useRef<TextInput>(null);
 	const [table, setTable] = useState<{
 		plc: string;
 		refs: RegisterRef[];
@@ -65,7 +68,10 @@ export function useRegisterRead(target: Target) {
 		const { refs, errors } = checkQuery(query);
 		setErrors(errors);
 		const [first, ...rest] = refs;
-		if (!first) return;
+		// Focus scrolls to the field, which a long table may have taken out of view.
+		if (!first)
+			return (errors.start ? startField : countField).current?.focus();
+		Keyboard.dismiss();
 		const plc = plcKey(target);
 		// An earlier read's values must not pass for this one's.
 		feeds.clear();
@@ -85,6 +91,8 @@ export function useRegisterRead(target: Target) {
 		read,
 		isReading,
 		errors,
+		startField,
+		countField,
 		feed: feeds.idFor(target),
 		refs: shown?.refs ?? NO_REFS,
 		failure: shown?.failure,
