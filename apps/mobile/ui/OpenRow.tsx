@@ -3,7 +3,7 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 import { measures } from '#/styles/measures';
 import { themedStyles } from '#/styles/theme';
 import { Glyph, type GlyphName } from './Glyph';
-import { Column, Row } from './Layout';
+import { Column, Row, useColumns } from './Layout';
 import { Txt } from './Txt';
 
 type Props = {
@@ -19,7 +19,7 @@ type Props = {
 	children?: ReactNode;
 };
 
-/** A list row with no card behind it: a boxed icon, a gold title and a grey line. */
+/** A list row: a boxed icon, a gold title and a grey line. */
 export function OpenRow({
 	icon,
 	title,
@@ -32,8 +32,10 @@ export function OpenRow({
 }: Props) {
 	const styles = useStyles();
 	const hasRoomForIcon = useWindowDimensions().fontScale < 1.5;
+	// In columns, a bare row's buttons would seem to belong to its neighbour.
+	const needsCard = useColumns(measures.cardColumn) > 1;
 	return (
-		<Row gap={0}>
+		<Row gap={0} style={needsCard && styles.card}>
 			<Pressable
 				role="button"
 				aria-label={name ?? [title, detail].filter(Boolean).join(', ')}
@@ -60,6 +62,11 @@ export function OpenRow({
 }
 
 const useStyles = themedStyles((palette) => ({
+	card: {
+		padding: 4,
+		borderRadius: measures.radius,
+		backgroundColor: palette.card,
+	},
 	row: {
 		flex: 1,
 		minWidth: 0,

@@ -55,7 +55,6 @@ export function RecordListScreen<T extends { id: string; name: string }>({
 						items={records}
 						keyOf={({ id }) => id}
 						rowHeight={60}
-						leastColumn={Infinity}
 						header={header}
 						render={(record) => (
 							<OpenRow

@@ -15,12 +15,31 @@ import { ValueAge } from './ValueAge';
 
 const LONGEST_LARGE_VALUE = 12;
 
-const Stacked = ({ children }: { children: ReactNode }) => (
-	<Column gap={0}>{children}</Column>
+type Parts = Record<'label' | 'address' | 'value', ReactNode>;
+
+const InTile = ({ label, address, value }: Parts) => (
+	<Column gap={0}>
+		{label}
+		{address}
+		{value}
+	</Column>
 );
-const SideBySide = ({ children }: { children: ReactNode }) => (
-	<Row wrap spread>
-		{children}
+const InRow = ({ label, address, value }: Parts) => (
+	<>
+		{label}
+		<Row wrap spread>
+			{address}
+			{value}
+		</Row>
+	</>
+);
+const LevelWithControls = ({ label, address, value }: Parts) => (
+	<Row>
+		<Column grow gap={2}>
+			{label}
+			{address}
+		</Column>
+		{value}
 	</Row>
 );
 
@@ -70,25 +89,33 @@ export function ValueCard({
 		.filter(Boolean)
 		.join(', ');
 
-	const Line = ornament ? Stacked : SideBySide;
+	const Layout = ornament ? InTile : controls ? LevelWithControls : InRow;
 	const content = (
 		<>
-			{!!label && (
-				<Txt kind="action" tone="strong">
-					{label}
-				</Txt>
-			)}
-			<Line>
-				<Txt kind="code" tone="address">
-					{refText(register)}
-				</Txt>
-				<Txt
-					kind={value && value.length > LONGEST_LARGE_VALUE ? 'code' : 'value'}
-					tone="strong"
-				>
-					{value ?? t('value.waiting')}
-				</Txt>
-			</Line>
+			<Layout
+				label={
+					!!label && (
+						<Txt kind="action" tone="strong">
+							{label}
+						</Txt>
+					)
+				}
+				address={
+					<Txt kind="code" tone="address">
+						{refText(register)}
+					</Txt>
+				}
+				value={
+					<Txt
+						kind={
+							value && value.length > LONGEST_LARGE_VALUE ? 'code' : 'value'
+						}
+						tone="strong"
+					>
+						{value ?? t('value.waiting')}
+					</Txt>
+				}
+			/>
 			{!!note && (
 				<Txt kind="caption" tone="muted">
 					{note}

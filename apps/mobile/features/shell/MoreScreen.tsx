@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 import { t } from '#/i18n';
+import { measures } from '#/styles/measures';
+import { Grid } from '#/ui/Layout';
 import { OpenRow } from '#/ui/OpenRow';
 import { Screen } from '#/ui/Screen';
 
@@ -12,16 +14,18 @@ const PLACES = [
 export default function MoreScreen() {
 	return (
 		<Screen isRoot title={t('tabs.more')}>
-			{PLACES.map(({ key, icon }) => (
-				<OpenRow
-					key={key}
-					icon={icon}
-					title={t(`${key}.title`)}
-					name={t(`${key}.title`)}
-					detail={t(`more.${key}`)}
-					onPress={() => router.navigate(`/more/${key}`)}
-				/>
-			))}
+			<Grid least={measures.cardColumn} gap={measures.tileGap}>
+				{PLACES.map(({ key, icon }) => (
+					<OpenRow
+						key={key}
+						icon={icon}
+						title={t(`${key}.title`)}
+						name={t(`${key}.title`)}
+						detail={t(`more.${key}`)}
+						onPress={() => router.navigate(`/more/${key}`)}
+					/>
+				))}
+			</Grid>
 		</Screen>
 	);
 }

@@ -72,7 +72,7 @@ const useStyles = themedStyles((palette) => ({
 	},
 	floating: {
 		width: '100%',
-		maxWidth: measures.formWidth,
+		maxWidth: measures.pageWidth,
 		borderRadius: measures.radius + 1,
 		borderWidth: 1,
 		borderColor: palette.outline,

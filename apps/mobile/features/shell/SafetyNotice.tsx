@@ -32,7 +32,6 @@ export function FirstLaunch() {
 		<SafeAreaView edges={['bottom']} style={{ flex: 1 }}>
 			<Screen
 				isRoot
-				isForm
 				title={t('safety.title')}
 				news={error && <Callout tone="danger" text={error} />}
 				footer={

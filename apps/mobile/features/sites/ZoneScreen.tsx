@@ -73,7 +73,7 @@ function ZoneView({ zone }: { zone: Zone }) {
 
 	return (
 		<Screen
-			ownScroll
+			ownScroll={!isEmpty}
 			title={zone.name}
 			pinned={targets.length === 1 && bars}
 			actions={
@@ -113,23 +113,31 @@ function ZoneView({ zone }: { zone: Zone }) {
 				)
 			}
 		>
-			<LongList
-				items={shown}
-				keyOf={({ id }) => id}
-				render={render}
-				rowHeight={100}
-				leastColumn={isTile ? measures.tileColumn : Infinity}
-				gap={isTile ? measures.tileGap : measures.rowGap}
-				header={isEmpty ? undefined : header}
-				empty={
-					<EmptyState
-						icon="options-outline"
-						title={t(isEmpty ? 'devices.emptyTitle' : 'zones.noMatchTitle')}
-						text={t(isEmpty ? 'devices.emptyText' : 'zones.noMatchText')}
-					/>
-				}
-				onPull={refresh}
-			/>
+			{isEmpty ? (
+				<EmptyState
+					icon="options-outline"
+					title={t('devices.emptyTitle')}
+					text={t('devices.emptyText')}
+				/>
+			) : (
+				<LongList
+					items={shown}
+					keyOf={({ id }) => id}
+					render={render}
+					rowHeight={100}
+					leastColumn={isTile ? measures.tileColumn : measures.cardColumn}
+					gap={isTile ? measures.tileGap : measures.rowGap}
+					header={header}
+					empty={
+						<EmptyState
+							icon="options-outline"
+							title={t('zones.noMatchTitle')}
+							text={t('zones.noMatchText')}
+						/>
+					}
+					onPull={refresh}
+				/>
+			)}
 			{request && (
 				<WriteSheet
 					{...request}

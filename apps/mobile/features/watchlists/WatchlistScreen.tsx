@@ -58,6 +58,7 @@ function Watched({ list }: { list: Watchlist }) {
 	const [editing, setEditing] = useState<{ old?: WatchItem } | null>(null);
 	const [isReordering, setIsReordering] = useState(false);
 
+	const isEmpty = items.length === 0;
 	const feed = profile && feeds.idFor(profile);
 	const followsActive = list.profileId === null;
 	const missing = t(followsActive ? 'link.noActive' : 'link.noConnection');
@@ -73,96 +74,99 @@ function Watched({ list }: { list: Watchlist }) {
 	);
 
 	return (
-		<Screen
-			ownScroll
-			title={list.name}
-			pinned={
-				profile ? (
-					<TargetBar target={profile} />
-				) : (
-					<Callout
-						tone="warning"
-						title={missing}
-						text={t(followsActive ? 'link.pickText' : 'link.profileGone')}
-					/>
-				)
-			}
-			actions={
-				!isReordering &&
-				items.length > 0 && (
-					<>
-						{items.length > 1 && (
+		<>
+			<Screen
+				ownScroll={!isEmpty}
+				title={list.name}
+				pinned={
+					profile ? (
+						<TargetBar target={profile} />
+					) : (
+						<Callout
+							tone="warning"
+							title={missing}
+							text={t(followsActive ? 'link.pickText' : 'link.profileGone')}
+						/>
+					)
+				}
+				actions={
+					!isReordering &&
+					!isEmpty && (
+						<>
+							{items.length > 1 && (
+								<Button
+									iconOnly
+									icon="swap-vertical"
+									label={t('reorder.start')}
+									onPress={() => setIsReordering(true)}
+								/>
+							)}
 							<Button
 								iconOnly
-								icon="swap-vertical"
-								label={t('reorder.start')}
-								onPress={() => setIsReordering(true)}
+								icon="add"
+								label={t('watchlists.addItem')}
+								onPress={() => setEditing({})}
 							/>
-						)}
+						</>
+					)
+				}
+				footer={
+					isReordering ? (
 						<Button
-							iconOnly
+							look="main"
+							label={t('common.done')}
+							onPress={() => setIsReordering(false)}
+						/>
+					) : isEmpty ? (
+						<Button
+							look="main"
 							icon="add"
 							label={t('watchlists.addItem')}
 							onPress={() => setEditing({})}
 						/>
-					</>
-				)
-			}
-			footer={
-				isReordering ? (
-					<Button
-						look="main"
-						label={t('common.done')}
-						onPress={() => setIsReordering(false)}
-					/>
-				) : items.length === 0 ? (
-					<Button
-						look="main"
-						icon="add"
-						label={t('watchlists.addItem')}
-						onPress={() => setEditing({})}
-					/>
-				) : (
-					<RefreshBar
-						periods={WATCHLIST_REFRESH_SECONDS}
-						period={list.refreshSec}
-						onPeriod={(refreshSec) =>
+					) : (
+						<RefreshBar
+							periods={WATCHLIST_REFRESH_SECONDS}
+							period={list.refreshSec}
+							onPeriod={(refreshSec) =>
+								saveOrNotify((records) =>
+									saveWatchlist(records, { ...list, refreshSec }),
+								)
+							}
+							isRefreshing={isRefreshing}
+							onRefresh={refresh}
+						/>
+					)
+				}
+			>
+				{isReordering ? (
+					<ReorderList
+						items={items.map(({ id, label, ref }) => ({
+							id,
+							text: label || refText(ref),
+						}))}
+						onReorder={(ids) =>
 							saveOrNotify((records) =>
-								saveWatchlist(records, { ...list, refreshSec }),
+								reorderWatchItems(records, list.id, ids),
 							)
 						}
-						isRefreshing={isRefreshing}
-						onRefresh={refresh}
 					/>
-				)
-			}
-		>
-			{isReordering ? (
-				<ReorderList
-					items={items.map(({ id, label, ref }) => ({
-						id,
-						text: label || refText(ref),
-					}))}
-					onReorder={(ids) =>
-						saveOrNotify((records) => reorderWatchItems(records, list.id, ids))
-					}
-				/>
-			) : (
-				<LongList
-					items={items}
-					keyOf={({ id }) => id}
-					render={render}
-					rowHeight={ROW_HEIGHT}
-					drawDistance={LIMITS.itemsPerWatchlist * ROW_HEIGHT * 2}
-					empty={
-						<EmptyState
-							icon="eye-outline"
-							title={t('watchlists.noItemsTitle')}
-							text={t('watchlists.noItemsText')}
-						/>
-					}
-				/>
-			)}
+				) : isEmpty ? (
+					<EmptyState
+						icon="eye-outline"
+						title={t('watchlists.noItemsTitle')}
+						text={t('watchlists.noItemsText')}
+					/>
+				) : (
+					<LongList
+						items={items}
+						keyOf={({ id }) => id}
+						render={render}
+						rowHeight={ROW_HEIGHT}
+						drawDistance={LIMITS.itemsPerWatchlist * ROW_HEIGHT * 2}
+					/>
+				)}
+			</Screen>
 			{editing && (
 				<WatchItemEditor
 					{...editing}
@@ -170,7 +174,7 @@ function Watched({ list }: { list: Watchlist }) {
 					onClose={() => setEditing(null)}
 				/>
 			)}
-		</Screen>
+		</>
 	);
 }
 

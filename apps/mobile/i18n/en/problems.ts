@@ -8,7 +8,8 @@ export const problems = {
 			'Enter a whole number with no decimal point or thousands separator.',
 		ambiguousComma:
 			'That comma could mark decimals or thousands. Use a point, or leave it out.',
-		range: 'Out of range. Use {{range}}.',
+		// Under a narrow field, the line would otherwise break at the range's dash.
+		range: 'Out of range.\nUse {{range}}.',
 		notBinary: 'Use only 0 and 1, up to {{digits}} digits.',
 		notHex: 'Use hex digits in the range 0–{{max}}.',
 		floatRange:
