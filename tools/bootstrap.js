@@ -16,28 +16,30 @@ function isInstalled([folder, { version, optional, link }]) {
 	return link || readJson(folder, 'package.json').version === version;
 }
 
-function runOrExit(command, stdio) {
-	const run = spawnSync(command, { cwd: ROOT, shell: true, stdio });
-	if (run.status === 0) return;
-	console.error(`${run.stdout ?? ''}\`${command}\` failed.`);
-	process.exit(1);
-}
+const PATCH = 'node node_modules/patch-package --error-on-fail';
+// The last flags undo what an outer `npm install -g` or `npm pack --dry-run` passes down.
+const INSTALL =
+	'npm ci --include=dev --ignore-scripts --global=false --dry-run=false';
 
-if (
-	!Object.entries(readJson('package-lock.json').packages).every(isInstalled)
-) {
+const succeeds = (command, output) =>
+	spawnSync(command, {
+		cwd: ROOT,
+		shell: true,
+		stdio: ['ignore', output, output],
+	}).status === 0;
+
+// A patch that has changed does not apply over its earlier version.
+const isReady =
+	Object.entries(readJson('package-lock.json').packages).every(isInstalled) &&
+	succeeds(PATCH, 'ignore');
+if (!isReady) {
 	console.error('Installing dependencies…');
-	// The last flags undo what an outer `npm install -g` or `npm pack --dry-run` passes down.
-	runOrExit(
-		'npm ci --include=dev --ignore-scripts --global=false --dry-run=false',
-		['ignore', process.stderr, process.stderr],
-	);
+	for (const command of [INSTALL, PATCH]) {
+		if (succeeds(command, process.stderr)) continue;
+		console.error(`\`${command}\` failed.`);
+		process.exit(1);
+	}
 }
-runOrExit('node node_modules/patch-package --error-on-fail', [
-	'ignore',
-	'pipe',
-	process.stderr,
-]);
 
 const script = resolve(process.argv[2]);
 process.argv.splice(1, 2, script);
