@@ -6,15 +6,13 @@ import {
 	stepSchema,
 	type BatchStep,
 } from '@plc/records';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { EditorSheet } from '#/features/editing/EditorSheet';
 import { RefFields, refForm, typedRef } from '#/features/editing/RefFields';
-import { useRecordForm } from '#/features/editing/useRecordForm';
+import { useRecordForm, useRecordId } from '#/features/editing/useRecordForm';
 import { asOptions } from '#/features/plc/choices';
 import { t } from '#/i18n';
 import { rangeText } from '#/i18n/problem-text';
-import { newId } from '#/services/ids';
 import { FormChoice, FormText, FormToggle } from '#/ui/FormControls';
 
 type Props = {
@@ -26,7 +24,7 @@ type Props = {
 
 /** Changes the batch on screen, which is stored only with the batch's own Save. */
 export function StepEditor({ presetId, old, onSave, onClose }: Props) {
-	const [id] = useState(() => old?.id ?? newId());
+	const id = useRecordId(old);
 	const form = useRecordForm({
 		initial: {
 			...refForm(old?.ref),

@@ -10,12 +10,14 @@ import {
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { EditorScreen } from '#/features/editing/EditorScreen';
-import { useRecordForm } from '#/features/editing/useRecordForm';
+import {
+	storeWith,
+	useRecordForm,
+	useRecordId,
+} from '#/features/editing/useRecordForm';
 import { t } from '#/i18n';
 import { rangeText } from '#/i18n/problem-text';
-import { newId } from '#/services/ids';
 import { useCollection } from '#/states/selectors';
-import { saveRecords } from '#/states/vault';
 import { FormText, FormToggle } from '#/ui/FormControls';
 import { Shares } from '#/ui/Layout';
 
@@ -29,7 +31,7 @@ export default function ProfileScreen() {
 		station?: string;
 	}>();
 	const old = findById(useCollection('profiles'), found.id ?? null);
-	const [id] = useState(() => old?.id ?? newId());
+	const id = useRecordId(old);
 	const [isSaved, setIsSaved] = useState(false);
 	const base = old ?? PROFILE_DEFAULTS;
 
@@ -56,7 +58,7 @@ export default function ProfileScreen() {
 				updatedAt: now,
 			});
 		},
-		save: (profile) => saveRecords((records) => saveProfile(records, profile)),
+		save: storeWith(saveProfile),
 		onSaved: () => setIsSaved(true),
 	});
 	const { control } = form;

@@ -1,5 +1,5 @@
 import type { Result } from '@plc/fatek';
-import type { FieldProblem } from '@plc/records';
+import type { Edited, FieldProblem, Records } from '@plc/records';
 import { useState } from 'react';
 import {
 	useForm,
@@ -10,6 +10,18 @@ import {
 } from 'react-hook-form';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { problemText } from '#/i18n/problem-text';
+import { newId } from '#/services/ids';
+import { saveRecords } from '#/states/vault';
+
+/** A new record keeps one id while it is edited, so that saving again makes no copy. */
+export const useRecordId = (old: { id: string } | undefined) =>
+	useState(() => old?.id ?? newId())[0];
+
+/** A form's `save` for a record that goes to storage. */
+export const storeWith =
+	<T>(edit: (records: Records, record: T) => Edited) =>
+	(record: T) =>
+		saveRecords((records) => edit(records, record));
 
 type Options<Form, T> = {
 	initial: Form;

@@ -12,12 +12,14 @@ import { useWatch } from 'react-hook-form';
 import { EditorScreen } from '#/features/editing/EditorScreen';
 import { RefFields, refForm, typedRef } from '#/features/editing/RefFields';
 import { removalOf } from '#/features/editing/removal';
-import { useRecordForm } from '#/features/editing/useRecordForm';
+import {
+	storeWith,
+	useRecordForm,
+	useRecordId,
+} from '#/features/editing/useRecordForm';
 import { profileOptions } from '#/features/plc/profile-text';
 import { t } from '#/i18n';
-import { newId } from '#/services/ids';
 import { useCollection, useProfileFor } from '#/states/selectors';
-import { saveRecords } from '#/states/vault';
 import { FormChoice, FormText, FormToggle } from '#/ui/FormControls';
 import { Shares } from '#/ui/Layout';
 import { Txt } from '#/ui/Txt';
@@ -30,7 +32,7 @@ export default function DeviceScreen() {
 	const profiles = useCollection('profiles');
 	const presets = useCollection('presets');
 	const active = useProfileFor(null);
-	const [id] = useState(() => old?.id ?? newId());
+	const id = useRecordId(old);
 	const [isSaved, setIsSaved] = useState(false);
 	const profileId = old?.profileId ?? active?.id ?? '';
 
@@ -54,7 +56,7 @@ export default function DeviceScreen() {
 				zoneId: params.zoneId,
 				ref: typedRef(typed),
 			}),
-		save: (device) => saveRecords((records) => saveDevice(records, device)),
+		save: storeWith(saveDevice),
 		onSaved: () => setIsSaved(true),
 	});
 	const { control } = form;

@@ -9,21 +9,22 @@ import {
 	type Site,
 	type Zone,
 } from '@plc/records';
-import { useState } from 'react';
 import { EditorSheet, type EditorProps } from '#/features/editing/EditorSheet';
 import { removalOf } from '#/features/editing/removal';
-import { useRecordForm } from '#/features/editing/useRecordForm';
+import {
+	storeWith,
+	useRecordForm,
+	useRecordId,
+} from '#/features/editing/useRecordForm';
 import { t } from '#/i18n';
-import { newId } from '#/services/ids';
-import { saveRecords } from '#/states/vault';
 import { FormText } from '#/ui/FormControls';
 
 export function SiteEditor({ old, onClose }: EditorProps<Site>) {
-	const [id] = useState(() => old?.id ?? newId());
+	const id = useRecordId(old);
 	const form = useRecordForm({
 		initial: { name: old?.name ?? '', note: old?.note ?? '' },
 		check: (typed) => checkRecord(siteSchema, { ...typed, id }),
-		save: (site) => saveRecords((records) => saveSite(records, site)),
+		save: storeWith(saveSite),
 		onSaved: onClose,
 	});
 	return (
@@ -49,12 +50,12 @@ export function ZoneEditor({
 	old,
 	onClose,
 }: EditorProps<Zone> & { siteId: string }) {
-	const [id] = useState(() => old?.id ?? newId());
+	const id = useRecordId(old);
 	const form = useRecordForm({
 		initial: { name: old?.name ?? '' },
 		check: (typed) =>
 			checkRecord(zoneSchema, { ...typed, id, siteId, position: 0 }),
-		save: (zone) => saveRecords((records) => saveZone(records, zone)),
+		save: storeWith(saveZone),
 		onSaved: onClose,
 	});
 	return (

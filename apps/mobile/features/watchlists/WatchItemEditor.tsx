@@ -6,16 +6,17 @@ import {
 	watchItemSchema,
 	type WatchItem,
 } from '@plc/records';
-import { useState } from 'react';
 import { EditorSheet, type EditorProps } from '#/features/editing/EditorSheet';
 import { RefFields, refForm, typedRef } from '#/features/editing/RefFields';
 import { removalOf } from '#/features/editing/removal';
-import { useRecordForm } from '#/features/editing/useRecordForm';
+import {
+	storeWith,
+	useRecordForm,
+	useRecordId,
+} from '#/features/editing/useRecordForm';
 import { FORMAT_OPTIONS } from '#/features/plc/choices';
 import { t } from '#/i18n';
-import { newId } from '#/services/ids';
 import { usePreference } from '#/states/selectors';
-import { saveRecords } from '#/states/vault';
 import { FormChoice, FormText } from '#/ui/FormControls';
 
 export function WatchItemEditor({
@@ -23,7 +24,7 @@ export function WatchItemEditor({
 	old,
 	onClose,
 }: EditorProps<WatchItem> & { watchlistId: string }) {
-	const [id] = useState(() => old?.id ?? newId());
+	const id = useRecordId(old);
 	const defaultFormat = usePreference('defaultFormat');
 	const form = useRecordForm({
 		initial: {
@@ -39,7 +40,7 @@ export function WatchItemEditor({
 				ref: typedRef(typed),
 				position: 0,
 			}),
-		save: (item) => saveRecords((records) => saveWatchItem(records, item)),
+		save: storeWith(saveWatchItem),
 		onSaved: onClose,
 	});
 	return (

@@ -8,11 +8,10 @@ import {
 import { useState } from 'react';
 import { EditorSheet, type EditorProps } from '#/features/editing/EditorSheet';
 import { removalOf } from '#/features/editing/removal';
-import { useRecordForm } from '#/features/editing/useRecordForm';
+import { storeWith, useRecordForm } from '#/features/editing/useRecordForm';
 import { profileOptions } from '#/features/plc/profile-text';
 import { t } from '#/i18n';
 import { useCollection, useProfileFor } from '#/states/selectors';
-import { saveRecords } from '#/states/vault';
 import { FormChoice, FormText } from '#/ui/FormControls';
 import { newWatchlist } from './new-watchlist';
 
@@ -28,7 +27,7 @@ export function WatchlistEditor({ old, onClose }: EditorProps<Watchlist>) {
 				name,
 				profileId: profileId || null,
 			}),
-		save: (saved) => saveRecords((records) => saveWatchlist(records, saved)),
+		save: storeWith(saveWatchlist),
 		onSaved: onClose,
 	});
 	return (
