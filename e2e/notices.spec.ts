@@ -29,3 +29,20 @@ test('a failed change is named, follows the user, and covers or moves no control
 	await app.press('Dismiss');
 	await expect(notice).toHaveCount(0);
 });
+
+test('a confirmation leaves the name of its PLC in view', async ({
+	app,
+	plant,
+	page,
+}) => {
+	await app.restore(backupWithLiveZones(plant.port));
+	await openZone(app);
+	await app.toggle('Pump').click();
+	await app.press('Set Y3');
+	const news = await page
+		.getByRole('alert')
+		.filter({ hasText: 'Y3 now reads ON.' })
+		.boundingBox();
+	const name = await app.text(/^Line 1$/).boundingBox();
+	expect(news.y + news.height).toBeLessThanOrEqual(name.y);
+});

@@ -20,15 +20,27 @@ export type CalloutProps = {
 	text?: string;
 	/** News, which a screen reader speaks as it appears. */
 	isNews?: boolean;
+	/** Two lines then fit in a title bar. */
+	isSlim?: boolean;
 	children?: ReactNode;
 };
 
-export function Callout({ tone, title, text, isNews, children }: CalloutProps) {
+export function Callout({
+	tone,
+	title,
+	text,
+	isNews,
+	isSlim,
+	children,
+}: CalloutProps) {
 	const styles = useStyles();
 	const isAlert = isNews ?? tone === 'danger';
 	useAnnouncement(isAlert && [title, text].filter(Boolean).join('. '));
 	return (
-		<View role={isAlert ? 'alert' : undefined} style={styles.callout}>
+		<View
+			role={isAlert ? 'alert' : undefined}
+			style={[styles.callout, isSlim && styles.slim]}
+		>
 			<Glyph name={ICONS[tone]} tone={tone} size={20} />
 			<Column grow gap={2}>
 				{!!title && (
@@ -52,4 +64,5 @@ const useStyles = themedStyles((palette) => ({
 		borderRadius: measures.radius,
 		backgroundColor: palette.pressed,
 	},
+	slim: { paddingVertical: 4 },
 }));

@@ -32,6 +32,7 @@ export function GoodNews() {
 				<Callout
 					key={news.id}
 					isNews
+					isSlim
 					tone="ok"
 					title={news.title}
 					text={news.text}
@@ -66,15 +67,15 @@ export function BadNews() {
 const useStyles = themedStyles((palette) => ({
 	layer: {
 		position: 'absolute',
-		padding: 4,
 		alignItems: 'center',
 		pointerEvents: 'none',
 	},
 	floating: {
 		width: '100%',
 		maxWidth: measures.pageWidth,
-		borderRadius: measures.radius + 1,
-		borderWidth: 1,
-		borderColor: palette.outline,
+		minHeight: measures.stackHeader,
+		justifyContent: 'center',
+		borderRadius: measures.radius,
+		backgroundColor: palette.pressed,
 	},
 }));
