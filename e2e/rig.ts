@@ -42,6 +42,8 @@ function drive(page, port) {
 			await app.press('Add');
 			await app.fill({ Name: 'Line 1', Host: '127.0.0.1', Port: port });
 			await app.press('Save');
+			// A reload before this would come back to an empty form.
+			await expect(page).not.toHaveURL(/profile/);
 		},
 		async activate() {
 			await app.tab('Connections');
