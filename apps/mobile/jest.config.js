@@ -31,7 +31,8 @@ function project(platform) {
 
 module.exports = {
 	projects: ['ios', 'android'].map(project),
-	maxWorkers: 2,
+	// A second worker would load and warm up Babel again, on a core that the bundler needs.
+	maxWorkers: 1,
 	// Generous, because a busy machine must not fail a correct test.
 	testTimeout: 300_000,
 };

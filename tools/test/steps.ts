@@ -68,12 +68,11 @@ async function browserTests(scratch: string): Promise<StepResult> {
 	);
 }
 
-/** The steps of a stage overlap, and start in this order: the quick checks, then the longest. */
+/** The steps of a stage overlap. After the quick checks the longest go first, so that no core idles at the end. */
 export const STAGES: Record<string, Step>[] = [
 	{
 		format: () => runTool('prettier', ['--check', '.']),
 		lint: () => runTool('eslint', ['--max-warnings=0', '.']),
-		types: checkTypes,
 		unused: () => runTool('knip', ['--no-progress']),
 		jest: unitTests('jest', ['--ci', '--json'], APP_DIR),
 		// This finds imports that only the web accepts. Bytecode would nearly double its time.
@@ -86,13 +85,14 @@ export const STAGES: Record<string, Step>[] = [
 				'--no-minify',
 				`--output-dir=${scratch}`,
 			]),
+		web: () => runTool('tsx', ['tools/build/main.ts']),
 		vitest: unitTests('vitest', [
 			'run',
 			'--coverage',
 			'--reporter=default',
 			'--reporter=json',
 		]),
-		web: () => runTool('tsx', ['tools/build/main.ts']),
+		types: checkTypes,
 	},
 	// Alone, because these tests hold buttons and wait out timeouts in real time.
 	{ browser: browserTests },
