@@ -4,7 +4,7 @@ import {
 	type Change,
 	type ChangeRecord,
 	type Clock,
-	type FixedTarget,
+	type PinnedTarget,
 } from '@plc/link';
 import type { SeenRequest } from '@plc/stand-in';
 import type { Wiretap } from './plant';
@@ -14,7 +14,7 @@ import type { Tally } from './tally';
 const CHANGE_CODES = ['41', '42', '45', '47', '49'];
 
 /** What the user saw as a sheet opened. The simulation voids it by its own reckoning. */
-export type Sheet = { target: FixedTarget; site: Site; isVoid: boolean };
+export type Sheet = { target: PinnedTarget; site: Site; isVoid: boolean };
 
 /** One change that the user asked for, and what the wire showed of it. */
 type Wish = {
@@ -22,7 +22,7 @@ type Wish = {
 	frame: string;
 	expiresAt: number;
 	isWithdrawn: boolean;
-	isJournalled: boolean;
+	isLogged: boolean;
 	timesSent: number;
 	socket: number;
 	seen: SeenRequest | null;
@@ -83,7 +83,7 @@ export class ChangeJudge {
 			frame: requestFrame(station, command),
 			expiresAt: this.clock.now() + 2 * timeoutMs,
 			isWithdrawn,
-			isJournalled: false,
+			isLogged: false,
 			timesSent: 0,
 			socket: 0,
 			seen: null,
@@ -97,10 +97,10 @@ export class ChangeJudge {
 			wish.isWithdrawn ||= applies(wish.sheet, change);
 	}
 
-	noteJournalled({ change, outcome, before, target }: ChangeRecord): void {
+	noteLogged({ change, outcome, before, target }: ChangeRecord): void {
 		const wish = this.wishes.get(change);
-		if (!wish || wish.isJournalled || outcome !== 'unknown') return;
-		wish.isJournalled = true;
+		if (!wish || wish.isLogged || outcome !== 'unknown') return;
+		wish.isLogged = true;
 		// Two Stops are the same bytes, and leave in the order of their records.
 		this.wishes.delete(change);
 		this.wishes.set(change, wish);
@@ -127,7 +127,7 @@ export class ChangeJudge {
 		if (!CHANGE_CODES.includes(frame.slice(3, 5))) return null;
 		const fitting = [...this.wishes.values()].filter(
 			(wish) =>
-				wish.isJournalled && wish.frame === frame && wish.sheet.site === site,
+				wish.isLogged && wish.frame === frame && wish.sheet.site === site,
 		);
 		const unsent = fitting.filter(({ timesSent }) => timesSent === 0);
 		const wish = unsent.find(stillStands) ?? unsent[0] ?? fitting[0];

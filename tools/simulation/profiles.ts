@@ -37,7 +37,7 @@ export class Profiles {
 		const profile =
 			(asActive && this.profiles.find(({ isActive }) => isActive)) ||
 			this.pick();
-		const target = this.link.fixTarget(asActive ? null : profile.id);
+		const target = this.link.pinTarget(asActive ? null : profile.id);
 		if (!target) throw new Error('A profile that exists gave no target');
 		this.sheets = this.sheets.filter(
 			({ isVoid }, index) =>

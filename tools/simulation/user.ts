@@ -7,8 +7,8 @@ import {
 	ValueSource,
 	type Change,
 	type Clock,
-	type FeedSnapshot,
-	type Source,
+	type PollSnapshot,
+	type PollSource,
 	type Target,
 	type TimedStatus,
 } from '@plc/link';
@@ -51,8 +51,8 @@ export class User {
 			dial: plant.tappedDial(this.judge.wiretap),
 			random: dice.fraction,
 			newId: () => String(dice.fraction()),
-			journal: (record) => {
-				this.judge.noteJournalled(record);
+			logChange: (record) => {
+				this.judge.noteLogged(record);
 				return new Promise((stored) =>
 					clock.after(dice.pick([1, 1, 20, 500]), () => stored(null)),
 				);
@@ -100,22 +100,22 @@ export class User {
 	private show(periodMs: number | null): Screen {
 		const { dice } = this;
 		const target = this.profiles.pick();
-		if (dice.chance(0.25)) return this.feed(target, statusSource, periodMs);
+		if (dice.chance(0.25)) return this.poller(target, statusSource, periodMs);
 		const length = dice.pick([1, 1, 1, 2, 8]);
-		return this.feed(
+		return this.poller(
 			target,
 			new ValueSource(Array.from({ length }, () => dice.pick(REFS))),
 			periodMs,
 		);
 	}
 
-	private feed<T extends number | TimedStatus>(
+	private poller<T extends number | TimedStatus>(
 		target: Target,
-		source: Source<T>,
+		source: PollSource<T>,
 		periodMs: number | null,
 	): Screen {
-		let last: FeedSnapshot<T> = { readings: new Map(), readAt: new Map() };
-		const onUpdate = (snapshot: FeedSnapshot<T>) => {
+		let last: PollSnapshot<T> = { readings: new Map(), readAt: new Map() };
+		const onUpdate = (snapshot: PollSnapshot<T>) => {
 			for (const [key, reading] of snapshot.readings) {
 				const isOld =
 					reading === last.readings.get(key) &&
@@ -132,7 +132,7 @@ export class User {
 			}
 			last = snapshot;
 		};
-		return this.link.feed(target, { source, periodMs, onUpdate });
+		return this.link.poller(target, { source, periodMs, onUpdate });
 	}
 
 	private read(): void {

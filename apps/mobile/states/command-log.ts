@@ -8,7 +8,7 @@ import { newId } from '#/services/ids';
 import { notify } from './notify';
 import { getVault, reasonFor } from './vault';
 
-type Command = Omit<
+type LoggedCommand = Omit<
 	LogEntry,
 	'id' | 'at' | 'profileName' | 'host' | 'port' | 'station'
 > & { id?: string; at?: number };
@@ -16,7 +16,7 @@ type Command = Omit<
 /** A failure to store is shown, and blocks nothing. */
 export async function logCommand(
 	{ name, host, port, station }: Target,
-	{ id = newId(), at = clock.wallTime(), ...command }: Command,
+	{ id = newId(), at = clock.wallTime(), ...command }: LoggedCommand,
 ): Promise<void> {
 	const entry = {
 		...command,

@@ -12,7 +12,7 @@ export const link = new Link({
 	clock,
 	newId,
 	random: Math.random,
-	journal: logChange,
+	logChange: logChange,
 	onStatus: (key, status) =>
 		store.dispatch(stationsSlice.actions.changed({ key, status })),
 	onReachability: (target, failure, durationMs) =>

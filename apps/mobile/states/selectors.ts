@@ -2,7 +2,7 @@ import {
 	IDLE_STATION,
 	isUnderWay,
 	plcKey,
-	type FixedTarget,
+	type PinnedTarget,
 	type PlcAddress,
 	type StationStatus,
 } from '@plc/link';
@@ -42,8 +42,8 @@ export const useStation = <Key extends keyof StationStatus>(
 ) => useConsoleState((state) => stationOf(state, address)[key]);
 
 /** Profiles and the network reach the link before the store, so the store's updates cover this. */
-export const useLapse = (target: FixedTarget) =>
-	useConsoleState(() => link.lapse(target), shallowEqual);
+export const useInvalidReason = (target: PinnedTarget) =>
+	useConsoleState(() => link.invalidReason(target), shallowEqual);
 
 export const isBatchRunning = ({ run }: ConsoleState) =>
 	run !== null && isUnderWay(run.progress);

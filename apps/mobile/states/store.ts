@@ -10,7 +10,7 @@ export const store = configureStore({
 	reducer: {
 		records: recordsSlice.reducer,
 		stations: stationsSlice.reducer,
-		feeds: feedsSlice.reducer,
+		pollers: feedsSlice.reducer,
 		run: runSlice.reducer,
 		notices: noticesSlice.reducer,
 		surroundings: surroundingsSlice.reducer,

@@ -1,9 +1,9 @@
 import { refKey, type RegisterRef } from './address';
 import type { Command } from './command';
 import { blockRead, MIXED_UNITS, mixedRead, unitsOf } from './read-commands';
-import { chooseSources, type Choice } from './read-search';
-import { valueIn } from './read-sources';
-import { stretchesOf } from './read-stretches';
+import { chooseReads, type ChosenRead } from './read-search';
+import { valueIn } from './read-options';
+import { rangesOf } from './read-ranges';
 
 /** The command's values are raw, and in the order of `refs`. */
 export type ReadExchange = { refs: RegisterRef[]; command: Command<number[]> };
@@ -15,15 +15,15 @@ export type PlanOptions = {
 
 /** `read` gives one block's items, or one item for each choice. */
 function exchangeFor(
-	choices: readonly Choice[],
+	choices: readonly ChosenRead[],
 	read: Command<number[]>,
 ): ReadExchange {
 	const decode = (data: string) => {
 		const items = read.decode(data);
 		return (
 			items &&
-			choices.flatMap(({ source, refs }, offset) =>
-				refs.map((ref) => valueIn(items, offset, source.first, ref)),
+			choices.flatMap(({ option, refs }, offset) =>
+				refs.map((ref) => valueIn(items, offset, option.first, ref)),
 			)
 		);
 	};
@@ -33,11 +33,11 @@ function exchangeFor(
 	};
 }
 
-const unitsIn = ({ source }: Choice) => unitsOf(source.first.width);
+const unitsIn = ({ option }: ChosenRead) => unitsOf(option.first.width);
 
 /** Double words go first, so that no frame but the last has a unit to spare. */
-function packMixed(items: readonly Choice[]): Choice[][] {
-	const frames: Choice[][] = [];
+function packMixed(items: readonly ChosenRead[]): ChosenRead[][] {
+	const frames: ChosenRead[][] = [];
 	let units = 0;
 	for (const item of [...items].sort((a, b) => unitsIn(b) - unitsIn(a))) {
 		(frames[Math.floor(units / MIXED_UNITS)] ??= []).push(item);
@@ -52,15 +52,15 @@ export function planRead(
 	{ exact = false }: PlanOptions = {},
 ): ReadExchange[] {
 	const distinct = new Map(refs.map((ref) => [refKey(ref), ref]));
-	const choices = chooseSources(stretchesOf([...distinct.values()], exact));
-	const blocks = choices.filter(({ source }) => source.count > 1);
-	const items = choices.filter(({ source }) => source.count === 1);
+	const choices = chooseReads(rangesOf([...distinct.values()], exact));
+	const blocks = choices.filter(({ option }) => option.count > 1);
+	const items = choices.filter(({ option }) => option.count === 1);
 	return [
 		...blocks.map((block) =>
-			exchangeFor([block], blockRead(block.source.first, block.source.count)),
+			exchangeFor([block], blockRead(block.option.first, block.option.count)),
 		),
 		...packMixed(items).map((frame) =>
-			exchangeFor(frame, mixedRead(frame.map(({ source }) => source.first))),
+			exchangeFor(frame, mixedRead(frame.map(({ option }) => option.first))),
 		),
 	];
 }

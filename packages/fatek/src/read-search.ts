@@ -2,11 +2,11 @@ import type { RegisterRef } from './address';
 import { exchangeBytes } from './command';
 import { lineTimeMs } from './frame';
 import { MIXED_UNITS, mixedRead, payloadBytes, unitsOf } from './read-commands';
-import { sourcesAt, type Source } from './read-sources';
-import type { Stretch } from './read-stretches';
+import { optionsAt, type ReadOption } from './read-options';
+import type { AddressRange } from './read-ranges';
 
 /** A source, and the refs that it was chosen for. */
-export type Choice = { source: Source; refs: RegisterRef[] };
+export type ChosenRead = { option: ReadOption; refs: RegisterRef[] };
 
 /** The wait for a PLC scan and the network, in each exchange. */
 const TURNAROUND_MS = 10;
@@ -21,7 +21,7 @@ type Path = {
 	cost: number;
 	/** Units left in the mixed reads that are already paid for. */
 	spare: number;
-	last: { source: Source; before: Path } | null;
+	last: { option: ReadOption; before: Path } | null;
 };
 
 /**
@@ -40,8 +40,8 @@ function worthExtending(bySpare: readonly (Path | undefined)[]): Path[] {
 	return paths.filter(({ cost }) => cost < lowest + FRAME_COST);
 }
 
-function extend(paths: readonly Path[], source: Source, bySpare: Path[]) {
-	const { first, count } = source;
+function extend(paths: readonly Path[], option: ReadOption, bySpare: Path[]) {
+	const { first, count } = option;
 	const units = count === 1 ? unitsOf(first.width) : 0;
 	const price = payloadBytes(first, count) + (count > 1 ? FRAME_COST : 0);
 	for (const before of paths) {
@@ -49,7 +49,7 @@ function extend(paths: readonly Path[], source: Source, bySpare: Path[]) {
 		const spare = before.spare - units + newFrames * MIXED_UNITS;
 		const cost = before.cost + price + newFrames * FRAME_COST;
 		if (cost < (bySpare[spare]?.cost ?? Infinity))
-			bySpare[spare] = { cost, spare, last: { source, before } };
+			bySpare[spare] = { cost, spare, last: { option, before } };
 	}
 }
 
@@ -60,24 +60,24 @@ function extend(paths: readonly Path[], source: Source, bySpare: Path[]) {
  * A slower line cannot make the result worse than plain mixed reads: blocks
  * save an exchange only by replacing over 64 units each, and then bytes too.
  */
-export function chooseSources(stretches: readonly Stretch[]): Choice[] {
-	const refs = stretches.flatMap((stretch) => stretch.refs);
+export function chooseReads(ranges: readonly AddressRange[]): ChosenRead[] {
+	const refs = ranges.flatMap((range) => range.refs);
 	const reaching: Path[][] = [[{ cost: 0, spare: 0, last: null }]];
 	let position = 0;
-	for (const stretch of stretches) {
-		for (let start = 0; start < stretch.refs.length; start++, position++) {
+	for (const range of ranges) {
+		for (let start = 0; start < range.refs.length; start++, position++) {
 			const paths = worthExtending(reaching[position] as Path[]);
-			for (const source of sourcesAt(stretch, start)) {
-				extend(paths, source, (reaching[position + source.serves] ??= []));
+			for (const option of optionsAt(range, start)) {
+				extend(paths, option, (reaching[position + option.serves] ??= []));
 			}
 		}
 	}
 
-	const choices: Choice[] = [];
+	const choices: ChosenRead[] = [];
 	const cheapest = worthExtending(reaching[position] as Path[]).pop() as Path;
 	for (let step = cheapest.last; step; step = step.before.last) {
-		const { source } = step;
-		choices.push({ source, refs: refs.splice(-source.serves) });
+		const { option } = step;
+		choices.push({ option, refs: refs.splice(-option.serves) });
 	}
 	return choices.reverse();
 }

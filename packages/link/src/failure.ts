@@ -13,14 +13,14 @@ export type SocketFailure = {
 };
 
 /** Why a fixed target no longer stands. */
-export type TargetLapse = {
+export type InvalidTarget = {
 	code:
 		'profileChanged' | 'profileDeleted' | 'noLongerActive' | 'networkChanged';
 };
 
 /** The app's own reasons for not going on. None says anything about the PLC. */
 type Withdrawal =
-	| TargetLapse
+	| InvalidTarget
 	| AddressProblem
 	| {
 			code:
@@ -40,7 +40,7 @@ type Withdrawal =
 export type Failure =
 	SocketFailure | ReplyFault | { code: 'silent' } | Withdrawal;
 
-const LINK_FAULTS: ReadonlySet<Failure['code']> = new Set([
+const COMMS_FAILURES: ReadonlySet<Failure['code']> = new Set([
 	'noNetwork',
 	'nameNotFound',
 	'connectionRefused',
@@ -52,4 +52,5 @@ const LINK_FAULTS: ReadonlySet<Failure['code']> = new Set([
 ] as const);
 
 /** The PLC was tried, and gave no valid answer. */
-export const isLinkFault = (failure: Failure) => LINK_FAULTS.has(failure.code);
+export const isCommsFailure = (failure: Failure) =>
+	COMMS_FAILURES.has(failure.code);

@@ -3,14 +3,14 @@ export { nextOccurrence } from './batch/next-occurrence';
 export * from './batch/steps';
 export { Cancellation } from './cancellation';
 export * from './changes/change';
-export type { Sighting } from './discovery/probe';
+export type { ScanResult } from './discovery/probe';
 export * from './discovery/scan';
 export * from './discovery/subnet';
 export * from './failure';
 export * from './link';
-export type { Feed } from './polling/feed';
-export type { FeedSnapshot, Reading } from './polling/readings';
-export type { Source } from './polling/source';
+export type { Poller } from './polling/poller';
+export type { PollSnapshot, Reading } from './polling/readings';
+export type { PollSource } from './polling/poll-source';
 export {
 	detailSource,
 	STATUS_KEY,
@@ -26,7 +26,7 @@ export {
 } from './station';
 export {
 	plcKey,
-	type FixedTarget,
+	type PinnedTarget,
 	type PlcAddress,
 	type Target,
 	type TargetProfile,

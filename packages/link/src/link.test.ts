@@ -5,7 +5,7 @@ import { D, live, OVEN, PRESS, Rig, stale } from '../testing/rig';
 describe('Disconnect', () => {
 	it.each<[string, (rig: Rig) => unknown]>([
 		['Connect', (rig) => rig.link.connect(PRESS)],
-		["a user's read", (rig) => rig.open(statusSource, null).feed.refresh()],
+		["a user's read", (rig) => rig.open(statusSource, null).poller.refresh()],
 	])('holds until %s', async (_, lift) => {
 		const rig = new Rig();
 		const view = rig.poll(new ValueSource([D(0)]), 1000);
@@ -29,7 +29,7 @@ describe('Disconnect', () => {
 	it('ends a read that has retries left', async () => {
 		const rig = new Rig({ profile: { retries: 3 } });
 		rig.module.silent = true;
-		const read = rig.open(statusSource, null).feed.refresh();
+		const read = rig.open(statusSource, null).poller.refresh();
 		await rig.clock.advance(100);
 		rig.link.disconnect(PRESS);
 		expect(await rig.clock.until(read)).toEqual({ code: 'disconnected' });
@@ -57,7 +57,7 @@ describe('the background', () => {
 		expect(view.reading('D0')).toEqual(live(0));
 		rig.link.setForeground(false);
 		expect(rig.network.openSockets).toBe(0);
-		expect(await view.feed.refresh()).toEqual({ code: 'background' });
+		expect(await view.poller.refresh()).toEqual({ code: 'background' });
 		expect(await rig.link.test(PRESS)).toMatchObject({
 			error: { code: 'background' },
 		});

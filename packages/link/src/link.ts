@@ -1,10 +1,10 @@
 import { readStatus, succeed, type Result } from '@plc/fatek';
 import type { Cancellation } from './cancellation';
-import type { Change, ChangeRecord, Journal } from './changes/change';
-import { Changer } from './changes/changer';
-import { openMandate, type Mandate } from './changes/mandate';
-import type { Failure, TargetLapse } from './failure';
-import { Feed, type FeedOptions } from './polling/feed';
+import type { Change, ChangeRecord, LogChange } from './changes/change';
+import { ChangeExecutor } from './changes/change-executor';
+import { openCancelScope, type CancelScope } from './changes/cancel-scope';
+import type { Failure, InvalidTarget } from './failure';
+import { Poller, type PollerOptions } from './polling/poller';
 import { withRoundTrip } from './polling/status-source';
 import type { Clock, Dial, Endpoint } from './ports';
 import {
@@ -18,7 +18,7 @@ import {
 	moduleKey,
 	plcKey,
 	Targets,
-	type FixedTarget,
+	type PinnedTarget,
 	type PlcAddress,
 	type Target,
 	type TargetProfile,
@@ -35,7 +35,7 @@ export type LinkOptions = {
 	/** From 0 up to 1, for loop-back nonces. */
 	random(): number;
 	newId(): string;
-	journal: Journal;
+	logChange: LogChange;
 	/** `key` is the PLC's `plcKey`. */
 	onStatus(key: string, status: StationStatus): void;
 	onReachability: StationHost['onReachability'];
@@ -46,12 +46,12 @@ export class Link {
 	private readonly targets = new Targets();
 	private readonly channels = new Map<string, Channel>();
 	private readonly stations = new Map<string, Station>();
-	private readonly changer: Changer;
+	private readonly changeExecutor: ChangeExecutor;
 	private isForeground = true;
 	private hasRun = false;
 
 	constructor(readonly options: LinkOptions) {
-		this.changer = new Changer(this.targets, options);
+		this.changeExecutor = new ChangeExecutor(this.targets, options);
 	}
 
 	setProfiles(profiles: readonly TargetProfile[]): void {
@@ -76,55 +76,60 @@ export class Link {
 		const reason: Failure = { code: 'background' };
 		this.notifyAll({ type: 'halt', reason });
 		for (const channel of this.channels.values()) {
-			if (!this.changer.isInFlight(channel)) channel.closeSocket(reason);
-			channel.restWhenIdle();
+			if (!this.changeExecutor.isInFlight(channel)) channel.closeSocket(reason);
+			channel.closeWhenIdle();
 		}
 	}
 
 	/** For a sheet or run that is opening. A null id means the active profile. */
-	fixTarget(profileId: string | null): FixedTarget | null {
-		const target = this.targets.fix(profileId);
+	pinTarget(profileId: string | null): PinnedTarget | null {
+		const target = this.targets.pin(profileId);
 		if (target) this.station(target).probe(target);
 		return target;
 	}
 
-	lapse(target: FixedTarget): TargetLapse | null {
-		return this.targets.lapse(target);
+	invalidReason(target: PinnedTarget): InvalidTarget | null {
+		return this.targets.invalidReason(target);
 	}
 
 	/** The one way to change a PLC. `run` is set when a batch run asks. */
 	change(
-		target: FixedTarget,
+		target: PinnedTarget,
 		change: Change,
 		run?: Cancellation,
 	): Promise<ChangeRecord> {
-		return this.changer.make(this.station(target), target, change, run);
+		return this.changeExecutor.make(this.station(target), target, change, run);
 	}
 
 	/** Cancelled by whatever must abort a batch run on this target. One run at a time. */
-	mandateRun(target: FixedTarget): Mandate {
-		const mandate = openMandate(
+	openRunScope(target: PinnedTarget): CancelScope {
+		const scope = openCancelScope(
 			this.station(target),
 			this.targets,
 			target,
 			true,
 		);
 		if (this.hasRun) {
-			mandate.cancellation.cancel({ code: 'alreadyPending' });
-			return mandate;
+			scope.cancellation.cancel({ code: 'alreadyPending' });
+			return scope;
 		}
 		this.hasRun = true;
 		return {
-			...mandate,
+			...scope,
 			close: () => {
 				this.hasRun = false;
-				mandate.close();
+				scope.close();
 			},
 		};
 	}
 
-	feed<T>(target: Target, options: FeedOptions<T>): Feed<T> {
-		return new Feed(this.station(target), target, this.options.clock, options);
+	poller<T>(target: Target, options: PollerOptions<T>): Poller<T> {
+		return new Poller(
+			this.station(target),
+			target,
+			this.options.clock,
+			options,
+		);
 	}
 
 	/** One status request, three seconds in all. It leaves a Disconnect in place. */
@@ -136,10 +141,10 @@ export class Link {
 			{
 				priority: Priority.user,
 				withinMs: TEST_MS,
-				veto: () => (this.isForeground ? null : { code: 'background' }),
+				beforeSend: () => (this.isForeground ? null : { code: 'background' }),
 			},
 		);
-		if (station.halted) station.channel.restWhenIdle();
+		if (station.halted) station.channel.closeWhenIdle();
 		return reply.ok ? succeed(withRoundTrip(reply)) : reply;
 	}
 
@@ -184,7 +189,7 @@ export class Link {
 	}
 
 	private startAfresh(): void {
-		this.notifyAll({ type: 'doubt' });
+		this.notifyAll({ type: 'markStale' });
 		for (const station of this.stations.values()) station.tryNow();
 	}
 }

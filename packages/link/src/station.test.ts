@@ -32,7 +32,7 @@ describe('the connection state', () => {
 
 	it('returns to idle if the first read is withdrawn', async () => {
 		const rig = new Rig();
-		rig.poll(statusSource, 1000).feed.pause();
+		rig.poll(statusSource, 1000).poller.pause();
 		await rig.clock.advance(10);
 		expect(rig.status().state).toBe('idle');
 	});
@@ -81,7 +81,7 @@ describe('the connection state', () => {
 
 	it('gives the free reconnect to a socket that lay unused before its loop-back', async () => {
 		const rig = new Rig({ profile: { retries: 0 } });
-		rig.poll(statusSource, 1000).feed.pause();
+		rig.poll(statusSource, 1000).poller.pause();
 		await rig.clock.advance(10);
 		rig.module.queueFault('4E', { kind: 'dropSocket' });
 		expect(await rig.read(D(0))).toEqual(live(0));
@@ -149,8 +149,8 @@ describe('an offline PLC', () => {
 	);
 
 	it.each<[string, (rig: Rig) => unknown]>([
-		["a user's read", (rig) => rig.open(statusSource, null).feed.refresh()],
-		['opening a sheet', (rig) => rig.fix()],
+		["a user's read", (rig) => rig.open(statusSource, null).poller.refresh()],
+		['opening a sheet', (rig) => rig.pin()],
 		['Connect', (rig) => rig.link.connect(PRESS)],
 		['a change of network', (rig) => rig.link.noteNetworkChange()],
 		[
@@ -167,7 +167,7 @@ describe('an offline PLC', () => {
 
 	it('is tried for a list with nothing to ask', async () => {
 		const { rig, view } = await offlineRig();
-		view.feed.close();
+		view.poller.close();
 		rig.module.silent = false;
 		rig.poll(new ValueSource([]), 1000);
 		await rig.clock.advance(8000);
@@ -178,17 +178,17 @@ describe('an offline PLC', () => {
 		const { rig } = await offlineRig();
 		const { dials } = rig.network;
 		rig.link.setForeground(false);
-		rig.fix();
+		rig.pin();
 		await rig.clock.advance(20_000);
 		expect(rig.network.dials).toBe(dials);
 	});
 
 	it('is tried on opening a sheet though nothing polls it, once however often', async () => {
 		const { rig, view } = await offlineRig();
-		view.feed.close();
+		view.poller.close();
 		rig.module.silent = false;
-		rig.fix();
-		rig.fix();
+		rig.pin();
+		rig.pin();
 		await rig.clock.advance(20);
 		expect(rig.status().state).toBe('online');
 		expect(rig.module.seen('40')).toHaveLength(1);

@@ -4,7 +4,7 @@ import {
 	type PlcStatus,
 	type RegisterRef,
 } from '@plc/fatek';
-import { isLinkFault, type Failure } from './failure';
+import { isCommsFailure, type Failure } from './failure';
 import type { Clock } from './ports';
 import type { Target } from './targets';
 import type { Attempt, Channel, RequestOptions } from './wire/channel';
@@ -42,7 +42,7 @@ export type StationEvent =
 	/** Disconnect, or the app left the foreground. */
 	| { type: 'halt'; reason: Failure }
 	/** Nothing read so far can still be called live. */
-	| { type: 'doubt' }
+	| { type: 'markStale' }
 	| { type: 'targetsChanged' }
 	| { type: 'manualStop' }
 	| { type: 'written'; ref: RegisterRef; readBack: number | null }
@@ -145,12 +145,12 @@ export class Station {
 
 		this.reads++;
 		let attempt = await this.readOnce(target, command, options);
-		while (!attempt.ok && isLinkFault(attempt.error) && retries-- > 0) {
+		while (!attempt.ok && isCommsFailure(attempt.error) && retries-- > 0) {
 			attempt = await this.attempt(target, command, options);
 		}
 		this.reads--;
 
-		if (!attempt.ok && isLinkFault(attempt.error))
+		if (!attempt.ok && isCommsFailure(attempt.error))
 			this.goOffline(target, attempt.error, startedAt);
 		else if (this.reads === 0 && this.status.state === 'connecting')
 			this.update({ state: 'idle' });
@@ -171,7 +171,7 @@ export class Station {
 		if (this.status.state !== 'offline' || this.reads > 0) return;
 		void this.read(target, readStatus, {
 			priority: Priority.poll,
-			veto: () => this.halted,
+			beforeSend: () => this.halted,
 		});
 	}
 
@@ -188,8 +188,8 @@ export class Station {
 	disconnect(): void {
 		this.update({ state: 'idle', disconnected: true, failure: null });
 		this.notify({ type: 'halt', reason: { code: 'disconnected' } });
-		this.notify({ type: 'doubt' });
-		this.channel.restWhenIdle();
+		this.notify({ type: 'markStale' });
+		this.channel.closeWhenIdle();
 	}
 
 	private noteReply(target: Target, latencyMs: number): void {

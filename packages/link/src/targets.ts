@@ -1,4 +1,4 @@
-import type { TargetLapse } from './failure';
+import type { InvalidTarget } from './failure';
 import type { Endpoint } from './ports';
 
 export type PlcAddress = Endpoint & { station: number };
@@ -17,11 +17,11 @@ export type TargetProfile = Target & {
 };
 
 /** A profile as it stood when a sheet or run opened. Changes go only to one of these. */
-export type FixedTarget = Target & {
+export type PinnedTarget = Target & {
 	profileId: string;
 	readOnly: boolean;
 	followsActive: boolean;
-	fixedAt: number;
+	pinnedAt: number;
 };
 
 export const moduleKey = ({ host, port }: Endpoint) =>
@@ -67,7 +67,7 @@ export class Targets {
 	}
 
 	/** A null id means the active profile. A deleted profile never falls back to it. */
-	fix(profileId: string | null): FixedTarget | null {
+	pin(profileId: string | null): PinnedTarget | null {
 		const id = profileId ?? this.activeId;
 		const profile = id === null ? undefined : this.profiles.get(id)?.profile;
 		if (!profile) return null;
@@ -82,23 +82,23 @@ export class Targets {
 			readOnly,
 			profileId: profile.id,
 			followsActive: profileId === null,
-			fixedAt: this.revision,
+			pinnedAt: this.revision,
 		};
 	}
 
 	/** On another network, the same address may be another PLC. */
-	networkLapse(target: FixedTarget): TargetLapse | null {
-		return this.networkChangedAt > target.fixedAt
+	networkChangeSince(target: PinnedTarget): InvalidTarget | null {
+		return this.networkChangedAt > target.pinnedAt
 			? { code: 'networkChanged' }
 			: null;
 	}
 
-	lapse(target: FixedTarget): TargetLapse | null {
+	invalidReason(target: PinnedTarget): InvalidTarget | null {
 		const entry = this.profiles.get(target.profileId);
 		if (!entry) return { code: 'profileDeleted' };
-		if (entry.changedAt > target.fixedAt) return { code: 'profileChanged' };
-		if (target.followsActive && this.activeChangedAt > target.fixedAt)
+		if (entry.changedAt > target.pinnedAt) return { code: 'profileChanged' };
+		if (target.followsActive && this.activeChangedAt > target.pinnedAt)
 			return { code: 'noLongerActive' };
-		return this.networkLapse(target);
+		return this.networkChangeSince(target);
 	}
 }

@@ -1,7 +1,7 @@
 import { BatchRun, type RunProgress, type RunStep } from '../src';
 import type { Rig } from './rig';
 
-export function startBatch(rig: Rig, steps: RunStep[], target = rig.fix()) {
+export function startBatch(rig: Rig, steps: RunStep[], target = rig.pin()) {
 	const updates: RunProgress[] = [];
 	const run = new BatchRun(rig.link, target, steps, (progress) =>
 		updates.push(progress),

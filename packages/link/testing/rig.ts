@@ -14,11 +14,11 @@ import {
 	type Change,
 	type ChangeRecord,
 	type Failure,
-	type FeedSnapshot,
-	type FixedTarget,
+	type PollSnapshot,
+	type PinnedTarget,
 	type LinkOptions,
 	type PlcAddress,
-	type Source,
+	type PollSource,
 	type StationStatus,
 	type Target,
 	type TargetProfile,
@@ -62,7 +62,7 @@ export type RigOptions = {
 	module?: ModuleOptions;
 	/** Stands between the link and the network. */
 	wrapDial?(dial: LinkOptions['dial']): LinkOptions['dial'];
-	journal?: LinkOptions['journal'];
+	logChange?: LinkOptions['logChange'];
 };
 
 /** The real link on a virtual clock, wired to one module with two PLCs. */
@@ -74,12 +74,12 @@ export class Rig {
 	readonly module: StandInModule;
 	readonly profile: TargetProfile;
 	readonly link: Link;
-	readonly journal: ChangeRecord[] = [];
+	readonly logChange: ChangeRecord[] = [];
 	/** A failure for each going offline, and null for each coming back. */
 	readonly reachability: (Failure | null)[] = [];
 	private readonly statuses = new Map<string, StationStatus>();
 
-	constructor({ profile, module, wrapDial, journal }: RigOptions = {}) {
+	constructor({ profile, module, wrapDial, logChange }: RigOptions = {}) {
 		const { clock, network } = this;
 		let serial = 0;
 		this.profile = { ...PRESS, ...profile };
@@ -90,7 +90,7 @@ export class Rig {
 			dial: wrapDial?.(network.dial) ?? network.dial,
 			random: () => (++serial * Math.SQRT2) % 1,
 			newId: () => `change-${++serial}`,
-			journal: journal ?? (async (record) => this.journal.push(record)),
+			logChange: logChange ?? (async (record) => this.logChange.push(record)),
 			onStatus: (key, status) => this.statuses.set(key, status),
 			onReachability: (_, failure) => this.reachability.push(failure),
 		});
@@ -115,44 +115,44 @@ export class Rig {
 			.map(({ code, data }) => `${code} ${data}`);
 	}
 
-	fix(profileId: string | null = null): FixedTarget {
-		const target = this.link.fixTarget(profileId);
+	pin(profileId: string | null = null): PinnedTarget {
+		const target = this.link.pinTarget(profileId);
 		if (!target) throw new Error('No such profile');
 		return target;
 	}
 
-	change(change: Change, target = this.fix()): Promise<ChangeRecord> {
+	change(change: Change, target = this.pin()): Promise<ChangeRecord> {
 		return this.clock.until(this.link.change(target, change));
 	}
 
 	/** A paused feed, and every snapshot that it has published. */
 	open<T>(
-		source: Source<T>,
+		source: PollSource<T>,
 		periodMs: number | null,
 		target: Target = this.profile,
 	) {
-		const snapshots: FeedSnapshot<T>[] = [];
-		const feed = this.link.feed(target, {
+		const snapshots: PollSnapshot<T>[] = [];
+		const poller = this.link.poller(target, {
 			source,
 			periodMs,
 			onUpdate: (snapshot) => snapshots.push(snapshot),
 		});
 		const reading = (key: string) => snapshots.at(-1)?.readings.get(key);
 		const readings = () => Object.fromEntries(snapshots.at(-1)?.readings ?? []);
-		return { feed, snapshots, reading, readings };
+		return { poller, snapshots, reading, readings };
 	}
 
-	poll<T>(source: Source<T>, periodMs: number | null, target?: Target) {
+	poll<T>(source: PollSource<T>, periodMs: number | null, target?: Target) {
 		const view = this.open(source, periodMs, target);
-		view.feed.resume();
+		view.poller.resume();
 		return view;
 	}
 
 	/** A user's read of one value. */
 	async read(ref: RegisterRef, target?: Target) {
-		const { feed, reading } = this.open(new ValueSource([ref]), null, target);
-		await this.clock.until(feed.refresh());
-		feed.close();
+		const { poller, reading } = this.open(new ValueSource([ref]), null, target);
+		await this.clock.until(poller.refresh());
+		poller.close();
 		return reading(refKey(ref));
 	}
 

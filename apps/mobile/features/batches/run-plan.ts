@@ -24,7 +24,7 @@ export function planRun(
 	preset: BatchPreset,
 	profileId = preset.profileId,
 ): RunPlan | null {
-	const target = link.fixTarget(profileId);
+	const target = link.pinTarget(profileId);
 	return (
 		target && {
 			name: preset.name,

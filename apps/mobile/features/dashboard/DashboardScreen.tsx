@@ -1,4 +1,4 @@
-import { detailSource, STATUS_KEY, type FixedTarget } from '@plc/link';
+import { detailSource, STATUS_KEY, type PinnedTarget } from '@plc/link';
 import type { Profile } from '@plc/records';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -6,7 +6,7 @@ import { NoProfile } from '#/features/plc/NoProfile';
 import { TargetBar } from '#/features/plc/TargetBar';
 import { useLinkBlock } from '#/features/plc/useChange';
 import { t } from '#/i18n';
-import { useLiveFeed, useReading } from '#/states/feed-hooks';
+import { usePoller, useReading } from '#/states/poller-hooks';
 import { link } from '#/states/link';
 import { useProfileFor, useStation } from '#/states/selectors';
 import { Button } from '#/ui/Button';
@@ -17,22 +17,22 @@ import { Txt } from '#/ui/Txt';
 import { Diagnostics } from './Diagnostics';
 import { RunStopSheet } from './RunStopSheet';
 import { StateTile } from './StateTile';
-import { useStatusFeed } from './useStatusFeed';
+import { useStatusPoller } from './useStatusPoller';
 
 const DETAIL_PERIOD_SEC = 10;
 
 function Dashboard({ profile }: { profile: Profile }) {
-	const statusFeed = useStatusFeed(profile);
+	const statusPoller = useStatusPoller(profile);
 	const detail = useReading(
-		useLiveFeed(profile, detailSource, DETAIL_PERIOD_SEC),
+		usePoller(profile, detailSource, DETAIL_PERIOD_SEC),
 		STATUS_KEY,
 	);
-	const status = useReading(statusFeed, STATUS_KEY);
+	const status = useReading(statusPoller, STATUS_KEY);
 	const isDisconnected = useStation(profile, 'disconnected');
 	const block = useLinkBlock(profile);
 	const [asked, setAsked] = useState<{
 		kind: 'run' | 'stop';
-		target: FixedTarget;
+		target: PinnedTarget;
 	} | null>(null);
 	const running =
 		status?.state === 'live' && !block ? status.value.running : null;
@@ -45,7 +45,7 @@ function Dashboard({ profile }: { profile: Profile }) {
 			label={t(`dashboard.${kind}.button`)}
 			disabled={running !== (kind === 'stop')}
 			onPress={() => {
-				const target = link.fixTarget(null);
+				const target = link.pinTarget(null);
 				if (target) setAsked({ kind, target });
 			}}
 		/>
@@ -78,7 +78,7 @@ function Dashboard({ profile }: { profile: Profile }) {
 			}
 		>
 			<TargetBar target={profile} />
-			<StateTile feed={statusFeed} status={status} />
+			<StateTile poller={statusPoller} status={status} />
 			<Heading text={t('dashboard.diagnostics')}>
 				{!isDisconnected && (
 					<Button

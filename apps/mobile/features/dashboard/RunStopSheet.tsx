@@ -1,4 +1,4 @@
-import type { FixedTarget } from '@plc/link';
+import type { PinnedTarget } from '@plc/link';
 import { TargetBar } from '#/features/plc/TargetBar';
 import { useChange, useSheetBlock } from '#/features/plc/useChange';
 import { t } from '#/i18n';
@@ -11,7 +11,7 @@ import { Txt } from '#/ui/Txt';
 
 type Props = {
 	kind: 'run' | 'stop';
-	target: FixedTarget;
+	target: PinnedTarget;
 	/** Null unless the status is live. */
 	running: boolean | null;
 	onClose(): void;

@@ -10,10 +10,10 @@ import { Column, Row } from '#/ui/Layout';
 import { Txt } from '#/ui/Txt';
 
 export function StateTile({
-	feed,
+	poller,
 	status,
 }: {
-	feed: string;
+	poller: string;
 	status: Reading<TimedStatus> | undefined;
 }) {
 	const running =
@@ -46,7 +46,9 @@ export function StateTile({
 					<Txt kind="display" tone={tone}>
 						{text}
 					</Txt>
-					{isStale && <ValueAge isStale feed={feed} valueKey={STATUS_KEY} />}
+					{isStale && (
+						<ValueAge isStale poller={poller} valueKey={STATUS_KEY} />
+					)}
 				</Row>
 				{status?.state === 'failed' && status.failure.code === 'plcError' && (
 					<Badge

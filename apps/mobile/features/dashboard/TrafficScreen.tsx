@@ -16,7 +16,7 @@ import { EmptyState } from '#/ui/EmptyState';
 import { LongList } from '#/ui/LongList';
 import { Screen } from '#/ui/Screen';
 import { Txt } from '#/ui/Txt';
-import { useStatusFeed } from './useStatusFeed';
+import { useStatusPoller } from './useStatusPoller';
 
 const readable = (text: string) =>
 	text
@@ -44,7 +44,7 @@ const renderFrame = (frame: TrafficFrame) => (
 
 function Traffic({ profile }: { profile: Profile }) {
 	'use no memo';
-	useStatusFeed(profile);
+	useStatusPoller(profile);
 	// The frames are not in the store. The status is, and changes whenever they do.
 	const { queued } = useConsoleState((state) => stationOf(state, profile));
 	const { frames, counts } = link.traffic(profile);

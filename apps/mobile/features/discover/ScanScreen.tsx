@@ -4,7 +4,7 @@ import {
 	HOSTS_IN_SUBNET,
 	LAST_STATION,
 	parseSubnet,
-	type Sighting,
+	type ScanResult,
 } from '@plc/link';
 import { LIMITS } from '@plc/records';
 import { router } from 'expo-router';
@@ -33,7 +33,7 @@ function FoundPlc({
 	port,
 	station,
 	running,
-}: Extract<Sighting, { kind: 'plc' }>) {
+}: Extract<ScanResult, { kind: 'plc' }>) {
 	const detail = [
 		station === null
 			? t('discover.stationUnknown')
@@ -64,11 +64,11 @@ function Scanner({
 	);
 	const [portText, setPortText] = useState(String(usualPort));
 	const [isTried, setIsTried] = useState(false);
-	const { sightings, checked, sweep, isBusy, scan, find, cancel } = useScan();
+	const { scanResults, checked, sweep, isBusy, scan, find, cancel } = useScan();
 	const subnet = parseSubnet(subnetText);
 	const port = parseInteger(portText, LIMITS.port.min, LIMITS.port.max);
-	const plcs = sightings.filter((sighting) => sighting.kind === 'plc');
-	const silent = sightings.filter(({ kind }) => kind === 'silent');
+	const plcs = scanResults.filter((scanResult) => scanResult.kind === 'plc');
+	const silent = scanResults.filter(({ kind }) => kind === 'silent');
 
 	function start() {
 		setIsTried(true);
@@ -125,7 +125,7 @@ function Scanner({
 							{ done: checked, total: HOSTS_IN_SUBNET },
 						)}
 			</Txt>
-			{checked === HOSTS_IN_SUBNET && sightings.length === 0 && (
+			{checked === HOSTS_IN_SUBNET && scanResults.length === 0 && (
 				<Callout
 					isNews
 					tone="warning"
@@ -143,12 +143,12 @@ function Scanner({
 					<Txt tone="muted">{t('discover.silentText')}</Txt>
 				</>
 			)}
-			{silent.map((sighting) => (
-				<Card key={sighting.host}>
+			{silent.map((scanResult) => (
+				<Card key={scanResult.host}>
 					<Txt kind="rowTitle" tone="address">
-						{sighting.host}
+						{scanResult.host}
 					</Txt>
-					{sweep?.host === sighting.host && (
+					{sweep?.host === scanResult.host && (
 						<Txt tone="muted">
 							{sweep.station === null
 								? t('discover.notFound')
@@ -160,9 +160,9 @@ function Scanner({
 					)}
 					<Button
 						label={t('discover.find')}
-						name={t('discover.findNamed', { host: sighting.host })}
+						name={t('discover.findNamed', { host: scanResult.host })}
 						disabled={isBusy}
-						onPress={() => find(sighting)}
+						onPress={() => find(scanResult)}
 					/>
 				</Card>
 			))}

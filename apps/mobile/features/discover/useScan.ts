@@ -2,7 +2,7 @@ import {
 	Cancellation,
 	findStation,
 	scanSubnet,
-	type Sighting,
+	type ScanResult,
 } from '@plc/link';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
@@ -10,7 +10,7 @@ import { link } from '#/states/link';
 
 /** One scan or one station sweep at a time, ended by leaving the screen. */
 export function useScan() {
-	const [sightings, setSightings] = useState<Sighting[]>([]);
+	const [scanResults, setScanResults] = useState<ScanResult[]>([]);
 	const [checked, setChecked] = useState<number | null>(null);
 	const [sweep, setSweep] = useState<{
 		host: string;
@@ -35,16 +35,16 @@ export function useScan() {
 
 	const scan = (subnet: string, port: number) =>
 		alone((cancellation) => {
-			setSightings([]);
+			setScanResults([]);
 			setSweep(null);
 			setChecked(0);
-			return scanSubnet(link, { subnet, port }, cancellation, (sighting) => {
+			return scanSubnet(link, { subnet, port }, cancellation, (scanResult) => {
 				setChecked((done) => (done ?? 0) + 1);
-				if (sighting) setSightings((found) => [...found, sighting]);
+				if (scanResult) setScanResults((found) => [...found, scanResult]);
 			});
 		});
 
-	const find = (where: Sighting) =>
+	const find = (where: ScanResult) =>
 		alone(async (cancellation) => {
 			const { host } = where;
 			const found = await findStation(link, where, cancellation, (station) =>
@@ -52,9 +52,11 @@ export function useScan() {
 			);
 			const isPlc = found?.kind === 'plc';
 			if (isPlc)
-				setSightings((all) => all.map((old) => (old === where ? found : old)));
+				setScanResults((all) =>
+					all.map((old) => (old === where ? found : old)),
+				);
 			setSweep(isPlc || cancellation.reason ? null : { host, station: null });
 		});
 
-	return { sightings, checked, sweep, isBusy, scan, find, cancel };
+	return { scanResults, checked, sweep, isBusy, scan, find, cancel };
 }

@@ -4,12 +4,12 @@ import { useConsoleState } from '#/states/selectors';
 import { Badge } from '#/ui/Badge';
 import { Txt } from '#/ui/Txt';
 
-type Props = { feed: string; valueKey: string; isStale: boolean };
+type Props = { poller: string; valueKey: string; isStale: boolean };
 
 /** Apart from its value, so that time passing redraws only this. */
-export function ValueAge({ feed, valueKey, isStale }: Props) {
-	const seconds = useConsoleState(({ feeds, surroundings: { now } }) =>
-		roundAge(now - (feeds[feed]?.readAt.get(valueKey) ?? now)),
+export function ValueAge({ poller, valueKey, isStale }: Props) {
+	const seconds = useConsoleState(({ pollers, surroundings: { now } }) =>
+		roundAge(now - (pollers[poller]?.readAt.get(valueKey) ?? now)),
 	);
 	const age = ageText(seconds);
 	if (!isStale)

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { t } from '#/i18n';
 import { failureTitle } from '#/i18n/failure-text';
 import { refText } from '#/i18n/value-text';
-import type { FeedId } from '#/states/feed-group';
-import { useReading } from '#/states/feed-hooks';
+import type { PollerId } from '#/states/poller-group';
+import { useReading } from '#/states/poller-hooks';
 import { Badge } from '#/ui/Badge';
 import { Card } from '#/ui/Card';
 import { ControlCard } from '#/ui/ControlCard';
@@ -45,7 +45,7 @@ const LevelWithControls = ({ label, address, value }: Parts) => (
 
 type Props = {
 	/** In place of a feed, why there is none. */
-	from: { feed: FeedId<number> } | { missing: string };
+	from: { poller: PollerId<number> } | { missing: string };
 	register: RegisterRef;
 	show(raw: number): string;
 	label?: string;
@@ -68,9 +68,9 @@ export function ValueCard({
 	onPress,
 	controls,
 }: Props) {
-	const feed = 'feed' in from ? from.feed : '';
+	const poller = 'poller' in from ? from.poller : '';
 	const valueKey = refKey(register);
-	const reading = useReading<number>(feed, valueKey);
+	const reading = useReading<number>(poller, valueKey);
 	const error =
 		'missing' in from
 			? from.missing
@@ -126,7 +126,7 @@ export function ValueCard({
 			) : (
 				known !== null &&
 				(showsAge || isStale) && (
-					<ValueAge feed={feed} valueKey={valueKey} isStale={isStale} />
+					<ValueAge poller={poller} valueKey={valueKey} isStale={isStale} />
 				)
 			)}
 		</>

@@ -1,5 +1,5 @@
 import { cautionFor, type RegisterRef } from '@plc/fatek';
-import type { Change, ChangeRecord, FixedTarget, Target } from '@plc/link';
+import type { Change, ChangeRecord, PinnedTarget, Target } from '@plc/link';
 import { useEffect, useRef, useState } from 'react';
 import { outlastDoubleTap } from '#/hooks/double-tap';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
@@ -16,7 +16,7 @@ import { notify } from '#/states/notify';
 import { store } from '#/states/store';
 import {
 	isBatchRunning,
-	useLapse,
+	useInvalidReason,
 	usePreference,
 	useStation,
 } from '#/states/selectors';
@@ -37,12 +37,12 @@ export function useLinkBlock(
 
 /** As `useLinkBlock`, for a sheet whose target was fixed when it opened. */
 export function useSheetBlock(
-	target: FixedTarget,
+	target: PinnedTarget,
 	isChange = true,
 ): Wording | null {
-	const lapse = useLapse(target);
+	const invalidReason = useInvalidReason(target);
 	const block = useLinkBlock(target, isChange);
-	return lapse ? failureWording(lapse) : block;
+	return invalidReason ? failureWording(invalidReason) : block;
 }
 
 /** System addresses ask even with confirmations off. */
@@ -64,7 +64,7 @@ export function notifyOutcome(record: ChangeRecord) {
 }
 
 /** Sends a sheet's change. A confirmed one closes the sheet; any other outcome stays in it. */
-export function useChange(target: FixedTarget, onConfirmed: () => void) {
+export function useChange(target: PinnedTarget, onConfirmed: () => void) {
 	const [outcome, setOutcome] = useState<OutcomeWording | null>(null);
 	const isOpen = useRef(true);
 	useEffect(() => {

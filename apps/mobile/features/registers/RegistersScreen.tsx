@@ -5,7 +5,7 @@ import {
 	type RegisterRef,
 	type ValueFormat,
 } from '@plc/fatek';
-import { isLinkFault, type FixedTarget } from '@plc/link';
+import { isCommsFailure, type PinnedTarget } from '@plc/link';
 import type { Profile } from '@plc/records';
 import { useState } from 'react';
 import { FORMAT_OPTIONS, TYPE_OPTIONS } from '#/features/plc/choices';
@@ -46,13 +46,13 @@ function Registers({ profile }: { profile: Profile }) {
 		errors,
 		startField,
 		countField,
-		feed,
+		poller,
 		refs,
 		failure,
 	} = useRegisterRead(profile);
 	const [opened, setOpened] = useState<{
 		register: RegisterRef;
-		target: FixedTarget;
+		target: PinnedTarget;
 	} | null>(null);
 
 	const edit =
@@ -62,11 +62,11 @@ function Registers({ profile }: { profile: Profile }) {
 	const submit = () => read(query);
 	const render = (register: RegisterRef) => (
 		<ValueCard
-			from={{ feed }}
+			from={{ poller }}
 			register={register}
 			show={(raw) => valueText(raw, register, format)}
 			onPress={() => {
-				const target = link.fixTarget(null);
+				const target = link.pinTarget(null);
 				if (target) setOpened({ register, target });
 			}}
 		/>
@@ -119,7 +119,7 @@ function Registers({ profile }: { profile: Profile }) {
 					/>
 				</Grid>
 			)}
-			{failure && !isLinkFault(failure) && (
+			{failure && !isCommsFailure(failure) && (
 				<Callout tone="danger" {...failureWording(failure)} />
 			)}
 			{refs.length === 0 && <Txt tone="muted">{t('registers.hint')}</Txt>}

@@ -5,14 +5,14 @@ import {
 	type RegisterRef,
 	type ValueFormat,
 } from '@plc/fatek';
-import { ValueSource, type FixedTarget } from '@plc/link';
+import { ValueSource, type PinnedTarget } from '@plc/link';
 import { useState } from 'react';
 import { ValueAge } from '#/features/plc/ValueAge';
 import { t } from '#/i18n';
 import { failureTitle } from '#/i18n/failure-text';
 import { valueText } from '#/i18n/value-text';
-import { useLiveFeeds, useReading } from '#/states/feed-hooks';
-import { useLapse } from '#/states/selectors';
+import { usePollers, useReading } from '#/states/poller-hooks';
+import { useInvalidReason } from '#/states/selectors';
 import { Card } from '#/ui/Card';
 import { Txt } from '#/ui/Txt';
 
@@ -37,15 +37,15 @@ function inFull(raw: number, { register, format }: Props): string {
 export function CurrentValue({
 	target,
 	...shown
-}: Props & { target: FixedTarget }) {
+}: Props & { target: PinnedTarget }) {
 	const valueKey = refKey(shown.register);
 	const [specs] = useState(() => [
 		{ target, source: new ValueSource([shown.register]) },
 	]);
 	// Once the target has lapsed, its address may be another PLC's.
-	const isLapsed = useLapse(target) !== null;
-	const feed = useLiveFeeds(isLapsed ? NO_FEEDS : specs, 1).idFor(target);
-	const reading = useReading(feed, valueKey);
+	const isInvalid = useInvalidReason(target) !== null;
+	const poller = usePollers(isInvalid ? NO_FEEDS : specs, 1).idFor(target);
+	const reading = useReading(poller, valueKey);
 	return (
 		<Card>
 			<Txt kind="label" tone="muted">
@@ -54,10 +54,10 @@ export function CurrentValue({
 			<Txt kind="code" tone="strong">
 				{reading && reading.state !== 'failed'
 					? inFull(reading.value, shown)
-					: t(reading || isLapsed ? 'value.none' : 'value.waiting')}
+					: t(reading || isInvalid ? 'value.none' : 'value.waiting')}
 			</Txt>
 			{reading?.state === 'stale' && (
-				<ValueAge isStale feed={feed} valueKey={valueKey} />
+				<ValueAge isStale poller={poller} valueKey={valueKey} />
 			)}
 			{reading?.state === 'failed' && reading.failure.code === 'plcError' && (
 				<Txt tone="danger">{failureTitle(reading.failure)}</Txt>

@@ -15,7 +15,7 @@ import { t } from '#/i18n';
 import { problemText } from '#/i18n/problem-text';
 import { withWidth } from '#/i18n/value-text';
 import { haptics } from '#/services/haptics';
-import { useFeedGroup } from '#/states/feed-hooks';
+import { usePollerGroup } from '#/states/poller-hooks';
 
 const MOST_VALUES = 64;
 const NO_REFS: RegisterRef[] = [];
@@ -54,7 +54,7 @@ function checkQuery(query: ReadQuery): {
 
 /** The table of the last Read, which belongs to the PLC that gave it. */
 export function useRegisterRead(target: Target) {
-	const feeds = useFeedGroup<number>();
+	const pollers = usePollerGroup<number>();
 	const [errors, setErrors] = useState<ReadErrors>({});
 	const startField = useRef<TextInput>(null);
 	const countField = useRef<TextInput>(null);
@@ -74,11 +74,11 @@ export function useRegisterRead(target: Target) {
 		Keyboard.dismiss();
 		const plc = plcKey(target);
 		// An earlier read's values must not pass for this one's.
-		feeds.clear();
-		feeds.follow([{ target, source: new ValueSource(refs) }], null);
+		pollers.clear();
+		pollers.follow([{ target, source: new ValueSource(refs) }], null);
 		setTable({ plc, refs, failure: null });
 		const range = [first, ...rest.slice(-1)].map(refLabel).join('–');
-		const [failure] = await feeds.refresh(
+		const [failure] = await pollers.refresh(
 			withWidth(t('registers.summary', { range }), first),
 		);
 		if (!failure) return;
@@ -93,7 +93,7 @@ export function useRegisterRead(target: Target) {
 		errors,
 		startField,
 		countField,
-		feed: feeds.idFor(target),
+		poller: pollers.idFor(target),
 		refs: shown?.refs ?? NO_REFS,
 		failure: shown?.failure,
 	};

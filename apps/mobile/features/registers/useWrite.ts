@@ -4,7 +4,7 @@ import {
 	type RegisterRef,
 	type ValueFormat,
 } from '@plc/fatek';
-import type { FixedTarget } from '@plc/link';
+import type { PinnedTarget } from '@plc/link';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import {
@@ -16,7 +16,7 @@ import { failureWording } from '#/i18n/failure-text';
 import { useTypedValue } from './useTypedValue';
 
 export type WriteRequest = {
-	target: FixedTarget;
+	target: PinnedTarget;
 	register: RegisterRef;
 	format: ValueFormat;
 	/** Opens at the confirmation of this value. */

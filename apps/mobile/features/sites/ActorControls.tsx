@@ -1,5 +1,5 @@
 import { refKey, type RegisterRef } from '@plc/fatek';
-import type { FixedTarget } from '@plc/link';
+import type { PinnedTarget } from '@plc/link';
 import type { Profile } from '@plc/records';
 import {
 	notifyOutcome,
@@ -9,8 +9,8 @@ import {
 import { outlastDoubleTap } from '#/hooks/double-tap';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
-import type { FeedId } from '#/states/feed-group';
-import { useReading } from '#/states/feed-hooks';
+import type { PollerId } from '#/states/poller-group';
+import { useReading } from '#/states/poller-hooks';
 import { link } from '#/states/link';
 import { GuardedButton } from '#/ui/Button';
 import { Row } from '#/ui/Layout';
@@ -18,7 +18,7 @@ import { GuardedToggle } from '#/ui/Toggle';
 import { Txt } from '#/ui/Txt';
 
 export type ActorRequest = {
-	target: FixedTarget;
+	target: PinnedTarget;
 	register: RegisterRef;
 	label: string;
 	proposed: number;
@@ -28,7 +28,7 @@ type Props = {
 	name: string;
 	register: RegisterRef;
 	profile: Profile;
-	feed: FeedId<number>;
+	poller: PollerId<number>;
 	onConfirm(request: ActorRequest): void;
 };
 
@@ -64,15 +64,15 @@ export function ActorControls({
 	name,
 	register,
 	profile,
-	feed,
+	poller,
 	onConfirm,
 }: Props) {
-	const reading = useReading(feed, refKey(register));
+	const reading = useReading(poller, refKey(register));
 	const block = useLinkBlock(profile);
 	const mustConfirm = useMustConfirm(register);
 
 	const [turn, isBusy] = useSingleFlight(async (raw: number) => {
-		const target = link.fixTarget(profile.id);
+		const target = link.pinTarget(profile.id);
 		if (!target) return;
 		if (mustConfirm)
 			return onConfirm({ target, register, label: name, proposed: raw });

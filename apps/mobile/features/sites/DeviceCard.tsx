@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { ValueCard } from '#/features/plc/ValueCard';
 import { t } from '#/i18n';
 import { valueText } from '#/i18n/value-text';
-import type { FeedGroup } from '#/states/feed-group';
+import type { PollerGroup } from '#/states/poller-group';
 import { useProfileFor } from '#/states/selectors';
 import type { RunPlan } from '#/states/slices/run';
 import { Card } from '#/ui/Card';
@@ -23,7 +23,7 @@ const ICONS = {
 
 type Props = {
 	device: Device;
-	feeds: FeedGroup<number>;
+	pollers: PollerGroup<number>;
 	isTile: boolean;
 	/** In a zone with several PLCs, each card says which is its own. */
 	namesPlc: boolean;
@@ -34,7 +34,7 @@ type Props = {
 
 export function DeviceCard({
 	device,
-	feeds,
+	pollers,
 	isTile,
 	namesPlc,
 	isEditing,
@@ -78,7 +78,7 @@ export function DeviceCard({
 		<ValueCard
 			from={
 				profile
-					? { feed: feeds.idFor(profile) }
+					? { poller: pollers.idFor(profile) }
 					: { missing: t('link.noConnection') }
 			}
 			register={device.ref}
@@ -97,7 +97,7 @@ export function DeviceCard({
 						name={name}
 						register={device.ref}
 						profile={profile}
-						feed={feeds.idFor(profile)}
+						poller={pollers.idFor(profile)}
 						onConfirm={onConfirm}
 					/>
 				) : (

@@ -34,13 +34,13 @@ function ZoneView({ zone }: { zone: Zone }) {
 		search: '',
 		onlyErrors: false,
 	});
-	const { isEmpty, shown, targets, feeds } = useZoneDevices(
+	const { isEmpty, shown, targets, pollers } = useZoneDevices(
 		zone.id,
 		filter,
 		period,
 	);
 	const [refresh, isRefreshing] = useSingleFlight(() =>
-		feeds.refresh(t('value.refreshed', { name: zone.name })),
+		pollers.refresh(t('value.refreshed', { name: zone.name })),
 	);
 	const [isEditing, setIsEditing] = useState(false);
 	const [request, setRequest] = useState<ActorRequest | null>(null);
@@ -53,7 +53,7 @@ function ZoneView({ zone }: { zone: Zone }) {
 	const render = (device: Device) => (
 		<DeviceCard
 			device={device}
-			feeds={feeds}
+			pollers={pollers}
 			isTile={isTile}
 			namesPlc={hasManyPlcs}
 			isEditing={isEditing}

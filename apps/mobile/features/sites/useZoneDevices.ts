@@ -3,7 +3,7 @@ import { plcKey, ValueSource } from '@plc/link';
 import { findById, type Device, type Profile } from '@plc/records';
 import { useDeferredValue, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
-import { readingIn, useLiveFeeds } from '#/states/feed-hooks';
+import { readingIn, usePollers } from '#/states/poller-hooks';
 import { stationOf, useCollection, useConsoleState } from '#/states/selectors';
 
 export type ZoneFilter = {
@@ -54,7 +54,7 @@ export function useZoneDevices(
 		}));
 		return sources.filter(({ source }) => source.keys.length > 0);
 	}, [matching, profiles]);
-	const feeds = useLiveFeeds(specs, periodSec);
+	const pollers = usePollers(specs, periodSec);
 
 	const shown = useConsoleState((state) => {
 		if (!onlyErrors) return matching;
@@ -67,7 +67,7 @@ export function useZoneDevices(
 					stationOf(state, profile).state === 'offline'
 				);
 			return (
-				readingIn(state, feeds.idFor(profile), refKey(device.ref))?.state ===
+				readingIn(state, pollers.idFor(profile), refKey(device.ref))?.state ===
 				'failed'
 			);
 		});
@@ -75,5 +75,5 @@ export function useZoneDevices(
 
 	const used = new Set(inZone.map(({ profileId }) => profileId));
 	const targets = profiles.filter(({ id }) => used.has(id));
-	return { isEmpty: inZone.length === 0, shown, targets, feeds };
+	return { isEmpty: inZone.length === 0, shown, targets, pollers };
 }

@@ -18,7 +18,7 @@ import GoneScreen from '#/features/shell/GoneScreen';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
 import { refText, valueText } from '#/i18n/value-text';
-import { useLiveFeeds } from '#/states/feed-hooks';
+import { usePollers } from '#/states/poller-hooks';
 import { useCollection, useProfileFor } from '#/states/selectors';
 import { saveOrNotify } from '#/states/vault';
 import { Button } from '#/ui/Button';
@@ -51,21 +51,21 @@ function Watched({ list }: { list: Watchlist }) {
 				: [],
 		[profile, items],
 	);
-	const feeds = useLiveFeeds(specs, list.refreshSec);
+	const pollers = usePollers(specs, list.refreshSec);
 	const [refresh, isRefreshing] = useSingleFlight(() =>
-		feeds.refresh(t('value.refreshed', { name: list.name })),
+		pollers.refresh(t('value.refreshed', { name: list.name })),
 	);
 	const [editing, setEditing] = useState<{ old?: WatchItem } | null>(null);
 	const [isReordering, setIsReordering] = useState(false);
 
 	const isEmpty = items.length === 0;
-	const feed = profile && feeds.idFor(profile);
+	const poller = profile && pollers.idFor(profile);
 	const followsActive = list.profileId === null;
 	const missing = t(followsActive ? 'link.noActive' : 'link.noConnection');
 	const render = (item: WatchItem) => (
 		<ValueCard
 			showsAge
-			from={feed ? { feed } : { missing }}
+			from={poller ? { poller } : { missing }}
 			register={item.ref}
 			label={item.label}
 			show={(raw) => valueText(raw, item.ref, item.format)}

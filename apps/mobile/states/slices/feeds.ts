@@ -1,7 +1,7 @@
-import type { FeedSnapshot } from '@plc/link';
+import type { PollSnapshot } from '@plc/link';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-type Feeds = Record<string, FeedSnapshot<unknown>>;
+type Feeds = Record<string, PollSnapshot<unknown>>;
 
 /** What each open feed has read. */
 export const feedsSlice = createSlice({
@@ -9,18 +9,18 @@ export const feedsSlice = createSlice({
 	initialState: {} as Feeds,
 	reducers: {
 		updated: (
-			feeds,
+			pollers,
 			{
 				payload,
-			}: PayloadAction<{ id: string; snapshot: FeedSnapshot<unknown> }>,
+			}: PayloadAction<{ id: string; snapshot: PollSnapshot<unknown> }>,
 		) => ({
-			...feeds,
+			...pollers,
 			// Frozen, so that Immer does not walk every reading.
 			[payload.id]: Object.freeze(payload.snapshot),
 		}),
-		closed: (feeds, { payload }: PayloadAction<string>) =>
+		closed: (pollers, { payload }: PayloadAction<string>) =>
 			Object.fromEntries(
-				Object.entries(feeds).filter(([id]) => id !== payload),
+				Object.entries(pollers).filter(([id]) => id !== payload),
 			),
 	},
 });

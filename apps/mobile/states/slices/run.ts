@@ -1,9 +1,9 @@
-import type { FixedTarget, RunProgress, RunStep } from '@plc/link';
+import type { PinnedTarget, RunProgress, RunStep } from '@plc/link';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export type RunPlan = {
 	name: string;
-	target: FixedTarget;
+	target: PinnedTarget;
 	steps: readonly RunStep[];
 };
 

@@ -41,7 +41,7 @@ describe('a batch run', () => {
 
 	it('runs on its own PLC, not the active one', async () => {
 		const rig = new Rig();
-		await startBatch(rig, [write(D(1), 5)], rig.fix(OVEN.id)).finish();
+		await startBatch(rig, [write(D(1), 5)], rig.pin(OVEN.id)).finish();
 		expect([rig.plc.get('D1'), rig.oven.get('D1')]).toEqual([0, 5]);
 	});
 
@@ -177,7 +177,7 @@ describe('a batch run is aborted', () => {
 		rig.plc.running = false;
 		const batch = startBatch(rig, [delay(HOUR), RUN]);
 		await rig.clock.advance(1000);
-		await rig.change(STOP, rig.fix(OVEN.id));
+		await rig.change(STOP, rig.pin(OVEN.id));
 		expect(batch.updates.at(-1)?.state).toBe('waiting');
 		await rig.change(STOP);
 		expect(await batch.finish(0)).toMatchObject({
@@ -222,7 +222,7 @@ describe('a batch run is aborted', () => {
 	});
 
 	it('with a change that has not left', async () => {
-		const rig = new Rig({ journal: async () => batch.run.stop() });
+		const rig = new Rig({ logChange: async () => batch.run.stop() });
 		const batch = startBatch(rig, [write(D(1), 1)]);
 		expect((await batch.finish()).state).toBe('aborted');
 		expect(rig.changesSent).toEqual([]);

@@ -1,12 +1,12 @@
 import { refKey, type RegisterRef } from '@plc/fatek';
 import { millisecondsInDay } from 'date-fns/constants';
 import { sleep, type Cancellation } from '../cancellation';
-import { forbids, type Change } from '../changes/change';
+import { validateChange, type Change } from '../changes/change';
 import type { Link } from '../link';
-import type { Source } from '../polling/source';
+import type { PollSource } from '../polling/poll-source';
 import { statusSource } from '../polling/status-source';
 import { ValueSource } from '../polling/value-source';
-import type { FixedTarget } from '../targets';
+import type { PinnedTarget } from '../targets';
 import { nextOccurrence } from './next-occurrence';
 import {
 	isChange,
@@ -32,21 +32,21 @@ export class BatchRun {
 
 	constructor(
 		private readonly link: Link,
-		private readonly target: FixedTarget,
+		private readonly target: PinnedTarget,
 		steps: readonly RunStep[],
 		private readonly onProgress: (progress: RunProgress) => void,
 	) {
 		const reports = steps.map((): StepReport => ({ state: 'pending' }));
 		this.progress = { state: 'running', stepIndex: 0, reports, failure: null };
-		const mandate = link.mandateRun(target);
-		this.cancellation = mandate.cancellation;
+		const scope = link.openRunScope(target);
+		this.cancellation = scope.cancellation;
 		this.update({});
 		const forget = this.cancellation.onCancel(() =>
 			this.update({ state: 'stopping' }),
 		);
 		this.finished = this.walk([...steps]).then((failure) => {
 			forget();
-			mandate.close();
+			scope.close();
 			const isAbort =
 				failure === this.cancellation.reason || failure?.code === 'plcStopped';
 			const endedEarly = isAbort ? 'aborted' : 'failed';
@@ -63,7 +63,7 @@ export class BatchRun {
 	private async walk(steps: RunStep[]): Promise<Halt> {
 		const changes = steps.filter(isChange);
 		const refusal = changes
-			.map((change) => forbids(this.target, change))
+			.map((change) => validateChange(this.target, change))
 			.find(Boolean);
 		if (refusal) return refusal;
 		// A stop during an opening wait shows only against the state at the start.
@@ -136,12 +136,12 @@ export class BatchRun {
 	}
 
 	private async readOnce<T>(
-		source: Source<T>,
+		source: PollSource<T>,
 		onValue: (value: T) => void,
 	): Promise<Halt> {
 		// A user's read would lift the Disconnect that has just aborted the run.
 		if (this.cancellation.reason) return this.cancellation.reason;
-		const feed = this.link.feed(this.target, {
+		const poller = this.link.poller(this.target, {
 			source,
 			periodMs: null,
 			onUpdate: ({ readings }) => {
@@ -149,8 +149,8 @@ export class BatchRun {
 					if (reading.state === 'live') onValue(reading.value);
 			},
 		});
-		const failure = await this.cancellation.race(feed.refresh());
-		feed.close();
+		const failure = await this.cancellation.race(poller.refresh());
+		poller.close();
 		return this.cancellation.reason ?? failure;
 	}
 
@@ -180,19 +180,19 @@ export class BatchRun {
 		const cleanUps: (() => void)[] = [];
 		this.report({ until: clock.wallTime() + condition.timeoutMs });
 		const halt = await new Promise<Halt>((resolve) => {
-			const feed = this.watch(
+			const poller = this.watch(
 				condition.ref,
 				(raw) => isMet(condition, raw) && resolve(null),
 				resolve,
 			);
 			cleanUps.push(
-				() => feed.close(),
+				() => poller.close(),
 				clock.after(condition.timeoutMs, () =>
 					resolve({ code: 'conditionTimeout' }),
 				),
 				this.cancellation.onCancel(resolve),
 			);
-			feed.resume();
+			poller.resume();
 		});
 		for (const cleanUp of cleanUps) cleanUp();
 		return halt;
@@ -203,7 +203,7 @@ export class BatchRun {
 		onFresh: (raw: number) => void,
 		onFailure: (failure: RunFailure) => void,
 	) {
-		return this.link.feed(this.target, {
+		return this.link.poller(this.target, {
 			source: new ValueSource([ref]),
 			periodMs: CONDITION_POLL_MS,
 			onUpdate: ({ readings }) => {

@@ -6,7 +6,7 @@ import {
 	type ValueFormat,
 } from '@plc/fatek';
 import type { Failure } from '../failure';
-import type { FixedTarget } from '../targets';
+import type { PinnedTarget } from '../targets';
 
 /** A bit is set with raw 1 and reset with raw 0. */
 export type Change =
@@ -26,7 +26,7 @@ export type Outcome =
 export type ChangeRecord = {
 	id: string;
 	change: Change;
-	target: FixedTarget;
+	target: PinnedTarget;
 	outcome: Outcome;
 	ok: boolean;
 	/** Raw values as the PLC gave them; 1 is RUN and 0 is STOP. Null if not read. */
@@ -38,7 +38,7 @@ export type ChangeRecord = {
 };
 
 /** Gets each record as *unknown* just before sending, and again, by id, when it ends. */
-export type Journal = (record: ChangeRecord) => Promise<unknown>;
+export type LogChange = (record: ChangeRecord) => Promise<unknown>;
 
 /** What the PLC should give once the change has taken. */
 export function wantedValue(change: Change): number {
@@ -47,7 +47,7 @@ export function wantedValue(change: Change): number {
 }
 
 /** Why this change may never go to this target, if so. */
-export function forbids(
+export function validateChange(
 	target: { readOnly: boolean },
 	change: Change,
 ): Failure | null {

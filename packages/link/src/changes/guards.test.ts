@@ -28,7 +28,7 @@ describe('every change', () => {
 			const rig = new Rig();
 			rig.plc.running = false;
 			rig.plc.ignoresRunStop = true;
-			const first = rig.link.change(rig.fix(), change);
+			const first = rig.link.change(rig.pin(), change);
 			await rig.clock.advance(6);
 			expect(await rig.change(change)).toMatchObject(notSent('alreadyPending'));
 			await rig.clock.until(first);
@@ -52,7 +52,7 @@ describe('every change', () => {
 
 	it('expires by the clock when its timer is late', async () => {
 		const rig = new Rig({
-			journal: async () => {
+			logChange: async () => {
 				const late = rig.clock.now() + 5000;
 				rig.clock.now = () => late;
 			},
@@ -82,7 +82,7 @@ describe('every change', () => {
 		'is cancelled as %s, before it starts or on its way',
 		async (code, upset) => {
 			const early = new Rig();
-			const target = early.fix();
+			const target = early.pin();
 			upset(early);
 			expect(await early.change(write(D(5), 1), target)).toMatchObject(
 				notSent(code),
@@ -90,7 +90,7 @@ describe('every change', () => {
 			expect(early.network.dials).toBe(0);
 
 			const late: Rig = new Rig({
-				journal: async ({ outcome }) => outcome === 'unknown' && upset(late),
+				logChange: async ({ outcome }) => outcome === 'unknown' && upset(late),
 			});
 			expect(await late.change(write(D(5), 1))).toMatchObject(notSent(code));
 			await late.clock.advance(10_000);
@@ -130,18 +130,18 @@ describe('the journal', () => {
 		let storedAtSending: string[] = [];
 		rig.whenSeen(
 			'47',
-			() => (storedAtSending = rig.journal.map(({ outcome }) => outcome)),
+			() => (storedAtSending = rig.logChange.map(({ outcome }) => outcome)),
 		);
 		const record = await rig.change(write(D(5), 1));
 		expect(storedAtSending).toEqual(['unknown']);
-		expect(rig.journal).toMatchObject([{ id: record.id, before: 0 }, record]);
+		expect(rig.logChange).toMatchObject([{ id: record.id, before: 0 }, record]);
 	});
 
 	it.each([
 		[write(D(5), 1), 200],
 		[STOP, 0],
 	])('holds up %j for %i ms when it hangs', async (change, waitMs) => {
-		const rig = new Rig({ journal: () => new Promise(() => undefined) });
+		const rig = new Rig({ logChange: () => new Promise(() => undefined) });
 		await rig.change(change);
 		const [, read, sent] = rig.module.log.map(({ at }) => at);
 		expect(sent).toBe(Number(read) + 2 + waitMs);
@@ -155,8 +155,8 @@ describe('the journal', () => {
 				throw new Error('Disk full');
 			},
 		],
-	])('blocks nothing when it %s', async (_, journal) => {
-		expect(await new Rig({ journal }).change(write(D(5), 1))).toMatchObject({
+	])('blocks nothing when it %s', async (_, logChange) => {
+		expect(await new Rig({ logChange }).change(write(D(5), 1))).toMatchObject({
 			outcome: 'confirmed',
 		});
 	});

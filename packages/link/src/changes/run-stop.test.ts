@@ -60,9 +60,9 @@ describe('Stop', () => {
 		const rig = new Rig({ module: { baud: 9600 } });
 		await rig.read(D(0));
 		rig.module.log.length = 0;
-		void rig.open(new ValueSource([D(1)]), null).feed.refresh();
-		void rig.open(new ValueSource([D(2)]), null).feed.refresh();
-		void rig.link.change(rig.fix(), write(D(3), 1));
+		void rig.open(new ValueSource([D(1)]), null).poller.refresh();
+		void rig.open(new ValueSource([D(2)]), null).poller.refresh();
+		void rig.link.change(rig.pin(), write(D(3), 1));
 		await rig.change(STOP);
 		expect(rig.wire).toEqual([
 			'read',
@@ -79,7 +79,7 @@ describe('Stop', () => {
 	it('cancels a Run that has not left, which would otherwise undo it', async () => {
 		const rig = new Rig();
 		rig.plc.running = false;
-		const run = rig.link.change(rig.fix(), RUN);
+		const run = rig.link.change(rig.pin(), RUN);
 		await rig.change(STOP);
 		expect(await run).toMatchObject({
 			outcome: 'notSent',
@@ -91,7 +91,7 @@ describe('Stop', () => {
 	it('is sent again after a Run, though the first Stop is still being checked', async () => {
 		const rig = new Rig();
 		for (const change of [STOP, RUN]) {
-			void rig.link.change(rig.fix(), change);
+			void rig.link.change(rig.pin(), change);
 			await rig.clock.advance(50);
 		}
 		await rig.change(STOP);
@@ -139,9 +139,9 @@ describe('Run', () => {
 
 	it('is still guarded against a double tap after an earlier Stop has ended', async () => {
 		const rig = new Rig();
-		const stop = rig.link.change(rig.fix(), STOP);
+		const stop = rig.link.change(rig.pin(), STOP);
 		await rig.clock.advance(400);
-		void rig.link.change(rig.fix(), RUN);
+		void rig.link.change(rig.pin(), RUN);
 		await rig.clock.until(stop);
 		expect((await rig.change(RUN)).failure).toEqual({ code: 'alreadyPending' });
 	});

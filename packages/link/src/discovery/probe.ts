@@ -17,7 +17,7 @@ type Finding =
 	| { kind: 'plc'; station: number | null; running: boolean | null }
 	| { kind: 'silent' };
 
-export type Sighting = Endpoint & Finding;
+export type ScanResult = Endpoint & Finding;
 
 export type Question = { station: number; waitMs: number };
 
@@ -62,7 +62,7 @@ async function askInTurn(
 		if (connection.endedBy) break;
 		onAsk?.(station);
 		const reply = await connection
-			.sift(
+			.sendAndMatch(
 				requestFrame(station, readStatus),
 				waitMs,
 				(frame) => readAnyStatus(frame) !== null,
@@ -83,27 +83,29 @@ export async function probe(
 	questions: readonly Question[],
 	cancellation: Cancellation,
 	onAsk?: (station: number) => void,
-): Promise<Sighting | null> {
+): Promise<ScanResult | null> {
 	const { clock } = link.options;
 	const channel = link.channel(endpoint);
-	const sighted = (finding: Finding | null) =>
+	const found = (finding: Finding | null) =>
 		finding && { ...endpoint, ...finding };
 	const givesUpAt = clock.now() + BUSY_WAIT_MS;
 
 	while (!cancellation.reason && clock.now() < givesUpAt) {
-		const loan = channel.lend();
-		if (loan) {
+		const scanReservation = channel.reserveForScan();
+		if (scanReservation) {
 			const connection = new Connection(link.options, endpoint, ACCEPT_MS);
-			loan.onCancel((reason) => connection.close(reason));
-			const forget = cancellation.onCancel((reason) => loan.cancel(reason));
+			scanReservation.onCancel((reason) => connection.close(reason));
+			const forget = cancellation.onCancel((reason) =>
+				scanReservation.cancel(reason),
+			);
 			const finding = await askInTurn(connection, questions, onAsk);
-			const { reason } = loan;
+			const { reason } = scanReservation;
 			forget();
-			loan.cancel({ code: 'cancelled' });
-			if (!reason) return sighted(finding);
+			scanReservation.cancel({ code: 'cancelled' });
+			if (!reason) return found(finding);
 			if (reason.code !== 'moduleBusy') cancellation.cancel(reason);
 		} else if (channel.lastStation !== null) {
-			return sighted(
+			return found(
 				await askThroughLink(channel, channel.lastStation, cancellation),
 			);
 		}

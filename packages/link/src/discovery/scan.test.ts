@@ -9,7 +9,7 @@ import {
 	scanSubnet,
 	STATUS_KEY,
 	statusSource,
-	type Sighting,
+	type ScanResult,
 } from '..';
 import { PRESS, Rig } from '../../testing/rig';
 
@@ -24,12 +24,12 @@ const PRESS_FOUND = {
 
 function startScan(rig: Rig) {
 	const cancellation = new Cancellation();
-	const probed: (Sighting | null)[] = [];
+	const probed: (ScanResult | null)[] = [];
 	const done = scanSubnet(
 		rig.link,
 		{ subnet: '192.168.2', port: 500 },
 		cancellation,
-		(sighting) => probed.push(sighting),
+		(scanResult) => probed.push(scanResult),
 	);
 	const found = () => probed.filter(Boolean);
 	return {
@@ -156,7 +156,7 @@ describe('a module that the app is using', () => {
 
 	it('is found though a withdrawn poll left a socket open', async () => {
 		const rig = new Rig();
-		rig.poll(statusSource, 1000).feed.pause();
+		rig.poll(statusSource, 1000).poller.pause();
 		await rig.clock.advance(10);
 		expect(await startScan(rig).finish()).toEqual([PRESS_FOUND]);
 		expect(rig.module.mostSocketsAtOnce).toBe(1);

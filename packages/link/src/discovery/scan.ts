@@ -1,7 +1,7 @@
 import type { Cancellation } from '../cancellation';
 import type { Link } from '../link';
 import type { Endpoint } from '../ports';
-import { probe, REPLY_MS, type Sighting } from './probe';
+import { probe, REPLY_MS, type ScanResult } from './probe';
 import { hostsOf, type Subnet } from './subnet';
 
 const PARALLEL_PROBES = 16;
@@ -14,7 +14,7 @@ export async function scanSubnet(
 	link: Link,
 	{ subnet, port }: { subnet: Subnet; port: number },
 	cancellation: Cancellation,
-	onProbed: (sighting: Sighting | null) => void,
+	onProbed: (scanResult: ScanResult | null) => void,
 ): Promise<void> {
 	const hosts = hostsOf(subnet);
 	const questions = [1, ALL_STATIONS].map((station) => ({
@@ -27,13 +27,13 @@ export async function scanSubnet(
 			host && !cancellation.reason;
 			host = hosts.shift()
 		) {
-			const sighting = await probe(
+			const scanResult = await probe(
 				link,
 				{ host, port },
 				questions,
 				cancellation,
 			);
-			if (!cancellation.reason) onProbed(sighting);
+			if (!cancellation.reason) onProbed(scanResult);
 		}
 	};
 	await Promise.all(Array.from({ length: PARALLEL_PROBES }, work));
@@ -45,7 +45,7 @@ export function findStation(
 	{ host, port }: Endpoint,
 	cancellation: Cancellation,
 	onAsk: (station: number) => void,
-): Promise<Sighting | null> {
+): Promise<ScanResult | null> {
 	const questions = Array.from({ length: LAST_STATION - 1 }, (_, index) => {
 		const station = index + 2;
 		return {

@@ -6,7 +6,7 @@ export type Reading<T> =
 	{ state: 'live' | 'stale'; value: T } | { state: 'failed'; failure: Failure };
 
 /** In maps, which copy many times faster than objects: a long list is published after each exchange. */
-export type FeedSnapshot<T> = {
+export type PollSnapshot<T> = {
 	/** An unchanged reading keeps its identity, so its row need not redraw. */
 	readings: ReadonlyMap<string, Reading<T>>;
 	/** Wall time of each value's last read. */
@@ -22,7 +22,7 @@ export class Readings<T> {
 
 	constructor(
 		private readonly clock: Clock,
-		private readonly onUpdate: (snapshot: FeedSnapshot<T>) => void,
+		private readonly onUpdate: (snapshot: PollSnapshot<T>) => void,
 	) {}
 
 	set(values: Iterable<readonly [string, T]>, liveForMs: number): void {

@@ -5,7 +5,7 @@ import {
 	type PlcStatus,
 } from '@plc/fatek';
 import type { TimedStatus } from '../station';
-import type { Source } from './source';
+import type { PollSource } from './poll-source';
 
 /** The key of the one reading in a status or detail feed. */
 export const STATUS_KEY = 'status';
@@ -23,14 +23,14 @@ export const withRoundTrip = ({
 	roundTripMs: Math.round(latencyMs),
 });
 
-export const statusSource: Source<TimedStatus> = {
+export const statusSource: PollSource<TimedStatus> = {
 	keys,
 	async refresh(pass) {
 		const reply = await pass.ask(readStatus);
 		if (reply.ok) pass.set([[STATUS_KEY, withRoundTrip(reply)]]);
 		else pass.fail(keys, reply.error);
 	},
-	learn(event) {
+	applyWrite(event) {
 		if (event.type !== 'switched') return null;
 		return event.readBack
 			? { values: [[STATUS_KEY, event.readBack]], unsure: [] }
@@ -38,7 +38,7 @@ export const statusSource: Source<TimedStatus> = {
 	},
 };
 
-export const detailSource: Source<PlcDetail> = {
+export const detailSource: PollSource<PlcDetail> = {
 	keys,
 	isOptional: true,
 	async refresh(pass) {

@@ -20,7 +20,7 @@ function watch64(stride: number, periodMs = 1000) {
 		await rig.clock.advance(periodMs);
 		return rig.wire.filter((code) => code === 'read').length;
 	};
-	view.feed.resume();
+	view.poller.resume();
 	return {
 		rig,
 		view,
@@ -66,7 +66,7 @@ describe('one refused address of 64', () => {
 		await ready;
 		for (const wait of [
 			() => rig.clock.advance(16_000),
-			() => rig.clock.until(view.feed.refresh()),
+			() => rig.clock.until(view.poller.refresh()),
 		]) {
 			rig.plc.refusedAddresses.add(bad);
 			await rig.clock.advance(1000);

@@ -9,7 +9,7 @@ import {
 } from '@plc/fatek';
 import type { Failure } from '../failure';
 import type { StationEvent } from '../station';
-import type { Refresh, Source } from './source';
+import type { PollPass, PollSource } from './poll-source';
 
 /** Longer than the slowest refresh period, so that not every refresh pays for it. */
 const RECHECK_REFUSED_MS = 15_000;
@@ -20,7 +20,7 @@ const planExactly = (refs: RegisterRef[]) => planRead(refs, { exact: true });
  * Raw values by `refKey`. One bad address fails a whole frame, so a refused
  * frame is halved until the culprits stand alone, and later plans leave them out.
  */
-export class ValueSource implements Source<number> {
+export class ValueSource implements PollSource<number> {
 	readonly keys: readonly string[];
 	private readonly refs: RegisterRef[] = [];
 	private readonly outsideMap = new Map<RegisterRef, Failure>();
@@ -39,7 +39,7 @@ export class ValueSource implements Source<number> {
 		this.plan = planRead(this.refs);
 	}
 
-	async refresh(pass: Refresh<number>): Promise<void> {
+	async refresh(pass: PollPass<number>): Promise<void> {
 		const failEach = (failures: Map<RegisterRef, Failure>) =>
 			failures.forEach((failure, ref) => pass.fail([refKey(ref)], failure));
 		failEach(this.outsideMap);
@@ -75,7 +75,7 @@ export class ValueSource implements Source<number> {
 		}
 	}
 
-	learn(event: StationEvent) {
+	applyWrite(event: StationEvent) {
 		if (event.type !== 'written') return null;
 		const { ref: written, readBack } = event;
 		const key = refKey(written);

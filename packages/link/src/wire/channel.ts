@@ -4,7 +4,7 @@ import type { Failure } from '../failure';
 import type { Endpoint } from '../ports';
 import { Connection, type Platform } from './connection';
 import { commandDeadlineMs, exchange } from './exchange';
-import { Prover } from './prover';
+import { LineSync } from './line-sync';
 import { JobQueue, type Priority } from './queue';
 import { Traffic } from './traffic';
 
@@ -16,7 +16,7 @@ export type RequestOptions = {
 	/** Heeded until the frame leaves; after that the reply is awaited. */
 	cancellation?: Cancellation;
 	/** Asked at the last moment before the frame would leave. */
-	veto?: () => Failure | null;
+	beforeSend?: () => Failure | null;
 	/** A limit on queueing, connecting and asking together. */
 	withinMs?: number;
 };
@@ -46,11 +46,11 @@ export class Channel {
 	/** The station that last answered. */
 	lastStation: number | null = null;
 	private readonly queue = new JobQueue<Job>();
-	private readonly prover: Prover;
+	private readonly lineSync: LineSync;
 	private connection: Connection | null = null;
 	private turn: Job | null = null;
-	private loan: Cancellation | null = null;
-	private restsWhenIdle = false;
+	private scanReservation: Cancellation | null = null;
+	private closesWhenIdle = false;
 	private stopUnusedTimer: (() => void) | null = null;
 
 	constructor(
@@ -58,7 +58,7 @@ export class Channel {
 		private readonly endpoint: Endpoint,
 	) {
 		this.traffic = new Traffic(platform.clock);
-		this.prover = new Prover(() => platform.random());
+		this.lineSync = new LineSync(() => platform.random());
 	}
 
 	private get socket(): Connection | null {
@@ -109,12 +109,12 @@ export class Channel {
 	}
 
 	closeSocket(reason: Failure): void {
-		this.loan?.cancel(reason);
+		this.scanReservation?.cancel(reason);
 		this.socket?.close(reason);
 	}
 
-	restWhenIdle(): void {
-		this.restsWhenIdle = true;
+	closeWhenIdle(): void {
+		this.closesWhenIdle = true;
 		this.advance();
 	}
 
@@ -122,12 +122,12 @@ export class Channel {
 	 * Lets discovery dial an unused module. The loan is cancelled as soon as a
 	 * job needs the module; the borrower cancels it when done.
 	 */
-	lend(): Cancellation | null {
+	reserveForScan(): Cancellation | null {
 		const isWorking = this.socket !== null && this.lastStation !== null;
 		if (isWorking || this.turn || !this.queue.isIdle) return null;
 		this.closeSocket({ code: 'moduleBusy' });
-		this.prover.noteRequest();
-		return (this.loan = new Cancellation());
+		this.lineSync.noteRequest();
+		return (this.scanReservation = new Cancellation());
 	}
 
 	private drop(job: Job, error: Failure, reusedSocket = false): void {
@@ -148,19 +148,19 @@ export class Channel {
 			});
 		} else if (this.queue.isIdle) {
 			const rest = () => this.socket?.close({ code: 'cancelled' });
-			if (this.restsWhenIdle) rest();
+			if (this.closesWhenIdle) rest();
 			else if (this.socket)
 				this.stopUnusedTimer = this.platform.clock.after(
 					UNUSED_SOCKET_MS,
 					rest,
 				);
-			this.restsWhenIdle = false;
+			this.closesWhenIdle = false;
 		}
 	}
 
 	private async takeTurn(job: Job): Promise<void> {
 		const { socket } = this;
-		const objection = job.veto?.();
+		const objection = job.beforeSend?.();
 		if (objection) return this.drop(job, objection);
 		if (socket?.isProven) return this.ask(socket, job);
 
@@ -188,7 +188,7 @@ export class Channel {
 
 	private prove(connection: Connection, job: Job): Promise<void> {
 		const limitMs = this.limit(job, Infinity);
-		return this.prover.loopBack(
+		return this.lineSync.loopBack(
 			connection,
 			job.station,
 			job.timeoutMs,
@@ -204,7 +204,7 @@ export class Channel {
 			job,
 			commandDeadlineMs(job.timeoutMs, job.command),
 		);
-		this.prover.noteRequest();
+		this.lineSync.noteRequest();
 		const reply = await exchange(
 			connection,
 			job.station,
@@ -213,7 +213,7 @@ export class Channel {
 		);
 		if (reply.ok || reply.error.code === 'plcError') {
 			this.lastStation = job.station;
-			this.prover.noteTrueReply();
+			this.lineSync.noteTrueReply();
 		} else connection.close(reply.error);
 		job.settle(
 			reply.ok

@@ -75,7 +75,7 @@ export class Connection implements PlcTransport {
 	}
 
 	/** Throws away frames until one is accepted. Silence leaves the socket open. */
-	sift(
+	sendAndMatch(
 		frame: string,
 		timeoutMs: number,
 		accepts: (frame: string) => boolean,

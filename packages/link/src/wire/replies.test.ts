@@ -84,11 +84,11 @@ describe('a reply', () => {
 			module: { baud: 9600 },
 		});
 		const scattered = Array.from({ length: 64 }, (_, index) => D(index * 50));
-		const { feed } = rig.open(new ValueSource(scattered), null);
+		const { poller } = rig.open(new ValueSource(scattered), null);
 		rig.module.chooseFault = () => ({ kind: 'delay', ms: 490 });
-		expect(await rig.clock.until(feed.refresh())).toBeNull();
+		expect(await rig.clock.until(poller.refresh())).toBeNull();
 		rig.module.chooseFault = () => ({ kind: 'delay', ms: 510 });
-		expect(await rig.clock.until(feed.refresh())).toEqual({ code: 'silent' });
+		expect(await rig.clock.until(poller.refresh())).toEqual({ code: 'silent' });
 	});
 });
 

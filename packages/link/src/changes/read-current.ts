@@ -13,7 +13,7 @@ import type { RequestOptions } from '../wire/channel';
 import type { Change } from './change';
 
 /** Reads what a change is about, and words the result as news for the PLC's feeds. */
-export async function observe(
+export async function readCurrent(
 	station: Station,
 	target: Target,
 	change: Change,

@@ -1,9 +1,9 @@
 import {
 	plcKey,
 	type Failure,
-	type Feed,
+	type Poller,
 	type PlcAddress,
-	type Source,
+	type PollSource,
 	type Target,
 } from '@plc/link';
 import { clock } from '#/services/clock';
@@ -12,12 +12,12 @@ import { link } from './link';
 import { feedsSlice } from './slices/feeds';
 import { store } from './store';
 
-export type FeedSpec<T> = { target: Target; source: Source<T> };
+export type PollerSpec<T> = { target: Target; source: PollSource<T> };
 
 /** Names a feed in the store, and carries the type of its values. */
-export type FeedId<T> = string & { readonly valueType?: T };
+export type PollerId<T> = string & { readonly valueType?: T };
 
-type Entry<T> = { feed: Feed<T>; target: Target };
+type Entry<T> = { poller: Poller<T>; target: Target };
 
 let groups = 0;
 
@@ -27,30 +27,30 @@ const asksAlike = (one: Target, other: Target) =>
 	one.retries === other.retries;
 
 /** One screen's feeds, one for each PLC, with their readings kept in the store. */
-export class FeedGroup<T> {
+export class PollerGroup<T> {
 	private readonly scope = groups++;
 	private readonly entries = new Map<string, Entry<T>>();
 	private isActive = false;
 
 	/** The PLC is part of the id, so a view cannot show one PLC's values under another's name. */
-	idFor(address: PlcAddress): FeedId<T> {
+	idFor(address: PlcAddress): PollerId<T> {
 		return `${this.scope} ${plcKey(address)}`;
 	}
 
-	follow(specs: readonly FeedSpec<T>[], periodMs: number | null): void {
+	follow(specs: readonly PollerSpec<T>[], periodMs: number | null): void {
 		const wanted = new Map(
 			specs.map((spec) => [this.idFor(spec.target), spec]),
 		);
-		for (const [id, { feed, target }] of this.entries) {
+		for (const [id, { poller, target }] of this.entries) {
 			const spec = wanted.get(id);
 			if (spec && asksAlike(spec.target, target)) continue;
-			feed.close();
+			poller.close();
 			this.entries.delete(id);
 			store.dispatch(feedsSlice.actions.closed(id));
 		}
 		for (const [id, spec] of wanted) {
 			const entry = this.entries.get(id);
-			if (entry) entry.feed.retune(spec.source, periodMs);
+			if (entry) entry.poller.reconfigure(spec.source, periodMs);
 			else this.open(id, spec, periodMs);
 		}
 	}
@@ -58,18 +58,18 @@ export class FeedGroup<T> {
 	setActive(isActive: boolean): void {
 		if (isActive === this.isActive) return;
 		this.isActive = isActive;
-		for (const { feed } of this.entries.values()) {
-			if (isActive) feed.resume();
-			else feed.pause();
+		for (const { poller } of this.entries.values()) {
+			if (isActive) poller.resume();
+			else poller.pause();
 		}
 	}
 
 	/** A user's read of every PLC at once, recorded in History. Gives each one's failure. */
 	refresh(summary: string): Promise<(Failure | null)[]> {
 		return Promise.all(
-			[...this.entries.values()].map(async ({ feed, target }) => {
+			[...this.entries.values()].map(async ({ poller, target }) => {
 				const startedAt = clock.now();
-				const failure = await feed.refresh();
+				const failure = await poller.refresh();
 				logRequest(target, 'read', summary, failure, clock.now() - startedAt);
 				return failure;
 			}),
@@ -82,16 +82,16 @@ export class FeedGroup<T> {
 
 	private open(
 		id: string,
-		{ target, source }: FeedSpec<T>,
+		{ target, source }: PollerSpec<T>,
 		periodMs: number | null,
 	): void {
-		const feed = link.feed(target, {
+		const poller = link.poller(target, {
 			source,
 			periodMs,
 			onUpdate: (snapshot) =>
 				store.dispatch(feedsSlice.actions.updated({ id, snapshot })),
 		});
-		this.entries.set(id, { feed, target });
-		if (this.isActive) feed.resume();
+		this.entries.set(id, { poller, target });
+		if (this.isActive) poller.resume();
 	}
 }

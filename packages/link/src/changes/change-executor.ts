@@ -3,20 +3,20 @@ import { Cancellation, sleep } from '../cancellation';
 import type { Failure } from '../failure';
 import type { Clock } from '../ports';
 import type { Station } from '../station';
-import { plcKey, type FixedTarget, type Targets } from '../targets';
+import { plcKey, type PinnedTarget, type Targets } from '../targets';
 import type { Channel } from '../wire/channel';
 import { Priority } from '../wire/queue';
 import {
-	forbids,
+	validateChange,
 	wantedValue,
 	type Change,
 	type ChangeRecord,
-	type Journal,
+	type LogChange,
 } from './change';
-import { openMandate } from './mandate';
-import { observe } from './observe';
+import { openCancelScope } from './cancel-scope';
+import { readCurrent } from './read-current';
 
-const JOURNAL_WAIT_MS = 200;
+const LOG_WAIT_MS = 200;
 const STATE_SETTLES_MS = 500;
 
 type Ending = Pick<
@@ -24,9 +24,9 @@ type Ending = Pick<
 	'outcome' | 'ok' | 'before' | 'after' | 'failure'
 >;
 
-type Errand = {
+type PendingChange = {
 	station: Station;
-	target: FixedTarget;
+	target: PinnedTarget;
 	change: Change;
 	cancellation: Cancellation;
 	expiresAt: number;
@@ -48,14 +48,18 @@ const failed = (
 });
 
 /** Every change to a PLC goes through here: read, send once, read back. */
-export class Changer {
+export class ChangeExecutor {
 	/** The latest unfinished change of each control. */
-	private readonly pending = new Map<string, Errand>();
-	private readonly committed = new Set<Errand>();
+	private readonly pending = new Map<string, PendingChange>();
+	private readonly committed = new Set<PendingChange>();
 
 	constructor(
 		private readonly targets: Targets,
-		private readonly host: { clock: Clock; journal: Journal; newId(): string },
+		private readonly host: {
+			clock: Clock;
+			logChange: LogChange;
+			newId(): string;
+		},
 	) {}
 
 	/** Whether a change on this module may have left, and is not yet read back. */
@@ -68,7 +72,7 @@ export class Changer {
 	/** `run` is the batch run that asks; without one, the user does. Never rejects. */
 	async make(
 		station: Station,
-		target: FixedTarget,
+		target: PinnedTarget,
 		change: Change,
 		run?: Cancellation,
 	): Promise<ChangeRecord> {
@@ -88,7 +92,8 @@ export class Changer {
 
 		const isStop = change.kind === 'stop';
 		const control = `${plcKey(target)} ${change.kind === 'write' ? refKey(change.ref) : 'state'}`;
-		const refusal = forbids(target, change) ?? this.targets.lapse(target);
+		const refusal =
+			validateChange(target, change) ?? this.targets.invalidReason(target);
 		if (refusal) return conclude(failed('notSent', refusal));
 		// Stop jumps the queue, so a Run still waiting there would undo it.
 		if (isStop && !run) station.notify({ type: 'manualStop' });
@@ -104,7 +109,7 @@ export class Changer {
 		const releaseUsers = station.channel.hold(
 			isStop ? Priority.stop : Priority.user,
 		);
-		const { cancellation, close } = openMandate(
+		const { cancellation, close } = openCancelScope(
 			station,
 			this.targets,
 			target,
@@ -115,7 +120,7 @@ export class Changer {
 			cancellation.cancel({ code: 'expired' }),
 		);
 		const leaveRun = run?.onCancel((reason) => cancellation.cancel(reason));
-		const errand = {
+		const pendingChange = {
 			station,
 			target,
 			change,
@@ -125,10 +130,11 @@ export class Changer {
 			onSent: releaseUsers,
 		};
 
-		this.pending.set(control, errand);
-		const ending = await this.carryOut(errand);
-		if (this.pending.get(control) === errand) this.pending.delete(control);
-		this.committed.delete(errand);
+		this.pending.set(control, pendingChange);
+		const ending = await this.carryOut(pendingChange);
+		if (this.pending.get(control) === pendingChange)
+			this.pending.delete(control);
+		this.committed.delete(pendingChange);
 		for (const cleanUp of [
 			stopExpiry,
 			close,
@@ -140,13 +146,13 @@ export class Changer {
 		return conclude(ending);
 	}
 
-	private async carryOut(errand: Errand): Promise<Ending> {
-		const { station, target, change, cancellation } = errand;
+	private async carryOut(pendingChange: PendingChange): Promise<Ending> {
+		const { station, target, change, cancellation } = pendingChange;
 		const { clock } = this.host;
 		const priority = change.kind === 'stop' ? Priority.stop : Priority.user;
 
 		const first = await cancellation.race(
-			observe(station, target, change, { priority, cancellation }),
+			readCurrent(station, target, change, { priority, cancellation }),
 		);
 		if (!first) return failed('notSent', cancellation.reason);
 		const before = first.reading.ok ? first.reading.value : null;
@@ -162,7 +168,9 @@ export class Changer {
 			return failed('notSent', { code: 'alreadyRunning' }, before);
 		}
 
-		const stored = this.store(errand.record(failed('unknown', null, before)));
+		const stored = this.store(
+			pendingChange.record(failed('unknown', null, before)),
+		);
 		if (change.kind !== 'stop') await this.awaitBriefly(stored);
 
 		const command =
@@ -170,20 +178,20 @@ export class Changer {
 				? writeValue(change.ref, change.raw)
 				: setRunning(change.kind === 'run');
 		// A timer can fire late, so the clock itself has the last word on expiry.
-		const veto = (): Failure | null =>
-			clock.now() > errand.expiresAt ? { code: 'expired' } : null;
-		this.committed.add(errand);
+		const beforeSend = (): Failure | null =>
+			clock.now() > pendingChange.expiresAt ? { code: 'expired' } : null;
+		this.committed.add(pendingChange);
 		const reply = await station.attempt(target, command, {
 			priority,
 			cancellation,
-			veto,
+			beforeSend,
 		});
-		errand.onSent();
+		pendingChange.onSent();
 		if (!reply.ok && !reply.sent) return failed('notSent', reply.error, before);
 		if (!reply.ok && reply.error.code === 'plcError')
 			return failed('refused', reply.error, before);
 
-		const readBack = await this.readBack(errand);
+		const readBack = await this.readBack(pendingChange);
 		const after = readBack.ok ? readBack.value : null;
 		if (!reply.ok) return { ...failed('unknown', reply.error, before), after };
 		if (!readBack.ok) return failed('accepted', readBack.error, before);
@@ -199,7 +207,7 @@ export class Changer {
 
 	private async store(record: ChangeRecord): Promise<void> {
 		try {
-			await this.host.journal(record);
+			await this.host.logChange(record);
 		} catch {
 			// The journal reports its own failures, and they block nothing.
 		}
@@ -208,15 +216,15 @@ export class Changer {
 	private async awaitBriefly(stored: Promise<unknown>): Promise<void> {
 		const done = new Cancellation();
 		void stored.then(() => done.cancel({ code: 'cancelled' }));
-		await sleep(this.host.clock, JOURNAL_WAIT_MS, done);
+		await sleep(this.host.clock, LOG_WAIT_MS, done);
 	}
 
-	private async readBack({ station, target, change }: Errand) {
+	private async readBack({ station, target, change }: PendingChange) {
 		if (change.kind !== 'write') await sleep(this.host.clock, STATE_SETTLES_MS);
-		const veto = () => this.targets.networkLapse(target);
-		const { reading, news } = await observe(station, target, change, {
+		const beforeSend = () => this.targets.networkChangeSince(target);
+		const { reading, news } = await readCurrent(station, target, change, {
 			priority: Priority.user,
-			veto,
+			beforeSend,
 		});
 		station.notify(news);
 		return reading;

@@ -36,7 +36,7 @@ describe('a feed', () => {
 			const rig = new Rig();
 			const view = rig.poll(new ValueSource([D(0)]), periodMs);
 			await rig.clock.advance(5);
-			view.feed.pause();
+			view.poller.pause();
 			await rig.clock.advance(staleMs - 1);
 			expect(view.reading('D0')).toEqual(live(0));
 			await rig.clock.advance(1);
@@ -47,10 +47,10 @@ describe('a feed', () => {
 
 	it('with refresh off reads once on each focus', async () => {
 		const rig = new Rig();
-		const { feed } = rig.poll(new ValueSource([D(0)]), null);
+		const { poller } = rig.poll(new ValueSource([D(0)]), null);
 		await rig.clock.advance(60_000);
-		feed.pause();
-		feed.resume();
+		poller.pause();
+		poller.resume();
 		await rig.clock.advance(60_000);
 		expect(countReads(rig)).toBe(2);
 	});
@@ -67,12 +67,12 @@ describe('a feed', () => {
 
 	it('never piles up polls behind a slow PLC', async () => {
 		const rig = new Rig({ module: { scanMs: 1500 } });
-		const { feed } = rig.poll(new ValueSource([D(0)]), 100);
+		const { poller } = rig.poll(new ValueSource([D(0)]), 100);
 		for (let second = 0; second < 10; second++) {
-			feed.resume();
+			poller.resume();
 			await rig.clock.advance(1000);
 		}
-		feed.pause();
+		poller.pause();
 		const atPause = countReads(rig);
 		await rig.clock.advance(60_000);
 		expect([atPause, countReads(rig)]).toEqual([6, 6]);
@@ -92,7 +92,7 @@ describe('a feed', () => {
 	it('ages each value by its own last read', async () => {
 		const rig = new Rig();
 		const view = rig.open(new ValueSource([D(0), D(1)]), null);
-		await rig.clock.until(view.feed.refresh());
+		await rig.clock.until(view.poller.refresh());
 		await rig.clock.advance(5000);
 		await rig.change(write(D(1), 1));
 		await rig.clock.advance(5000);
@@ -105,7 +105,7 @@ describe('a feed', () => {
 	it("lets no poll in between the exchanges of a user's read", async () => {
 		const rig = new Rig();
 		const scattered = Array.from({ length: 65 }, (_, index) => D(index * 60));
-		const read = rig.open(new ValueSource(scattered), null).feed.refresh();
+		const read = rig.open(new ValueSource(scattered), null).poller.refresh();
 		rig.poll(statusSource, 1000);
 		await rig.clock.until(read);
 		expect(rig.wire).toEqual(['4E', 'read', 'read']);
@@ -115,7 +115,7 @@ describe('a feed', () => {
 		const rig = new Rig();
 		const view = rig.poll(new ValueSource([D(0)]), null);
 		rig.module.silent = true;
-		await rig.clock.until(view.feed.refresh());
+		await rig.clock.until(view.poller.refresh());
 		rig.module.silent = false;
 		await rig.clock.advance(8000);
 		expect(view.reading('D0')).toEqual(live(0));
@@ -140,7 +140,7 @@ describe('a feed', () => {
 		const next = new ValueSource([D(1)]);
 		for (let round = 0; round < 2; round++) {
 			await rig.clock.advance(60);
-			view.feed.retune(next, 2000);
+			view.poller.reconfigure(next, 2000);
 		}
 		await rig.clock.advance(1500);
 		expect(view.readings()).toEqual({ D1: live(0) });
@@ -150,11 +150,11 @@ describe('a feed', () => {
 	it("lets a user's read outlast a pause, but not closing", async () => {
 		const rig = new Rig();
 		const view = rig.open(new ValueSource([D(0)]), null);
-		const first = view.feed.refresh();
-		view.feed.pause();
+		const first = view.poller.refresh();
+		view.poller.pause();
 		expect(await rig.clock.until(first)).toBeNull();
-		const second = view.feed.refresh();
-		view.feed.close();
+		const second = view.poller.refresh();
+		view.poller.close();
 		expect(await rig.clock.until(second)).toEqual({ code: 'cancelled' });
 		await rig.clock.advance(60_000);
 		expect(view.snapshots).toHaveLength(1);

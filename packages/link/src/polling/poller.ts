@@ -1,27 +1,27 @@
 import { Cancellation } from '../cancellation';
-import { isLinkFault, type Failure } from '../failure';
+import { isCommsFailure, type Failure } from '../failure';
 import type { Clock } from '../ports';
 import type { Station, StationEvent } from '../station';
 import type { Target } from '../targets';
 import { Priority } from '../wire/queue';
-import { Readings, type FeedSnapshot } from './readings';
-import type { Refresh, Source } from './source';
+import { Readings, type PollSnapshot } from './readings';
+import type { PollPass, PollSource } from './poll-source';
 
 const STALE_AFTER_PERIODS = 3;
 const STALE_WITHOUT_REFRESH_MS = 10_000;
 
-export type FeedOptions<T> = {
-	source: Source<T>;
+export type PollerOptions<T> = {
+	source: PollSource<T>;
 	/** Null reads once on `resume`, and otherwise only when asked. */
 	periodMs: number | null;
-	onUpdate(snapshot: FeedSnapshot<T>): void;
+	onUpdate(snapshot: PollSnapshot<T>): void;
 };
 
 type Pass = { cancellation: Cancellation; byUser: boolean };
 
 /** The one polling mechanism. A feed belongs to one PLC for life, and starts paused. */
-export class Feed<T> {
-	private source: Source<T>;
+export class Poller<T> {
+	private source: PollSource<T>;
 	private periodMs: number | null;
 	private readonly readings: Readings<T>;
 	private readonly stopListening: () => void;
@@ -33,12 +33,12 @@ export class Feed<T> {
 		private readonly station: Station,
 		private readonly target: Target,
 		private readonly clock: Clock,
-		options: FeedOptions<T>,
+		options: PollerOptions<T>,
 	) {
 		this.source = options.source;
 		this.periodMs = options.periodMs;
 		this.readings = new Readings(clock, options.onUpdate);
-		this.stopListening = station.listen((event) => this.hear(event));
+		this.stopListening = station.listen((event) => this.onStationEvent(event));
 	}
 
 	/** Reads at once, and then every period. */
@@ -54,7 +54,7 @@ export class Feed<T> {
 	}
 
 	/** Keeps the readings so far, which go stale by their own timers. */
-	retune(source: Source<T>, periodMs: number | null): void {
+	reconfigure(source: PollSource<T>, periodMs: number | null): void {
 		if (source === this.source && periodMs === this.periodMs) return;
 		this.source = source;
 		this.periodMs = periodMs;
@@ -127,7 +127,7 @@ export class Feed<T> {
 			cancellation,
 		};
 		const failures: Failure[] = [];
-		const pass: Refresh<T> = {
+		const pass: PollPass<T> = {
 			byUser,
 			now: startedAt,
 			ask: (command) =>
@@ -138,7 +138,7 @@ export class Feed<T> {
 			fail: (keys, failure) => {
 				failures.push(failure);
 				const isThePlcs =
-					isLinkFault(failure) ||
+					isCommsFailure(failure) ||
 					failure.code === 'plcError' ||
 					'address' in failure;
 				if (!cancellation.reason && isThePlcs)
@@ -156,14 +156,14 @@ export class Feed<T> {
 		return failures[0] ?? null;
 	}
 
-	private hear(event: StationEvent): void {
+	private onStationEvent(event: StationEvent): void {
 		switch (event.type) {
 			case 'tryNow':
 				return this.poll();
 			case 'halt':
 				this.stopTimer?.();
 				return this.abandonPass(event.reason);
-			case 'doubt':
+			case 'markStale':
 				return this.readings.markStale();
 			case 'offline':
 				// Another request has just spent the retries; a poll need not repeat them.
@@ -172,7 +172,7 @@ export class Feed<T> {
 				this.readings.fail(this.source.keys, event.failure);
 				return this.schedule(0);
 			default: {
-				const news = this.source.learn?.(event);
+				const news = this.source.applyWrite?.(event);
 				if (!news) return;
 				this.set(news.values);
 				if (news.unsure.length === 0) return;

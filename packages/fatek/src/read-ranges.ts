@@ -11,7 +11,7 @@ import {
 } from './address';
 
 /** Refs in address order that one item or block may serve together. */
-export type Stretch = {
+export type AddressRange = {
 	type: RegisterType;
 	refs: RegisterRef[];
 	/** What a read for them may touch. Null for a ref that only its own name reads. */
@@ -33,15 +33,15 @@ function roomAround(ref: RegisterRef): Span | null {
 }
 
 /** With `exact`, a stretch ends at every address that was not asked for. */
-export function stretchesOf(
+export function rangesOf(
 	refs: readonly RegisterRef[],
 	exact: boolean,
-): Stretch[] {
-	const stretches: Stretch[] = [];
+): AddressRange[] {
+	const ranges: AddressRange[] = [];
 	for (const ref of [...refs].sort(inReadOrder)) {
 		const room = roomAround(ref);
 		const bounds = room && exact ? spanOf(ref) : room;
-		const open = stretches[stretches.length - 1];
+		const open = ranges[ranges.length - 1];
 		if (
 			bounds &&
 			open?.bounds &&
@@ -51,8 +51,8 @@ export function stretchesOf(
 			open.refs.push(ref);
 			open.bounds = [open.bounds[0], bounds[1]];
 		} else {
-			stretches.push({ type: ref.type, refs: [ref], bounds });
+			ranges.push({ type: ref.type, refs: [ref], bounds });
 		}
 	}
-	return stretches;
+	return ranges;
 }

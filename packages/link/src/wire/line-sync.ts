@@ -14,7 +14,7 @@ const add = (counts: Counts, station: number, amount: number) =>
  * not: it may be left from an earlier socket, with a late data reply behind it.
  * The line keeps its order, so one more refusal than can be left is proof.
  */
-export class Prover {
+export class LineSync {
 	private readonly unanswered: Counts = new Map();
 	private aheadOfData: Counts = new Map();
 
@@ -54,7 +54,7 @@ export class Prover {
 		};
 		add(this.unanswered, station, 1);
 		await connection
-			.sift(
+			.sendAndMatch(
 				frame,
 				Math.min(limitMs, deadlineMs(timeoutMs, 2 * frame.length)),
 				accepts,

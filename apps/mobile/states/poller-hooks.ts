@@ -1,23 +1,23 @@
-import type { Reading, Source, Target } from '@plc/link';
+import type { Reading, PollSource, Target } from '@plc/link';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
-import { FeedGroup, type FeedId, type FeedSpec } from './feed-group';
+import { PollerGroup, type PollerId, type PollerSpec } from './poller-group';
 import { useConsoleState } from './selectors';
 import type { ConsoleState } from './store';
 
 /** Feeds that read only when told to, and close with the component. */
-export function useFeedGroup<T>(): FeedGroup<T> {
-	const [group] = useState(() => new FeedGroup<T>());
+export function usePollerGroup<T>(): PollerGroup<T> {
+	const [group] = useState(() => new PollerGroup<T>());
 	useEffect(() => () => group.clear(), [group]);
 	return group;
 }
 
 /** Reads on focus and then every `periodSec`, if that is not 0. `specs` must be memoised. */
-export function useLiveFeeds<T>(
-	specs: readonly FeedSpec<T>[],
+export function usePollers<T>(
+	specs: readonly PollerSpec<T>[],
 	periodSec: number,
-): FeedGroup<T> {
-	const group = useFeedGroup<T>();
+): PollerGroup<T> {
+	const group = usePollerGroup<T>();
 	const isFocused = useIsFocused();
 	useEffect(
 		() => group.follow(specs, periodSec * 1000 || null),
@@ -27,20 +27,20 @@ export function useLiveFeeds<T>(
 	return group;
 }
 
-export function useLiveFeed<T>(
+export function usePoller<T>(
 	target: Target,
-	source: Source<T>,
+	source: PollSource<T>,
 	periodSec: number,
-): FeedId<T> {
+): PollerId<T> {
 	const specs = useMemo(() => [{ target, source }], [target, source]);
-	return useLiveFeeds(specs, periodSec).idFor(target);
+	return usePollers(specs, periodSec).idFor(target);
 }
 
 export const readingIn = <T>(
 	state: ConsoleState,
-	feed: FeedId<T>,
+	poller: PollerId<T>,
 	key: string,
-) => state.feeds[feed]?.readings.get(key) as Reading<T> | undefined;
+) => state.pollers[poller]?.readings.get(key) as Reading<T> | undefined;
 
-export const useReading = <T>(feed: FeedId<T>, key: string) =>
-	useConsoleState((state) => readingIn(state, feed, key));
+export const useReading = <T>(poller: PollerId<T>, key: string) =>
+	useConsoleState((state) => readingIn(state, poller, key));

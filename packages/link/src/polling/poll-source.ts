@@ -4,7 +4,7 @@ import type { StationEvent } from '../station';
 import type { Attempt } from '../wire/channel';
 
 /** One pass over a source. */
-export type Refresh<T> = {
+export type PollPass<T> = {
 	set(values: (readonly [string, T])[]): void;
 	fail(keys: readonly string[], failure: Failure): void;
 	byUser: boolean;
@@ -13,13 +13,13 @@ export type Refresh<T> = {
 };
 
 /** What a feed reads. The feed decides when. */
-export type Source<T> = {
+export type PollSource<T> = {
 	readonly keys: readonly string[];
 	/** Worth one try while the PLC answers, and never a reason to call it offline. */
 	readonly isOptional?: boolean;
-	refresh(pass: Refresh<T>): Promise<void>;
+	refresh(pass: PollPass<T>): Promise<void>;
 	/** What a change has just shown, and which keys it has made unsure. */
-	learn?(
+	applyWrite?(
 		event: StationEvent,
 	): { values: (readonly [string, T])[]; unsure: string[] } | null;
 };

@@ -8,11 +8,11 @@ import {
 	type Width,
 } from './address';
 import { blockLimit } from './read-commands';
-import type { Stretch } from './read-stretches';
+import type { AddressRange } from './read-ranges';
 import { itemOf, type WireItem } from './wire-name';
 
 /** One way to read the next `serves` refs of a stretch. */
-export type Source = {
+export type ReadOption = {
 	first: WireItem;
 	/** 1 is an item of a mixed read. More is a block, with a frame to itself. */
 	count: number;
@@ -25,11 +25,11 @@ const bitsPerAddress = (type: RegisterType) => (isBitType(type) ? 1 : 16);
 
 /** Sources of up to `limit` items of one width, from the ref at `start`. */
 function runsFrom(
-	{ type, refs, bounds }: Stretch,
+	{ type, refs, bounds }: AddressRange,
 	start: number,
 	width: Width,
 	limit: number,
-): Source[] {
+): ReadOption[] {
 	if (!bounds) return [];
 	const step = width / bitsPerAddress(type);
 	const alignment = isBitType(type) && width > 1 ? GROUP_ALIGNMENT : 1;
@@ -37,8 +37,8 @@ function runsFrom(
 		Math.floor(address / alignment) * alignment;
 	const low = align((refs[start] as RegisterRef).address);
 
-	const runs: Source[] = [];
-	let run: Source | null = null;
+	const runs: ReadOption[] = [];
+	let run: ReadOption | null = null;
 	for (let index = start; index < refs.length; index++) {
 		const ref = refs[index] as RegisterRef;
 		const to = lastAddressOf(ref);
@@ -67,11 +67,11 @@ function runsFrom(
 }
 
 /** Every source worth weighing for the ref at `start` and those after it. */
-export function sourcesAt(stretch: Stretch, start: number): Source[] {
-	const { type, refs } = stretch;
+export function optionsAt(range: AddressRange, start: number): ReadOption[] {
+	const { type, refs } = range;
 	const ownName = itemOf(refs[start] as RegisterRef);
 	const runs = (width: Width, limit: number) =>
-		runsFrom(stretch, start, width, limit);
+		runsFrom(range, start, width, limit);
 	const shared = [
 		...runs(16, 1),
 		...(isBitType(type) || hasWidthChoice(type) ? runs(32, 1) : []),

@@ -125,7 +125,7 @@ describe('a write', () => {
 			null,
 		);
 		const bystander = rig.open(new ValueSource([D(9)]), null);
-		await rig.clock.until(view.feed.refresh());
+		await rig.clock.until(view.poller.refresh());
 		await rig.change(write(D(5), 3));
 		expect(view.readings()).toEqual({
 			D5: live(3),
@@ -147,7 +147,7 @@ describe('a write', () => {
 	it('leaves the old value stale when it cannot be read back', async () => {
 		const rig = new Rig();
 		const view = rig.open(new ValueSource([D(5)]), null);
-		await rig.clock.until(view.feed.refresh());
+		await rig.clock.until(view.poller.refresh());
 		rig.whenSeen('47', () => (rig.module.silent = true));
 		await rig.change(write(D(5), 3));
 		expect(view.reading('D5')).toEqual(stale(0));

@@ -1,19 +1,19 @@
 import { Cancellation } from '../cancellation';
 import type { Station } from '../station';
-import type { FixedTarget, Targets } from '../targets';
+import type { PinnedTarget, Targets } from '../targets';
 
 /** The user's say-so for one change or run. It is cancelled when it no longer holds. */
-export type Mandate = { cancellation: Cancellation; close(): void };
+export type CancelScope = { cancellation: Cancellation; close(): void };
 
-export function openMandate(
+export function openCancelScope(
 	station: Station,
 	targets: Targets,
-	target: FixedTarget,
+	target: PinnedTarget,
 	yieldsToStop: boolean,
-): Mandate {
+): CancelScope {
 	const cancellation = new Cancellation();
 	const review = () => {
-		const reason = targets.lapse(target) ?? station.halted;
+		const reason = targets.invalidReason(target) ?? station.halted;
 		if (reason) cancellation.cancel(reason);
 	};
 	review();
