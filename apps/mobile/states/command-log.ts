@@ -6,7 +6,7 @@ import { failureTitle } from '#/i18n/failure-text';
 import { clock } from '#/services/clock';
 import { newId } from '#/services/ids';
 import { notify } from './notify';
-import { getVault, reasonFor } from './vault';
+import { getRecordStore, reasonFor } from './record-store';
 
 type LoggedCommand = Omit<
 	LogEntry,
@@ -27,7 +27,7 @@ export async function logCommand(
 		port,
 		station,
 	};
-	const reason = reasonFor(await getVault().log(entry));
+	const reason = reasonFor(await getRecordStore().log(entry));
 	if (reason)
 		notify({ tone: 'danger', title: t('history.notLogged'), text: reason });
 }

@@ -5,7 +5,7 @@ import { link } from './link';
 import { recordsSlice } from './slices/records';
 import { surroundingsSlice } from './slices/surroundings';
 import { store } from './store';
-import { openStoredData } from './vault';
+import { openStoredData } from './record-store';
 
 const TICK_MS = 1000;
 

@@ -1,4 +1,4 @@
-import { openVault, setPreferences } from '@plc/records';
+import { openRecordStore, setPreferences } from '@plc/records';
 import { SAMPLE, unwrap } from '@plc/records/testing';
 import { storage } from '#/services/storage';
 import { startStandIn } from './stand-in';
@@ -22,8 +22,10 @@ export async function installSamplePlant() {
 			step.kind === 'delay' ? { ...step, ms: 3_600_000 } : step,
 		),
 	};
-	const vault = unwrap(await openVault(storage));
-	unwrap(await vault.importBackup({ records, history: [] }, 'replace'));
-	unwrap(await vault.update((old) => setPreferences(old, { safetyAck: true })));
+	const recordStore = unwrap(await openRecordStore(storage));
+	unwrap(await recordStore.importBackup({ records, history: [] }, 'replace'));
+	unwrap(
+		await recordStore.update((old) => setPreferences(old, { safetyAck: true })),
+	);
 	return standIn;
 }

@@ -1,7 +1,7 @@
 export * from './backup/file';
 export type { ImportMode } from './backup/import';
 export * from './backup/preview';
-export type { Edited } from './edits/edit';
+export type { EditResult } from './edits/edit';
 export * from './edits/preferences';
 export * from './edits/presets';
 export * from './edits/profiles';
@@ -30,4 +30,4 @@ export * from './problem';
 export * from './sensor-value';
 export type { History } from './storage/history-pages';
 export * from './storage/key-value-store';
-export * from './storage/vault';
+export * from './storage/record-store';

@@ -1,6 +1,6 @@
 import type { Result } from '@plc/fatek';
 import {
-	openVault,
+	openRecordStore,
 	readBackup,
 	type Backup,
 	type HistoryEntry,
@@ -76,14 +76,14 @@ export const sampleWithHistory = (
 
 /** A store, just after a restart, that holds `backup`. */
 export async function storeHolding(backup: Backup, store = new MemoryStore()) {
-	const vault = unwrap(await openVault(store));
-	unwrap(await vault.importBackup(backup, 'replace'));
+	const recordStore = unwrap(await openRecordStore(store));
+	unwrap(await recordStore.importBackup(backup, 'replace'));
 	return store.restart();
 }
 
 /** All that an app starting on this store would find. */
 export async function contentsOf(store: KeyValueStore) {
-	const vault = unwrap(await openVault(store));
-	const { entries, unreadable } = await vault.loadHistory();
-	return { records: vault.records, history: entries, unreadable };
+	const recordStore = unwrap(await openRecordStore(store));
+	const { entries, unreadable } = await recordStore.loadHistory();
+	return { records: recordStore.records, history: entries, unreadable };
 }

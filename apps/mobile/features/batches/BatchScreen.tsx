@@ -15,7 +15,7 @@ import { profileOptions } from '#/features/plc/profile-text';
 import { t } from '#/i18n';
 import { stepText } from '#/i18n/run-text';
 import { useCollection, useProfileFor } from '#/states/selectors';
-import { saveRecords } from '#/states/vault';
+import { saveRecords } from '#/states/record-store';
 import { Button } from '#/ui/Button';
 import { FormChoice, FormText } from '#/ui/FormControls';
 import { ReorderList } from '#/ui/ReorderList';

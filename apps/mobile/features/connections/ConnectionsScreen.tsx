@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { t } from '#/i18n';
 import { useCollection, useConsoleState } from '#/states/selectors';
-import { saveRecords } from '#/states/vault';
+import { saveRecords } from '#/states/record-store';
 import { Button } from '#/ui/Button';
 import { ConfirmDialog } from '#/ui/ConfirmDialog';
 import { EmptyState } from '#/ui/EmptyState';

@@ -10,7 +10,7 @@ import { clock } from '#/services/clock';
 import { haptics } from '#/services/haptics';
 import { logRequest } from '#/states/command-log';
 import { link } from '#/states/link';
-import { saveOrNotify } from '#/states/vault';
+import { saveOrNotify } from '#/states/record-store';
 import { Badge, type BadgeProps } from '#/ui/Badge';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';

@@ -5,7 +5,7 @@ import {
 } from 'expo-router/react-navigation';
 import { useEffect, useState, type ReactNode } from 'react';
 import { t } from '#/i18n';
-import { saveRecords } from '#/states/vault';
+import { saveRecords } from '#/states/record-store';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
 import { ConfirmDialog } from '#/ui/ConfirmDialog';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
-import { saveRecords } from '#/states/vault';
+import { saveRecords } from '#/states/record-store';
 import { askInSheet } from '#/ui/ask-in-sheet';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';

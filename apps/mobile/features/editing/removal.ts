@@ -1,4 +1,4 @@
-import type { Edited, Records } from '@plc/records';
+import type { EditResult, Records } from '@plc/records';
 import { t } from '#/i18n';
 
 /** The part of the catalogue that says what deleting such a record does. */
@@ -8,14 +8,14 @@ type Kind =
 export type Removal = {
 	kind: Kind;
 	name: string;
-	edit(records: Records): Edited;
+	edit(records: Records): EditResult;
 };
 
 /** Nothing, for a record that has not been stored yet. */
 export const removalOf = (
 	kind: Kind,
 	old: { id: string; name: string } | undefined,
-	remove: (records: Records, id: string) => Edited,
+	remove: (records: Records, id: string) => EditResult,
 ): Removal | undefined =>
 	old && { kind, name: old.name, edit: (records) => remove(records, old.id) };
 

@@ -1,5 +1,5 @@
 import type { Result } from '@plc/fatek';
-import type { Edited, FieldProblem, Records } from '@plc/records';
+import type { EditResult, FieldProblem, Records } from '@plc/records';
 import { useState } from 'react';
 import {
 	useForm,
@@ -11,7 +11,7 @@ import {
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { problemText } from '#/i18n/problem-text';
 import { newId } from '#/services/ids';
-import { saveRecords } from '#/states/vault';
+import { saveRecords } from '#/states/record-store';
 
 /** A new record keeps one id while it is edited, so that saving again makes no copy. */
 export const useRecordId = (old: { id: string } | undefined) =>
@@ -19,7 +19,7 @@ export const useRecordId = (old: { id: string } | undefined) =>
 
 /** A form's `save` for a record that goes to storage. */
 export const storeWith =
-	<T>(edit: (records: Records, record: T) => Edited) =>
+	<T>(edit: (records: Records, record: T) => EditResult) =>
 	(record: T) =>
 		saveRecords((records) => edit(records, record));
 

@@ -2,7 +2,7 @@ import { HISTORY_KINDS, type History, type HistoryEntry } from '@plc/records';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 import { t } from '#/i18n';
-import { getVault, reasonFor } from '#/states/vault';
+import { getRecordStore, reasonFor } from '#/states/record-store';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
 import { Choice } from '#/ui/Choice';
@@ -22,9 +22,9 @@ function useHistory(): History | null {
 	const [history, setHistory] = useState<History | null>(null);
 	useFocusEffect(
 		useCallback(() => {
-			const load = () => void getVault().loadHistory().then(setHistory);
+			const load = () => void getRecordStore().loadHistory().then(setHistory);
 			load();
-			return getVault().subscribe((change) => change.history && load());
+			return getRecordStore().subscribe((change) => change.history && load());
 		}, []),
 	);
 	return history;
@@ -145,7 +145,7 @@ export default function HistoryScreen() {
 					title={t('history.clearTitle')}
 					text={t('history.clearText')}
 					action={t('history.clearAction')}
-					onConfirm={() => getVault().clearHistory().then(reasonFor)}
+					onConfirm={() => getRecordStore().clearHistory().then(reasonFor)}
 					onClose={() => setIsClearing(false)}
 				/>
 			)}

@@ -14,7 +14,7 @@ import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
 import { rangeText } from '#/i18n/problem-text';
 import { useCollection } from '#/states/selectors';
-import { savePreferences, saveRecords } from '#/states/vault';
+import { savePreferences, saveRecords } from '#/states/record-store';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
 import { Choice } from '#/ui/Choice';

@@ -14,7 +14,7 @@ import { pickTextFile, shareTextFile } from '#/services/files';
 import { notify } from '#/states/notify';
 import { isBatchRunning } from '#/states/selectors';
 import { store } from '#/states/store';
-import { getVault, reasonFor } from '#/states/vault';
+import { getRecordStore, reasonFor } from '#/states/record-store';
 
 export type PendingImport = { own: Backup; file: Backup };
 
@@ -22,10 +22,10 @@ const duringRun = () =>
 	isBatchRunning(store.getState()) ? t('backup.duringRun') : null;
 
 export async function exportBackup(): Promise<void> {
-	const { entries, unreadable } = await getVault().loadHistory();
+	const { entries, unreadable } = await getRecordStore().loadHistory();
 	const now = new Date();
 	const { text, historyLeftOut } = writeBackup(
-		{ records: getVault().records, history: entries },
+		{ records: getRecordStore().records, history: entries },
 		now,
 	);
 	try {
@@ -65,9 +65,9 @@ export async function pickBackup(): Promise<
 				? fail(BACKUP_TOO_LARGE)
 				: readBackup(picked.text);
 		if (!file.ok) return fail(problemText(file.error));
-		const { entries } = await getVault().loadHistory();
+		const { entries } = await getRecordStore().loadHistory();
 		return succeed({
-			own: { records: getVault().records, history: entries },
+			own: { records: getRecordStore().records, history: entries },
 			file: file.value,
 		});
 	} catch (error) {
@@ -77,4 +77,4 @@ export async function pickBackup(): Promise<
 
 /** Gives the reason if nothing was imported. */
 export const importBackup = async (file: Backup, mode: ImportMode) =>
-	duringRun() ?? reasonFor(await getVault().importBackup(file, mode));
+	duringRun() ?? reasonFor(await getRecordStore().importBackup(file, mode));

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
-import { saveRecords } from '#/states/vault';
+import { saveRecords } from '#/states/record-store';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
 import { Screen } from '#/ui/Screen';

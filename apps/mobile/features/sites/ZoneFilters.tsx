@@ -1,7 +1,7 @@
 import { DEVICE_KINDS } from '@plc/records';
 import { t } from '#/i18n';
 import { usePreference } from '#/states/selectors';
-import { savePreferences } from '#/states/vault';
+import { savePreferences } from '#/states/record-store';
 import { Choice } from '#/ui/Choice';
 import { Shares } from '#/ui/Layout';
 import { Segments } from '#/ui/Segments';

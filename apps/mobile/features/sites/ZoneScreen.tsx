@@ -15,7 +15,7 @@ import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
 import { useCollection, usePreference } from '#/states/selectors';
 import type { RunPlan } from '#/states/slices/run';
-import { savePreferences } from '#/states/vault';
+import { savePreferences } from '#/states/record-store';
 import { measures } from '#/styles/measures';
 import { Button } from '#/ui/Button';
 import { EmptyState } from '#/ui/EmptyState';

@@ -12,7 +12,7 @@ import { t } from '#/i18n';
 import { newId } from '#/services/ids';
 import { notify } from '#/states/notify';
 import { useCollection } from '#/states/selectors';
-import { saveRecords } from '#/states/vault';
+import { saveRecords } from '#/states/record-store';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
 import { OpenRow } from '#/ui/OpenRow';

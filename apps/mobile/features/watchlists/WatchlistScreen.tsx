@@ -20,7 +20,7 @@ import { t } from '#/i18n';
 import { refText, valueText } from '#/i18n/value-text';
 import { usePollers } from '#/states/poller-hooks';
 import { useCollection, useProfileFor } from '#/states/selectors';
-import { saveOrNotify } from '#/states/vault';
+import { saveOrNotify } from '#/states/record-store';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
 import { EmptyState } from '#/ui/EmptyState';

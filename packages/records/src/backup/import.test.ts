@@ -2,7 +2,7 @@ import { fail } from '@plc/fatek';
 import { describe, expect, it } from 'vitest';
 import {
 	EMPTY_RECORDS,
-	openVault,
+	openRecordStore,
 	previewImport,
 	type Backup,
 	type ImportMode,
@@ -147,11 +147,13 @@ describe('merge alone', () => {
 		],
 	])('changes nothing if the result would fail with %s', async (code, part) => {
 		const store = await storeHolding(SAMPLE);
-		const vault = unwrap(await openVault(store));
+		const recordStore = unwrap(await openRecordStore(store));
 		const file = sampleWith(part);
 		const refusal = fail({ code: 'backupRecord', problem: { code } });
 		expect(previewImport(SAMPLE, file, 'merge')).toMatchObject(refusal);
-		expect(await vault.importBackup(file, 'merge')).toMatchObject(refusal);
+		expect(await recordStore.importBackup(file, 'merge')).toMatchObject(
+			refusal,
+		);
 		expect(store.writes).toBe(0);
 		expect(previewImport(SAMPLE, file, 'replace').ok).toBe(true);
 	});

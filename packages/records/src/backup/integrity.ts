@@ -4,7 +4,7 @@ import {
 	checkStepLinks,
 	checkWatchlistLinks,
 	findDuplicate,
-} from '../model/links';
+} from '../model/references';
 import { COLLECTIONS } from '../model/records';
 import type { RecordProblem } from '../problem';
 import { LIMITS } from '../limits';

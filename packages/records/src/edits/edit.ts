@@ -1,14 +1,14 @@
 import { fail, succeed, type Result } from '@plc/fatek';
 import type { z } from 'zod';
 import { checkUntilFault } from '../model/check';
-import type { LinkFault } from '../model/links';
+import type { BrokenReference } from '../model/references';
 import { findById, type Records } from '../model/records';
 import type { RecordProblem } from '../problem';
 
 // Whatever an edit leaves alone keeps its identity. Storage relies on that to
 // write only what changed, and the screens to redraw only what changed.
 
-export type Edited = Result<Records, RecordProblem>;
+export type EditResult = Result<Records, RecordProblem>;
 
 /** Leaves out fields that the edit fills in, from each kind of a union. */
 export type Draft<T, Filled extends string> = T extends unknown
@@ -19,8 +19,8 @@ export type Draft<T, Filled extends string> = T extends unknown
 export function withValid<T>(
 	schema: z.ZodType<T>,
 	candidate: unknown,
-	edit: (record: T) => Edited,
-): Edited {
+	edit: (record: T) => EditResult,
+): EditResult {
 	const checked = checkUntilFault(schema, candidate);
 	return checked.ok ? edit(checked.value) : fail(checked.error.problem);
 }
@@ -28,8 +28,8 @@ export function withValid<T>(
 export function change(
 	records: Records,
 	changes: Partial<Records>,
-	checkLinks?: (changed: Records) => LinkFault | null,
-): Edited {
+	checkLinks?: (changed: Records) => BrokenReference | null,
+): EditResult {
 	const changed = { ...records, ...changes };
 	const keys = Object.keys(changes) as (keyof Records)[];
 	if (keys.every((key) => changed[key] === records[key]))

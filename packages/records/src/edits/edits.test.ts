@@ -1,7 +1,7 @@
 import { fail } from '@plc/fatek';
 import { describe, expect, it } from 'vitest';
 import * as edits from '..';
-import { inOrder, type Edited, type Records } from '..';
+import { inOrder, type EditResult, type Records } from '..';
 import { copiesOf, first, SAMPLE, unwrap } from '../../testing';
 
 const { records } = SAMPLE;
@@ -16,7 +16,7 @@ const action = first(records.devices.filter(({ kind }) => kind === 'action'));
 const idsOf = (list: { id: string }[]) => list.map(({ id }) => id);
 
 /** The parts that are no longer the very same object. */
-function touchedBy(edited: Edited) {
+function touchedBy(edited: EditResult) {
 	const after = unwrap(edited);
 	const keys = Object.keys(records) as (keyof Records)[];
 	return keys.filter((key) => after[key] !== records[key]);
@@ -103,7 +103,8 @@ describe('profiles', () => {
 });
 
 describe('watchlists', () => {
-	const orderIn = (edited: Edited) => idsOf(inOrder(unwrap(edited).watchItems));
+	const orderIn = (edited: EditResult) =>
+		idsOf(inOrder(unwrap(edited).watchItems));
 
 	it('adds an item last, also after a deletion', () => {
 		const fewer = unwrap(edits.deleteWatchItem(records, 'item-0'));

@@ -1,12 +1,12 @@
 import type { z } from 'zod';
 import { preferencesSchema } from '../model/preferences';
 import type { Records } from '../model/records';
-import { change, keepIfEqual, withValid, type Edited } from './edit';
+import { change, keepIfEqual, withValid, type EditResult } from './edit';
 
 export const setPreferences = (
 	records: Records,
 	changes: Partial<z.input<typeof preferencesSchema>>,
-): Edited =>
+): EditResult =>
 	withValid(preferencesSchema, { ...records.preferences, ...changes }, (next) =>
 		change(records, { preferences: keepIfEqual(records.preferences, next) }),
 	);

@@ -4,7 +4,7 @@ import {
 	checkActionProfiles,
 	checkStepLinks,
 	findDuplicate,
-} from '../model/links';
+} from '../model/references';
 import { findById, type Records } from '../model/records';
 import {
 	change,
@@ -15,7 +15,7 @@ import {
 	withoutId,
 	withValid,
 	type Draft,
-	type Edited,
+	type EditResult,
 } from './edit';
 
 const stepListSchema = stepSchema.array();
@@ -34,7 +34,7 @@ export const savePreset = (
 	records: Records,
 	draft: z.input<typeof presetSchema>,
 	drafts: readonly Draft<z.input<typeof stepSchema>, 'presetId' | 'position'>[],
-): Edited =>
+): EditResult =>
 	withValid(presetSchema, draft, (preset) => {
 		const placed = drafts.map((step, position) => ({
 			...step,
@@ -56,7 +56,7 @@ export const savePreset = (
 		);
 	});
 
-export const deletePreset = (records: Records, id: string): Edited =>
+export const deletePreset = (records: Records, id: string): EditResult =>
 	change(records, {
 		presets: withoutId(records.presets, id),
 		steps: without(records.steps, (step) => step.presetId === id),

@@ -12,14 +12,14 @@ import {
 	upsert,
 	withoutId,
 	withValid,
-	type Edited,
+	type EditResult,
 } from './edit';
 
 /** The active flag and the test result are not the form's to set. */
 export const saveProfile = (
 	records: Records,
 	draft: z.input<typeof profileSchema>,
-): Edited =>
+): EditResult =>
 	withValid(profileSchema, draft, (profile) => {
 		const old = findById(records.profiles, profile.id);
 		const tested = old && isSameAddress(old, profile) ? old : undefined;
@@ -35,10 +35,10 @@ export const saveProfile = (
 	});
 
 /** Links to it stay: cleared, they would fall back to the active PLC. */
-export const deleteProfile = (records: Records, id: string): Edited =>
+export const deleteProfile = (records: Records, id: string): EditResult =>
 	change(records, { profiles: withoutId(records.profiles, id) });
 
-export function activateProfile(records: Records, id: string): Edited {
+export function activateProfile(records: Records, id: string): EditResult {
 	if (!findById(records.profiles, id)) return fail({ code: 'missingRecord' });
 	return change(records, {
 		profiles: revise(records.profiles, (profile) => ({
@@ -56,7 +56,7 @@ export function recordTestResult(
 	records: Records,
 	tested: PlcAddress & { id: string },
 	latencyMs: number | null,
-): Edited {
+): EditResult {
 	const profile = findById(records.profiles, tested.id);
 	if (!profile || !isSameAddress(profile, tested)) return succeed(records);
 	const result = {

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { checkSiteLinks } from '../model/links';
+import { checkSiteLinks } from '../model/references';
 import { idsOf, type Records } from '../model/records';
 import { deviceSchema, siteSchema, zoneSchema, type Zone } from '../model/site';
 import {
@@ -10,7 +10,7 @@ import {
 	withoutId,
 	withValid,
 	type Draft,
-	type Edited,
+	type EditResult,
 } from './edit';
 
 function withoutZones(records: Records, isGone: (zone: Zone) => boolean) {
@@ -24,12 +24,12 @@ function withoutZones(records: Records, isGone: (zone: Zone) => boolean) {
 export const saveSite = (
 	records: Records,
 	draft: z.input<typeof siteSchema>,
-): Edited =>
+): EditResult =>
 	withValid(siteSchema, draft, (site) =>
 		change(records, { sites: upsert(records.sites, site) }),
 	);
 
-export const deleteSite = (records: Records, id: string): Edited =>
+export const deleteSite = (records: Records, id: string): EditResult =>
 	change(records, {
 		sites: withoutId(records.sites, id),
 		...withoutZones(records, (zone) => zone.siteId === id),
@@ -38,7 +38,7 @@ export const deleteSite = (records: Records, id: string): Edited =>
 export function saveZone(
 	records: Records,
 	draft: Draft<z.input<typeof zoneSchema>, 'position'>,
-): Edited {
+): EditResult {
 	const siblings = records.zones.filter((zone) => zone.siteId === draft.siteId);
 	const position = positionAmong(siblings, draft.id);
 	return withValid(zoneSchema, { ...draft, position }, (zone) =>
@@ -46,7 +46,7 @@ export function saveZone(
 	);
 }
 
-export const deleteZone = (records: Records, id: string): Edited =>
+export const deleteZone = (records: Records, id: string): EditResult =>
 	change(
 		records,
 		withoutZones(records, (zone) => zone.id === id),
@@ -55,7 +55,7 @@ export const deleteZone = (records: Records, id: string): Edited =>
 export const saveDevice = (
 	records: Records,
 	draft: z.input<typeof deviceSchema>,
-): Edited =>
+): EditResult =>
 	withValid(deviceSchema, draft, (device) =>
 		change(
 			records,
@@ -64,5 +64,5 @@ export const saveDevice = (
 		),
 	);
 
-export const deleteDevice = (records: Records, id: string): Edited =>
+export const deleteDevice = (records: Records, id: string): EditResult =>
 	change(records, { devices: withoutId(records.devices, id) });

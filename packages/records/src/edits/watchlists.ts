@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { checkWatchlistLinks } from '../model/links';
+import { checkWatchlistLinks } from '../model/references';
 import { inOrder, type Records } from '../model/records';
 import { watchItemSchema, watchlistSchema } from '../model/watchlist';
 import {
@@ -11,7 +11,7 @@ import {
 	withoutId,
 	withValid,
 	type Draft,
-	type Edited,
+	type EditResult,
 } from './edit';
 
 const itemsOf = (records: Records, watchlistId: string) =>
@@ -20,12 +20,12 @@ const itemsOf = (records: Records, watchlistId: string) =>
 export const saveWatchlist = (
 	records: Records,
 	draft: z.input<typeof watchlistSchema>,
-): Edited =>
+): EditResult =>
 	withValid(watchlistSchema, draft, (watchlist) =>
 		change(records, { watchlists: upsert(records.watchlists, watchlist) }),
 	);
 
-export const deleteWatchlist = (records: Records, id: string): Edited =>
+export const deleteWatchlist = (records: Records, id: string): EditResult =>
 	change(records, {
 		watchlists: withoutId(records.watchlists, id),
 		watchItems: without(records.watchItems, (item) => item.watchlistId === id),
@@ -34,7 +34,7 @@ export const deleteWatchlist = (records: Records, id: string): Edited =>
 export function saveWatchItem(
 	records: Records,
 	draft: Draft<z.input<typeof watchItemSchema>, 'position'>,
-): Edited {
+): EditResult {
 	const position = positionAmong(itemsOf(records, draft.watchlistId), draft.id);
 	return withValid(watchItemSchema, { ...draft, position }, (item) =>
 		change(
@@ -45,7 +45,7 @@ export function saveWatchItem(
 	);
 }
 
-export const deleteWatchItem = (records: Records, id: string): Edited =>
+export const deleteWatchItem = (records: Records, id: string): EditResult =>
 	change(records, { watchItems: withoutId(records.watchItems, id) });
 
 /** Items that `orderedIds` leaves out, such as one added meanwhile, go last. */
@@ -53,7 +53,7 @@ export function reorderWatchItems(
 	records: Records,
 	watchlistId: string,
 	orderedIds: readonly string[],
-): Edited {
+): EditResult {
 	const present = inOrder(itemsOf(records, watchlistId)).map(({ id }) => id);
 	const order = [...new Set([...orderedIds, ...present])].filter((id) =>
 		present.includes(id),

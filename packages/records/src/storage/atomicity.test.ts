@@ -3,10 +3,10 @@ import { describe, expect, it } from 'vitest';
 import {
 	deleteSite,
 	EMPTY_RECORDS,
-	openVault,
+	openRecordStore,
 	setPreferences,
-	type Edited,
-	type Vault,
+	type EditResult,
+	type RecordStore,
 } from '..';
 import {
 	contentsOf,
@@ -33,31 +33,40 @@ const other = {
 type Scenario = {
 	name: string;
 	freshInstall?: true;
-	save(vault: Vault): Promise<Edited>;
+	save(recordStore: RecordStore): Promise<EditResult>;
 };
 
 const SCENARIOS: Scenario[] = [
 	{
 		name: 'an import into a fresh install',
 		freshInstall: true,
-		save: (vault) => vault.importBackup(other, 'replace'),
+		save: (recordStore) => recordStore.importBackup(other, 'replace'),
 	},
 	{
 		name: 'Replace all',
-		save: (vault) => vault.importBackup(other, 'replace'),
+		save: (recordStore) => recordStore.importBackup(other, 'replace'),
 	},
-	{ name: 'Merge', save: (vault) => vault.importBackup(other, 'merge') },
+	{
+		name: 'Merge',
+		save: (recordStore) => recordStore.importBackup(other, 'merge'),
+	},
 	{
 		name: 'a cascading delete',
-		save: (vault) => vault.update((records) => deleteSite(records, 'plant')),
+		save: (recordStore) =>
+			recordStore.update((records) => deleteSite(records, 'plant')),
 	},
 	{
 		name: 'a prune by lowering the retention',
-		save: (vault) =>
-			vault.update((records) => setPreferences(records, { historyMax: 500 })),
+		save: (recordStore) =>
+			recordStore.update((records) =>
+				setPreferences(records, { historyMax: 500 }),
+			),
 	},
-	{ name: 'a prune by logging', save: (vault) => vault.log(makeEntry(700)) },
-	{ name: 'Clear all', save: (vault) => vault.clearHistory() },
+	{
+		name: 'a prune by logging',
+		save: (recordStore) => recordStore.log(makeEntry(700)),
+	},
+	{ name: 'Clear all', save: (recordStore) => recordStore.clearHistory() },
 ];
 
 /** Runs the save once undisturbed, to learn its writes and its result. */
@@ -67,7 +76,7 @@ async function rehearse(platform: Platform, { freshInstall, save }: Scenario) {
 		? empty
 		: await storeHolding(sampleWithHistory(makeHistory(700), 700), empty);
 	const end = start.restart();
-	unwrap(await save(unwrap(await openVault(end))));
+	unwrap(await save(unwrap(await openRecordStore(end))));
 	const before = await contentsOf(start);
 	const after = await contentsOf(end);
 	expect(after).not.toEqual(before);
@@ -89,16 +98,16 @@ describe.each(['android', 'ios'] as const)('on %s', (platform) => {
 				for (let write = 0; write < end.writes; write++) {
 					const store = start.restart();
 					store.plan(fault, write);
-					await scenario.save(unwrap(await openVault(store)));
+					await scenario.save(unwrap(await openRecordStore(store)));
 
 					const restarted = store.restart();
 					const found = await contentsOf(restarted);
 					expect(same(found, before) || same(found, after)).toBe(true);
 
 					// The next save clears away whatever the killed one left.
-					const vault = unwrap(await openVault(restarted));
+					const recordStore = unwrap(await openRecordStore(restarted));
 					const blank = { records: EMPTY_RECORDS, history: [] };
-					unwrap(await vault.importBackup(blank, 'replace'));
+					unwrap(await recordStore.importBackup(blank, 'replace'));
 					expect(restarted.disk.size).toBe(1);
 				}
 			},
@@ -114,21 +123,21 @@ describe.each(['android', 'ios'] as const)('on %s', (platform) => {
 				for (let write = 0; write < end.writes; write++) {
 					const store = start.restart();
 					store.plan(fault, write);
-					const vault = unwrap(await openVault(store));
-					const saved = await scenario.save(vault);
+					const recordStore = unwrap(await openRecordStore(store));
+					const saved = await scenario.save(recordStore);
 					if (!saved.ok)
 						expect(saved).toEqual(fail({ code: 'storageWriteFailed' }));
 
 					const expected = saved.ok ? after : before;
-					expect(vault.records).toEqual(expected.records);
-					const { entries } = await vault.loadHistory();
+					expect(recordStore.records).toEqual(expected.records);
+					const { entries } = await recordStore.loadHistory();
 					expect(same(entries, expected.history)).toBe(true);
 					// Opening again in the same process meets iOS's cache.
 					expect(same(await contentsOf(store), expected)).toBe(true);
 					expect(same(await contentsOf(store.restart()), expected)).toBe(true);
 
 					store.heal();
-					if (!saved.ok) unwrap(await scenario.save(vault));
+					if (!saved.ok) unwrap(await scenario.save(recordStore));
 					expect(same(await contentsOf(store.restart()), after)).toBe(true);
 				}
 			},
@@ -141,9 +150,9 @@ it('never lets a failed save reach the disk with a later write on iOS', async ()
 		SAMPLE,
 		new MemoryStore({ platform: 'ios' }),
 	);
-	const vault = unwrap(await openVault(store));
+	const recordStore = unwrap(await openRecordStore(store));
 	store.plan('failFromThen');
-	await vault.update((records) =>
+	await recordStore.update((records) =>
 		setPreferences(records, { zoneView: 'grid' }),
 	);
 	store.heal();
@@ -158,9 +167,9 @@ it('keeps its manifest on iOS if killed while a long one shrinks', async () => {
 		backup,
 		new MemoryStore({ platform: 'ios' }),
 	);
-	const vault = unwrap(await openVault(store));
+	const recordStore = unwrap(await openRecordStore(store));
 	store.plan('kill');
-	await vault.clearHistory();
+	await recordStore.clearHistory();
 	expect((await contentsOf(store.restart())).history).toHaveLength(10_000);
 });
 
@@ -168,10 +177,13 @@ it('gives back the room of a save that did not fit', async () => {
 	const small = new MemoryStore({ totalBytes: 100_000 });
 	const store = await storeHolding(SAMPLE, small);
 	const disk = new Map(store.disk);
-	const vault = unwrap(await openVault(store));
+	const recordStore = unwrap(await openRecordStore(store));
 	expect(
-		await vault.importBackup(sampleWithHistory(makeHistory(1000)), 'merge'),
+		await recordStore.importBackup(
+			sampleWithHistory(makeHistory(1000)),
+			'merge',
+		),
 	).toEqual(fail({ code: 'storageWriteFailed' }));
 	expect(store.disk).toEqual(disk);
-	expect((await vault.log(makeEntry(1))).ok).toBe(true);
+	expect((await recordStore.log(makeEntry(1))).ok).toBe(true);
 });

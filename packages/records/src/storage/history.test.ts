@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { openVault, setPreferences, type HistoryEntry } from '..';
+import { openRecordStore, setPreferences, type HistoryEntry } from '..';
 import {
 	contentsOf,
 	first,
@@ -15,33 +15,33 @@ import {
 
 it('stays at 500 entries, losing the oldest, when one more is logged', async () => {
 	const store = await storeHolding(sampleWithHistory(makeHistory(500), 500));
-	const vault = unwrap(await openVault(store));
-	unwrap(await vault.log(makeEntry(500)));
+	const recordStore = unwrap(await openRecordStore(store));
+	unwrap(await recordStore.log(makeEntry(500)));
 	const expected = makeHistory(501).slice(0, 500);
-	expect((await vault.loadHistory()).entries).toEqual(expected);
+	expect((await recordStore.loadHistory()).entries).toEqual(expected);
 	expect((await contentsOf(store.restart())).history).toEqual(expected);
 });
 
 it('shows a change as unknown if the app is killed after sending it', async () => {
 	const store = new MemoryStore();
-	const vault = unwrap(await openVault(store));
+	const recordStore = unwrap(await openRecordStore(store));
 	const pending = makeEntry(0, {
 		kind: 'write',
 		ok: false,
 		outcome: 'unknown',
 	});
-	unwrap(await vault.log(pending));
+	unwrap(await recordStore.log(pending));
 	store.plan('kill');
-	await vault.log({ ...pending, ok: true, outcome: 'confirmed' });
+	await recordStore.log({ ...pending, ok: true, outcome: 'confirmed' });
 	expect((await contentsOf(store.restart())).history).toEqual([pending]);
 });
 
 it('replaces an entry in its place, pages later', async () => {
 	const store = new MemoryStore();
-	const vault = unwrap(await openVault(store));
-	for (const entry of makeHistory(300).reverse()) await vault.log(entry);
+	const recordStore = unwrap(await openRecordStore(store));
+	for (const entry of makeHistory(300).reverse()) await recordStore.log(entry);
 	const settled = makeEntry(0, longestFields('閥'));
-	unwrap(await vault.log(settled));
+	unwrap(await recordStore.log(settled));
 	expect((await contentsOf(store.restart())).history).toEqual([
 		...makeHistory(300).slice(0, -1),
 		settled,
@@ -49,10 +49,10 @@ it('replaces an entry in its place, pages later', async () => {
 });
 
 it('fits long texts and a measured duration to the limits', async () => {
-	const vault = unwrap(await openVault(new MemoryStore()));
+	const recordStore = unwrap(await openRecordStore(new MemoryStore()));
 	const long = { summary: '🏭'.repeat(201), error: 'e'.repeat(121) };
-	unwrap(await vault.log(makeEntry(0, { ...long, durationMs: 13.6 })));
-	expect(first((await vault.loadHistory()).entries)).toMatchObject({
+	unwrap(await recordStore.log(makeEntry(0, { ...long, durationMs: 13.6 })));
+	expect(first((await recordStore.loadHistory()).entries)).toMatchObject({
 		summary: `${'🏭'.repeat(199)}…`,
 		error: `${'e'.repeat(119)}…`,
 		durationMs: 14,
@@ -60,8 +60,8 @@ it('fits long texts and a measured duration to the limits', async () => {
 });
 
 it('refuses an entry that a backup could not bring back', async () => {
-	const vault = unwrap(await openVault(new MemoryStore()));
-	expect((await vault.log(makeEntry(0, { at: 'today' }))).ok).toBe(false);
+	const recordStore = unwrap(await openRecordStore(new MemoryStore()));
+	expect((await recordStore.log(makeEntry(0, { at: 'today' }))).ok).toBe(false);
 });
 
 it.each([
@@ -70,10 +70,10 @@ it.each([
 ])('writes at most 64 KB to log among 10,000 %s', async (_, fields, count) => {
 	const history = makeHistory(10_000, fields);
 	const store = await storeHolding(sampleWithHistory(history));
-	const vault = unwrap(await openVault(store));
+	const recordStore = unwrap(await openRecordStore(store));
 	for (let number = 10_000; number < 10_000 + count; number++) {
 		const before = store.bytesWritten;
-		unwrap(await vault.log(makeEntry(number, fields)));
+		unwrap(await recordStore.log(makeEntry(number, fields)));
 		expect(store.bytesWritten - before).toBeLessThanOrEqual(64_000);
 	}
 });
@@ -92,34 +92,39 @@ it('behaves as a plain list under any mix of commands', async () => {
 			fc.array(fc.tuple(command, fc.nat()), { minLength: 30, maxLength: 40 }),
 			async (commands) => {
 				let store = start.restart();
-				let vault = unwrap(await openVault(store));
+				let recordStore = unwrap(await openRecordStore(store));
 				let expected = makeHistory(510);
 				let logged: HistoryEntry[] = [];
 				for (const [index, [kind, pick]] of commands.entries()) {
 					if (kind === 'restart') {
 						store = store.restart();
-						vault = unwrap(await openVault(store));
+						recordStore = unwrap(await openRecordStore(store));
 						logged = [];
 					} else if (kind === 'clear') {
 						if (pick % 4 > 0) continue;
-						unwrap(await vault.clearHistory());
+						unwrap(await recordStore.clearHistory());
 						expected = [];
 					} else if (typeof kind === 'number') {
 						const changes = { historyMax: kind };
-						unwrap(await vault.update((all) => setPreferences(all, changes)));
+						unwrap(
+							await recordStore.update((all) => setPreferences(all, changes)),
+						);
 					} else {
 						const earlier = kind === 'settle' && logged[pick % logged.length];
 						const entry = earlier
 							? { ...earlier, ...long, before: pick }
 							: makeEntry(1000 + index, pick % 2 ? long : {});
-						unwrap(await vault.log(entry));
+						unwrap(await recordStore.log(entry));
 						logged.push(entry);
 						const at = expected.findIndex(({ id }) => id === entry.id);
 						expected.splice(Math.max(at, 0), at < 0 ? 0 : 1, entry);
 					}
-					expected = expected.slice(0, vault.records.preferences.historyMax);
+					expected = expected.slice(
+						0,
+						recordStore.records.preferences.historyMax,
+					);
 				}
-				expect((await vault.loadHistory()).entries).toEqual(expected);
+				expect((await recordStore.loadHistory()).entries).toEqual(expected);
 				expect((await contentsOf(store.restart())).history).toEqual(expected);
 			},
 		),

@@ -3,14 +3,14 @@ import type { FieldProblem } from '../problem';
 import { byId, idsOf, type Collection, type Records } from './records';
 
 /** A broken rule between records, and the record that it is blamed on. */
-export type LinkFault = {
+export type BrokenReference = {
 	section: Collection | 'history';
 	record: { id: string };
 	field: string;
 	problem: FieldProblem;
 };
 
-type Section = LinkFault['section'];
+type Section = BrokenReference['section'];
 
 /** Finds the first record that makes more than `max` with the same key. */
 function findExcess<T>(list: T[], keyOf: (record: T) => string, max = 1) {
@@ -28,7 +28,8 @@ const blame = (
 	record: { id: string } | undefined,
 	field: string,
 	problem: FieldProblem,
-): LinkFault | null => (record ? { section, record, field, problem } : null);
+): BrokenReference | null =>
+	record ? { section, record, field, problem } : null;
 
 export const findDuplicate = (section: Section, list: { id: string }[]) =>
 	blame(

@@ -1,7 +1,7 @@
 import { fail, succeed, type Result } from '@plc/fatek';
 import type { Backup } from '../backup/file';
 import { applyImport, type ImportMode } from '../backup/import';
-import type { Edited } from '../edits/edit';
+import type { EditResult } from '../edits/edit';
 import { checkUntilFault } from '../model/check';
 import {
 	fitToLimits,
@@ -16,30 +16,30 @@ import type { Page } from './page';
 import { PageStore } from './page-store';
 import { readRecords, stageRecords } from './record-pages';
 
-type VaultChange = { records: boolean; history: boolean };
+type StoreChange = { records: boolean; history: boolean };
 
 /**
  * Everything that the app stores. Calls take effect in the order made, each
  * wholly or not at all, and memory follows only once the store has succeeded.
  * Every save gives the records as they then stand.
  */
-export type Vault = {
+export type RecordStore = {
 	readonly records: Records;
 	/** `edit` gets the records as they stand when its turn comes. */
-	update(edit: (records: Records) => Edited): Promise<Edited>;
+	update(edit: (records: Records) => EditResult): Promise<EditResult>;
 	/** Adds the entry, or replaces the one logged with its id since opening. */
-	log(entry: LogEntry): Promise<Edited>;
+	log(entry: LogEntry): Promise<EditResult>;
 	/** Reads the store the first time, and memory after that. */
 	loadHistory(): Promise<History>;
-	clearHistory(): Promise<Edited>;
-	importBackup(backup: Backup, mode: ImportMode): Promise<Edited>;
+	clearHistory(): Promise<EditResult>;
+	importBackup(backup: Backup, mode: ImportMode): Promise<EditResult>;
 	/** Returns the function that unsubscribes. */
-	subscribe(listener: (change: VaultChange) => void): () => void;
+	subscribe(listener: (change: StoreChange) => void): () => void;
 };
 
-function createVault(store: PageStore, opened: Records): Vault {
+function createRecordStore(store: PageStore, opened: Records): RecordStore {
 	const history = new HistoryPages(store);
-	const listeners = new Set<(change: VaultChange) => void>();
+	const listeners = new Set<(change: StoreChange) => void>();
 	let records = opened;
 	let queue: Promise<unknown> = Promise.resolve();
 
@@ -53,7 +53,7 @@ function createVault(store: PageStore, opened: Records): Vault {
 	async function save(
 		next: Records,
 		historyPages?: readonly Page[],
-	): Promise<Edited> {
+	): Promise<EditResult> {
 		const old = store.manifest.pages.history;
 		const kept = prunePages(historyPages ?? old, next.preferences.historyMax);
 		const change = {
@@ -114,15 +114,15 @@ function createVault(store: PageStore, opened: Records): Vault {
 }
 
 /** Reads the records but no history, and writes nothing. */
-export async function openVault(
+export async function openRecordStore(
 	storage: KeyValueStore,
-): Promise<Result<Vault, RecordProblem>> {
+): Promise<Result<RecordStore, RecordProblem>> {
 	try {
 		const store = await PageStore.open(storage);
 		if (!store.ok) return store;
 		const records = await readRecords(store.value);
 		return records.ok
-			? succeed(createVault(store.value, records.value))
+			? succeed(createRecordStore(store.value, records.value))
 			: records;
 	} catch {
 		return fail({ code: 'storageReadFailed' });

@@ -4,7 +4,7 @@ import {
 	deleteDevice,
 	deleteSite,
 	EMPTY_RECORDS,
-	openVault,
+	openRecordStore,
 	saveSite,
 	setPreferences,
 	type Records,
@@ -46,20 +46,22 @@ function alter(store: MemoryStore, from: string, to: string) {
 describe('opening', () => {
 	it('finds nothing on a fresh install, and writes nothing', async () => {
 		const store = new MemoryStore();
-		expect(unwrap(await openVault(store)).records).toEqual(EMPTY_RECORDS);
+		expect(unwrap(await openRecordStore(store)).records).toEqual(EMPTY_RECORDS);
 		expect(store.writes).toBe(0);
 	});
 
 	it('reads no history until asked, and then reads it once', async () => {
 		const store = await storeHolding(sampleWithHistory(makeHistory(1000)));
-		const vault = unwrap(await openVault(store));
+		const recordStore = unwrap(await openRecordStore(store));
 		const read = store.keysRead.map((key) => store.disk.get(key));
 		expect(read.join()).not.toContain('Read D0');
 
-		const { entries } = await vault.loadHistory();
+		const { entries } = await recordStore.loadHistory();
 		expect(entries).toEqual(makeHistory(1000));
 		const reads = store.keysRead.length;
-		expect(first((await vault.loadHistory()).entries)).toBe(first(entries));
+		expect(first((await recordStore.loadHistory()).entries)).toBe(
+			first(entries),
+		);
 		expect(store.keysRead).toHaveLength(reads);
 	});
 
@@ -102,7 +104,7 @@ describe('opening', () => {
 	])('reports %s, and writes nothing', async (_, code, damage) => {
 		const store = await storeHolding(SAMPLE);
 		damage(store);
-		expect(await openVault(store)).toEqual(fail({ code }));
+		expect(await openRecordStore(store)).toEqual(fail({ code }));
 		expect(store.writes).toBe(0);
 	});
 
@@ -110,10 +112,10 @@ describe('opening', () => {
 		const store = await storeHolding(sampleWithHistory(makeHistory(300)));
 		const key = alter(store, makeEntry(299).id, 'damaged');
 		const damaged = store.disk.get(key);
-		const vault = unwrap(await openVault(store));
-		unwrap(await vault.update(addSite('yard')));
-		unwrap(await vault.log(makeEntry(300)));
-		unwrap(await vault.importBackup(SAMPLE, 'merge'));
+		const recordStore = unwrap(await openRecordStore(store));
+		unwrap(await recordStore.update(addSite('yard')));
+		unwrap(await recordStore.log(makeEntry(300)));
+		unwrap(await recordStore.importBackup(SAMPLE, 'merge'));
 
 		const { history, unreadable } = await contentsOf(store.restart());
 		expect(first(history)).toEqual(makeEntry(300));
@@ -126,16 +128,16 @@ describe('opening', () => {
 describe('updating', () => {
 	it('applies overlapping calls in order, past one that throws', async () => {
 		const store = new MemoryStore();
-		const vault = unwrap(await openVault(store));
+		const recordStore = unwrap(await openRecordStore(store));
 		const calls = [
-			vault.update(addSite('a')),
-			vault.update(() => {
+			recordStore.update(addSite('a')),
+			recordStore.update(() => {
 				throw new Error('A bug in an edit');
 			}),
-			vault.log(makeEntry(0)),
-			vault.update(addSite('b')),
+			recordStore.log(makeEntry(0)),
+			recordStore.update(addSite('b')),
 		];
-		expect(vault.records.sites).toEqual([]);
+		expect(recordStore.records.sites).toEqual([]);
 		await Promise.allSettled(calls);
 		const { records, history } = await contentsOf(store.restart());
 		expect(records.sites.map(({ id }) => id)).toEqual(['a', 'b']);
@@ -144,31 +146,33 @@ describe('updating', () => {
 
 	it('writes only the collection that changed', async () => {
 		const store = await storeHolding(SAMPLE);
-		const vault = unwrap(await openVault(store));
+		const recordStore = unwrap(await openRecordStore(store));
 		const setItem = vi.spyOn(store, 'setItem');
-		await vault.update((records) => deleteDevice(records, 'gone'));
-		await vault.update((records) => deleteDevice(records, 'pump'));
+		await recordStore.update((records) => deleteDevice(records, 'gone'));
+		await recordStore.update((records) => deleteDevice(records, 'pump'));
 		expect(setItem.mock.calls).toEqual([
-			[expect.any(String), JSON.stringify(vault.records.devices)],
+			[expect.any(String), JSON.stringify(recordStore.records.devices)],
 			[MANIFEST, expect.any(String)],
 		]);
 	});
 
 	it('writes only the pages that changed, and leaves other records as they were', async () => {
 		const store = await storeHolding(holdingSites(1000));
-		const vault = unwrap(await openVault(store));
-		const before = vault.records;
-		unwrap(await vault.update(addSite('site/500')));
+		const recordStore = unwrap(await openRecordStore(store));
+		const before = recordStore.records;
+		unwrap(await recordStore.update(addSite('site/500')));
 		expect(store.bytesWritten).toBeLessThan(2 * 256 * 1024);
-		expect(vault.records.devices).toBe(before.devices);
+		expect(recordStore.records.devices).toBe(before.devices);
 		expect(
-			vault.records.sites.filter((site, index) => site !== before.sites[index]),
+			recordStore.records.sites.filter(
+				(site, index) => site !== before.sites[index],
+			),
 		).toEqual([{ id: 'site/500', name: 'site/500', note: '' }]);
 	});
 
 	it('reads back any sequence of edits to a collection of many pages', async () => {
 		const store = await storeHolding(holdingSites(400));
-		const vault = unwrap(await openVault(store));
+		const recordStore = unwrap(await openRecordStore(store));
 		for (let turn = 0; turn < 60; turn++) {
 			const id = `site/${(turn * 83) % 450}`;
 			const edits = [
@@ -176,16 +180,16 @@ describe('updating', () => {
 				(records: Records) => deleteSite(records, id),
 				(records: Records) => saveSite(records, { ...LARGE_SITE, id }),
 			];
-			unwrap(await vault.update(first(edits.slice(turn % 3))));
-			expect((await contentsOf(store)).records).toEqual(vault.records);
+			unwrap(await recordStore.update(first(edits.slice(turn % 3))));
+			expect((await contentsOf(store)).records).toEqual(recordStore.records);
 		}
 	});
 
 	it('packs part-full pages before it calls the storage full', async () => {
 		const store = await storeHolding(holdingSites(5000));
-		const vault = unwrap(await openVault(store));
+		const recordStore = unwrap(await openRecordStore(store));
 		const withSites = (edit: (sites: Site[]) => Site[]) =>
-			vault.update((records) =>
+			recordStore.update((records) =>
 				succeed({ ...records, sites: edit(records.sites) }),
 			);
 		// Empties every other page but for one record, so that none can merge.
@@ -200,21 +204,21 @@ describe('updating', () => {
 		);
 		const added = copiesOf({ ...LARGE_SITE, id: 'more' }, 2000);
 		unwrap(await withSites((sites) => [...sites, ...added]));
-		expect((await contentsOf(store)).records).toEqual(vault.records);
+		expect((await contentsOf(store)).records).toEqual(recordStore.records);
 	});
 
 	it('tells listeners what changed, once it is stored', async () => {
 		const store = await storeHolding(sampleWithHistory(makeHistory(600)));
-		const vault = unwrap(await openVault(store));
+		const recordStore = unwrap(await openRecordStore(store));
 		const listener = vi.fn();
-		const unsubscribe = vault.subscribe(listener);
+		const unsubscribe = recordStore.subscribe(listener);
 		store.plan('fail');
-		await vault.update(addSite('refused'));
-		await vault.update(addSite('yard'));
-		await vault.log(makeEntry(600));
-		await vault.update((all) => setPreferences(all, { historyMax: 500 }));
+		await recordStore.update(addSite('refused'));
+		await recordStore.update(addSite('yard'));
+		await recordStore.log(makeEntry(600));
+		await recordStore.update((all) => setPreferences(all, { historyMax: 500 }));
 		unsubscribe();
-		await vault.clearHistory();
+		await recordStore.clearHistory();
 		expect(listener.mock.calls.flat()).toEqual([
 			{ records: true, history: false },
 			{ records: false, history: true },
@@ -224,8 +228,8 @@ describe('updating', () => {
 
 	it('refuses to save over what another browser tab saved', async () => {
 		const store = await storeHolding(SAMPLE);
-		const one = unwrap(await openVault(store));
-		const another = unwrap(await openVault(store));
+		const one = unwrap(await openRecordStore(store));
+		const another = unwrap(await openRecordStore(store));
 		unwrap(await one.update(addSite('yard')));
 		expect(await another.log(makeEntry(1))).toEqual(
 			fail({ code: 'storageChanged' }),
@@ -235,9 +239,9 @@ describe('updating', () => {
 
 	it("spreads a collection over values that Android can read, up to a backup's size", async () => {
 		const store = await storeHolding(holdingSites(1000));
-		const vault = unwrap(await openVault(store));
-		expect(vault.records).toEqual(holdingSites(1000).records);
-		expect(await vault.importBackup(holdingSites(6000), 'merge')).toEqual(
+		const recordStore = unwrap(await openRecordStore(store));
+		expect(recordStore.records).toEqual(holdingSites(1000).records);
+		expect(await recordStore.importBackup(holdingSites(6000), 'merge')).toEqual(
 			fail({ code: 'storageFull' }),
 		);
 	});

@@ -1,50 +1,52 @@
 import {
-	openVault,
+	openRecordStore,
 	setPreferences,
-	type Edited,
+	type EditResult,
 	type Preferences,
 	type RecordProblem,
 	type Records,
-	type Vault,
+	type RecordStore,
 } from '@plc/records';
 import { t } from '#/i18n';
 import { problemText } from '#/i18n/problem-text';
 import { storage } from '#/services/storage';
 import { notify } from './notify';
 
-let opened: Vault | null = null;
+let opened: RecordStore | null = null;
 
 export async function openStoredData(
 	onRecords: (records: Records) => void,
 ): Promise<RecordProblem | null> {
 	if (opened) return null;
-	const result = await openVault(storage);
+	const result = await openRecordStore(storage);
 	if (!result.ok) return result.error;
-	const vault = (opened = result.value);
-	onRecords(vault.records);
-	vault.subscribe((change) => change.records && onRecords(vault.records));
+	const recordStore = (opened = result.value);
+	onRecords(recordStore.records);
+	recordStore.subscribe(
+		(change) => change.records && onRecords(recordStore.records),
+	);
 	return null;
 }
 
-export function getVault(): Vault {
+export function getRecordStore(): RecordStore {
 	if (!opened)
 		throw new Error('No screen is shown before the stored data is open');
 	return opened;
 }
 
-export const reasonFor = (result: Edited) =>
+export const reasonFor = (result: EditResult) =>
 	result.ok ? null : problemText(result.error);
 
 /** Gives the reason if the edit was not stored, for a form to show. */
 export async function saveRecords(
-	edit: (records: Records) => Edited,
+	edit: (records: Records) => EditResult,
 ): Promise<string | null> {
-	return reasonFor(await getVault().update(edit));
+	return reasonFor(await getRecordStore().update(edit));
 }
 
 /** For a control with nowhere of its own to show a failure. */
 export async function saveOrNotify(
-	edit: (records: Records) => Edited,
+	edit: (records: Records) => EditResult,
 ): Promise<boolean> {
 	const reason = await saveRecords(edit);
 	if (reason)
