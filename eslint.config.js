@@ -60,7 +60,8 @@ const WORD = 'Literal[value=/^(?!transparent$)[a-z]+$/i]';
 const NO_BARE_TEXT = {
 	selector:
 		':matches(JSXElement, JSXFragment) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type="Literal"])',
-	message: 'A phone cannot draw text outside Txt, and words come from i18n.',
+	message:
+		'A phone cannot draw text outside ThemedText, and words come from i18n.',
 };
 const NO_COLOURS = {
 	selector: [

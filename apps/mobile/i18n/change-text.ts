@@ -1,6 +1,6 @@
 import { refLabel, widthOf } from '@plc/fatek';
 import type { Change, ChangeRecord } from '@plc/link';
-import { failureWording, type Wording } from './failure-text';
+import { failureMessage, type Message } from './failure-text';
 import { t } from './index';
 import { runStateText, valueText, withWidth } from './value-text';
 
@@ -29,12 +29,12 @@ export function changeLogText(change: Change): string {
 		: t('change.inNotation', { text, format, raw });
 }
 
-export type OutcomeWording = Wording & { tone: 'ok' | 'warning' | 'danger' };
+export type OutcomeMessage = Message & { tone: 'ok' | 'warning' | 'danger' };
 
 const sentences = (...parts: (string | null)[]) =>
 	parts.filter(Boolean).join(' ');
 
-export function outcomeWording(record: ChangeRecord): OutcomeWording {
+export function outcomeMessage(record: ChangeRecord): OutcomeMessage {
 	const { change, outcome, after, failure } = record;
 	const isWrite = change.kind === 'write';
 	const subject = isWrite ? refLabel(change.ref) : t('change.plc');
@@ -47,7 +47,7 @@ export function outcomeWording(record: ChangeRecord): OutcomeWording {
 						? valueText(after, change.ref, change.format ?? 'DEC')
 						: runStateText(after === 1),
 				});
-	const cause = failure && failureWording(failure);
+	const cause = failure && failureMessage(failure);
 	const reason = cause && sentences(`${cause.title}.`, cause.text);
 
 	switch (outcome) {

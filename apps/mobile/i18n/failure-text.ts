@@ -3,7 +3,7 @@ import type { RunFailure } from '@plc/link';
 import { Platform } from 'react-native';
 import { t } from './index';
 
-export type Wording = { title: string; text: string };
+export type Message = { title: string; text: string };
 
 export const localAccessSteps = () =>
 	t(Platform.OS === 'ios' ? 'localAccess.ios' : 'localAccess.other');
@@ -25,7 +25,7 @@ export function failureTitle(failure: RunFailure): string {
 }
 
 /** What happened, and what to do next. */
-export const failureWording = (failure: RunFailure): Wording => ({
+export const failureMessage = (failure: RunFailure): Message => ({
 	title: failureTitle(failure),
 	text:
 		failure.code === 'noAnswer'

@@ -1,6 +1,6 @@
 import { isChange, type RunProgress, type RunStep } from '@plc/link';
-import { changeSummary, outcomeWording } from './change-text';
-import { failureWording, type Wording } from './failure-text';
+import { changeSummary, outcomeMessage } from './change-text';
+import { failureMessage, type Message } from './failure-text';
 import { t } from './index';
 import { refText } from './value-text';
 
@@ -69,12 +69,12 @@ export function changesMadeText(
 }
 
 /** Why a run ended early, if it did. */
-export function haltWording({
+export function haltMessage({
 	failure,
 	reports,
 	stepIndex,
-}: RunProgress): Wording | null {
+}: RunProgress): Message | null {
 	const record = reports[stepIndex]?.record;
-	if (failure?.code === 'changeFailed' && record) return outcomeWording(record);
-	return failure && failureWording(failure);
+	if (failure?.code === 'changeFailed' && record) return outcomeMessage(record);
+	return failure && failureMessage(failure);
 }

@@ -20,6 +20,6 @@ export function failureFromMessage(
 	message: string,
 	wasOpen: boolean,
 ): SocketFailure {
-	const known = WORDINGS.find(([wording]) => wording.test(message));
+	const known = WORDINGS.find(([message]) => message.test(message));
 	return { code: known?.[1] ?? (wasOpen ? 'connectionClosed' : 'noAnswer') };
 }

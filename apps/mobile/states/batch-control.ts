@@ -1,6 +1,6 @@
 import { BatchRun } from '@plc/link';
 import { t } from '#/i18n';
-import { changesMadeText, haltWording } from '#/i18n/run-text';
+import { changesMadeText, haltMessage } from '#/i18n/run-text';
 import { clock } from '#/services/clock';
 import { keepAwake } from '#/services/keep-awake';
 import { logCommand } from './command-log';
@@ -29,7 +29,7 @@ export async function startBatch(plan: RunPlan): Promise<void> {
 		state: t(`run.states.${progress.state}`),
 	});
 	const made = changesMadeText(steps, progress);
-	const halt = haltWording(progress);
+	const halt = haltMessage(progress);
 	if (halt) {
 		const noticeId = notify({
 			tone: 'danger',

@@ -1,7 +1,7 @@
 import type { ChangeRecord, Failure, Target } from '@plc/link';
 import type { LogEntry } from '@plc/records';
 import { t } from '#/i18n';
-import { changeLogText, outcomeWording } from '#/i18n/change-text';
+import { changeLogText, outcomeMessage } from '#/i18n/change-text';
 import { failureTitle } from '#/i18n/failure-text';
 import { clock } from '#/services/clock';
 import { newId } from '#/services/ids';
@@ -53,7 +53,7 @@ export function logChange(record: ChangeRecord): Promise<void> {
 	const { id, at, change, outcome, ok, before, after, failure, durationMs } =
 		record;
 	const trouble = [
-		outcome === 'accepted' && outcomeWording(record).title,
+		outcome === 'accepted' && outcomeMessage(record).title,
 		failure && failureTitle(failure),
 	];
 	const error = ok ? null : trouble.filter(Boolean).join('. ') || null;

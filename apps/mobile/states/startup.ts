@@ -3,7 +3,7 @@ import { isInBackground, watchAppState } from '#/services/lifecycle';
 import { watchNetwork } from '#/services/network';
 import { link } from './link';
 import { recordsSlice } from './slices/records';
-import { surroundingsSlice } from './slices/surroundings';
+import { environmentSlice } from './slices/environment';
 import { store } from './store';
 import { openStoredData } from './record-store';
 
@@ -16,8 +16,8 @@ export const loadRecords = () =>
 	});
 
 /** Keeps the link and the store told of time, network and app state. Returns the way to stop. */
-export function followSurroundings(): () => void {
-	const { ticked, networkChanged } = surroundingsSlice.actions;
+export function followEnvironment(): () => void {
+	const { ticked, networkChanged } = environmentSlice.actions;
 	const tick = () => store.dispatch(ticked(clock.wallTime()));
 	const ticker = setInterval(tick, TICK_MS);
 
@@ -29,7 +29,7 @@ export function followSurroundings(): () => void {
 		if (state !== 'inactive') link.setForeground(state === 'active');
 	});
 	const stopNetwork = watchNetwork((network) => {
-		const known = store.getState().surroundings.network;
+		const known = store.getState().environment.network;
 		if (known && known.ownAddress !== network.ownAddress)
 			link.noteNetworkChange();
 		store.dispatch(networkChanged(network));

@@ -4,7 +4,7 @@ import { noticesSlice } from './slices/notices';
 import { recordsSlice } from './slices/records';
 import { runSlice } from './slices/run';
 import { stationsSlice } from './slices/stations';
-import { surroundingsSlice } from './slices/surroundings';
+import { environmentSlice } from './slices/environment';
 
 export const store = configureStore({
 	reducer: {
@@ -13,7 +13,7 @@ export const store = configureStore({
 		pollers: feedsSlice.reducer,
 		run: runSlice.reducer,
 		notices: noticesSlice.reducer,
-		surroundings: surroundingsSlice.reducer,
+		environment: environmentSlice.reducer,
 	},
 	// The development checks walk every record on every poll.
 	middleware: (defaults) =>

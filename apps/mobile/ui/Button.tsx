@@ -3,8 +3,8 @@ import { useIsSettled } from '#/hooks/double-tap';
 import { measures } from '#/styles/measures';
 import type { Tone } from '#/styles/palette';
 import { themedStyles, usePalette } from '#/styles/theme';
-import { Glyph, type GlyphName } from './Glyph';
-import { Txt } from './Txt';
+import { Icon, type IconName } from './Icon';
+import { ThemedText } from './ThemedText';
 
 type Look = 'main' | 'plain' | 'quiet' | 'danger';
 
@@ -12,7 +12,7 @@ export type ButtonProps = {
 	label: string;
 	/** For screen readers, where the label alone would not say which one. */
 	name?: string;
-	icon?: GlyphName;
+	icon?: IconName;
 	/** Shows only the icon; the label is still its name. */
 	iconOnly?: boolean;
 	look?: Look;
@@ -65,12 +65,16 @@ export function Button({
 			{busy ? (
 				<ActivityIndicator aria-hidden color={palette[tone]} />
 			) : (
-				icon && <Glyph name={icon} tone={tone} size={iconOnly ? 24 : 20} />
+				icon && <Icon name={icon} tone={tone} size={iconOnly ? 24 : 20} />
 			)}
 			{!iconOnly && (
-				<Txt kind={tall ? 'title' : 'action'} tone={tone} style={styles.label}>
+				<ThemedText
+					kind={tall ? 'title' : 'action'}
+					tone={tone}
+					style={styles.label}
+				>
 					{label}
-				</Txt>
+				</ThemedText>
 			)}
 		</Pressable>
 	);

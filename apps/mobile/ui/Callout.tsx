@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { useAnnouncement } from '#/hooks/useAnnouncement';
 import { measures } from '#/styles/measures';
 import { themedStyles } from '#/styles/theme';
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 import { Column } from './Layout';
-import { Txt } from './Txt';
+import { ThemedText } from './ThemedText';
 
 const ICONS = {
 	soft: 'information-circle',
@@ -19,7 +19,7 @@ export type CalloutProps = {
 	title?: string;
 	text?: string;
 	/** News, which a screen reader speaks as it appears. */
-	isNews?: boolean;
+	isAnnounced?: boolean;
 	/** Two lines then fit in a title bar. */
 	isSlim?: boolean;
 	children?: ReactNode;
@@ -29,26 +29,26 @@ export function Callout({
 	tone,
 	title,
 	text,
-	isNews,
+	isAnnounced,
 	isSlim,
 	children,
 }: CalloutProps) {
 	const styles = useStyles();
-	const isAlert = isNews ?? tone === 'danger';
+	const isAlert = isAnnounced ?? tone === 'danger';
 	useAnnouncement(isAlert && [title, text].filter(Boolean).join('. '));
 	return (
 		<View
 			role={isAlert ? 'alert' : undefined}
 			style={[styles.callout, isSlim && styles.slim]}
 		>
-			<Glyph name={ICONS[tone]} tone={tone} size={20} />
+			<Icon name={ICONS[tone]} tone={tone} size={20} />
 			<Column grow gap={2}>
 				{!!title && (
-					<Txt kind="action" tone={tone === 'soft' ? 'strong' : tone}>
+					<ThemedText kind="action" tone={tone === 'soft' ? 'strong' : tone}>
 						{title}
-					</Txt>
+					</ThemedText>
 				)}
-				{!!text && <Txt>{text}</Txt>}
+				{!!text && <ThemedText>{text}</ThemedText>}
 			</Column>
 			{children}
 		</View>

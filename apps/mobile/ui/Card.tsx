@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { measures } from '#/styles/measures';
 import { themedStyles } from '#/styles/theme';
-import { Glyph, type GlyphName } from './Glyph';
+import { Icon, type IconName } from './Icon';
 
 type Props = {
 	/** Read out in place of the content, as one item. */
 	name?: string;
 	selected?: boolean;
 	/** Makes it a tile, with this icon tilted into its corner. */
-	ornament?: GlyphName;
+	cornerIcon?: IconName;
 	disabled?: boolean;
 	onPress?: () => void;
 	children: ReactNode;
@@ -18,7 +18,7 @@ type Props = {
 export function Card({
 	name,
 	selected,
-	ornament,
+	cornerIcon,
 	disabled,
 	onPress,
 	children,
@@ -26,11 +26,11 @@ export function Card({
 	const styles = useStyles();
 	const style = [
 		styles.card,
-		ornament && styles.tile,
+		cornerIcon && styles.tile,
 		selected && styles.selected,
 	];
-	const corner = ornament && (
-		<Glyph name={ornament} size={48} tone="muted" style={styles.ornament} />
+	const corner = cornerIcon && (
+		<Icon name={cornerIcon} size={48} tone="muted" style={styles.cornerIcon} />
 	);
 	if (!onPress) {
 		return (
@@ -80,7 +80,7 @@ const useStyles = themedStyles((palette) => ({
 	},
 	selected: { borderColor: palette.accent },
 	pressed: { backgroundColor: palette.divider },
-	ornament: {
+	cornerIcon: {
 		position: 'absolute',
 		right: -10,
 		bottom: -10,

@@ -7,7 +7,7 @@ import { themedStyles } from '#/styles/theme';
 import { Button, GuardedButton } from './Button';
 import { Callout } from './Callout';
 import { Overlay } from './Overlay';
-import { Txt } from './Txt';
+import { ThemedText } from './ThemedText';
 
 type Props = {
 	title: string;
@@ -44,7 +44,7 @@ export function ConfirmDialog({
 				style={styles.dialog}
 				contentContainerStyle={styles.content}
 			>
-				<Txt
+				<ThemedText
 					role="heading"
 					aria-level={2}
 					kind="title"
@@ -53,8 +53,8 @@ export function ConfirmDialog({
 					style={styles.centred}
 				>
 					{title}
-				</Txt>
-				<Txt style={styles.centred}>{text}</Txt>
+				</ThemedText>
+				<ThemedText style={styles.centred}>{text}</ThemedText>
 				{error && <Callout tone="danger" text={error} />}
 				<GuardedButton
 					look="danger"

@@ -1,22 +1,22 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from './Card';
-import type { GlyphName } from './Glyph';
+import type { IconName } from './Icon';
 
 type Props = {
 	/** Read out in place of the content. The controls keep their own names. */
 	name?: string;
-	ornament?: GlyphName;
+	cornerIcon?: IconName;
 	controls: ReactNode;
 	children: ReactNode;
 };
 
 /** A card with controls of its own: beside the content in a row, and below it in a tile or with large text. */
-export function ControlCard({ name, ornament, controls, children }: Props) {
+export function ControlCard({ name, cornerIcon, controls, children }: Props) {
 	const { fontScale } = useWindowDimensions();
-	const isRow = !ornament && fontScale < 1.3;
+	const isRow = !cornerIcon && fontScale < 1.3;
 	return (
-		<Card ornament={ornament}>
+		<Card cornerIcon={cornerIcon}>
 			<View style={[styles.parts, isRow && styles.row]}>
 				<View
 					style={[styles.content, isRow && styles.rowContent]}

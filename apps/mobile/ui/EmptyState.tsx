@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Glyph, type GlyphName } from './Glyph';
+import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
-import { Txt } from './Txt';
+import { ThemedText } from './ThemedText';
 
 type Props = {
-	icon: GlyphName;
+	icon: IconName;
 	title: string;
 	text: string;
 	children?: ReactNode;
@@ -14,8 +14,8 @@ type Props = {
 export function EmptyState({ icon, title, text, children }: Props) {
 	return (
 		<Column gap={12} style={styles.state}>
-			<Glyph name={icon} size={56} tone="muted" style={styles.centred} />
-			<Txt
+			<Icon name={icon} size={56} tone="muted" style={styles.centred} />
+			<ThemedText
 				role="heading"
 				aria-level={2}
 				kind="emptyTitle"
@@ -23,10 +23,10 @@ export function EmptyState({ icon, title, text, children }: Props) {
 				style={styles.centred}
 			>
 				{title}
-			</Txt>
-			<Txt tone="muted" style={styles.centred}>
+			</ThemedText>
+			<ThemedText tone="muted" style={styles.centred}>
 				{text}
-			</Txt>
+			</ThemedText>
 			{children && <Column style={styles.actions}>{children}</Column>}
 		</Column>
 	);

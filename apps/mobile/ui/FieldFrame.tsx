@@ -4,7 +4,7 @@ import { typeScale } from '#/styles/fonts';
 import { measures } from '#/styles/measures';
 import { themedStyles } from '#/styles/theme';
 import { Column } from './Layout';
-import { Txt } from './Txt';
+import { ThemedText } from './ThemedText';
 
 export type FieldProps = { label: string; hint?: string; error?: string };
 
@@ -18,19 +18,19 @@ export function FieldFrame({
 	useAnnouncement(error && `${label}. ${error}`);
 	return (
 		<Column gap={4}>
-			<Txt aria-hidden kind="label" tone="soft">
+			<ThemedText aria-hidden kind="label" tone="soft">
 				{label}
-			</Txt>
+			</ThemedText>
 			{children}
 			{error ? (
-				<Txt role="alert" kind="label" tone="danger">
+				<ThemedText role="alert" kind="label" tone="danger">
 					{error}
-				</Txt>
+				</ThemedText>
 			) : (
 				!!hint && (
-					<Txt kind="caption" tone="muted">
+					<ThemedText kind="caption" tone="muted">
 						{hint}
-					</Txt>
+					</ThemedText>
 				)
 			)}
 		</Column>

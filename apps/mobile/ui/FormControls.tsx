@@ -4,7 +4,7 @@ import {
 	type FieldPathByValue,
 	type FieldValues,
 } from 'react-hook-form';
-import { Choice, type ChoiceProps } from './Choice';
+import { Select, type SelectProps } from './Select';
 import { TextField, type TextFieldProps } from './TextField';
 import { Toggle, type ToggleProps } from './Toggle';
 
@@ -42,17 +42,17 @@ export function FormText<Form extends FieldValues>({
 	);
 }
 
-export function FormChoice<Form extends FieldValues>({
+export function FormSelect<Form extends FieldValues>({
 	control,
 	name,
 	onChosen,
 	...rest
-}: Bound<ChoiceProps<string | number>, Form, string | number> & {
+}: Bound<SelectProps<string | number>, Form, string | number> & {
 	onChosen?: (value: string | number) => void;
 }) {
 	const { field, fieldState } = useController({ control, name });
 	return (
-		<Choice
+		<Select
 			{...rest}
 			value={field.value}
 			error={fieldState.error?.message}

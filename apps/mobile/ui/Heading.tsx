@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row } from './Layout';
-import { Txt } from './Txt';
+import { ThemedText } from './ThemedText';
 
 /** A section's heading, with its actions at the far end. */
 export function Heading({
@@ -13,9 +13,9 @@ export function Heading({
 }) {
 	return (
 		<Row spread wrap style={styles.heading}>
-			<Txt role="heading" aria-level={2} kind="section" tone="soft">
+			<ThemedText role="heading" aria-level={2} kind="section" tone="soft">
 				{text}
-			</Txt>
+			</ThemedText>
 			{children}
 		</Row>
 	);

@@ -14,9 +14,9 @@ import { watchAppState } from '#/services/lifecycle';
 import { useScreenReader } from '#/services/screen-reader';
 import { measures } from '#/styles/measures';
 import { themedStyles } from '#/styles/theme';
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 import { TwoStepButton } from './TwoStepButton';
-import { Txt } from './Txt';
+import { ThemedText } from './ThemedText';
 
 const HOLD_MS = 1500;
 const JITTER_MS = 100;
@@ -105,15 +105,15 @@ function TimedHold({ label, disabled, onHeld }: Props) {
 				style={[styles.hold, disabled && styles.disabled]}
 			>
 				<Animated.View style={[styles.fill, filled]} />
-				<Glyph name="finger-print" tone={tone} size={28} />
-				<Txt
+				<Icon name="finger-print" tone={tone} size={28} />
+				<ThemedText
 					kind="title"
 					tone={tone}
 					maxFontSizeMultiplier={1.2}
 					style={styles.label}
 				>
 					{label}
-				</Txt>
+				</ThemedText>
 			</View>
 		</GestureDetector>
 	);

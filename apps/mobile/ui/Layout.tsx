@@ -37,7 +37,7 @@ export function Row({
 }
 
 /** Equal shares of a row, which stack when each would get less than `least`. */
-export function Shares({
+export function EqualColumns({
 	least = 100,
 	children,
 }: {

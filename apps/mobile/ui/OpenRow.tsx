@@ -2,17 +2,17 @@ import type { ReactNode } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { measures } from '#/styles/measures';
 import { themedStyles } from '#/styles/theme';
-import { Glyph, type GlyphName } from './Glyph';
+import { Icon, type IconName } from './Icon';
 import { Column, Row, useColumns } from './Layout';
-import { Txt } from './Txt';
+import { ThemedText } from './ThemedText';
 
 type Props = {
-	icon: GlyphName;
+	icon: IconName;
 	title: string;
 	detail?: string;
 	/** The title and detail, unless given. */
 	name?: string;
-	endIcon?: GlyphName;
+	endIcon?: IconName;
 	disabled?: boolean;
 	onPress(): void;
 	/** Buttons that act on the row without opening it. */
@@ -45,16 +45,16 @@ export function OpenRow({
 			>
 				{hasRoomForIcon && (
 					<View style={styles.box}>
-						<Glyph name={icon} />
+						<Icon name={icon} />
 					</View>
 				)}
 				<Column grow gap={2}>
-					<Txt kind="rowTitle" tone={disabled ? 'muted' : 'accent'}>
+					<ThemedText kind="rowTitle" tone={disabled ? 'muted' : 'accent'}>
 						{title}
-					</Txt>
-					{!!detail && <Txt tone="soft">{detail}</Txt>}
+					</ThemedText>
+					{!!detail && <ThemedText tone="soft">{detail}</ThemedText>}
 				</Column>
-				{!children && <Glyph name={endIcon} />}
+				{!children && <Icon name={endIcon} />}
 			</Pressable>
 			{children}
 		</Row>

@@ -10,7 +10,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { measures } from '#/styles/measures';
 import { themedStyles } from '#/styles/theme';
-import { Band } from './Band';
+import { CappedScroll } from './CappedScroll';
 import { ScreenFooter } from './ScreenFooter';
 import { TitleBar, type TitleBarProps } from './TitleBar';
 
@@ -25,7 +25,7 @@ type Props = TitleBarProps & {
 	/** Stays under the title while the content scrolls. */
 	pinned?: ReactNode;
 	/** What has just happened, kept in view above the footer. */
-	news?: ReactNode;
+	feedback?: ReactNode;
 	footer?: ReactNode;
 	children: ReactNode;
 };
@@ -37,7 +37,7 @@ export function Screen({
 	isForm,
 	ownScroll,
 	pinned,
-	news,
+	feedback,
 	footer,
 	children,
 }: Props) {
@@ -63,7 +63,7 @@ export function Screen({
 				<>
 					{pinned && (
 						<View style={width}>
-							<Band share={0.25}>{pinned}</Band>
+							<CappedScroll share={0.25}>{pinned}</CappedScroll>
 						</View>
 					)}
 					{ownScroll ? (
@@ -80,8 +80,8 @@ export function Screen({
 						</KeyboardAwareScrollView>
 					)}
 					<View style={width}>{notices}</View>
-					{(news || footer) && (
-						<ScreenFooter news={news} onHeight={setFooterHeight}>
+					{(feedback || footer) && (
+						<ScreenFooter feedback={feedback} onHeight={setFooterHeight}>
 							{footer}
 						</ScreenFooter>
 					)}

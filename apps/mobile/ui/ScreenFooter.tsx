@@ -4,32 +4,32 @@ import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { measures } from '#/styles/measures';
 import { themedStyles } from '#/styles/theme';
-import { Band } from './Band';
+import { CappedScroll } from './CappedScroll';
 
 /** How far above the window's bottom edge screens end. */
-export const DockHeightContext = createContext(0);
+export const TabBarHeightContext = createContext(0);
 
 type Props = {
-	news: ReactNode;
+	feedback: ReactNode;
 	onHeight(height: number): void;
 	children: ReactNode;
 };
 
 /** A screen's main actions, which ride on top of the keyboard. */
-export function ScreenFooter({ news, onHeight, children }: Props) {
+export function ScreenFooter({ feedback, onHeight, children }: Props) {
 	const styles = useStyles();
-	const dockHeight = useContext(DockHeightContext);
+	const tabBarHeight = useContext(TabBarHeightContext);
 	const { height: keyboardTop } = useReanimatedKeyboardAnimation();
 	// A keyboard lower than the tab bar must not pull the footer down behind it.
 	const lifted = useAnimatedStyle(() => ({
-		transform: [{ translateY: Math.min(0, keyboardTop.get() + dockHeight) }],
+		transform: [{ translateY: Math.min(0, keyboardTop.get() + tabBarHeight) }],
 	}));
 	return (
 		<Animated.View
 			style={[styles.footer, lifted]}
 			onLayout={(event) => onHeight(event.nativeEvent.layout.height)}
 		>
-			{news && <Band share={0.25}>{news}</Band>}
+			{feedback && <CappedScroll share={0.25}>{feedback}</CappedScroll>}
 			{children && <View style={styles.actions}>{children}</View>}
 		</Animated.View>
 	);

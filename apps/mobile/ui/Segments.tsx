@@ -1,8 +1,8 @@
 import { Pressable, View } from 'react-native';
 import { measures } from '#/styles/measures';
 import { themedStyles } from '#/styles/theme';
-import type { ChoiceProps } from './Choice';
-import { Txt } from './Txt';
+import type { SelectProps } from './Select';
+import { ThemedText } from './ThemedText';
 
 /** A few short options side by side, for a choice made often. */
 export function Segments<T extends string>({
@@ -10,7 +10,7 @@ export function Segments<T extends string>({
 	options,
 	value,
 	onChange,
-}: ChoiceProps<T>) {
+}: SelectProps<T>) {
 	const styles = useStyles();
 	return (
 		<View role="toolbar" aria-label={label} style={styles.group}>
@@ -30,9 +30,9 @@ export function Segments<T extends string>({
 							isChosen && styles.chosen,
 						]}
 					>
-						<Txt kind="label" tone={isChosen ? 'onAccent' : 'text'}>
+						<ThemedText kind="label" tone={isChosen ? 'onAccent' : 'text'}>
 							{option.label}
-						</Txt>
+						</ThemedText>
 					</Pressable>
 				);
 			})}

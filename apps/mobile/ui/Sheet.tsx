@@ -10,10 +10,10 @@ import { t } from '#/i18n';
 import { measures } from '#/styles/measures';
 import { themedStyles } from '#/styles/theme';
 import { askInSheet } from './ask-in-sheet';
-import { Band } from './Band';
+import { CappedScroll } from './CappedScroll';
 import { Overlay } from './Overlay';
 import { SheetScroll } from './SheetScroll';
-import { Txt } from './Txt';
+import { ThemedText } from './ThemedText';
 
 const OPEN_MS = 200;
 const RISE = 48;
@@ -25,7 +25,7 @@ type Props = {
 	/** Holds typed text, so Back asks before it closes. */
 	isDirty?: boolean;
 	/** What has just happened, kept in view above the footer. */
-	news?: ReactNode;
+	feedback?: ReactNode;
 	/** Stays in view while the content scrolls. */
 	footer: ReactNode;
 	onClose(): void;
@@ -74,7 +74,7 @@ export function Sheet({
 	const [isAsking, setIsAsking] = useState(false);
 	if (isAsking && !isDirty) setIsAsking(false);
 	const leave = () => (isDirty ? setIsAsking(true) : onClose());
-	const { news, footer } = isAsking
+	const { feedback, footer } = isAsking
 		? askInSheet({
 				title: t('discard.title'),
 				text: t('discard.text'),
@@ -92,7 +92,7 @@ export function Sheet({
 		>
 			<Panel onEscape={leave}>
 				<SheetScroll>
-					<Txt
+					<ThemedText
 						role="heading"
 						aria-level={2}
 						kind="title"
@@ -100,10 +100,10 @@ export function Sheet({
 						maxFontSizeMultiplier={1.3}
 					>
 						{title}
-					</Txt>
+					</ThemedText>
 					{children}
 				</SheetScroll>
-				{news && <Band share={0.3}>{news}</Band>}
+				{feedback && <CappedScroll share={0.3}>{feedback}</CappedScroll>}
 				<View style={styles.footer}>{footer}</View>
 			</Panel>
 		</Overlay>

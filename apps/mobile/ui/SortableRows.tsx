@@ -6,9 +6,9 @@ import { t } from '#/i18n';
 import { measures } from '#/styles/measures';
 import { Button } from './Button';
 import { Card } from './Card';
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 import { Column, Row } from './Layout';
-import { Txt } from './Txt';
+import { ThemedText } from './ThemedText';
 
 type Item = { id: string; text: string };
 
@@ -34,11 +34,11 @@ export default function SortableRows({ items, onReorder }: SortableRowsProps) {
 				<Row gap={0}>
 					<Sortable.Handle>
 						<View testID={`drag ${name}`} style={styles.handle}>
-							<Glyph name="reorder-three" size={28} />
+							<Icon name="reorder-three" size={28} />
 						</View>
 					</Sortable.Handle>
 					<Column grow>
-						<Txt tone="strong">{name}</Txt>
+						<ThemedText tone="strong">{name}</ThemedText>
 					</Column>
 					<Button
 						iconOnly
@@ -60,7 +60,7 @@ export default function SortableRows({ items, onReorder }: SortableRowsProps) {
 	};
 	return (
 		<Animated.ScrollView ref={scroller} contentContainerStyle={styles.content}>
-			<Txt tone="muted">{t('reorder.hint')}</Txt>
+			<ThemedText tone="muted">{t('reorder.hint')}</ThemedText>
 			<Sortable.Grid
 				// On iOS a grid's gestures can be lost while another tab is open.
 				key={String(isFocused)}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '#/i18n';
 import { measures } from '#/styles/measures';
 import { Button } from './Button';
-import { BarText, Txt } from './Txt';
+import { BarText, ThemedText } from './ThemedText';
 
 export type TitleBarProps = {
 	title: string;
@@ -25,7 +25,7 @@ export function TitleBar({ title, isRoot, actions }: TitleBarProps) {
 						onPress={router.back}
 					/>
 				)}
-				<Txt
+				<ThemedText
 					role="heading"
 					aria-level={1}
 					kind={isRoot ? 'tabTitle' : 'rowTitle'}
@@ -34,7 +34,7 @@ export function TitleBar({ title, isRoot, actions }: TitleBarProps) {
 					style={[styles.title, !isRoot && styles.stackTitle]}
 				>
 					{title}
-				</Txt>
+				</ThemedText>
 				<View style={styles.actions}>{actions}</View>
 			</View>
 		</BarText>

@@ -4,7 +4,7 @@ import { haptics } from '#/services/haptics';
 import { measures } from '#/styles/measures';
 import { themedStyles, usePalette } from '#/styles/theme';
 import { Column } from './Layout';
-import { Txt } from './Txt';
+import { ThemedText } from './ThemedText';
 
 const TRACK_WIDTH = 52;
 
@@ -54,13 +54,13 @@ export function Toggle({
 		>
 			{!bare && (
 				<Column grow gap={2}>
-					<Txt kind="action" tone="strong">
+					<ThemedText kind="action" tone="strong">
 						{label}
-					</Txt>
+					</ThemedText>
 					{!!hint && (
-						<Txt kind="caption" tone="muted">
+						<ThemedText kind="caption" tone="muted">
 							{hint}
-						</Txt>
+						</ThemedText>
 					)}
 				</Column>
 			)}

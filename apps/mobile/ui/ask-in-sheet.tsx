@@ -13,9 +13,9 @@ type Question = {
 
 /** Takes the place of a sheet's footer, because iOS cannot close two modals at once. */
 export const askInSheet = (question: Question) => ({
-	news: (
+	feedback: (
 		<Callout
-			isNews
+			isAnnounced
 			tone="warning"
 			title={question.title}
 			text={question.text}

@@ -17,7 +17,7 @@ import { stepText } from '#/i18n/run-text';
 import { useCollection, useProfileFor } from '#/states/selectors';
 import { saveRecords } from '#/states/record-store';
 import { Button } from '#/ui/Button';
-import { FormChoice, FormText } from '#/ui/FormControls';
+import { FormSelect, FormText } from '#/ui/FormControls';
 import { ReorderList } from '#/ui/ReorderList';
 import { stepsOf, toRunStep } from './run-plan';
 import { StepEditor } from './StepEditor';
@@ -94,7 +94,7 @@ export default function BatchScreen() {
 						name="name"
 						label={t('common.name')}
 					/>
-					<FormChoice
+					<FormSelect
 						control={form.control}
 						name="profileId"
 						label={t('link.profile')}

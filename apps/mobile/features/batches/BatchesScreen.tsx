@@ -12,7 +12,7 @@ import { EmptyState } from '#/ui/EmptyState';
 import { Row } from '#/ui/Layout';
 import { LongList } from '#/ui/LongList';
 import { Screen } from '#/ui/Screen';
-import { Txt } from '#/ui/Txt';
+import { ThemedText } from '#/ui/ThemedText';
 import { planRun } from './run-plan';
 import { StartSheet } from './StartSheet';
 
@@ -28,15 +28,15 @@ function BatchCard({
 	const count = useCountOf('steps')(id);
 	return (
 		<Card>
-			<Txt kind="rowTitle" tone="strong">
+			<ThemedText kind="rowTitle" tone="strong">
 				{name}
-			</Txt>
-			<Txt tone="soft">
+			</ThemedText>
+			<ThemedText tone="soft">
 				{t('batches.detail', {
 					count,
 					profile: profileName(profiles, profileId),
 				})}
-			</Txt>
+			</ThemedText>
 			<Row wrap style={{ marginTop: 6 }}>
 				<Button
 					icon="play"

@@ -7,7 +7,7 @@ import { measures } from '#/styles/measures';
 import { Button } from '#/ui/Button';
 import { Card } from '#/ui/Card';
 import { Column, Row } from '#/ui/Layout';
-import { BarText, Txt } from '#/ui/Txt';
+import { BarText, ThemedText } from '#/ui/ThemedText';
 
 /** Above the tabs, and so on every screen, for as long as a batch runs. */
 export function RunBar() {
@@ -32,15 +32,15 @@ export function RunBar() {
 						name={t('run.open', { name })}
 						onPress={() => router.navigate('/more/run', { withAnchor: true })}
 					>
-						<Txt kind="label" tone="strong" numberOfLines={1}>
+						<ThemedText kind="label" tone="strong" numberOfLines={1}>
 							{name}
-						</Txt>
-						<Txt kind="caption" tone="muted" numberOfLines={1}>
+						</ThemedText>
+						<ThemedText kind="caption" tone="muted" numberOfLines={1}>
 							{t('run.position', {
 								number: progress.stepIndex + 1,
 								total: steps.length,
 							})}
-						</Txt>
+						</ThemedText>
 					</Card>
 				</Column>
 				<Button

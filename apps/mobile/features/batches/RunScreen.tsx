@@ -4,10 +4,10 @@ import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { TargetBar } from '#/features/plc/TargetBar';
 import { t } from '#/i18n';
-import { outcomeWording } from '#/i18n/change-text';
+import { outcomeMessage } from '#/i18n/change-text';
 import {
 	changesMadeText,
-	haltWording,
+	haltMessage,
 	numberedStepText,
 } from '#/i18n/run-text';
 import { valueText } from '#/i18n/value-text';
@@ -21,7 +21,7 @@ import { Heading } from '#/ui/Heading';
 import { LongList } from '#/ui/LongList';
 import { ProgressBar } from '#/ui/ProgressBar';
 import { Screen } from '#/ui/Screen';
-import { Txt } from '#/ui/Txt';
+import { ThemedText } from '#/ui/ThemedText';
 
 const LOOKS = {
 	pending: { icon: 'ellipse-outline', tone: 'muted' },
@@ -43,17 +43,17 @@ function StepCard({ step, index, report, isOver }: StepProps) {
 	const state = isOver && report.state === 'pending' ? 'skipped' : report.state;
 	return (
 		<Card selected={state === 'active'}>
-			<Txt kind="action" tone="strong">
+			<ThemedText kind="action" tone="strong">
 				{numberedStepText(step, index)}
-			</Txt>
+			</ThemedText>
 			<Badge {...LOOKS[state]} text={t(`run.stepStates.${state}`)} />
 			{until !== undefined && state === 'active' && (
-				<Txt>
+				<ThemedText>
 					{t('run.until', { time: format(until, 'EEE d MMM yyyy, HH:mm:ss') })}
-				</Txt>
+				</ThemedText>
 			)}
 			{raw !== undefined && 'ref' in step && (
-				<Txt>
+				<ThemedText>
 					{t('run.saw', {
 						value: valueText(
 							raw,
@@ -61,9 +61,9 @@ function StepCard({ step, index, report, isOver }: StepProps) {
 							step.kind === 'waitFor' && step.signed ? 'SDEC' : 'DEC',
 						),
 					})}
-				</Txt>
+				</ThemedText>
 			)}
-			{record && <Txt>{outcomeWording(record).title}</Txt>}
+			{record && <ThemedText>{outcomeMessage(record).title}</ThemedText>}
 		</Card>
 	);
 }
@@ -90,7 +90,7 @@ export default function RunScreen() {
 		);
 	const { name, target, steps, progress } = run;
 	const isOver = !isUnderWay(progress);
-	const halt = haltWording(progress);
+	const halt = haltMessage(progress);
 	const header = (
 		<>
 			<Heading text={t(`run.states.${progress.state}`)} />
@@ -100,9 +100,9 @@ export default function RunScreen() {
 				total={steps.length}
 			/>
 			{halt && <Callout tone="danger" {...halt} />}
-			<Txt tone={isOver ? 'strong' : 'muted'}>
+			<ThemedText tone={isOver ? 'strong' : 'muted'}>
 				{isOver ? changesMadeText(steps, progress) : t('run.keepOpen')}
-			</Txt>
+			</ThemedText>
 		</>
 	);
 	return (

@@ -14,7 +14,7 @@ import { Button, GuardedButton } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
 import { HoldButton } from '#/ui/HoldButton';
 import { Sheet } from '#/ui/Sheet';
-import { Txt } from '#/ui/Txt';
+import { ThemedText } from '#/ui/ThemedText';
 
 /** The system addresses that the steps write, each once. */
 function cautioned(steps: RunPlan['steps']) {
@@ -56,7 +56,7 @@ export function StartSheet({
 			title={name}
 			isSticky={isStarting}
 			onClose={onClose}
-			news={block && <Callout isNews tone="warning" {...block} />}
+			feedback={block && <Callout isAnnounced tone="warning" {...block} />}
 			footer={
 				<>
 					{switchesPlc(steps) ? (
@@ -97,19 +97,21 @@ export function StartSheet({
 			{cautioned(steps).map((register) => (
 				<CautionCallout key={refKey(register)} register={register} />
 			))}
-			<Txt tone="muted">{t(hasChanges ? 'run.changes' : 'run.noChanges')}</Txt>
+			<ThemedText tone="muted">
+				{t(hasChanges ? 'run.changes' : 'run.noChanges')}
+			</ThemedText>
 			{hasChanges && (
-				<Txt kind="action" tone="strong" style={{ lineHeight: 26 }}>
+				<ThemedText kind="action" tone="strong" style={{ lineHeight: 26 }}>
 					{steps
 						.flatMap((step, index) =>
 							isChange(step) ? numberedStepText(step, index) : [],
 						)
 						.join('\n')}
-				</Txt>
+				</ThemedText>
 			)}
-			<Txt kind="caption" tone="muted">
+			<ThemedText kind="caption" tone="muted">
 				{t('run.keepOpen')}
-			</Txt>
+			</ThemedText>
 		</Sheet>
 	);
 }

@@ -10,10 +10,10 @@ import { useWatch } from 'react-hook-form';
 import { EditorSheet } from '#/features/editing/EditorSheet';
 import { RefFields, refForm, typedRef } from '#/features/editing/RefFields';
 import { useRecordForm, useRecordId } from '#/features/editing/useRecordForm';
-import { asOptions } from '#/features/plc/choices';
+import { asOptions } from '#/features/plc/select-options';
 import { t } from '#/i18n';
 import { rangeText } from '#/i18n/problem-text';
-import { FormChoice, FormText, FormToggle } from '#/ui/FormControls';
+import { FormSelect, FormText, FormToggle } from '#/ui/FormControls';
 
 type Props = {
 	presetId: string;
@@ -58,7 +58,7 @@ export function StepEditor({ presetId, old, onSave, onClose }: Props) {
 			form={form}
 			onClose={onClose}
 		>
-			<FormChoice
+			<FormSelect
 				control={control}
 				name="kind"
 				label={t('common.kind')}
@@ -99,7 +99,7 @@ export function StepEditor({ presetId, old, onSave, onClose }: Props) {
 			)}
 			{kind === 'waitFor' && (
 				<>
-					<FormChoice
+					<FormSelect
 						control={control}
 						name="op"
 						label={t('step.comparison')}

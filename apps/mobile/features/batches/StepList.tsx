@@ -6,7 +6,7 @@ import { Button } from '#/ui/Button';
 import { Card } from '#/ui/Card';
 import { Heading } from '#/ui/Heading';
 import { Column, Row } from '#/ui/Layout';
-import { Txt } from '#/ui/Txt';
+import { ThemedText } from '#/ui/ThemedText';
 import { toRunStep } from './run-plan';
 
 type Props = {
@@ -32,14 +32,16 @@ export function StepList({ steps, onEdit, onDelete, onReorder }: Props) {
 					/>
 				)}
 			</Heading>
-			{steps.length === 0 && <Txt tone="muted">{t('batches.noSteps')}</Txt>}
+			{steps.length === 0 && (
+				<ThemedText tone="muted">{t('batches.noSteps')}</ThemedText>
+			)}
 			{steps.map((step, index) => {
 				const name = numberedStepText(toRunStep(step), index);
 				return (
 					<Row key={step.id} gap={0}>
 						<Column grow>
 							<Card name={name} onPress={() => onEdit(step)}>
-								<Txt tone="strong">{name}</Txt>
+								<ThemedText tone="strong">{name}</ThemedText>
 							</Card>
 						</Column>
 						<Button
@@ -52,7 +54,9 @@ export function StepList({ steps, onEdit, onDelete, onReorder }: Props) {
 				);
 			})}
 			{isFull && (
-				<Txt tone="muted">{problemText({ code: 'tooManySteps', max })}</Txt>
+				<ThemedText tone="muted">
+					{problemText({ code: 'tooManySteps', max })}
+				</ThemedText>
 			)}
 			<Button
 				icon="add"

@@ -7,7 +7,7 @@ import { saveRecords } from '#/states/record-store';
 import { Button } from '#/ui/Button';
 import { ConfirmDialog } from '#/ui/ConfirmDialog';
 import { EmptyState } from '#/ui/EmptyState';
-import { Shares } from '#/ui/Layout';
+import { EqualColumns } from '#/ui/Layout';
 import { LongList } from '#/ui/LongList';
 import { Screen } from '#/ui/Screen';
 import { ProfileCard } from './ProfileCard';
@@ -48,7 +48,7 @@ export default function ConnectionsScreen() {
 	);
 	const hasProfiles = profiles.length > 0;
 	const buttons = (
-		<Shares>
+		<EqualColumns>
 			<Button
 				icon="search"
 				label={t('connections.discover')}
@@ -60,7 +60,7 @@ export default function ConnectionsScreen() {
 				label={t('common.add')}
 				onPress={() => router.navigate('/profile')}
 			/>
-		</Shares>
+		</EqualColumns>
 	);
 	return (
 		<Screen

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
-import { failureWording } from '#/i18n/failure-text';
+import { failureMessage } from '#/i18n/failure-text';
 import { addressText } from '#/i18n/value-text';
 import { clock } from '#/services/clock';
 import { haptics } from '#/services/haptics';
@@ -16,7 +16,7 @@ import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
 import { Card } from '#/ui/Card';
 import { Column, Row } from '#/ui/Layout';
-import { Txt } from '#/ui/Txt';
+import { ThemedText } from '#/ui/ThemedText';
 
 function lastTest({ lastTestOk, lastTestMs }: Profile): BadgeProps {
 	if (lastTestOk === null)
@@ -76,9 +76,9 @@ export function ProfileCard({
 	return (
 		<Card selected={profile.isActive}>
 			<Row wrap spread>
-				<Txt kind="rowTitle" tone="strong">
+				<ThemedText kind="rowTitle" tone="strong">
 					{name}
-				</Txt>
+				</ThemedText>
 				{profile.isActive && (
 					<Badge
 						icon="radio-button-on"
@@ -87,7 +87,7 @@ export function ProfileCard({
 					/>
 				)}
 			</Row>
-			<Txt tone="address">{addressText(profile)}</Txt>
+			<ThemedText tone="address">{addressText(profile)}</ThemedText>
 			<Row wrap>
 				<Badge {...lastTest(profile)} />
 				{profile.readOnly && (
@@ -96,7 +96,7 @@ export function ProfileCard({
 			</Row>
 			<Column style={{ marginTop: 6 }}>
 				{failure && profile.lastTestOk === false && (
-					<Callout tone="danger" {...failureWording(failure)} />
+					<Callout tone="danger" {...failureMessage(failure)} />
 				)}
 				<Row wrap spread>
 					<Row wrap style={{ flexShrink: 1 }}>

@@ -19,7 +19,7 @@ import { t } from '#/i18n';
 import { rangeText } from '#/i18n/problem-text';
 import { useCollection } from '#/states/selectors';
 import { FormText, FormToggle } from '#/ui/FormControls';
-import { Shares } from '#/ui/Layout';
+import { EqualColumns } from '#/ui/Layout';
 
 const toConnections = () => router.dismissAll();
 
@@ -100,14 +100,14 @@ export default function ProfileScreen() {
 				keypad="host"
 				onTyped={splitPasted}
 			/>
-			<Shares>
+			<EqualColumns>
 				{numberField('port', t('profile.port'))}
 				{numberField('station', t('profile.station'))}
-			</Shares>
-			<Shares>
+			</EqualColumns>
+			<EqualColumns>
 				{numberField('timeoutMs', t('profile.timeout'))}
 				{numberField('retries', t('profile.retries'))}
-			</Shares>
+			</EqualColumns>
 			<FormToggle
 				control={control}
 				name="readOnly"

@@ -11,9 +11,9 @@ import { link } from '#/states/link';
 import { useProfileFor, useStation } from '#/states/selectors';
 import { Button } from '#/ui/Button';
 import { Heading } from '#/ui/Heading';
-import { Shares } from '#/ui/Layout';
+import { EqualColumns } from '#/ui/Layout';
 import { Screen } from '#/ui/Screen';
-import { Txt } from '#/ui/Txt';
+import { ThemedText } from '#/ui/ThemedText';
 import { Diagnostics } from './Diagnostics';
 import { RunStopSheet } from './RunStopSheet';
 import { StateTile } from './StateTile';
@@ -65,15 +65,15 @@ function Dashboard({ profile }: { profile: Profile }) {
 			footer={
 				<>
 					{profile.readOnly && block && (
-						<Txt
+						<ThemedText
 							kind="caption"
 							tone="muted"
-						>{`${block.title}. ${block.text}`}</Txt>
+						>{`${block.title}. ${block.text}`}</ThemedText>
 					)}
-					<Shares least={60}>
+					<EqualColumns least={60}>
 						{button('run')}
 						{button('stop')}
-					</Shares>
+					</EqualColumns>
 				</>
 			}
 		>

@@ -4,19 +4,19 @@ import { t } from '#/i18n';
 import { measures } from '#/styles/measures';
 import { Badge } from '#/ui/Badge';
 import { Card } from '#/ui/Card';
-import { Glyph, type GlyphName } from '#/ui/Glyph';
+import { Icon, type IconName } from '#/ui/Icon';
 import { Grid, Row } from '#/ui/Layout';
-import { Txt } from '#/ui/Txt';
+import { ThemedText } from '#/ui/ThemedText';
 
-type Shown = { text: string; isTrouble?: boolean };
+type Shown = { text: string; isProblem?: boolean };
 
 function tile<T>(
 	label: string,
-	icon: GlyphName,
+	icon: IconName,
 	reading: Reading<T> | undefined,
 	show: (value: T) => Shown,
 ) {
-	const { text, isTrouble }: Shown =
+	const { text, isProblem }: Shown =
 		reading && reading.state !== 'failed'
 			? show(reading.value)
 			: { text: t(reading ? 'value.none' : 'value.waiting') };
@@ -26,16 +26,16 @@ function tile<T>(
 			name={[isStale && t('value.stale'), label, text]
 				.filter(Boolean)
 				.join(', ')}
-			ornament={icon}
+			cornerIcon={icon}
 		>
-			<Txt kind="label" tone="muted">
+			<ThemedText kind="label" tone="muted">
 				{label}
-			</Txt>
+			</ThemedText>
 			<Row gap={4}>
-				{isTrouble && <Glyph name="alert-circle" tone="danger" />}
-				<Txt kind="rowTitle" tone={isTrouble ? 'danger' : 'strong'}>
+				{isProblem && <Icon name="alert-circle" tone="danger" />}
+				<ThemedText kind="rowTitle" tone={isProblem ? 'danger' : 'strong'}>
 					{text}
-				</Txt>
+				</ThemedText>
 			</Row>
 			{isStale && <Badge icon="time" tone="warning" text={t('value.stale')} />}
 		</Card>
@@ -43,9 +43,9 @@ function tile<T>(
 }
 
 const flag = (
-	isTrouble: boolean,
+	isProblem: boolean,
 	raised: string = t('dashboard.raised'),
-): Shown => ({ isTrouble, text: isTrouble ? raised : t('dashboard.clear') });
+): Shown => ({ isProblem, text: isProblem ? raised : t('dashboard.clear') });
 
 const modelName = ({ points, pointsCode, unitType: unit }: PlcDetail) =>
 	points !== null && unit.startsWith('M')
@@ -84,7 +84,7 @@ export function Diagnostics({
 				'battery-half',
 				detail,
 				({ batteryLow }) => ({
-					isTrouble: batteryLow,
+					isProblem: batteryLow,
 					text: t(batteryLow ? 'dashboard.batteryLow' : 'dashboard.unreported'),
 				}),
 			)}

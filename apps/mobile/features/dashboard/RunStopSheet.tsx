@@ -7,7 +7,7 @@ import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
 import { HoldButton } from '#/ui/HoldButton';
 import { Sheet } from '#/ui/Sheet';
-import { Txt } from '#/ui/Txt';
+import { ThemedText } from '#/ui/ThemedText';
 
 type Props = {
 	kind: 'run' | 'stop';
@@ -35,12 +35,12 @@ export function RunStopSheet({ kind, target, running, onClose }: Props) {
 			isSticky={isOver}
 			title={action}
 			onClose={onClose}
-			news={
+			feedback={
 				outcome ? (
-					<Callout isNews {...outcome} />
+					<Callout isAnnounced {...outcome} />
 				) : (
 					!isSending &&
-					objection && <Callout isNews tone="warning" {...objection} />
+					objection && <Callout isAnnounced tone="warning" {...objection} />
 				)
 			}
 			footer={
@@ -70,7 +70,9 @@ export function RunStopSheet({ kind, target, running, onClose }: Props) {
 		>
 			<Callout tone="warning" text={t(`dashboard.${kind}.warning`)} />
 			<TargetBar target={target} />
-			{!isOver && <Txt tone="muted">{t('dashboard.holdHint')}</Txt>}
+			{!isOver && (
+				<ThemedText tone="muted">{t('dashboard.holdHint')}</ThemedText>
+			)}
 		</Sheet>
 	);
 }

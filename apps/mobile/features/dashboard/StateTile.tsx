@@ -5,9 +5,9 @@ import { failureTitle } from '#/i18n/failure-text';
 import { runStateText } from '#/i18n/value-text';
 import { Badge } from '#/ui/Badge';
 import { Card } from '#/ui/Card';
-import { Glyph } from '#/ui/Glyph';
+import { Icon } from '#/ui/Icon';
 import { Column, Row } from '#/ui/Layout';
-import { Txt } from '#/ui/Txt';
+import { ThemedText } from '#/ui/ThemedText';
 
 export function StateTile({
 	poller,
@@ -30,22 +30,22 @@ export function StateTile({
 				name={[isStale && t('value.stale'), t('dashboard.state'), text]
 					.filter(Boolean)
 					.join(', ')}
-				ornament="speedometer"
+				cornerIcon="speedometer"
 			>
-				<Txt kind="label" tone="muted">
+				<ThemedText kind="label" tone="muted">
 					{t('dashboard.state')}
-				</Txt>
+				</ThemedText>
 				<Row wrap>
 					{running !== null && (
-						<Glyph
+						<Icon
 							name={running ? 'play-circle' : 'stop-circle'}
 							tone={tone}
 							size={44}
 						/>
 					)}
-					<Txt kind="display" tone={tone}>
+					<ThemedText kind="display" tone={tone}>
 						{text}
-					</Txt>
+					</ThemedText>
 					{isStale && (
 						<ValueAge isStale poller={poller} valueKey={STATUS_KEY} />
 					)}

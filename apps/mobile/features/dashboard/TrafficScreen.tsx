@@ -15,7 +15,7 @@ import { Card } from '#/ui/Card';
 import { EmptyState } from '#/ui/EmptyState';
 import { LongList } from '#/ui/LongList';
 import { Screen } from '#/ui/Screen';
-import { Txt } from '#/ui/Txt';
+import { ThemedText } from '#/ui/ThemedText';
 import { useStatusPoller } from './useStatusPoller';
 
 const readable = (text: string) =>
@@ -29,16 +29,16 @@ const caption = ({ at, direction }: TrafficFrame) =>
 
 const renderFrame = (frame: TrafficFrame) => (
 	<Card>
-		<Txt kind="caption" tone="muted">
+		<ThemedText kind="caption" tone="muted">
 			{caption(frame)}
-		</Txt>
-		<Txt
+		</ThemedText>
+		<ThemedText
 			selectable
 			kind="code"
 			tone={frame.direction === 'sent' ? 'address' : 'strong'}
 		>
 			{readable(frame.text)}
-		</Txt>
+		</ThemedText>
 	</Card>
 );
 
@@ -90,8 +90,10 @@ function Traffic({ profile }: { profile: Profile }) {
 				header={
 					<>
 						<TargetBar target={profile} />
-						<Txt>{totals}</Txt>
-						{queued > 0 && <Txt>{t('traffic.queued', { queued })}</Txt>}
+						<ThemedText>{totals}</ThemedText>
+						{queued > 0 && (
+							<ThemedText>{t('traffic.queued', { queued })}</ThemedText>
+						)}
 					</>
 				}
 				empty={

@@ -20,12 +20,12 @@ import { Callout } from '#/ui/Callout';
 import { Card } from '#/ui/Card';
 import { EmptyState } from '#/ui/EmptyState';
 import { Heading } from '#/ui/Heading';
-import { Shares } from '#/ui/Layout';
+import { EqualColumns } from '#/ui/Layout';
 import { OpenRow } from '#/ui/OpenRow';
 import { ProgressBar } from '#/ui/ProgressBar';
 import { Screen } from '#/ui/Screen';
 import { TextField } from '#/ui/TextField';
-import { Txt } from '#/ui/Txt';
+import { ThemedText } from '#/ui/ThemedText';
 import { useScan } from './useScan';
 
 function FoundPlc({
@@ -92,7 +92,7 @@ function Scanner({
 				)
 			}
 		>
-			<Shares>
+			<EqualColumns>
 				<TextField
 					label={t('discover.subnet')}
 					keypad="symbols"
@@ -107,7 +107,7 @@ function Scanner({
 					onChange={setPortText}
 					error={isTried && !port.ok ? problemText(port.error) : undefined}
 				/>
-			</Shares>
+			</EqualColumns>
 			{checked !== null && (
 				<ProgressBar
 					name={t('discover.progressName')}
@@ -115,7 +115,7 @@ function Scanner({
 					total={HOSTS_IN_SUBNET}
 				/>
 			)}
-			<Txt tone="muted">
+			<ThemedText tone="muted">
 				{checked === null
 					? t('discover.hint')
 					: t(
@@ -124,10 +124,10 @@ function Scanner({
 								: 'discover.cancelled',
 							{ done: checked, total: HOSTS_IN_SUBNET },
 						)}
-			</Txt>
+			</ThemedText>
 			{checked === HOSTS_IN_SUBNET && scanResults.length === 0 && (
 				<Callout
-					isNews
+					isAnnounced
 					tone="warning"
 					title={t('discover.nothingTitle')}
 					text={t('discover.nothingText', { access: localAccessSteps() })}
@@ -140,23 +140,23 @@ function Scanner({
 			{silent.length > 0 && (
 				<>
 					<Heading text={t('discover.silent')} />
-					<Txt tone="muted">{t('discover.silentText')}</Txt>
+					<ThemedText tone="muted">{t('discover.silentText')}</ThemedText>
 				</>
 			)}
 			{silent.map((scanResult) => (
 				<Card key={scanResult.host}>
-					<Txt kind="rowTitle" tone="address">
+					<ThemedText kind="rowTitle" tone="address">
 						{scanResult.host}
-					</Txt>
+					</ThemedText>
 					{sweep?.host === scanResult.host && (
-						<Txt tone="muted">
+						<ThemedText tone="muted">
 							{sweep.station === null
 								? t('discover.notFound')
 								: t('discover.finding', {
 										station: sweep.station,
 										last: LAST_STATION,
 									})}
-						</Txt>
+						</ThemedText>
 					)}
 					<Button
 						label={t('discover.find')}
@@ -171,7 +171,7 @@ function Scanner({
 }
 
 export default function ScanScreen() {
-	const network = useConsoleState((state) => state.surroundings.network);
+	const network = useConsoleState((state) => state.environment.network);
 	const [usualPort, setUsualPort] = useState<number | null>(null);
 	useEffect(() => void discoveryPort().then(setUsualPort), []);
 	const wifiAddress = network?.wifiAddress;

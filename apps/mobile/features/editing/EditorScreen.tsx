@@ -10,7 +10,7 @@ import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
 import { ConfirmDialog } from '#/ui/ConfirmDialog';
 import { Screen } from '#/ui/Screen';
-import { removalWording, type Removal } from './removal';
+import { removalMessage, type Removal } from './removal';
 import type { EditorForm } from './useRecordForm';
 
 type Props = {
@@ -61,7 +61,7 @@ export function EditorScreen({
 					/>
 				)
 			}
-			news={form.error && <Callout tone="danger" text={form.error} />}
+			feedback={form.error && <Callout tone="danger" text={form.error} />}
 			footer={
 				<Button
 					look="main"
@@ -87,7 +87,7 @@ export function EditorScreen({
 			)}
 			{stage === 'removing' && removal && (
 				<ConfirmDialog
-					{...removalWording(removal)}
+					{...removalMessage(removal)}
 					onConfirm={async () => {
 						const reason = await saveRecords(removal.edit);
 						if (!reason) setStage('removed');

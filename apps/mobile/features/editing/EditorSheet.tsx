@@ -5,9 +5,9 @@ import { saveRecords } from '#/states/record-store';
 import { askInSheet } from '#/ui/ask-in-sheet';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
-import { Shares } from '#/ui/Layout';
+import { EqualColumns } from '#/ui/Layout';
 import { Sheet } from '#/ui/Sheet';
-import { removalWording, type Removal } from './removal';
+import { removalMessage, type Removal } from './removal';
 import type { EditorForm } from './useRecordForm';
 
 /** With no `old` record, an editor makes a new one. */
@@ -38,18 +38,18 @@ export function EditorSheet({
 	});
 	const error = form.error ?? removalError;
 
-	const { news, footer } =
+	const { feedback, footer } =
 		isAsking && removal
 			? askInSheet({
-					...removalWording(removal),
+					...removalMessage(removal),
 					isBusy: isRemoving,
 					onConfirm: () => remove(removal),
 					onKeep: () => setIsAsking(false),
 				})
 			: {
-					news: error && <Callout tone="danger" text={error} />,
+					feedback: error && <Callout tone="danger" text={error} />,
 					footer: (
-						<Shares least={80}>
+						<EqualColumns least={80}>
 							<Button label={t('common.cancel')} onPress={onClose} />
 							<Button
 								look="main"
@@ -57,14 +57,14 @@ export function EditorSheet({
 								busy={form.isSaving}
 								onPress={form.submit}
 							/>
-						</Shares>
+						</EqualColumns>
 					),
 				};
 	return (
 		<Sheet
 			title={title}
 			isDirty={form.isDirty}
-			news={news}
+			feedback={feedback}
 			footer={footer}
 			onClose={onClose}
 		>

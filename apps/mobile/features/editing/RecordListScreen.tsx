@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { t } from '#/i18n';
 import { Button } from '#/ui/Button';
 import { EmptyState } from '#/ui/EmptyState';
-import type { GlyphName } from '#/ui/Glyph';
+import type { IconName } from '#/ui/Icon';
 import { LongList } from '#/ui/LongList';
 import { OpenRow } from '#/ui/OpenRow';
 import { Screen } from '#/ui/Screen';
@@ -13,7 +13,7 @@ type Props<T> = {
 	kind: 'watchlists' | 'sites' | 'zones';
 	title: string;
 	isRoot?: boolean;
-	icon: GlyphName;
+	icon: IconName;
 	header?: ReactElement;
 	records: readonly T[];
 	detailOf(record: T): string;

@@ -8,11 +8,11 @@ import {
 	type RegisterType,
 } from '@plc/fatek';
 import { useWatch, type Control } from 'react-hook-form';
-import { asOptions } from '#/features/plc/choices';
+import { asOptions } from '#/features/plc/select-options';
 import { withoutTypeLetter } from '#/features/plc/typed-address';
 import { t } from '#/i18n';
-import { FormChoice, FormText, FormToggle } from '#/ui/FormControls';
-import { Shares } from '#/ui/Layout';
+import { FormSelect, FormText, FormToggle } from '#/ui/FormControls';
+import { EqualColumns } from '#/ui/Layout';
 
 type RefForm = { type: RegisterType; address: string; is32: boolean };
 
@@ -38,8 +38,8 @@ export function RefFields<Form extends RefForm>(props: {
 	const type = useWatch({ control, name: 'type' });
 	return (
 		<>
-			<Shares>
-				<FormChoice
+			<EqualColumns>
+				<FormSelect
 					control={control}
 					name="type"
 					label={t('value.type')}
@@ -52,7 +52,7 @@ export function RefFields<Form extends RefForm>(props: {
 					keypad="digits"
 					hint={describeRanges(type)}
 				/>
-			</Shares>
+			</EqualColumns>
 			{hasWidthChoice(type) && (
 				<FormToggle control={control} name="is32" label={t('value.wide')} />
 			)}

@@ -19,7 +19,7 @@ export const removalOf = (
 ): Removal | undefined =>
 	old && { kind, name: old.name, edit: (records) => remove(records, old.id) };
 
-export const removalWording = ({ kind, name }: Removal) => ({
+export const removalMessage = ({ kind, name }: Removal) => ({
 	title: t('common.deleteQuestion', { name }),
 	text: t(`${kind}.deleteText`),
 	action: t(`${kind}.deleteAction`),

@@ -5,7 +5,7 @@ import { addressText, runStateText } from '#/i18n/value-text';
 import { Badge } from '#/ui/Badge';
 import { Card } from '#/ui/Card';
 import { Row } from '#/ui/Layout';
-import { Txt } from '#/ui/Txt';
+import { ThemedText } from '#/ui/ThemedText';
 
 export function HistoryCard({ entry }: { entry: HistoryEntry }) {
 	const { kind, outcome, ok } = entry;
@@ -21,39 +21,39 @@ export function HistoryCard({ entry }: { entry: HistoryEntry }) {
 	return (
 		<Card>
 			<Row wrap spread>
-				<Txt kind="label" tone="accent">
+				<ThemedText kind="label" tone="accent">
 					{t(`history.kinds.${kind}`)}
-				</Txt>
-				<Txt kind="caption" tone="muted">
+				</ThemedText>
+				<ThemedText kind="caption" tone="muted">
 					{format(entry.at, 'yyyy-MM-dd HH:mm:ss')}
-				</Txt>
+				</ThemedText>
 			</Row>
-			<Txt kind="action" tone="strong">
+			<ThemedText kind="action" tone="strong">
 				{entry.summary}
-			</Txt>
+			</ThemedText>
 			<Row wrap spread>
 				<Badge
 					icon={ok ? 'checkmark-circle' : 'alert-circle'}
 					tone={ok ? 'ok' : outcome === 'unknown' ? 'warning' : 'danger'}
 					text={result}
 				/>
-				<Txt kind="caption" tone="soft">
+				<ThemedText kind="caption" tone="soft">
 					{t('common.ms', { ms: entry.durationMs })}
-				</Txt>
+				</ThemedText>
 			</Row>
-			{!!entry.error && <Txt>{entry.error}</Txt>}
+			{!!entry.error && <ThemedText>{entry.error}</ThemedText>}
 			{outcome && (
-				<Txt>
+				<ThemedText>
 					{t('history.values', {
 						before: value(entry.before),
 						after: value(entry.after),
 					})}
-				</Txt>
+				</ThemedText>
 			)}
-			<Txt
+			<ThemedText
 				kind="caption"
 				tone="address"
-			>{`${entry.profileName} · ${addressText(entry)}`}</Txt>
+			>{`${entry.profileName} · ${addressText(entry)}`}</ThemedText>
 		</Card>
 	);
 }

@@ -5,14 +5,14 @@ import { t } from '#/i18n';
 import { getRecordStore, reasonFor } from '#/states/record-store';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
-import { Choice } from '#/ui/Choice';
+import { Select } from '#/ui/Select';
 import { ConfirmDialog } from '#/ui/ConfirmDialog';
 import { EmptyState } from '#/ui/EmptyState';
-import { Shares } from '#/ui/Layout';
+import { EqualColumns } from '#/ui/Layout';
 import { LongList } from '#/ui/LongList';
 import { Screen } from '#/ui/Screen';
 import { Toggle } from '#/ui/Toggle';
-import { Txt } from '#/ui/Txt';
+import { ThemedText } from '#/ui/ThemedText';
 import { HistoryCard } from './HistoryCard';
 
 const renderEntry = (entry: HistoryEntry) => <HistoryCard entry={entry} />;
@@ -57,8 +57,8 @@ function Entries({ history: { entries, unreadable } }: { history: History }) {
 			{unreadable > 0 && (
 				<Callout tone="danger" text={t('history.unreadable', { unreadable })} />
 			)}
-			<Shares>
-				<Choice
+			<EqualColumns>
+				<Select
 					label={t('link.profile')}
 					options={[
 						all,
@@ -67,7 +67,7 @@ function Entries({ history: { entries, unreadable } }: { history: History }) {
 					value={profile}
 					onChange={setProfile}
 				/>
-				<Choice
+				<Select
 					label={t('common.kind')}
 					options={[
 						all,
@@ -79,15 +79,15 @@ function Entries({ history: { entries, unreadable } }: { history: History }) {
 					value={kind}
 					onChange={setKind}
 				/>
-			</Shares>
+			</EqualColumns>
 			<Toggle
 				label={t('history.failuresOnly')}
 				value={failuresOnly}
 				onChange={setFailuresOnly}
 			/>
-			<Txt kind="caption" tone="muted">
+			<ThemedText kind="caption" tone="muted">
 				{t('history.shown', { shown: shown.length, total: entries.length })}
-			</Txt>
+			</ThemedText>
 		</>
 	);
 	return (

@@ -1,8 +1,8 @@
 import { t } from '#/i18n';
 import { Button } from '#/ui/Button';
-import { Choice } from '#/ui/Choice';
+import { Select } from '#/ui/Select';
 import { Column, Row } from '#/ui/Layout';
-import { BarText } from '#/ui/Txt';
+import { BarText } from '#/ui/ThemedText';
 
 type Props<Seconds> = {
 	periods: readonly Seconds[];
@@ -29,7 +29,7 @@ export function RefreshBar<Seconds extends number>({
 		<BarText>
 			<Row gap={12} style={{ alignItems: 'flex-end' }}>
 				<Column grow>
-					<Choice
+					<Select
 						label={t('value.autoRefresh')}
 						options={options}
 						value={period}

@@ -2,14 +2,14 @@ import type { Target } from '@plc/link';
 import { useIsFocused } from 'expo-router';
 import { useAnnouncement } from '#/hooks/useAnnouncement';
 import { t } from '#/i18n';
-import { failureWording } from '#/i18n/failure-text';
+import { failureMessage } from '#/i18n/failure-text';
 import { addressText, ageText, roundAge } from '#/i18n/value-text';
 import { link } from '#/states/link';
 import { stationOf, useConsoleState, useStation } from '#/states/selectors';
 import { Badge } from '#/ui/Badge';
 import { Button } from '#/ui/Button';
 import { Column, Row } from '#/ui/Layout';
-import { BarText, Txt } from '#/ui/Txt';
+import { BarText, ThemedText } from '#/ui/ThemedText';
 
 const LOOKS = {
 	idle: { icon: 'ellipse-outline', tone: 'muted' },
@@ -32,42 +32,42 @@ export function TargetBar({
 	const failure = useStation(target, 'failure');
 	const quietFor = useConsoleState((all) => {
 		const { lastReplyAt } = stationOf(all, target);
-		const ms = lastReplyAt === null ? 0 : all.surroundings.now - lastReplyAt;
+		const ms = lastReplyAt === null ? 0 : all.environment.now - lastReplyAt;
 		return ms > QUIET_MS ? roundAge(ms) : null;
 	});
 	const shown = isDisconnected ? 'disconnected' : state;
-	const cause = failure && failureWording(failure);
+	const cause = failure && failureMessage(failure);
 	useAnnouncement(useIsFocused() && cause && `${target.name}. ${cause.title}`);
 	return (
 		<BarText>
 			<Column gap={2}>
 				<Row style={{ alignItems: 'flex-start' }}>
 					<Column grow>
-						<Txt kind="action" tone="strong">
+						<ThemedText kind="action" tone="strong">
 							{target.name}
-						</Txt>
+						</ThemedText>
 					</Column>
 					<Badge {...LOOKS[shown]} text={t(`link.${shown}`)} />
 				</Row>
 				<Row wrap spread>
-					<Txt kind="caption" tone="address">
+					<ThemedText kind="caption" tone="address">
 						{addressText(target)}
-					</Txt>
+					</ThemedText>
 					{target.readOnly && (
 						<Badge icon="lock-closed" tone="soft" text={t('link.readOnly')} />
 					)}
 					{quietFor !== null && (
-						<Txt kind="caption" tone="muted">
+						<ThemedText kind="caption" tone="muted">
 							{t('link.lastReply', { age: ageText(quietFor) })}
-						</Txt>
+						</ThemedText>
 					)}
 				</Row>
 				{cause && (
-					<Txt
+					<ThemedText
 						role="alert"
 						kind="caption"
 						tone="danger"
-					>{`${cause.title}. ${cause.text}`}</Txt>
+					>{`${cause.title}. ${cause.text}`}</ThemedText>
 				)}
 				{isDisconnected && (
 					<Button

@@ -8,9 +8,9 @@ import { useReading } from '#/states/poller-hooks';
 import { Badge } from '#/ui/Badge';
 import { Card } from '#/ui/Card';
 import { ControlCard } from '#/ui/ControlCard';
-import type { GlyphName } from '#/ui/Glyph';
+import type { IconName } from '#/ui/Icon';
 import { Column, Row } from '#/ui/Layout';
-import { Txt } from '#/ui/Txt';
+import { ThemedText } from '#/ui/ThemedText';
 import { ValueAge } from './ValueAge';
 
 const LONGEST_LARGE_VALUE = 12;
@@ -51,7 +51,7 @@ type Props = {
 	label?: string;
 	note?: string;
 	showsAge?: boolean;
-	ornament?: GlyphName;
+	cornerIcon?: IconName;
 	onPress?: () => void;
 	controls?: ReactNode;
 };
@@ -64,7 +64,7 @@ export function ValueCard({
 	label,
 	note,
 	showsAge,
-	ornament,
+	cornerIcon,
 	onPress,
 	controls,
 }: Props) {
@@ -89,37 +89,37 @@ export function ValueCard({
 		.filter(Boolean)
 		.join(', ');
 
-	const Layout = ornament ? InTile : controls ? LevelWithControls : InRow;
+	const Layout = cornerIcon ? InTile : controls ? LevelWithControls : InRow;
 	const content = (
 		<>
 			<Layout
 				label={
 					!!label && (
-						<Txt kind="action" tone="strong">
+						<ThemedText kind="action" tone="strong">
 							{label}
-						</Txt>
+						</ThemedText>
 					)
 				}
 				address={
-					<Txt kind="code" tone="address">
+					<ThemedText kind="code" tone="address">
 						{refText(register)}
-					</Txt>
+					</ThemedText>
 				}
 				value={
-					<Txt
+					<ThemedText
 						kind={
 							value && value.length > LONGEST_LARGE_VALUE ? 'code' : 'value'
 						}
 						tone="strong"
 					>
 						{value ?? t('value.waiting')}
-					</Txt>
+					</ThemedText>
 				}
 			/>
 			{!!note && (
-				<Txt kind="caption" tone="muted">
+				<ThemedText kind="caption" tone="muted">
 					{note}
-				</Txt>
+				</ThemedText>
 			)}
 			{error ? (
 				<Badge icon="alert-circle" tone="danger" text={error} />
@@ -133,12 +133,12 @@ export function ValueCard({
 	);
 	if (!controls)
 		return (
-			<Card name={name} ornament={ornament} onPress={onPress}>
+			<Card name={name} cornerIcon={cornerIcon} onPress={onPress}>
 				{content}
 			</Card>
 		);
 	return (
-		<ControlCard name={name} ornament={ornament} controls={controls}>
+		<ControlCard name={name} cornerIcon={cornerIcon} controls={controls}>
 			{content}
 		</ControlCard>
 	);

@@ -6,10 +6,10 @@ import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
 import {
 	changeSummary,
-	outcomeWording,
-	type OutcomeWording,
+	outcomeMessage,
+	type OutcomeMessage,
 } from '#/i18n/change-text';
-import { failureWording, type Wording } from '#/i18n/failure-text';
+import { failureMessage, type Message } from '#/i18n/failure-text';
 import { haptics } from '#/services/haptics';
 import { link } from '#/states/link';
 import { notify } from '#/states/notify';
@@ -25,11 +25,11 @@ import {
 export function useLinkBlock(
 	target: Target & { readOnly: boolean },
 	isChange = true,
-): Wording | null {
+): Message | null {
 	const isOffline = useStation(target, 'state') === 'offline';
 	const isDisconnected = useStation(target, 'disconnected');
-	if (isChange && target.readOnly) return failureWording({ code: 'readOnly' });
-	if (isDisconnected) return failureWording({ code: 'disconnected' });
+	if (isChange && target.readOnly) return failureMessage({ code: 'readOnly' });
+	if (isDisconnected) return failureMessage({ code: 'disconnected' });
 	return isOffline
 		? { title: t('link.isOffline'), text: t('link.offlineNext') }
 		: null;
@@ -39,10 +39,10 @@ export function useLinkBlock(
 export function useSheetBlock(
 	target: PinnedTarget,
 	isChange = true,
-): Wording | null {
+): Message | null {
 	const invalidReason = useInvalidReason(target);
 	const block = useLinkBlock(target, isChange);
-	return invalidReason ? failureWording(invalidReason) : block;
+	return invalidReason ? failureMessage(invalidReason) : block;
 }
 
 /** System addresses ask even with confirmations off. */
@@ -51,21 +51,21 @@ export const useMustConfirm = (register: RegisterRef) =>
 
 /** Trouble outlasts its screen, so it also names the change and the PLC. */
 export function notifyOutcome(record: ChangeRecord) {
-	const wording = outcomeWording(record);
+	const message = outcomeMessage(record);
 	const about = t('outcome.about', {
 		change: changeSummary(record.change),
 		name: record.target.name,
 	});
 	notify(
-		wording.tone === 'ok'
-			? wording
-			: { ...wording, text: `${about} ${wording.text}` },
+		message.tone === 'ok'
+			? message
+			: { ...message, text: `${about} ${message.text}` },
 	);
 }
 
 /** Sends a sheet's change. A confirmed one closes the sheet; any other outcome stays in it. */
 export function useChange(target: PinnedTarget, onConfirmed: () => void) {
-	const [outcome, setOutcome] = useState<OutcomeWording | null>(null);
+	const [outcome, setOutcome] = useState<OutcomeMessage | null>(null);
 	const isOpen = useRef(true);
 	useEffect(() => {
 		isOpen.current = true;
@@ -76,7 +76,7 @@ export function useChange(target: PinnedTarget, onConfirmed: () => void) {
 		const record = await link.change(target, change);
 		if (isOpen.current && record.outcome !== 'confirmed') {
 			haptics.failure();
-			return setOutcome(outcomeWording(record));
+			return setOutcome(outcomeMessage(record));
 		}
 		notifyOutcome(record);
 		// "Stop batch" lies under the sheet's buttons.

@@ -8,25 +8,25 @@ import {
 import { isCommsFailure, type PinnedTarget } from '@plc/link';
 import type { Profile } from '@plc/records';
 import { useState } from 'react';
-import { FORMAT_OPTIONS, TYPE_OPTIONS } from '#/features/plc/choices';
+import { FORMAT_OPTIONS, TYPE_OPTIONS } from '#/features/plc/select-options';
 import { NoProfile } from '#/features/plc/NoProfile';
 import { TargetBar } from '#/features/plc/TargetBar';
 import { ValueCard } from '#/features/plc/ValueCard';
 import { t } from '#/i18n';
-import { failureWording } from '#/i18n/failure-text';
+import { failureMessage } from '#/i18n/failure-text';
 import { valueText } from '#/i18n/value-text';
 import { link } from '#/states/link';
 import { usePreference, useProfileFor } from '#/states/selectors';
 import { measures } from '#/styles/measures';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
-import { Choice } from '#/ui/Choice';
-import { Grid, Shares } from '#/ui/Layout';
+import { Select } from '#/ui/Select';
+import { Grid, EqualColumns } from '#/ui/Layout';
 import { LongList } from '#/ui/LongList';
 import { Screen } from '#/ui/Screen';
 import { TextField } from '#/ui/TextField';
 import { Toggle } from '#/ui/Toggle';
-import { Txt } from '#/ui/Txt';
+import { ThemedText } from '#/ui/ThemedText';
 import { useRegisterRead, type ReadQuery } from './useRegisterRead';
 import { WriteSheet } from './WriteSheet';
 
@@ -74,22 +74,22 @@ function Registers({ profile }: { profile: Profile }) {
 
 	const header = (
 		<>
-			<Shares least={260}>
-				<Shares>
-					<Choice
+			<EqualColumns least={260}>
+				<EqualColumns>
+					<Select
 						label={t('value.type')}
 						options={TYPE_OPTIONS}
 						value={query.type}
 						onChange={edit('type')}
 					/>
-					<Choice
+					<Select
 						label={t('value.format')}
 						options={FORMAT_OPTIONS}
 						value={format}
 						onChange={setFormat}
 					/>
-				</Shares>
-				<Shares>
+				</EqualColumns>
+				<EqualColumns>
 					<TextField
 						ref={startField}
 						label={t('registers.start')}
@@ -108,8 +108,8 @@ function Registers({ profile }: { profile: Profile }) {
 						onChange={edit('count')}
 						onSubmit={submit}
 					/>
-				</Shares>
-			</Shares>
+				</EqualColumns>
+			</EqualColumns>
 			{hasWidthChoice(query.type) && (
 				<Grid least={measures.cardColumn} gap={measures.tileGap}>
 					<Toggle
@@ -120,11 +120,13 @@ function Registers({ profile }: { profile: Profile }) {
 				</Grid>
 			)}
 			{failure && !isCommsFailure(failure) && (
-				<Callout tone="danger" {...failureWording(failure)} />
+				<Callout tone="danger" {...failureMessage(failure)} />
 			)}
-			{refs.length === 0 && <Txt tone="muted">{t('registers.hint')}</Txt>}
+			{refs.length === 0 && (
+				<ThemedText tone="muted">{t('registers.hint')}</ThemedText>
+			)}
 			{format === 'FLOAT' && refs.some((ref) => widthOf(ref) === 16) && (
-				<Txt tone="muted">{t('registers.floatHint')}</Txt>
+				<ThemedText tone="muted">{t('registers.floatHint')}</ThemedText>
 			)}
 		</>
 	);

@@ -1,7 +1,7 @@
 import { t } from '#/i18n';
 import { changeText } from '#/i18n/change-text';
 import { Button, GuardedButton } from '#/ui/Button';
-import { Shares } from '#/ui/Layout';
+import { EqualColumns } from '#/ui/Layout';
 import type { Write } from './useWrite';
 
 type Props = { write: Write; isBit: boolean; onClose(): void };
@@ -20,10 +20,10 @@ export function WriteActions({ write, isBit, onClose }: Props) {
 	} as const;
 	if (outcome)
 		return (
-			<Shares key="outcome">
+			<EqualColumns key="outcome">
 				<GuardedButton label={t('write.change')} onPress={write.startAgain} />
 				<GuardedButton {...leave} />
-			</Shares>
+			</EqualColumns>
 		);
 	if (asked)
 		return (
@@ -42,12 +42,12 @@ export function WriteActions({ write, isBit, onClose }: Props) {
 		<Choose {...sending} label={label} onPress={() => write.choose(take())} />
 	);
 	return (
-		<Shares least={isBit ? 50 : 80}>
+		<EqualColumns least={isBit ? 50 : 80}>
 			<Button {...leave} />
 			{isBit && choice(t('write.reset'), () => 0)}
 			{isBit
 				? choice(t('write.set'), () => 1)
 				: choice(t('common.save'), typed.take)}
-		</Shares>
+		</EqualColumns>
 	);
 }

@@ -1,7 +1,7 @@
 import { isInput, widthOf, type ValueFormat } from '@plc/fatek';
 import { useState } from 'react';
 import { CautionCallout } from '#/features/plc/CautionCallout';
-import { FORMAT_OPTIONS } from '#/features/plc/choices';
+import { FORMAT_OPTIONS } from '#/features/plc/select-options';
 import { TargetBar } from '#/features/plc/TargetBar';
 import { AddToWatchlist } from '#/features/watchlists/AddToWatchlist';
 import { t } from '#/i18n';
@@ -70,7 +70,7 @@ export function WriteSheet({
 			isSticky={!isChoosing || isSending || isWatching}
 			isDirty={typed.text !== '' && !isSending && !outcome}
 			onClose={onClose}
-			news={outcome && <Callout isNews {...outcome} />}
+			feedback={outcome && <Callout isAnnounced {...outcome} />}
 			footer={
 				isWritable && !isWatching ? (
 					<WriteActions write={write} isBit={width === 1} onClose={onClose} />

@@ -14,7 +14,7 @@ import { valueText } from '#/i18n/value-text';
 import { usePollers, useReading } from '#/states/poller-hooks';
 import { useInvalidReason } from '#/states/selectors';
 import { Card } from '#/ui/Card';
-import { Txt } from '#/ui/Txt';
+import { ThemedText } from '#/ui/ThemedText';
 
 const NO_FEEDS: never[] = [];
 
@@ -48,19 +48,19 @@ export function CurrentValue({
 	const reading = useReading(poller, valueKey);
 	return (
 		<Card>
-			<Txt kind="label" tone="muted">
+			<ThemedText kind="label" tone="muted">
 				{t('write.current')}
-			</Txt>
-			<Txt kind="code" tone="strong">
+			</ThemedText>
+			<ThemedText kind="code" tone="strong">
 				{reading && reading.state !== 'failed'
 					? inFull(reading.value, shown)
 					: t(reading || isInvalid ? 'value.none' : 'value.waiting')}
-			</Txt>
+			</ThemedText>
 			{reading?.state === 'stale' && (
 				<ValueAge isStale poller={poller} valueKey={valueKey} />
 			)}
 			{reading?.state === 'failed' && reading.failure.code === 'plcError' && (
-				<Txt tone="danger">{failureTitle(reading.failure)}</Txt>
+				<ThemedText tone="danger">{failureTitle(reading.failure)}</ThemedText>
 			)}
 		</Card>
 	);
@@ -68,11 +68,11 @@ export function CurrentValue({
 
 export const NewValue = ({ raw, ...shown }: Props & { raw: number }) => (
 	<Card selected>
-		<Txt kind="label" tone="accent">
+		<ThemedText kind="label" tone="accent">
 			{t('write.next')}
-		</Txt>
-		<Txt kind="code" tone="strong">
+		</ThemedText>
+		<ThemedText kind="code" tone="strong">
 			{inFull(raw, shown)}
-		</Txt>
+		</ThemedText>
 	</Card>
 );

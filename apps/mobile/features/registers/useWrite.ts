@@ -12,7 +12,7 @@ import {
 	useMustConfirm,
 	useSheetBlock,
 } from '#/features/plc/useChange';
-import { failureWording } from '#/i18n/failure-text';
+import { failureMessage } from '#/i18n/failure-text';
 import { useTypedValue } from './useTypedValue';
 
 export type WriteRequest = {
@@ -45,7 +45,7 @@ export function useWrite({
 	const mustConfirm = useMustConfirm(register);
 	const sheetBlock = useSheetBlock(target);
 	const block = isInput(register)
-		? failureWording({ code: 'inputAddress' })
+		? failureMessage({ code: 'inputAddress' })
 		: sheetBlock;
 
 	function choose(raw: number | null) {

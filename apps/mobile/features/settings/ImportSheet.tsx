@@ -8,9 +8,9 @@ import { notify } from '#/states/notify';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
 import { Card } from '#/ui/Card';
-import { Shares } from '#/ui/Layout';
+import { EqualColumns } from '#/ui/Layout';
 import { Sheet } from '#/ui/Sheet';
-import { Txt } from '#/ui/Txt';
+import { ThemedText } from '#/ui/ThemedText';
 import { importBackup, type PendingImport } from './backup-actions';
 
 function Preview({
@@ -27,24 +27,24 @@ function Preview({
 	const { records, history, addressChanges, deactivated } = preview.value;
 	return (
 		<Card>
-			<Txt kind="action" tone="accent">
+			<ThemedText kind="action" tone="accent">
 				{title}
-			</Txt>
-			<Txt>{t('backup.records', records)}</Txt>
-			<Txt>{t('backup.history', history)}</Txt>
+			</ThemedText>
+			<ThemedText>{t('backup.records', records)}</ThemedText>
+			<ThemedText>{t('backup.history', history)}</ThemedText>
 			{addressChanges.map(({ from, to }) => (
-				<Txt key={from.id} tone="warning">
+				<ThemedText key={from.id} tone="warning">
 					{t('backup.addressChange', {
 						name: from.name,
 						from: addressText(from),
 						to: addressText(to),
 					})}
-				</Txt>
+				</ThemedText>
 			))}
 			{deactivated && (
-				<Txt tone="warning">
+				<ThemedText tone="warning">
 					{t('backup.deactivated', { name: deactivated.name })}
-				</Txt>
+				</ThemedText>
 			)}
 		</Card>
 	);
@@ -71,14 +71,14 @@ export function ImportSheet({
 		<Sheet
 			title={t('backup.previewTitle')}
 			onClose={onClose}
-			news={
+			feedback={
 				error && (
 					<Callout tone="danger" title={t('backup.refused')} text={error} />
 				)
 			}
 			footer={
 				<>
-					<Shares>
+					<EqualColumns>
 						<Button
 							look="danger"
 							label={t('backup.replace')}
@@ -91,7 +91,7 @@ export function ImportSheet({
 							disabled={!merged.ok || isBusy}
 							onPress={() => apply('merge')}
 						/>
-					</Shares>
+					</EqualColumns>
 					<Button label={t('common.cancel')} busy={isBusy} onPress={onClose} />
 				</>
 			}

@@ -8,7 +8,7 @@ import {
 import { useState } from 'react';
 import { EditorSheet } from '#/features/editing/EditorSheet';
 import { useRecordForm } from '#/features/editing/useRecordForm';
-import { FORMAT_OPTIONS } from '#/features/plc/choices';
+import { FORMAT_OPTIONS } from '#/features/plc/select-options';
 import { SafetyPoints } from '#/features/shell/SafetyNotice';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
@@ -17,7 +17,7 @@ import { useCollection } from '#/states/selectors';
 import { savePreferences, saveRecords } from '#/states/record-store';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
-import { Choice } from '#/ui/Choice';
+import { Select } from '#/ui/Select';
 import { FormText } from '#/ui/FormControls';
 import { Heading } from '#/ui/Heading';
 import { OpenRow } from '#/ui/OpenRow';
@@ -74,7 +74,7 @@ export default function SettingsScreen() {
 		<Screen
 			isForm
 			title={t('settings.title')}
-			news={
+			feedback={
 				picked?.ok === false && (
 					<Callout
 						tone="danger"
@@ -85,7 +85,7 @@ export default function SettingsScreen() {
 			}
 		>
 			<Heading text={t('settings.values')} />
-			<Choice
+			<Select
 				label={t('settings.defaultFormat')}
 				options={FORMAT_OPTIONS}
 				value={preferences.defaultFormat}

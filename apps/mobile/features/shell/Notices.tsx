@@ -8,34 +8,34 @@ import { dismissNotice } from '#/states/notify';
 import { useConsoleState } from '#/states/selectors';
 import { measures } from '#/styles/measures';
 import { themedStyles } from '#/styles/theme';
-import { Band } from '#/ui/Band';
+import { CappedScroll } from '#/ui/CappedScroll';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
 
-const GOOD_NEWS_MS = 3500;
+const TOAST_MS = 3500;
 
 /** Floats over the title for a moment, and lets touches through. */
-export function GoodNews() {
+export function SuccessToast() {
 	const styles = useStyles();
 	const { top, left, right } = useSafeAreaInsets();
-	const news = useConsoleState(({ notices }) =>
+	const toast = useConsoleState(({ notices }) =>
 		notices.find(({ tone }) => tone === 'ok'),
 	);
 	useEffect(
-		() => news && clock.after(GOOD_NEWS_MS, () => dismissNotice(news.id)),
-		[news],
+		() => toast && clock.after(TOAST_MS, () => dismissNotice(toast.id)),
+		[toast],
 	);
-	if (!news) return null;
+	if (!toast) return null;
 	return (
 		<View style={[styles.layer, { top, left, right }]}>
 			<View style={styles.floating}>
 				<Callout
-					key={news.id}
-					isNews
+					key={toast.id}
+					isAnnounced
 					isSlim
 					tone="ok"
-					title={news.title}
-					text={news.text}
+					title={toast.title}
+					text={toast.text}
 				/>
 			</View>
 		</View>
@@ -43,15 +43,15 @@ export function GoodNews() {
 }
 
 /** Stays on whichever screen is open until it is dismissed, the newest first. */
-export function BadNews() {
+export function ErrorNotices() {
 	const notices = useConsoleState((state) => state.notices);
 	const isFocused = useIsFocused();
-	const troubles = notices.filter(({ tone }) => tone !== 'ok').reverse();
-	if (!isFocused || troubles.length === 0) return null;
+	const errors = notices.filter(({ tone }) => tone !== 'ok').reverse();
+	if (!isFocused || errors.length === 0) return null;
 	return (
-		<Band share={0.25}>
-			{troubles.map(({ id, ...notice }) => (
-				<Callout key={id} isNews {...notice}>
+		<CappedScroll share={0.25}>
+			{errors.map(({ id, ...notice }) => (
+				<Callout key={id} isAnnounced {...notice}>
 					<Button
 						iconOnly
 						icon="close"
@@ -60,7 +60,7 @@ export function BadNews() {
 					/>
 				</Callout>
 			))}
-		</Band>
+		</CappedScroll>
 	);
 }
 

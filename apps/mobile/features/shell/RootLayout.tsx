@@ -14,7 +14,7 @@ import { problemText } from '#/i18n/problem-text';
 import { bestEffort } from '#/services/best-effort';
 import { stopBatch } from '#/states/batch-control';
 import { usePreference } from '#/states/selectors';
-import { followSurroundings, loadRecords } from '#/states/startup';
+import { followEnvironment, loadRecords } from '#/states/startup';
 import { store } from '#/states/store';
 import { fontAssets } from '#/styles/fonts';
 import { palettes } from '#/styles/palette';
@@ -42,7 +42,7 @@ function Themed({ children }: { children: ReactNode }) {
 	);
 }
 
-function Trouble({
+function ErrorScreen({
 	title,
 	text,
 	onRetry,
@@ -66,7 +66,7 @@ function Gate() {
 	const isReady = (hasFonts || !!fontError) && problem !== undefined;
 
 	useEffect(load, []);
-	useEffect(followSurroundings, []);
+	useEffect(followEnvironment, []);
 	useEffect(() => {
 		if (isReady) SplashScreen.hide();
 	}, [isReady]);
@@ -74,8 +74,8 @@ function Gate() {
 	if (!isReady) return null;
 	if (problem)
 		return (
-			<Trouble
-				title={t('trouble.storageTitle')}
+			<ErrorScreen
+				title={t('errorScreen.storageTitle')}
 				text={problemText(problem)}
 				onRetry={load}
 			/>
@@ -103,9 +103,9 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
 	}, []);
 	return (
 		<Themed>
-			<Trouble
-				title={t('trouble.crashTitle')}
-				text={t('trouble.crashText', { message: error.message })}
+			<ErrorScreen
+				title={t('errorScreen.crashTitle')}
+				text={t('errorScreen.crashText', { message: error.message })}
 				onRetry={retry}
 			/>
 		</Themed>

@@ -33,7 +33,7 @@ export function FirstLaunch() {
 			<Screen
 				isRoot
 				title={t('safety.title')}
-				news={error && <Callout tone="danger" text={error} />}
+				feedback={error && <Callout tone="danger" text={error} />}
 				footer={
 					<Button
 						look="main"

@@ -3,8 +3,8 @@ import { Platform, Pressable, useWindowDimensions, View } from 'react-native';
 import { t } from '#/i18n';
 import { measures } from '#/styles/measures';
 import { themedStyles } from '#/styles/theme';
-import { Glyph } from '#/ui/Glyph';
-import { Txt } from '#/ui/Txt';
+import { Icon } from '#/ui/Icon';
+import { ThemedText } from '#/ui/ThemedText';
 
 export const TABS = [
 	{ route: '(connections)', key: 'connections', icon: 'link' },
@@ -50,15 +50,15 @@ function Tab({
 			onPress={open}
 			style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
 		>
-			<Glyph
+			<Icon
 				name={isSelected ? icon : `${icon}-outline`}
 				tone={tone}
 				size={24}
 			/>
 			{hasLabel && (
-				<Txt kind="tab" tone={tone} allowFontScaling={false}>
+				<ThemedText kind="tab" tone={tone} allowFontScaling={false}>
 					{t(`tabs.${key}`)}
-				</Txt>
+				</ThemedText>
 			)}
 		</Pressable>
 	);

@@ -3,21 +3,21 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { RunBar } from '#/features/batches/RunBar';
 import { NoticeSlotContext } from '#/ui/Screen';
-import { DockHeightContext } from '#/ui/ScreenFooter';
-import { BadNews, GoodNews } from './Notices';
+import { TabBarHeightContext } from '#/ui/ScreenFooter';
+import { ErrorNotices, SuccessToast } from './Notices';
 import { TabBar, TABS } from './TabBar';
 
 export default function TabsLayout() {
-	const [dockHeight, setDockHeight] = useState(0);
+	const [tabBarHeight, setTabBarHeight] = useState(0);
 	return (
-		<DockHeightContext value={dockHeight}>
-			<NoticeSlotContext value={<BadNews />}>
+		<TabBarHeightContext value={tabBarHeight}>
+			<NoticeSlotContext value={<ErrorNotices />}>
 				<Tabs
 					screenOptions={{ headerShown: false }}
 					tabBar={(props) => (
 						<View
 							onLayout={(event) =>
-								setDockHeight(event.nativeEvent.layout.height)
+								setTabBarHeight(event.nativeEvent.layout.height)
 							}
 						>
 							<RunBar />
@@ -30,7 +30,7 @@ export default function TabsLayout() {
 					))}
 				</Tabs>
 			</NoticeSlotContext>
-			<GoodNews />
-		</DockHeightContext>
+			<SuccessToast />
+		</TabBarHeightContext>
 	);
 }

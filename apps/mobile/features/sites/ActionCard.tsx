@@ -6,14 +6,14 @@ import type { RunPlan } from '#/states/slices/run';
 import { Badge } from '#/ui/Badge';
 import { Button } from '#/ui/Button';
 import { ControlCard } from '#/ui/ControlCard';
-import type { GlyphName } from '#/ui/Glyph';
-import { Txt } from '#/ui/Txt';
+import type { IconName } from '#/ui/Icon';
+import { ThemedText } from '#/ui/ThemedText';
 
 type Props = {
 	device: Device;
 	profile?: Profile;
 	plcName?: string;
-	ornament?: GlyphName;
+	cornerIcon?: IconName;
 	onPlan(plan: RunPlan | null): void;
 };
 
@@ -21,7 +21,7 @@ export function ActionCard({
 	device: { name, presetId },
 	profile,
 	plcName,
-	ornament,
+	cornerIcon,
 	onPlan,
 }: Props) {
 	const preset = findById(useCollection('presets'), presetId);
@@ -34,7 +34,7 @@ export function ActionCard({
 		(isOffline && t('link.isOffline'));
 	return (
 		<ControlCard
-			ornament={ornament}
+			cornerIcon={cornerIcon}
 			controls={
 				<Button
 					icon="play"
@@ -47,13 +47,13 @@ export function ActionCard({
 				/>
 			}
 		>
-			<Txt kind="action" tone="strong">
+			<ThemedText kind="action" tone="strong">
 				{name}
-			</Txt>
+			</ThemedText>
 			{preset && (
-				<Txt kind="caption" tone="muted">
+				<ThemedText kind="caption" tone="muted">
 					{[preset.name, plcName].filter(Boolean).join(' · ')}
-				</Txt>
+				</ThemedText>
 			)}
 			{trouble && <Badge icon="alert-circle" tone="danger" text={trouble} />}
 		</ControlCard>

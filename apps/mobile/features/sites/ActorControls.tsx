@@ -15,7 +15,7 @@ import { link } from '#/states/link';
 import { GuardedButton } from '#/ui/Button';
 import { Row } from '#/ui/Layout';
 import { GuardedToggle } from '#/ui/Toggle';
-import { Txt } from '#/ui/Txt';
+import { ThemedText } from '#/ui/ThemedText';
 
 export type ActorRequest = {
 	target: PinnedTarget;
@@ -100,9 +100,9 @@ export function ActorControls({
 				<OnOffButtons name={name} disabled={!!block || isBusy} onTurn={turn} />
 			)}
 			{block && (
-				<Txt kind="caption" tone="muted">
+				<ThemedText kind="caption" tone="muted">
 					{block.title}
-				</Txt>
+				</ThemedText>
 			)}
 		</>
 	);

@@ -7,7 +7,7 @@ import type { PollerGroup } from '#/states/poller-group';
 import { useProfileFor } from '#/states/selectors';
 import type { RunPlan } from '#/states/slices/run';
 import { Card } from '#/ui/Card';
-import { Txt } from '#/ui/Txt';
+import { ThemedText } from '#/ui/ThemedText';
 import { ActionCard } from './ActionCard';
 import {
 	ActorControls,
@@ -43,12 +43,12 @@ export function DeviceCard({
 }: Props) {
 	const { id, name } = device;
 	const profile = useProfileFor(device.profileId);
-	const ornament = isTile ? ICONS[device.kind] : undefined;
+	const cornerIcon = isTile ? ICONS[device.kind] : undefined;
 	const plcName = namesPlc ? profile?.name : undefined;
 	if (isEditing) {
 		return (
 			<Card
-				ornament="create"
+				cornerIcon="create"
 				name={t('common.editNamed', { name })}
 				onPress={() =>
 					router.navigate({
@@ -57,10 +57,10 @@ export function DeviceCard({
 					})
 				}
 			>
-				<Txt kind="action" tone="accent">
+				<ThemedText kind="action" tone="accent">
 					{name}
-				</Txt>
-				<Txt tone="soft">{t(`devices.kinds.${device.kind}`)}</Txt>
+				</ThemedText>
+				<ThemedText tone="soft">{t(`devices.kinds.${device.kind}`)}</ThemedText>
 			</Card>
 		);
 	}
@@ -70,7 +70,7 @@ export function DeviceCard({
 				device={device}
 				profile={profile}
 				plcName={plcName}
-				ornament={ornament}
+				cornerIcon={cornerIcon}
 				onPlan={onPlan}
 			/>
 		);
@@ -84,7 +84,7 @@ export function DeviceCard({
 			register={device.ref}
 			label={name}
 			note={plcName}
-			ornament={ornament}
+			cornerIcon={cornerIcon}
 			show={(raw) =>
 				device.kind === 'sensor'
 					? `${scaleSensorValue(raw, device)} ${device.unit}`.trim()

@@ -20,9 +20,9 @@ import {
 import { profileOptions } from '#/features/plc/profile-text';
 import { t } from '#/i18n';
 import { useCollection, useProfileFor } from '#/states/selectors';
-import { FormChoice, FormText, FormToggle } from '#/ui/FormControls';
-import { Shares } from '#/ui/Layout';
-import { Txt } from '#/ui/Txt';
+import { FormSelect, FormText, FormToggle } from '#/ui/FormControls';
+import { EqualColumns } from '#/ui/Layout';
+import { ThemedText } from '#/ui/ThemedText';
 
 const ACTOR_TYPES = ['Y', 'M'] as const;
 
@@ -77,8 +77,8 @@ export default function DeviceScreen() {
 			removal={removalOf('devices', old, deleteDevice)}
 		>
 			<FormText control={control} name="name" label={t('common.name')} />
-			<Shares>
-				<FormChoice
+			<EqualColumns>
+				<FormSelect
 					control={control}
 					name="kind"
 					onChosen={fitActor}
@@ -88,15 +88,15 @@ export default function DeviceScreen() {
 						label: t(`devices.kinds.${value}`),
 					}))}
 				/>
-				<FormChoice
+				<FormSelect
 					control={control}
 					name="profileId"
 					label={t('link.profile')}
 					options={profileOptions(profiles, profileId, t('devices.choose'))}
 				/>
-			</Shares>
+			</EqualColumns>
 			{kind === 'action' ? (
-				<FormChoice
+				<FormSelect
 					control={control}
 					name="presetId"
 					label={t('devices.batch')}
@@ -116,8 +116,8 @@ export default function DeviceScreen() {
 			)}
 			{kind === 'sensor' && (
 				<>
-					<Txt tone="muted">{t('devices.formula')}</Txt>
-					<Shares>
+					<ThemedText tone="muted">{t('devices.formula')}</ThemedText>
+					<EqualColumns>
 						<FormText
 							control={control}
 							name="scale"
@@ -130,8 +130,8 @@ export default function DeviceScreen() {
 							label={t('devices.offset')}
 							keypad="signed"
 						/>
-					</Shares>
-					<Shares>
+					</EqualColumns>
+					<EqualColumns>
 						<FormText
 							control={control}
 							name="unit"
@@ -144,7 +144,7 @@ export default function DeviceScreen() {
 							label={t('devices.decimals')}
 							keypad="digits"
 						/>
-					</Shares>
+					</EqualColumns>
 					<FormToggle
 						control={control}
 						name="signed"

@@ -6,7 +6,7 @@ import { t } from '#/i18n';
 import { useCountOf } from '#/states/counts';
 import { useCollection } from '#/states/selectors';
 import { Heading } from '#/ui/Heading';
-import { Txt } from '#/ui/Txt';
+import { ThemedText } from '#/ui/ThemedText';
 import { ZoneEditor } from './PlaceEditors';
 
 export default function SiteScreen() {
@@ -25,7 +25,7 @@ export default function SiteScreen() {
 			icon="grid-outline"
 			header={
 				<>
-					{!!site.note && <Txt tone="muted">{site.note}</Txt>}
+					{!!site.note && <ThemedText tone="muted">{site.note}</ThemedText>}
 					{zones.length > 0 && <Heading text={t('zones.heading')} />}
 				</>
 			}

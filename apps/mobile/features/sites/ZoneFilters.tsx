@@ -2,8 +2,8 @@ import { DEVICE_KINDS } from '@plc/records';
 import { t } from '#/i18n';
 import { usePreference } from '#/states/selectors';
 import { savePreferences } from '#/states/record-store';
-import { Choice } from '#/ui/Choice';
-import { Shares } from '#/ui/Layout';
+import { Select } from '#/ui/Select';
+import { EqualColumns } from '#/ui/Layout';
 import { Segments } from '#/ui/Segments';
 import { TextField } from '#/ui/TextField';
 import { Toggle } from '#/ui/Toggle';
@@ -27,21 +27,21 @@ export function ZoneFilters({ filter, onChange }: Props) {
 	const view = usePreference('zoneView');
 	return (
 		<>
-			<Shares>
+			<EqualColumns>
 				<TextField
 					label={t('zones.search')}
 					keypad="literal"
 					value={filter.search}
 					onChange={(search) => onChange({ ...filter, search })}
 				/>
-				<Choice
+				<Select
 					label={t('common.kind')}
 					options={KINDS}
 					value={filter.kind}
 					onChange={(kind) => onChange({ ...filter, kind })}
 				/>
-			</Shares>
-			<Shares least={150}>
+			</EqualColumns>
+			<EqualColumns least={150}>
 				<Toggle
 					label={t('zones.onlyErrors')}
 					value={filter.onlyErrors}
@@ -53,7 +53,7 @@ export function ZoneFilters({ filter, onChange }: Props) {
 					value={view}
 					onChange={(zoneView) => savePreferences({ zoneView })}
 				/>
-			</Shares>
+			</EqualColumns>
 		</>
 	);
 }

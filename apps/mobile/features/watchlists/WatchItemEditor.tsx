@@ -14,10 +14,10 @@ import {
 	useRecordForm,
 	useRecordId,
 } from '#/features/editing/useRecordForm';
-import { FORMAT_OPTIONS } from '#/features/plc/choices';
+import { FORMAT_OPTIONS } from '#/features/plc/select-options';
 import { t } from '#/i18n';
 import { usePreference } from '#/states/selectors';
-import { FormChoice, FormText } from '#/ui/FormControls';
+import { FormSelect, FormText } from '#/ui/FormControls';
 
 export function WatchItemEditor({
 	watchlistId,
@@ -60,7 +60,7 @@ export function WatchItemEditor({
 				label={t('watchlists.label')}
 			/>
 			<RefFields control={form.control} />
-			<FormChoice
+			<FormSelect
 				control={form.control}
 				name="format"
 				label={t('value.format')}

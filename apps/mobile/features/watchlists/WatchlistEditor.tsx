@@ -12,7 +12,7 @@ import { storeWith, useRecordForm } from '#/features/editing/useRecordForm';
 import { profileOptions } from '#/features/plc/profile-text';
 import { t } from '#/i18n';
 import { useCollection, useProfileFor } from '#/states/selectors';
-import { FormChoice, FormText } from '#/ui/FormControls';
+import { FormSelect, FormText } from '#/ui/FormControls';
 import { newWatchlist } from './new-watchlist';
 
 export function WatchlistEditor({ old, onClose }: EditorProps<Watchlist>) {
@@ -38,7 +38,7 @@ export function WatchlistEditor({ old, onClose }: EditorProps<Watchlist>) {
 			onClose={onClose}
 		>
 			<FormText control={form.control} name="name" label={t('common.name')} />
-			<FormChoice
+			<FormSelect
 				control={form.control}
 				name="profileId"
 				label={t('link.profile')}

@@ -65,7 +65,7 @@ export const common = {
 		stop: 'A network can fail at any moment. Always keep the hard-wired emergency stop within reach.',
 		accept: 'I understand',
 	},
-	trouble: {
+	errorScreen: {
 		storageTitle: 'Your data could not be opened',
 		crashTitle: 'Something went wrong',
 		crashText:

@@ -1,8 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { LocalNetwork } from '#/services/network';
 
-export const surroundingsSlice = createSlice({
-	name: 'surroundings',
+export const environmentSlice = createSlice({
+	name: 'environment',
 	initialState: {
 		/** Wall time, to the second, for the ages on screen. */
 		now: 0,

@@ -16,7 +16,12 @@ export const BarText = ({ children }: { children: ReactNode }) => (
 	<GrowthContext value={1.3}>{children}</GrowthContext>
 );
 
-export function Txt({ kind = 'body', tone = 'text', style, ...rest }: Props) {
+export function ThemedText({
+	kind = 'body',
+	tone = 'text',
+	style,
+	...rest
+}: Props) {
 	const tones = useTones();
 	const growth = Math.min(
 		useContext(GrowthContext),

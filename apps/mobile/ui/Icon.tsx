@@ -3,17 +3,17 @@ import type { StyleProp, TextStyle } from 'react-native';
 import type { Tone } from '#/styles/palette';
 import { usePalette } from '#/styles/theme';
 
-export type GlyphName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof Ionicons.glyphMap;
 
 type Props = {
-	name: GlyphName;
+	name: IconName;
 	tone?: Tone;
 	size?: number;
 	style?: StyleProp<TextStyle>;
 };
 
 /** Always decoration: the words beside it, or its button's name, carry the meaning. */
-export function Glyph({ name, tone = 'soft', size = 22, style }: Props) {
+export function Icon({ name, tone = 'soft', size = 22, style }: Props) {
 	return (
 		<Ionicons
 			aria-hidden

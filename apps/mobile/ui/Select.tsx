@@ -5,24 +5,24 @@ import { typeScale } from '#/styles/fonts';
 import { measures } from '#/styles/measures';
 import { usePalette } from '#/styles/theme';
 import { FieldFrame, useFieldStyles, type FieldProps } from './FieldFrame';
-import { Glyph } from './Glyph';
-import { Txt } from './Txt';
+import { Icon } from './Icon';
+import { ThemedText } from './ThemedText';
 
-type ChoiceOption<T> = { value: T; label: string };
+type SelectOption<T> = { value: T; label: string };
 
-export type ChoiceProps<T> = FieldProps & {
-	options: readonly ChoiceOption<T>[];
+export type SelectProps<T> = FieldProps & {
+	options: readonly SelectOption<T>[];
 	value: T;
 	onChange(value: NoInfer<T>): void;
 };
 
 /** The platform's picker. On iOS that is a tall wheel, so it unfolds from a row. */
-export function Choice<T extends string | number>({
+export function Select<T extends string | number>({
 	options,
 	value,
 	onChange,
 	...frame
-}: ChoiceProps<T>) {
+}: SelectProps<T>) {
 	const field = useFieldStyles();
 	const palette = usePalette();
 	const [isUnfolded, setIsUnfolded] = useState(false);
@@ -85,10 +85,10 @@ export function Choice<T extends string | number>({
 					pressed && { backgroundColor: palette.pressed },
 				]}
 			>
-				<Txt kind="input" tone="strong">
+				<ThemedText kind="input" tone="strong">
 					{chosen}
-				</Txt>
-				<Glyph name={isUnfolded ? 'chevron-up' : 'chevron-down'} size={18} />
+				</ThemedText>
+				<Icon name={isUnfolded ? 'chevron-up' : 'chevron-down'} size={18} />
 			</Pressable>
 			{isUnfolded && picker({})}
 		</FieldFrame>

@@ -9,7 +9,7 @@ type Props = {
 };
 
 /** Text that stays in view beside a scrolling area, and scrolls itself before it would crowd that out. */
-export function Band({ share, children }: Props) {
+export function CappedScroll({ share, children }: Props) {
 	const maxHeight = share * useWindowDimensions().height;
 	return (
 		<ScrollView
