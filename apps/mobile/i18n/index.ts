@@ -1,18 +1,40 @@
 import { createInstance } from 'i18next';
-import { automation } from './en/automation';
-import { common } from './en/common';
-import { core } from './en/core';
-import { data } from './en/data';
-import { plc } from './en/plc';
-import { problems } from './en/problems';
+import { batches } from './en/batches';
+import { changes } from './en/changes';
+import { connections } from './en/connections';
+import { controls } from './en/controls';
+import { dashboard } from './en/dashboard';
+import { discover } from './en/discover';
+import { history } from './en/history';
+import { inputProblems } from './en/input-problems';
+import { linkFailures } from './en/link-failures';
+import { plcHeader } from './en/plc-header';
+import { registers } from './en/registers';
+import { settings } from './en/settings';
+import { shell } from './en/shell';
+import { sites } from './en/sites';
+import { valueSheet } from './en/value-sheet';
+import { values } from './en/values';
+import { watchlists } from './en/watchlists';
 
 const english = {
-	...common,
-	...problems,
-	...plc,
-	...core,
-	...automation,
-	...data,
+	...batches,
+	...changes,
+	...connections,
+	...controls,
+	...dashboard,
+	...discover,
+	...history,
+	...inputProblems,
+	...linkFailures,
+	...plcHeader,
+	...registers,
+	...settings,
+	...shell,
+	...sites,
+	...valueSheet,
+	...values,
+	...watchlists,
 };
 
 declare module 'i18next' {

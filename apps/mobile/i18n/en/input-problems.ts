@@ -1,4 +1,4 @@
-export const problems = {
+export const inputProblems = {
 	problem: {
 		required: 'Fill this in.',
 		invalid: 'This is not one of the allowed values.',

@@ -1,0 +1,33 @@
+export const connections = {
+	connections: {
+		emptyTitle: 'No PLC profiles yet',
+		emptyText: 'Add a PLC by its address, or search the plant network for one.',
+		discover: 'Discover',
+		active: 'Active',
+		test: 'Test',
+		testNamed: 'Test {{name}}',
+		activate: 'Activate',
+		activateNamed: 'Activate {{name}}',
+		untested: 'Not tested',
+		passed: 'Test passed · {{ms}} ms',
+		failed: 'Test failed',
+		testSummary: 'Test the connection',
+		deleteText: 'Its history is kept.',
+		deleteUsed:
+			'Devices, watchlists and batches that use it ({{users}}) will show “No connection”, with their controls disabled.',
+		deleteAction: 'Delete profile',
+	},
+	profile: {
+		newTitle: 'New profile',
+		editTitle: 'Edit profile',
+		foundName: 'PLC {{host}}',
+		host: 'Host',
+		hostHint: 'The Ethernet module’s IP address or name',
+		port: 'Port',
+		station: 'Station',
+		timeout: 'Timeout (ms)',
+		retries: 'Retries',
+		readOnly: 'Read-only',
+		readOnlyHint: 'Allows no write, Run or Stop',
+	},
+};

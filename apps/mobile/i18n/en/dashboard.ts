@@ -1,0 +1,51 @@
+export const dashboard = {
+	dashboard: {
+		traffic: 'Traffic',
+		state: 'PLC state',
+		diagnostics: 'Diagnostics',
+		roundTrip: 'Round trip',
+		errorFlag: 'Error flag',
+		ladderChecksumError: 'Ladder checksum',
+		watchdogError: 'Watchdog',
+		emergencyStop: 'Emergency stop',
+		battery: 'Battery',
+		model: 'Model',
+		os: 'OS version',
+		clear: 'Clear',
+		raised: 'Error',
+		stopActive: 'Tripped',
+		batteryLow: 'Low',
+		unreported: 'Not reported',
+		modelName: 'FBs-{{points}}{{unit}}',
+		modelCodes: 'Type {{unit}}, points code {{points}}',
+		unsure: 'The PLC’s state is not known for sure',
+		changed: 'The PLC is now in {{state}}',
+		run: {
+			button: 'Run',
+			action: 'Run {{name}}',
+			hold: 'Hold to run {{name}}',
+			warning:
+				'Run can start machinery at once. Make sure that everyone is clear.',
+		},
+		stop: {
+			button: 'Stop',
+			action: 'Stop {{name}}',
+			hold: 'Hold to stop {{name}}',
+			warning:
+				'Stop is not an emergency stop. It halts the ladder over a network that can fail.',
+		},
+		holdHint: 'Press and hold for 1.5 seconds. Let go to cancel.',
+		sending: 'Sending, then checking',
+	},
+	traffic: {
+		share: 'Share as text',
+		shareFailed: 'The traffic could not be shared',
+		counts:
+			'Requests {{requests}} · Timeouts {{timeouts}} · Bad frames {{badFrames}} · Reconnects {{reconnects}}',
+		queued: 'Commands waiting: {{queued}}',
+		sent: 'Sent',
+		received: 'Received',
+		emptyTitle: 'No frames yet',
+		emptyText: 'The last 200 frames to and from this module appear here.',
+	},
+};

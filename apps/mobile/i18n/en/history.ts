@@ -1,0 +1,30 @@
+export const history = {
+	history: {
+		title: 'History',
+		emptyTitle: 'No commands yet',
+		emptyText: 'Reads, writes, tests and batches are recorded here.',
+		noMatchTitle: 'Nothing matches',
+		noMatchText: 'Change the filters to see more entries.',
+		failuresOnly: 'Failures only',
+		shown: '{{shown}} of {{total}} entries',
+		kinds: {
+			status: 'status',
+			read: 'read',
+			write: 'write',
+			run: 'run',
+			stop: 'stop',
+			batch: 'batch',
+			test: 'test',
+		},
+		ok: 'OK',
+		failed: 'Failed',
+		values: 'Old value {{before}} · new value {{after}}',
+		clear: 'Clear all',
+		clearTitle: 'Clear all history?',
+		clearText: 'Every entry is deleted, and cannot be brought back.',
+		clearAction: 'Delete all entries',
+		unreadable:
+			'Entries that could not be read from storage: {{unreadable}}. They have not been overwritten.',
+		notLogged: 'The command was not recorded in History',
+	},
+};
