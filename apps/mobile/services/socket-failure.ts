@@ -1,7 +1,7 @@
 import type { SocketFailure } from '@plc/link';
 
 // Android's wording, then iOS's. Names go first: their message quotes the host.
-const WORDINGS: readonly [RegExp, SocketFailure['code']][] = [
+const KNOWN_MESSAGES: readonly [RegExp, SocketFailure['code']][] = [
 	[/Unable to resolve host|nodename nor servname/, 'nameNotFound'],
 	[/ECONNREFUSED|Connection refused/, 'connectionRefused'],
 	[
@@ -20,6 +20,6 @@ export function failureFromMessage(
 	message: string,
 	wasOpen: boolean,
 ): SocketFailure {
-	const known = WORDINGS.find(([message]) => message.test(message));
+	const known = KNOWN_MESSAGES.find(([pattern]) => pattern.test(message));
 	return { code: known?.[1] ?? (wasOpen ? 'connectionClosed' : 'noAnswer') };
 }
