@@ -1,6 +1,13 @@
 import { toHex } from '@plc/fatek';
-import { bitsIn, cellLabels, exists, type Location } from './location';
-import { Memory } from './memory';
+import {
+	bitsIn,
+	cellLabels,
+	exists,
+	isContact,
+	spansBanks,
+	type Location,
+} from './location';
+import type { Memory } from './memory';
 import {
 	digitsIn,
 	ILLEGAL_ADDRESS,
@@ -21,6 +28,8 @@ const repeat = <T>(count: number, make: (index: number) => T) =>
 function block(count: number, start: Location): Location[] {
 	// How a block steps through the 32-bit counters is undocumented.
 	if (start.cellBits === 32 && count > 1) throw new Refusal(ILLEGAL_ADDRESS);
+	if (spansBanks({ ...start, cells: start.cells * count }))
+		throw new Refusal(ILLEGAL_ADDRESS);
 	return repeat(count, (index) => ({
 		...start,
 		first: start.first + index * start.cells,
@@ -47,11 +56,10 @@ const assign = (request: RequestReader, location: Location): Assignment => [
 
 /** Commands 42 to 49, which read and write memory. */
 export class DataCommands {
-	private readonly disabled = new Memory();
-
 	constructor(
 		private readonly memory: Memory,
 		private readonly refused: ReadonlySet<string>,
+		private readonly forced: Set<string>,
 	) {}
 
 	/** Gives the reply's data, or throws a `Refusal`. */
@@ -62,7 +70,9 @@ export class DataCommands {
 			case '42':
 				return this.controlPoint(request);
 			case '43':
-				return this.read(request, points(request), this.disabled);
+				return this.read(request, points(request), (point) =>
+					Number(cellLabels(point).some((label) => this.forced.has(label))),
+				);
 			case '44':
 				return this.read(request, points(request));
 			case '45':
@@ -94,30 +104,37 @@ export class DataCommands {
 	private controlPoint(request: RequestReader): string {
 		const action = request.hex(1);
 		if (action < 1 || action > 4) throw new Refusal(ILLEGAL_VALUE);
-		const memory = action <= 2 ? this.disabled : this.memory;
-		return this.write(request, [[request.point(), action % 2]], memory);
+		const point = request.point();
+		if (action > 2) return this.write(request, [[point, action % 2]]);
+		request.end();
+		this.admit(point);
+		for (const label of cellLabels(point))
+			if (action === 1) this.forced.add(label);
+			else this.forced.delete(label);
+		return '';
 	}
 
 	private read(
 		request: RequestReader,
 		locations: Location[],
-		memory = this.memory,
+		valueAt = (location: Location) => this.memory.read(location),
 	): string {
 		request.end();
 		for (const location of locations) this.admit(location);
 		return locations
-			.map((location) => toHex(memory.read(location), digitsIn(location)))
+			.map((location) => toHex(valueAt(location), digitsIn(location)))
 			.join('');
 	}
 
-	private write(
-		request: RequestReader,
-		assignments: Assignment[],
-		memory = this.memory,
-	): string {
+	private write(request: RequestReader, assignments: Assignment[]): string {
 		request.end();
-		for (const [location] of assignments) this.admit(location);
-		for (const [location, value] of assignments) memory.write(location, value);
+		for (const [location] of assignments) {
+			this.admit(location);
+			// What writing a contact does is undocumented.
+			if (isContact(location)) throw new Refusal(ILLEGAL_ADDRESS);
+		}
+		for (const [location, value] of assignments)
+			this.memory.write(location, value);
 		return '';
 	}
 
@@ -125,6 +142,7 @@ export class DataCommands {
 		const isRefused =
 			this.refused.size > 0 &&
 			cellLabels(location).some((label) => this.refused.has(label));
-		if (isRefused || !exists(location)) throw new Refusal(ILLEGAL_ADDRESS);
+		if (isRefused || !exists(location) || spansBanks(location))
+			throw new Refusal(ILLEGAL_ADDRESS);
 	}
 }

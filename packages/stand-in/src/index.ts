@@ -1,6 +1,11 @@
 export { createDemoPlc } from './demo';
 export type { Fault } from './fault';
-export { StandInModule, type ModuleOptions, type SeenRequest } from './module';
+export {
+	StandInModule,
+	type ModuleOptions,
+	type Routing,
+	type SeenRequest,
+} from './module';
 export { StandInNetwork } from './network';
 export { StandInPlc } from './plc';
 export { standInTransport } from './transport';

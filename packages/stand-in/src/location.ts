@@ -26,10 +26,12 @@ export type Location = {
 };
 
 const FIRST_LONG_COUNTER = 200;
+const FIRST_INPUT_REGISTER = 3840;
 const R_GAP = { first: 4168, last: 4999 };
 
 const WIRE_NAME = /^(?:(D?W)?([XYMSTC])(\d{4})|(D?)(R[TC]\d{4}|[RD]\d{5}))/;
 const LABEL = /^([XYMSTCRD])(\d+)(:32)?$/;
+const CONTACT_LABEL = /^([TC])(\d+):done$/;
 
 export const bitsIn = ({ cells, cellBits }: Location) => cells * cellBits;
 
@@ -59,13 +61,15 @@ export function parseWireName(
 	return { location: register(area, first, double === 'D'), length };
 }
 
-/** Reads the app's own labels: D5, Y3, T5 (the value), C200, R100:32. */
+/** Reads a label: D5, Y3, C200, R100:32, T5 (the value) or T5:done (the contact). */
 export function parseLabel(label: string): Location {
-	const [, type = '', digits, double] = LABEL.exec(label) ?? [];
+	const contact = CONTACT_LABEL.exec(label);
+	const [, type = '', digits, double] = contact ?? LABEL.exec(label) ?? [];
 	const first = Number(digits);
-	const area = (/[TC]/.test(type) ? `R${type}` : type) as Area;
+	const isPoint = contact !== null || /[XYMS]/.test(type);
+	const area = (!isPoint && /[TC]/.test(type) ? `R${type}` : type) as Area;
 	const isLongCounter = area === 'RC' && first >= FIRST_LONG_COUNTER;
-	const location: Location = /[XYMS]/.test(type)
+	const location: Location = isPoint
 		? { area, first, cells: 1, cellBits: 1 }
 		: register(area, first, double !== undefined || isLongCounter);
 	if (!exists(location)) throw new RangeError(`No such address: ${label}`);
@@ -81,9 +85,20 @@ export function exists({ area, first, cells, cellBits }: Location): boolean {
 	return area !== 'RC' || cellBits === 32 || last < FIRST_LONG_COUNTER;
 }
 
-/** The label of each cell. Contacts have none, since T5 and C5 are values. */
-export function cellLabels({ area, first, cells }: Location): string[] {
-	if (area === 'T' || area === 'C') return [];
-	const type = area.slice(-1);
-	return Array.from({ length: cells }, (_, index) => `${type}${first + index}`);
+/** The vendor does not say how a block or a pair steps from R3839 to R3840. */
+export const spansBanks = ({ area, first, cells }: Location) =>
+	area === 'R' &&
+	first < FIRST_INPUT_REGISTER &&
+	first + cells > FIRST_INPUT_REGISTER;
+
+export const isContact = ({ area }: Location) => area === 'T' || area === 'C';
+
+/** The label of each cell, as `parseLabel` reads it. */
+export function cellLabels(location: Location): string[] {
+	const { area, first, cells } = location;
+	const suffix = isContact(location) ? ':done' : '';
+	return Array.from(
+		{ length: cells },
+		(_, index) => `${area.slice(-1)}${first + index}${suffix}`,
+	);
 }

@@ -174,6 +174,40 @@ describe('the module', () => {
 	});
 });
 
+describe('with a second client', () => {
+	it.each([
+		{ routing: 'sender', replies: [RUNNING, RUNNING] },
+		{ routing: 'everyone', replies: [RUNNING, TEN, RUNNING] },
+		{ routing: 'lastWriter', replies: [TEN, RUNNING] },
+	] as const)('sends replies to the $routing', async ({ routing, replies }) => {
+		const { clock, module, connect } = setUp({ scanMs: 10 });
+		module.routing = routing;
+		const stop = module.addClient({ frame: READ, everyMs: 100 });
+		const { write, heard } = connect();
+		await clock.advance(95);
+		write(STATUS);
+		await clock.advance(15);
+		write(STATUS);
+		stop();
+		await clock.advance(500);
+		expect(heard.map(([, text]) => text)).toEqual(replies);
+		expect(module.log.map(({ code }) => code)).toEqual(['40', '40']);
+		expect([module.socketsOpened, clock.pendingTimers]).toEqual([1, 0]);
+	});
+
+	it('divides a reply when the last writer changes halfway', async () => {
+		const { clock, module, connect } = setUp({ baud: 10_000, pieceLength: 4 });
+		module.routing = 'lastWriter';
+		module.addClient({ frame: STATUS, everyMs: 25 });
+		const { write, heard } = connect();
+		write(READ);
+		await clock.advance(100);
+		expect(heard.map(([, text]) => text).join('')).toBe(TEN.slice(0, 8));
+		module.reset();
+		expect(clock.pendingTimers).toBe(0);
+	});
+});
+
 describe('as a PlcTransport', () => {
 	function send(fault: Fault) {
 		const { clock, module } = setUp();

@@ -30,15 +30,31 @@ export type ModuleOptions = {
 	/** Without it, bytes take no time. */
 	baud?: number;
 	scanMs?: number;
+	/** Passes each reply on in pieces of this many bytes, as the line brings them. */
+	pieceLength?: number;
 	/** How many requests `log` keeps. */
 	logLimit?: number;
 };
+
+/** Who gets a reply. A plain serial converter does not know who asked. */
+export type Routing = 'sender' | 'everyone' | 'lastWriter';
+
+/** Another client of the module, such as an HMI. */
+export type OtherClient = {
+	/** A whole request frame, or a function that gives the next one. */
+	frame: string | (() => string);
+	everyMs: number;
+};
+
+/** Stands for every other client's socket. What is sent to it is dropped. */
+const OTHER_SOCKET = 0;
 
 /** The far end of a socket. */
 type Peer = { onData(chunk: string): void; onEnd(): void };
 
 /** The Ethernet module: sockets on one side, one serial line to its stations on the other. */
 export class StandInModule {
+	routing: Routing = 'sender';
 	/** Takes requests in and logs them, but passes none on. */
 	silent = false;
 	/** A reply whose socket has gone is sent to the newest socket, or the next. */
@@ -58,6 +74,8 @@ export class StandInModule {
 	private readonly peers = new Map<number, Peer>();
 	private readonly queuedFaults: { code: string; fault: Fault }[] = [];
 	private readonly line: SerialLine;
+	private readonly clientTimers = new Map<symbol, () => void>();
+	private lastWriter = OTHER_SOCKET;
 	private leftover = '';
 
 	constructor(
@@ -97,6 +115,31 @@ export class StandInModule {
 		};
 	}
 
+	/**
+	 * Starts a client that skips a turn while its last request is on the line.
+	 * The log, the counts, the faults and the callbacks leave it out. Gives a
+	 * function that stops it.
+	 */
+	addClient({ frame, everyMs }: OtherClient): () => void {
+		const id = Symbol();
+		let isWaiting = false;
+		const takeTurn = () => {
+			schedule();
+			if (isWaiting || this.silent) return;
+			isWaiting = true;
+			this.lastWriter = OTHER_SOCKET;
+			const request = typeof frame === 'string' ? frame : frame();
+			this.line.add(this.otherExchange(request, () => (isWaiting = false)));
+		};
+		const schedule = () =>
+			this.clientTimers.set(id, this.clock.after(everyMs, takeTurn));
+		schedule();
+		return () => {
+			this.clientTimers.get(id)?.();
+			this.clientTimers.delete(id);
+		};
+	}
+
 	dropSockets(): void {
 		for (const socket of [...this.peers.keys()]) this.drop(socket);
 	}
@@ -106,8 +149,10 @@ export class StandInModule {
 		this.peers.clear();
 	}
 
-	/** Drops the sockets and all that is on the line, leaving no timer. */
+	/** Drops the sockets, other clients and all that is on the line, leaving no timer. */
 	reset(): void {
+		for (const cancel of this.clientTimers.values()) cancel();
+		this.clientTimers.clear();
 		this.line.clear();
 		this.leftover = '';
 		this.dropSockets();
@@ -120,6 +165,7 @@ export class StandInModule {
 	}
 
 	private receive(socket: number, piece: string): void {
+		this.lastWriter = socket;
 		const frame = piece.slice(Math.max(0, piece.lastIndexOf(STX)));
 		const decoded = decodeFrame(frame);
 		const { station, code, body } = decoded.ok
@@ -157,14 +203,40 @@ export class StandInModule {
 	}
 
 	private *exchange(request: SeenRequest): LineJob {
-		const { baud = Infinity, scanMs = 0 } = this.options;
-		yield lineTimeMs(request.frame.length, baud) + scanMs;
+		yield this.requestMs(request.frame);
 		const reply = this.execute(request);
 		if (request.fault?.kind === 'dropSocket') return this.drop(request.socket);
 		if (reply === null) return;
 		for (const { afterMs, text } of piecesOf(reply, request.fault)) {
-			yield afterMs + lineTimeMs(text.length, baud);
-			this.deliver(request.socket, text);
+			yield afterMs;
+			yield* this.transmit(request.socket, text);
+		}
+	}
+
+	private *otherExchange(frame: string, onDone: () => void): LineJob {
+		yield this.requestMs(frame);
+		for (const plc of this.stations)
+			yield* this.transmit(OTHER_SOCKET, plc.answer(frame) ?? '');
+		onDone();
+	}
+
+	private requestMs(frame: string): number {
+		const { baud = Infinity, scanMs = 0 } = this.options;
+		return lineTimeMs(frame.length, baud) + scanMs;
+	}
+
+	private *transmit(sender: number, text: string): LineJob {
+		const { baud = Infinity, pieceLength = text.length } = this.options;
+		for (let start = 0; start < text.length; start += pieceLength) {
+			const piece = text.slice(start, start + pieceLength);
+			yield lineTimeMs(piece.length, baud);
+			if (this.routing === 'everyone')
+				for (const peer of [...this.peers.values()]) peer.onData(piece);
+			else
+				this.deliver(
+					this.routing === 'sender' ? sender : this.lastWriter,
+					piece,
+				);
 		}
 	}
 
@@ -181,6 +253,7 @@ export class StandInModule {
 
 	/** Bytes that found no socket wait, and go out ahead of the next reply. */
 	private deliver(socket: number, text: string): void {
+		if (socket === OTHER_SOCKET) return;
 		let peer = this.peers.get(socket);
 		if (!peer && this.handsOverLateReplies) {
 			peer = [...this.peers.values()].pop();

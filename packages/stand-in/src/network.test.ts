@@ -75,6 +75,30 @@ describe('a dial in memory', () => {
 		expect(events).toEqual(['1 open']);
 	});
 
+	it.each([
+		{ closes: 'never', arrived: ['41', '40'] },
+		{ closes: 'gracefully', arrived: ['41', '40'] },
+		{ closes: 'with a reset', arrived: [] },
+	])(
+		'delivers $arrived after a hold, if it closes $closes',
+		async ({ closes, arrived }) => {
+			const { clock, module, network, dial } = setUp();
+			network.closesGracefully = closes === 'gracefully';
+			network.chooseHoldMs = (text) => (text === STOP ? 5000 : 0);
+			const socket = dial();
+			await clock.advance(10);
+			socket.write(STOP);
+			socket.write(encodeFrame({ station: 1, code: '40', body: '' }));
+			await clock.advance(2000);
+			if (closes !== 'never') socket.close();
+			await clock.advance(5000);
+			expect(module.log).toMatchObject(
+				arrived.map((code) => ({ code, at: 5011 })),
+			);
+			expect(module.openSockets).toBe(closes === 'never' ? 1 : 0);
+		},
+	);
+
 	it('hears nothing on a half-open socket', async () => {
 		const { clock, plc, module, network, events, dial } = setUp();
 		const socket = dial();

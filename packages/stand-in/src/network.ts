@@ -6,16 +6,26 @@ import type {
 	SocketFailure,
 } from '@plc/link';
 import type { StandInModule } from './module';
+import { SerialLine, type LineJob } from './serial-line';
 
 /** Who is at a host:port. `noAnswer` takes the dial's whole timeout. */
 type Listener = StandInModule | SocketFailure['code'];
 
 const keyOf = ({ host, port }: Endpoint) => `${host}:${port}`;
 
+function* held(ms: number, send: () => void): LineJob {
+	yield ms;
+	send();
+}
+
 /** Modules at addresses, and a `Dial` that reaches them in memory. */
 export class StandInNetwork {
 	/** What a dial meets where nothing was placed. */
 	elsewhere: SocketFailure['code'] = 'noAnswer';
+	/** How long TCP retransmits each write. Later writes on that socket wait behind it. */
+	chooseHoldMs: ((text: string, endpoint: Endpoint) => number) | null = null;
+	/** An ordinary close in place of a reset: held bytes still arrive after it. */
+	closesGracefully = false;
 	/** Dialled, and neither closed nor ended: half-open ones count. */
 	openSockets = 0;
 	mostSocketsAtOnce = 0;
@@ -46,6 +56,7 @@ export class StandInNetwork {
 			void this.clock.after(this.latencyMs, arrive);
 		let far: RawSocket | null = null;
 		let live = true;
+		const sendBuffer = new SerialLine(this.clock);
 
 		const release = () => {
 			live = false;
@@ -54,6 +65,7 @@ export class StandInNetwork {
 		const end = (code: SocketFailure['code']) => {
 			if (!live) return;
 			release();
+			sendBuffer.clear();
 			events.onEnd({ code });
 		};
 		const connect = (module: StandInModule) => {
@@ -76,17 +88,19 @@ export class StandInNetwork {
 					);
 
 		return {
-			write(text) {
+			write: (text) => {
 				const socket = far;
 				if (!live || !socket) throw new Error('The socket is not open');
-				travel(() => socket.write(text));
+				const holdMs = this.chooseHoldMs?.(text, endpoint) ?? 0;
+				sendBuffer.add(held(holdMs, () => travel(() => socket.write(text))));
 			},
-			close() {
+			close: () => {
 				if (!live) return;
 				release();
 				cancelConnect();
-				// Bytes already written arrive first, as they do over TCP.
-				if (far) travel(far.close);
+				if (!this.closesGracefully) sendBuffer.clear();
+				// Bytes that are already on their way arrive first.
+				sendBuffer.add(held(0, () => far && travel(far.close)));
 			},
 		};
 	};

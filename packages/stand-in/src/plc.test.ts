@@ -77,6 +77,13 @@ describe('memory', () => {
 		]);
 	});
 
+	it('has step relays, contacts and the scan time', () => {
+		setAll({ S999: 1, 'T5:done': 1, 'C200:done': 1 });
+		plc.setScanTime({ now: 4, longest: 9, shortest: 1 });
+		expect(ask('4804S0999T0005C0200RT0005')).toBe('01110000');
+		expect(ask('4603R04136')).toBe('0000400090001');
+	});
+
 	it('reads 256 bits for a count of 00', () => {
 		expect(ask('4400X0000')).toHaveLength(257);
 	});
@@ -90,6 +97,9 @@ describe('refusals', () => {
 	it.each([
 		['past the end of D', '4602D04095', 'A'],
 		['across the hole in R', '4602R04167', 'A'],
+		['a block across R3839/R3840', '4608R03836', 'A'],
+		['a double word across R3839/R3840', '4801DR03839', 'A'],
+		['a write to a contact', '423T0005', 'A'],
 		['a double word over the edge', '4801DR08071', 'A'],
 		['a group off a multiple of 8', '4801WM0004', 'A'],
 		['a group past the end', '4801WM1992', 'A'],
@@ -131,6 +141,11 @@ describe('refusals', () => {
 		expect(['53', '4E0AB'].map(ask)).toEqual(['4', '4']);
 	});
 
+	it('can ignore a command', () => {
+		plc.ignoredCommands.add('4E');
+		expect(['4E0AB', '40'].map(ask)).toEqual([undefined, '0010000']);
+	});
+
 	it('can refuse Run, yet still stops', () => {
 		plc.runRefusal = '5';
 		expect(['410', '411'].map(ask)).toEqual(['0', '5']);
@@ -168,6 +183,11 @@ describe('stations', () => {
 		expect(plc.answer(frame('40', 0))).toBeNull();
 	});
 
+	it('describes the model that it was given', () => {
+		Object.assign(plc.model, { unitType: 0, points: 6, osVersion: 0x51 });
+		expect(ask('53')).toMatch(/^001000651/);
+	});
+
 	it('reports a low battery in the detailed status only', () => {
 		Object.assign(plc.flags, { batteryLow: true, emergencyStop: true });
 		expect(ask('40')).toBe('0410000');
@@ -182,6 +202,13 @@ describe('the ladder', () => {
 		expect(writeAndRead()).toBe('00001');
 		plc.running = false;
 		expect(writeAndRead()).toBe('00009');
+	});
+
+	it('cannot change a forced point, though a write can', () => {
+		plc.ladder = () => setAll({ Y0: 0, Y1: 0 });
+		plc.forcedPoints.add('Y1');
+		ask('4502Y000011');
+		expect(['4402Y0000', '4302Y0000'].map(ask)).toEqual(['001', '001']);
 	});
 
 	it('of the demo moves the sensors, and not D0 to D9 or Y3', async () => {

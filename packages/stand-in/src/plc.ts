@@ -14,9 +14,9 @@ const FLAGS = [
 	'emergencyStop',
 ] as const;
 
-/** The manual's example: an MC unit with 20 points and OS 4.0, then its sizes. */
-const DETAIL = '0102408000010001000064006407D203E800001F88100001000100'.padEnd(
-	126,
+/** The rest of command 53's reply, as in the manual's example. */
+const MEMORY_SIZES = '8000010001000064006407D203E800001F88100001000100'.padEnd(
+	120,
 	'0',
 );
 
@@ -34,11 +34,18 @@ export class StandInPlc {
 		emergencyStop: false,
 	};
 
+	/** The bytes of command 53. At first an MC unit with 20 points and OS 4.0. */
+	readonly model = { unitType: 0x01, points: 0x02, osVersion: 0x40 };
+
 	answersStationZero = true;
 	/** Labels such as D5. A command that touches one gets error A. */
 	readonly refusedAddresses = new Set<string>();
 	/** Codes such as 53 or 4E, which then get error 4. */
 	readonly refusedCommands = new Set<string>();
+	/** Codes such as 53 or 4E, which then get no reply. */
+	readonly ignoredCommands = new Set<string>();
+	/** Labels such as Y3. Command 43 reports them, and the ladder cannot change them. */
+	readonly forcedPoints = new Set<string>();
 	/** The error digit with which Run is refused. */
 	runRefusal: string | null = null;
 	/** Acknowledges Run and Stop, but stays as it is. */
@@ -47,17 +54,43 @@ export class StandInPlc {
 	ladder: ((plc: StandInPlc) => void) | null = null;
 
 	private readonly memory = new Memory();
-	private readonly data = new DataCommands(this.memory, this.refusedAddresses);
+	private readonly data = new DataCommands(
+		this.memory,
+		this.refusedAddresses,
+		this.forcedPoints,
+	);
+	private isScanning = false;
 
-	constructor(readonly station = 1) {}
+	constructor(readonly station = 1) {
+		this.setScanTime({ now: 3, longest: 5, shortest: 2 });
+	}
 
-	/** The raw value at a label such as D5, Y3, T5 or R100:32. */
+	/** The raw value at a label such as D5, Y3, T5, T5:done or R100:32. */
 	get(label: string): number {
 		return this.memory.read(parseLabel(label));
 	}
 
 	set(label: string, value: number): void {
+		if (this.isScanning && this.forcedPoints.has(label)) return;
 		this.memory.write(parseLabel(label), value);
+	}
+
+	/** In milliseconds. It only fills the registers: replies take no longer. */
+	setScanTime(ms: { now: number; longest: number; shortest: number }): void {
+		this.set('R4136', ms.now);
+		this.set('R4137', ms.longest);
+		this.set('R4138', ms.shortest);
+	}
+
+	/** Runs the ladder once, if in RUN. Every request does this first. */
+	scan(): void {
+		if (!this.running) return;
+		this.isScanning = true;
+		try {
+			this.ladder?.(this);
+		} finally {
+			this.isScanning = false;
+		}
 	}
 
 	listensTo(station: number): boolean {
@@ -66,11 +99,12 @@ export class StandInPlc {
 		);
 	}
 
-	/** Null is silence: the frame was damaged, or for another station. */
+	/** Null is silence: the frame was damaged, ignored or for another station. */
 	answer(request: string): string | null {
 		const frame = decodeFrame(request);
 		if (!frame.ok || !this.listensTo(frame.value.station)) return null;
-		if (this.running) this.ladder?.(this);
+		if (this.ignoredCommands.has(frame.value.code)) return null;
+		this.scan();
 		return encodeFrame({
 			station: this.station,
 			code: frame.value.code,
@@ -96,9 +130,12 @@ export class StandInPlc {
 				request.end();
 				// Battery low is documented for command 53 only.
 				return `${toHex(this.statusByte() & ~0x02, 2)}0000`;
-			case '53':
+			case '53': {
 				request.end();
-				return toHex(this.statusByte(), 2) + DETAIL;
+				const { unitType, points, osVersion } = this.model;
+				const bytes = [this.statusByte(), unitType, points, osVersion];
+				return bytes.map((byte) => toHex(byte, 2)).join('') + MEMORY_SIZES;
+			}
 			case '41':
 				return this.runOrStop(request);
 			default:
