@@ -1,3 +1,4 @@
+import { constants } from 'node:os';
 import { parseArgs, type ParseArgsConfig } from 'node:util';
 
 /** A problem that the user can put right, shown without a stack trace. */
@@ -44,3 +45,9 @@ export function wholeNumber(
 /** Port 0 takes any free port. */
 export const portFlag = (text: string | undefined) =>
 	text === undefined ? undefined : wholeNumber('--port', text, 0, 65535);
+
+/** Node's own answer to these signals would skip the 'exit' listeners, which clean up. */
+export function exitOnSignals(): void {
+	for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const)
+		process.on(signal, () => process.exit(128 + constants.signals[signal]));
+}

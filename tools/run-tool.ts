@@ -13,16 +13,23 @@ type RunOptions = {
 	interactive?: boolean;
 };
 
-export async function runProgram(
-	program: string,
-	args: string[],
-	{ cwd = ROOT, env, interactive }: RunOptions = {},
-): Promise<ToolRun> {
-	const child = spawn(program, args, {
+type Command = RunOptions & { program: string; args: string[] };
+
+export const spawnCommand = ({
+	program,
+	args,
+	cwd = ROOT,
+	env,
+	interactive,
+}: Command) =>
+	spawn(program, args, {
 		cwd,
 		env: { ...process.env, ...env },
 		stdio: interactive ? 'inherit' : ['ignore', 'pipe', 'pipe'],
 	});
+
+async function run(command: Command): Promise<ToolRun> {
+	const child = spawnCommand(command);
 	let output = '';
 	for (const stream of [child.stdout, child.stderr])
 		stream?.setEncoding('utf8').on('data', (text) => (output += text));
@@ -30,20 +37,36 @@ export async function runProgram(
 	return { ok: status === 0, output };
 }
 
-/** Runs an installed package's command through Node, so no platform needs a shell. */
-export function runTool(name: string, args: string[], options?: RunOptions) {
+export const runProgram = (
+	program: string,
+	args: string[],
+	options?: RunOptions,
+) => run({ program, args, ...options });
+
+/** An installed package's command, run through Node so that no platform needs a shell. */
+function toolCommand(name: string, args: string[]): Command {
 	const folder = join(ROOT, 'node_modules', name);
 	const { bin }: { bin: string | Record<string, string> } = JSON.parse(
 		readFileSync(join(folder, 'package.json'), 'utf8'),
 	);
 	const script = typeof bin === 'string' ? bin : Object.values(bin)[0];
 	if (!script) throw new Error(`${name} has no command.`);
-	return runProgram(process.execPath, [join(folder, script), ...args], options);
+	return { program: process.execPath, args: [join(folder, script), ...args] };
 }
 
-export const runExpo = (args: string[], { interactive = false } = {}) =>
-	runTool('expo', args, {
-		cwd: APP_DIR,
-		env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-		interactive,
-	});
+export const runTool = (name: string, args: string[], options?: RunOptions) =>
+	run({ ...toolCommand(name, args), ...options });
+
+export const expoCommand = (
+	args: string[],
+	env?: RunOptions['env'],
+): Command => ({
+	...toolCommand('expo', args),
+	cwd: APP_DIR,
+	env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+});
+
+export const runExpo = (
+	args: string[],
+	{ env, interactive }: Omit<RunOptions, 'cwd'> = {},
+) => run({ ...expoCommand(args, env), interactive });

@@ -4,8 +4,7 @@ import { runCommand } from '../command-line';
 import { readPreviewFlags, runPreview } from '../preview/command';
 
 await runCommand(() =>
-	runPreview(
-		readPreviewFlags(process.argv.slice(2)),
-		fileURLToPath(new URL('web', import.meta.url)),
-	),
+	runPreview(readPreviewFlags(process.argv.slice(2)), {
+		webDir: fileURLToPath(new URL('web', import.meta.url)),
+	}),
 );

@@ -6,5 +6,5 @@ import { readPreviewFlags, runPreview } from './command';
 await runCommand(async () => {
 	const flags = readPreviewFlags(process.argv.slice(2));
 	await buildWeb();
-	await runPreview(flags, WEB_DIR);
+	await runPreview(flags, { webDir: WEB_DIR });
 });

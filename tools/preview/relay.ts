@@ -28,44 +28,72 @@ const isLoopback = (host: string) =>
 const isWithin = (value: number, max: number) =>
 	Number.isInteger(value) && value >= 1 && value <= max;
 
-/** Carries bytes between one WebSocket of the page and the TCP socket that its query names. */
-export function relay(
+/**
+ * After a graceful close the kernel goes on retransmitting, so a change that the
+ * app has given up could still reach the PLC. A reset drops it.
+ */
+const reset = (socket: Socket) =>
+	socket.pending ? socket.destroy() : socket.resetAndDestroy();
+
+const tell = (page: WebSocket, message: RelayMessage) =>
+	page.send(JSON.stringify(message));
+
+function end(page: WebSocket, code: SocketFailure['code']): null {
+	tell(page, { kind: 'end', failure: { code } });
+	page.close();
+	return null;
+}
+
+function dial(
 	page: WebSocket,
 	query: URLSearchParams,
 	{ allowedHosts = [], openSocket = connect }: RelayOptions,
-): void {
-	const tell = (message: RelayMessage) => page.send(JSON.stringify(message));
-	const end = (code: SocketFailure['code']) => {
-		tell({ kind: 'end', failure: { code } });
-		page.close();
-	};
-	page.on('error', () => page.terminate());
-
+): Socket | null {
 	const host = query.get('host')?.toLowerCase() ?? '';
 	const port = Number(query.get('port'));
 	const timeoutMs = Number(query.get('timeoutMs'));
 	const isNamed = allowedHosts.some((name) => name.toLowerCase() === host);
-	if (!isLoopback(host) && !isNamed) return end('hostNotAllowed');
+	if (!isLoopback(host) && !isNamed) return end(page, 'hostNotAllowed');
 	if (!isWithin(port, 65535) || !isWithin(timeoutMs, LONGEST_TIMEOUT_MS))
-		return end('noAnswer');
+		return end(page, 'noAnswer');
 
 	const socket = openSocket({ host, port });
 	let failure: SocketFailure['code'] = 'noAnswer';
-	const deadline = setTimeout(() => socket.destroy(), timeoutMs);
+	const deadline = setTimeout(() => reset(socket), timeoutMs);
 	socket.setNoDelay(true).setEncoding('latin1');
 	socket.on('connect', () => {
 		clearTimeout(deadline);
 		failure = 'connectionClosed';
-		tell({ kind: 'open' });
+		tell(page, { kind: 'open' });
 		page.on('message', (text) => socket.write(text.toString(), 'latin1'));
 	});
-	socket.on('data', (chunk: string) => tell({ kind: 'data', chunk }));
+	socket.on('data', (chunk: string) => tell(page, { kind: 'data', chunk }));
+	// Node would answer the PLC's close with a graceful one.
+	socket.on('end', () => reset(socket));
 	socket.on('error', ({ code = '' }: NodeJS.ErrnoException) => {
 		failure = FAILURES[code] ?? failure;
 	});
 	socket.on('close', () => {
 		clearTimeout(deadline);
-		end(failure);
+		end(page, failure);
 	});
-	page.on('close', () => socket.destroy());
+	return socket;
+}
+
+/**
+ * Carries bytes between one WebSocket of the page and the TCP socket that its
+ * query names. Returns a function that ends both at once.
+ */
+export function relay(
+	page: WebSocket,
+	query: URLSearchParams,
+	options: RelayOptions,
+): () => void {
+	const socket = dial(page, query, options);
+	function abort() {
+		if (socket) reset(socket);
+		page.terminate();
+	}
+	page.on('error', abort).on('close', abort);
+	return abort;
 }

@@ -1,20 +1,29 @@
 import { once } from 'node:events';
 import { createServer, type IncomingMessage } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import type { Duplex } from 'node:stream';
 import sirv from 'sirv';
 import { WebSocketServer } from 'ws';
 import { WEB_DIR } from '../paths';
+import { proxyTo } from './proxy';
 import { relay, type RelayOptions } from './relay';
 
-type PreviewOptions = RelayOptions & {
-	/** 0 takes any free port. */
-	port: number;
-	/** The port that Discover is prefilled with. */
-	standInPort: number;
-	webDir?: string;
-};
+/** Where the page comes from: Metro if its port is given, or else a web build. */
+export type PageSource = { webDir?: string; metroPort?: number };
 
-export type Preview = { url: string; close(): Promise<void> };
+type PreviewOptions = RelayOptions &
+	PageSource & {
+		/** 0 takes any free port. */
+		port: number;
+		/** The port that Discover is prefilled with. */
+		standInPort: number;
+	};
+
+export type Preview = {
+	url: string;
+	/** Resets the PLCs' sockets before it returns, so it also works as the process exits. */
+	close(): Promise<void>;
+};
 
 const LOOPBACK = '127.0.0.1';
 const LONGEST_MESSAGE_BYTES = 64 * 1024;
@@ -31,21 +40,24 @@ const isFromOwnPage = (request: IncomingMessage) =>
 	hasOwnHost(request) &&
 	request.headers.origin === `http://${request.headers.host}`;
 
-/** Serves the web build and its relay, on loopback only. */
+/** Serves the page and its relay, on loopback only. */
 export async function startPreview({
 	port,
 	standInPort,
 	webDir = WEB_DIR,
+	metroPort,
 	...relayOptions
 }: PreviewOptions): Promise<Preview> {
+	const metro = metroPort === undefined ? null : proxyTo(metroPort);
 	// `dev` looks at the disk for each request, so a rebuild needs no restart.
-	const serveFile = sirv(webDir, { single: true, dev: true, etag: true });
+	const servePage =
+		metro?.request ?? sirv(webDir, { single: true, dev: true, etag: true });
 	const server = createServer((request, response) => {
 		// Inside another site's frame, the page could be clicked by trickery.
 		response.setHeader('Content-Security-Policy', "frame-ancestors 'none'");
 		if (!hasOwnHost(request)) response.writeHead(403).end('Unknown host.');
 		else if (request.url === '/stand-in-port') response.end(`${standInPort}`);
-		else serveFile(request, response);
+		else servePage(request, response);
 	});
 
 	const pages = new WebSocketServer({
@@ -54,12 +66,19 @@ export async function startPreview({
 		maxPayload: LONGEST_MESSAGE_BYTES,
 		verifyClient: ({ req }: { req: IncomingMessage }) => isFromOwnPage(req),
 	});
-	server.on('upgrade', (request, socket, head) =>
-		pages.handleUpgrade(request, socket, head, (page) => {
-			const query = new URLSearchParams(request.url?.split('?')[1]);
-			relay(page, query, relayOptions);
-		}),
-	);
+	/** How to end each open WebSocket at once. */
+	const aborts = new Map<Duplex, () => void>();
+	server.on('upgrade', (request, socket, head) => {
+		const [path, query] = (request.url ?? '').split('?');
+		socket.on('close', () => aborts.delete(socket));
+		if (metro && path !== '/relay' && isFromOwnPage(request)) {
+			aborts.set(socket, () => socket.destroy());
+			return metro.upgrade(request, socket);
+		}
+		pages.handleUpgrade(request, socket, head, (page) =>
+			aborts.set(socket, relay(page, new URLSearchParams(query), relayOptions)),
+		);
+	});
 
 	await once(server.listen(port, LOOPBACK), 'listening');
 	return {
@@ -67,7 +86,7 @@ export async function startPreview({
 		async close() {
 			server.close();
 			server.closeAllConnections();
-			for (const page of pages.clients) page.terminate();
+			for (const abort of aborts.values()) abort();
 			await once(server, 'close');
 		},
 	};
