@@ -63,6 +63,12 @@ const NO_BARE_TEXT = {
 	message:
 		'A phone cannot draw text outside ThemedText, and words come from i18n.',
 };
+const ONLY_TAPPABLE = {
+	selector:
+		'ImportDeclaration[source.value=/^react-native(-gesture-handler)?$/] > ImportSpecifier[imported.name=/^(Pressable|Touchable.*|Button|Switch)$/]',
+	message:
+		'Use ui/Tappable: it guards against double taps, and against states that Android never clears.',
+};
 const NO_COLOURS = {
 	selector: [
 		`Literal[value=${COLOUR}]`,
@@ -110,6 +116,7 @@ export default ts.config(
 				STATIC_IMPORTS,
 				NO_COLOURS,
 				NO_BARE_TEXT,
+				ONLY_TAPPABLE,
 			],
 		},
 	},

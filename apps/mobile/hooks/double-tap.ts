@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { clock } from '#/services/clock';
 
-const DOUBLE_TAP_MS = 500;
+export const DOUBLE_TAP_MS = 500;
 
 /** Resolves once the second tap of a double tap would have landed. */
 export const outlastDoubleTap = () =>

@@ -30,6 +30,7 @@ export const typeScale = {
 	body: { fontFamily: regular, fontSize: 15 },
 	label: { fontFamily: semiBold, fontSize: 14 },
 	caption: { fontFamily: regular, fontSize: 13 },
+	fieldLabel: { fontFamily: regular, fontSize: 11 },
 	tab: { fontFamily: semiBold, fontSize: 10.5 },
 	value: { fontFamily: mono, fontSize: 22 },
 	/** Small enough for 32 binary digits on a 360 wide phone. */

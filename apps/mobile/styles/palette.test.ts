@@ -40,3 +40,16 @@ test.each(Object.entries(palettes))(
 		}
 	},
 );
+
+test.each(Object.entries(palettes))(
+	'%s labels stand out from filled buttons, pressed or not',
+	(_, palette) => {
+		for (const [label, fill] of [
+			[palette.onAccent, palette.accentFill],
+			[palette.onAccent, palette.accentFillPressed],
+			[palette.onMachine, palette.machineFill],
+			[palette.onMachine, palette.machineFillPressed],
+		] as const)
+			expect(contrast(label, fill)).toBeGreaterThanOrEqual(7);
+	},
+);

@@ -10,6 +10,9 @@ const dark = {
 	accentFill: '#e7cf8e',
 	accentFillPressed: '#cdb269',
 	onAccent: '#121212',
+	machineFill: '#f5f5f5',
+	machineFillPressed: '#bdbdbd',
+	onMachine: '#121212',
 	strong: '#f5f5f5',
 	text: '#d7d7d7',
 	soft: '#b9b9b9',
@@ -33,6 +36,9 @@ const light: Palette = {
 	divider: '#ddd7c8',
 	outline: '#858072',
 	scrim: 'rgba(28, 27, 24, 0.5)',
+	machineFill: '#1c1b18',
+	machineFillPressed: '#55524a',
+	onMachine: '#fffdf8',
 	strong: '#1c1b18',
 	text: '#33312c',
 	soft: '#4a4740',
@@ -54,6 +60,7 @@ export type Tone =
 	| 'muted'
 	| 'accent'
 	| 'onAccent'
+	| 'onMachine'
 	| 'address'
 	| 'ok'
 	| 'warning'

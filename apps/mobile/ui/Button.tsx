@@ -1,12 +1,14 @@
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { useIsSettled } from '#/hooks/double-tap';
 import { measures } from '#/styles/measures';
 import type { Tone } from '#/styles/palette';
 import { themedStyles, usePalette } from '#/styles/theme';
 import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
 import { ThemedText } from './ThemedText';
 
-type Look = 'main' | 'plain' | 'quiet' | 'danger';
+/** `machine` is only for Run and Stop. */
+type Look = 'main' | 'machine' | 'plain' | 'quiet' | 'danger';
 
 export type ButtonProps = {
 	label: string;
@@ -21,11 +23,14 @@ export type ButtonProps = {
 	busy?: boolean;
 	/** Takes no press, but does not look disabled. */
 	inert?: boolean;
+	/** Every quick tap counts, as on Next or an arrow. */
+	repeatable?: boolean;
 	onPress(): void;
 };
 
 const TONES: Record<Look, Tone> = {
 	main: 'onAccent',
+	machine: 'onMachine',
 	plain: 'strong',
 	quiet: 'accent',
 	danger: 'danger',
@@ -41,24 +46,26 @@ export function Button({
 	disabled,
 	busy,
 	inert,
+	repeatable,
 	onPress,
 }: ButtonProps) {
 	const styles = useStyles();
 	const palette = usePalette();
 	const enabledTone = iconOnly && look === 'quiet' ? 'soft' : TONES[look];
+	const isFilled = look === 'main' || look === 'machine';
 	const tone = disabled ? 'muted' : enabledTone;
 	return (
-		<Pressable
-			role="button"
+		<Tappable
 			aria-label={name ?? label}
-			aria-busy={busy}
-			disabled={disabled || busy || inert}
+			busy={busy}
+			repeatable={repeatable}
+			disabled={disabled || inert}
 			onPress={onPress}
 			style={({ pressed }) => [
 				styles.button,
 				styles[look],
 				tall && styles.tall,
-				pressed && (look === 'main' ? styles.mainPressed : styles.pressed),
+				pressed && styles[isFilled ? (`${look}Pressed` as const) : 'pressed'],
 				disabled && (look === 'quiet' ? styles.quietDisabled : styles.disabled),
 			]}
 		>
@@ -76,11 +83,11 @@ export function Button({
 					{label}
 				</ThemedText>
 			)}
-		</Pressable>
+		</Tappable>
 	);
 }
 
-/** For a press that cannot be undone: the second tap of a double tap on what came before is ignored. */
+/** For a button that can appear with no tap, under a finger that was aiming at something else. It takes no press at first. */
 export const GuardedButton = (props: ButtonProps) => (
 	<Button {...props} inert={!useIsSettled()} />
 );
@@ -101,10 +108,12 @@ const useStyles = themedStyles((palette) => ({
 	label: { textAlign: 'center' },
 	tall: { minHeight: 64 },
 	main: { backgroundColor: palette.accentFill },
+	machine: { backgroundColor: palette.machineFill },
 	plain: { backgroundColor: palette.divider },
 	danger: { backgroundColor: palette.pressed },
 	quiet: {},
 	mainPressed: { backgroundColor: palette.accentFillPressed },
+	machinePressed: { backgroundColor: palette.machineFillPressed },
 	pressed: { backgroundColor: palette.pressed, opacity: 0.75 },
 	disabled: { backgroundColor: palette.pressed, opacity: 0.6 },
 	quietDisabled: { opacity: 0.4 },

@@ -18,13 +18,14 @@ export type CalloutProps = {
 	tone: keyof typeof ICONS;
 	title?: string;
 	text?: string;
-	/** News, which a screen reader speaks as it appears. */
+	/** A screen reader speaks it as it appears. Errors always are, unless this is false. */
 	isAnnounced?: boolean;
-	/** Two lines then fit in a title bar. */
+	/** Less padding, for a toast. */
 	isSlim?: boolean;
 	children?: ReactNode;
 };
 
+/** A boxed message: a hint, a result, a warning or an error. */
 export function Callout({
 	tone,
 	title,
@@ -38,7 +39,7 @@ export function Callout({
 	useAnnouncement(isAlert && [title, text].filter(Boolean).join('. '));
 	return (
 		<View
-			role={isAlert ? 'alert' : undefined}
+			role={isAlert ? 'alert' : 'none'}
 			style={[styles.callout, isSlim && styles.slim]}
 		>
 			<Icon name={ICONS[tone]} tone={tone} size={20} />

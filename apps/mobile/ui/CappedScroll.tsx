@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { measures } from '#/styles/measures';
+import { HintedScroll } from './HintedScroll';
 
 type Props = {
 	/** The most of the window's height that it may take. */
@@ -12,20 +13,17 @@ type Props = {
 export function CappedScroll({ share, children }: Props) {
 	const maxHeight = share * useWindowDimensions().height;
 	return (
-		<ScrollView
-			persistentScrollbar
-			tabIndex={0}
-			keyboardShouldPersistTaps="handled"
-			style={[styles.band, { maxHeight }]}
+		<HintedScroll
+			style={[styles.area, { maxHeight }]}
 			contentContainerStyle={styles.content}
 		>
 			{children}
-		</ScrollView>
+		</HintedScroll>
 	);
 }
 
 const styles = StyleSheet.create({
-	band: { flexGrow: 0, flexShrink: 0 },
+	area: { flexGrow: 0, flexShrink: 0 },
 	content: {
 		gap: measures.rowGap,
 		paddingHorizontal: measures.gutter,

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { measures } from '#/styles/measures';
 import { themedStyles } from '#/styles/theme';
 import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
 
 type Props = {
 	/** Read out in place of the content, as one item. */
@@ -44,8 +45,7 @@ export function Card({
 		);
 	}
 	return (
-		<Pressable
-			role="button"
+		<Tappable
 			aria-label={name}
 			disabled={disabled}
 			onPress={onPress}
@@ -53,7 +53,7 @@ export function Card({
 		>
 			{corner}
 			{children}
-		</Pressable>
+		</Tappable>
 	);
 }
 

@@ -4,7 +4,7 @@ import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
 import { measures } from '#/styles/measures';
 import { themedStyles } from '#/styles/theme';
-import { Button, GuardedButton } from './Button';
+import { Button } from './Button';
 import { Callout } from './Callout';
 import { Overlay } from './Overlay';
 import { ThemedText } from './ThemedText';
@@ -56,12 +56,7 @@ export function ConfirmDialog({
 				</ThemedText>
 				<ThemedText style={styles.centred}>{text}</ThemedText>
 				{error && <Callout tone="danger" text={error} />}
-				<GuardedButton
-					look="danger"
-					label={action}
-					busy={isBusy}
-					onPress={confirm}
-				/>
+				<Button look="danger" label={action} busy={isBusy} onPress={confirm} />
 				<Button label={keep} onPress={onClose} />
 			</ScrollView>
 		</Overlay>

@@ -4,6 +4,7 @@ import {
 	type FieldPathByValue,
 	type FieldValues,
 } from 'react-hook-form';
+import type { FieldProps } from './FieldFrame';
 import { Select, type SelectProps } from './Select';
 import { TextField, type TextFieldProps } from './TextField';
 import { Toggle, type ToggleProps } from './Toggle';
@@ -21,7 +22,7 @@ export function FormText<Form extends FieldValues>({
 	name,
 	onTyped,
 	...rest
-}: Bound<TextFieldProps, Form, string> & {
+}: Bound<TextFieldProps & FieldProps, Form, string> & {
 	onTyped?: (text: string, before: string) => void;
 }) {
 	const {

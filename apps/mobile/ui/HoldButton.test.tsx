@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Dimensions, View } from 'react-native';
 import type { LongPressGesture } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { setAppState } from '#/testing/fake-app-state';
@@ -81,16 +81,45 @@ describe('under a screen reader', () => {
 	});
 });
 
+// `fireGestureHandler` plays a whole gesture, with no way to act in the middle.
+const recognise = (stage: 'onBegin' | 'onStart', duration = 0) =>
+	act(() =>
+		(getByGestureTestId('hold') as LongPressGesture).handlers[stage]?.({
+			duration,
+		} as never),
+	);
+
+it.each([
+	[
+		'the window turns',
+		() =>
+			Dimensions.set({
+				window: { ...Dimensions.get('window'), width: 844, height: 390 },
+			}),
+	],
+	['the button moves', (place) => (place.y += 40)],
+])('drops a hold when %s', async (_, disturb) => {
+	await show({ hasScreenReader: false });
+	const place = { x: 12, y: 600 };
+	jest
+		.spyOn(View.prototype, 'measure')
+		.mockImplementation((report) => report(0, 0, 366, 96, place.x, place.y));
+
+	recognise('onBegin');
+	pass(700);
+	act(() => void disturb(place));
+	pass(800);
+	recognise('onStart', 1500);
+	expect(onHeld).not.toHaveBeenCalled();
+
+	recognise('onBegin');
+	pass(1500);
+	recognise('onStart', 1500);
+	expect(onHeld).toHaveBeenCalledTimes(1);
+});
+
 it('drops a hold that was interrupted, or that a second finger cut short', async () => {
 	await show({ hasScreenReader: false });
-	// `fireGestureHandler` plays a whole gesture, with no way to act in the middle.
-	const recognise = (stage: 'onBegin' | 'onStart', duration = 0) =>
-		act(() =>
-			(getByGestureTestId('hold') as LongPressGesture).handlers[stage]?.({
-				duration,
-			} as never),
-		);
-
 	recognise('onBegin');
 	interrupt();
 	recognise('onStart', 1500);

@@ -1,5 +1,5 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
-import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
@@ -16,6 +16,10 @@ type Props<T> = {
 	header?: ReactElement;
 	/** Scrolls to new items if the header leaves them out of view, as it does with large text. */
 	revealsItems?: boolean;
+	/** Comes after the last row, and scrolls with it. */
+	footer?: ReactElement;
+	/** The item at this index is scrolled into view whenever the index changes. */
+	followedIndex?: number;
 	empty?: ReactElement;
 	/** How far beyond the screen rows are drawn. */
 	drawDistance?: number;
@@ -29,6 +33,12 @@ const SIDE = measures.tileGap / 2;
 const keyboardAware = (props: ScrollViewProps) => (
 	<KeyboardAwareScrollView {...props} bottomOffset={2.5 * measures.touch} />
 );
+
+const KEYBOARD_PROPS = {
+	renderScrollComponent: keyboardAware,
+	keyboardShouldPersistTaps: 'handled',
+	keyboardDismissMode: 'on-drag',
+} as const;
 
 // The list's own columns would leave the cells of a row at different heights.
 const inRows = <T,>(items: readonly T[], columns: number) =>
@@ -46,22 +56,34 @@ export function LongList<T>({
 	gap = rowGap,
 	header,
 	revealsItems,
+	footer,
+	followedIndex,
 	empty,
 	drawDistance,
 	onPull,
 }: Props<T>) {
 	const columns = useColumns(leastColumn);
-	// The control that changed the items answers first, and the rows follow.
-	const drawnItems = useDeferredValue(items);
-	const rows = inRows(drawnItems, columns);
+	const rows = inRows(items, columns);
 	const list = useRef<LegendListRef>(null);
 	const headerHeight = useRef(0);
 	useEffect(() => {
-		if (!revealsItems || !list.current || drawnItems.length === 0) return;
+		if (!revealsItems || !list.current || items.length === 0) return;
 		const { scroll, scrollLength } = list.current.getState();
 		if (scroll + scrollLength < headerHeight.current + 2 * rowHeight)
 			void list.current.scrollToIndex({ index: 0 });
-	}, [revealsItems, drawnItems, rowHeight]);
+	}, [revealsItems, items, rowHeight]);
+	const followedRow =
+		followedIndex === undefined
+			? undefined
+			: Math.min(Math.floor(followedIndex / columns), rows.length - 1);
+	const [firstRow] = useState(followedRow);
+	useEffect(() => {
+		if (followedRow !== undefined && followedRow >= 0)
+			void list.current?.scrollToIndex({
+				index: followedRow,
+				viewPosition: 0.5,
+			});
+	}, [followedRow]);
 	// Only a pull shows the spinner, which on iOS moves the rows.
 	const [pull, isPulled] = useSingleFlight(async () => onPull?.());
 	// Columns keep their distance, or a value would seem to belong to the address beside it.
@@ -92,12 +114,11 @@ export function LongList<T>({
 			showImmediately
 			maintainVisibleContentPosition={false}
 			estimatedItemSize={rowHeight + gap}
+			initialScrollIndex={firstRow && firstRow > 0 ? firstRow : undefined}
 			drawDistance={drawDistance}
 			refreshing={isPulled}
 			onRefresh={onPull && pull}
-			renderScrollComponent={Platform.OS === 'web' ? undefined : keyboardAware}
-			keyboardShouldPersistTaps="handled"
-			keyboardDismissMode="on-drag"
+			{...(Platform.OS !== 'web' && KEYBOARD_PROPS)}
 			ListHeaderComponent={
 				header && (
 					<Column
@@ -108,6 +129,13 @@ export function LongList<T>({
 						}}
 					>
 						{header}
+					</Column>
+				)
+			}
+			ListFooterComponent={
+				footer && (
+					<Column gap={measures.tileGap} style={padding}>
+						{footer}
 					</Column>
 				)
 			}

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { measures } from '#/styles/measures';
 import { themedStyles } from '#/styles/theme';
 import { Icon, type IconName } from './Icon';
 import { Column, Row, useColumns } from './Layout';
+import { Tappable } from './Tappable';
 import { ThemedText } from './ThemedText';
 
 type Props = {
@@ -36,8 +37,7 @@ export function OpenRow({
 	const needsCard = useColumns(measures.cardColumn) > 1;
 	return (
 		<Row gap={0} style={needsCard && styles.card}>
-			<Pressable
-				role="button"
+			<Tappable
 				aria-label={name ?? [title, detail].filter(Boolean).join(', ')}
 				disabled={disabled}
 				onPress={onPress}
@@ -55,7 +55,7 @@ export function OpenRow({
 					{!!detail && <ThemedText tone="soft">{detail}</ThemedText>}
 				</Column>
 				{!children && <Icon name={endIcon} />}
-			</Pressable>
+			</Tappable>
 			{children}
 		</Row>
 	);

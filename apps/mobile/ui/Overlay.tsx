@@ -1,9 +1,28 @@
-import { useDeferredValue, useEffect, type ReactNode } from 'react';
-import { Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
+import {
+	createContext,
+	useContext,
+	useEffect,
+	useLayoutEffect,
+	useState,
+	type ReactNode,
+} from 'react';
+import { Keyboard, Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '#/styles/theme';
+import { DoubleTapShield } from './DoubleTapShield';
+import {
+	afterModalCloses,
+	mustWaitForModal,
+	trackModal,
+} from './modal-sequence';
+import { Tappable } from './Tappable';
+
+/** Null outside a modal. A field in one cannot raise the keyboard until it is shown. */
+export const ModalStageContext = createContext<'opening' | 'shown' | null>(
+	null,
+);
 
 type Props = {
 	name: string;
@@ -13,12 +32,25 @@ type Props = {
 	children: ReactNode;
 };
 
-/** What a sheet and a dialog share: above everything, clear of the keyboard, closed by Back. */
-export function Overlay({ name, at, onBack, onTapOutside, children }: Props) {
+/** The modal under a sheet or a dialog: above everything, clear of the keyboard, closed by Back. */
+export function Overlay(props: Props) {
+	const isNested = useContext(ModalStageContext) !== null;
+	const [isWaiting, setIsWaiting] = useState(
+		() => !isNested && mustWaitForModal(),
+	);
+	useEffect(() => {
+		if (isWaiting) return afterModalCloses(() => setIsWaiting(false));
+	}, [isWaiting]);
+	return isWaiting ? null : <PresentedModal {...props} />;
+}
+
+function PresentedModal({ name, at, onBack, onTapOutside, children }: Props) {
 	const { top, bottom, left, right } = useSafeAreaInsets();
-	useEffect(() => Keyboard.dismiss(), []);
-	// The screen dims at once, and the content follows.
-	const isFilled = useDeferredValue(true, false);
+	const [isShown, setIsShown] = useState(false);
+	useLayoutEffect(() => {
+		Keyboard.dismiss();
+		return trackModal();
+	}, []);
 	return (
 		<Modal
 			visible
@@ -27,6 +59,7 @@ export function Overlay({ name, at, onBack, onTapOutside, children }: Props) {
 			navigationBarTranslucent
 			aria-label={name}
 			supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+			onShow={() => setIsShown(true)}
 			onRequestClose={onBack}
 		>
 			{/* On Android a modal is its own window, outside the app's gesture root. */}
@@ -47,15 +80,19 @@ export function Overlay({ name, at, onBack, onTapOutside, children }: Props) {
 						},
 					]}
 				>
-					<Pressable
+					<Tappable
 						aria-hidden
+						role="none"
 						accessible={false}
 						tabIndex={-1}
 						onPress={onTapOutside}
 						style={StyleSheet.absoluteFill}
 					/>
-					{isFilled && children}
+					<ModalStageContext value={isShown ? 'shown' : 'opening'}>
+						{children}
+					</ModalStageContext>
 				</KeyboardAvoidingView>
+				<DoubleTapShield />
 			</GestureHandlerRootView>
 		</Modal>
 	);

@@ -1,10 +1,4 @@
-import {
-	createContext,
-	useContext,
-	useDeferredValue,
-	useState,
-	type ReactNode,
-} from 'react';
+import { createContext, useContext, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,6 +24,7 @@ type Props = TitleBarProps & {
 	children: ReactNode;
 };
 
+/** The frame of every screen: title bar, content, notices and footer. */
 export function Screen({
 	title,
 	isRoot,
@@ -45,8 +40,6 @@ export function Screen({
 	const { top, left, right } = useSafeAreaInsets();
 	const notices = useContext(NoticeSlotContext);
 	const [footerHeight, setFooterHeight] = useState(0);
-	// An opened screen answers with its title at once, and the rest follows.
-	const isFilled = useDeferredValue(true, !!isRoot);
 	const width = [
 		styles.centred,
 		{ maxWidth: isForm ? measures.formWidth : measures.pageWidth },
@@ -58,34 +51,30 @@ export function Screen({
 				{ paddingTop: top, paddingLeft: left, paddingRight: right },
 			]}
 		>
-			<TitleBar title={title} isRoot={isRoot} actions={isFilled && actions} />
-			{isFilled && (
-				<>
-					{pinned && (
-						<View style={width}>
-							<CappedScroll share={0.25}>{pinned}</CappedScroll>
-						</View>
-					)}
-					{ownScroll ? (
-						<View style={[width, styles.fill]}>{children}</View>
-					) : (
-						<KeyboardAwareScrollView
-							tabIndex={0}
-							bottomOffset={footerHeight + measures.touch}
-							keyboardShouldPersistTaps="handled"
-							style={styles.fill}
-							contentContainerStyle={[width, styles.content]}
-						>
-							{children}
-						</KeyboardAwareScrollView>
-					)}
-					<View style={width}>{notices}</View>
-					{(feedback || footer) && (
-						<ScreenFooter feedback={feedback} onHeight={setFooterHeight}>
-							{footer}
-						</ScreenFooter>
-					)}
-				</>
+			<TitleBar title={title} isRoot={isRoot} actions={actions} />
+			{pinned && (
+				<View style={width}>
+					<CappedScroll share={0.25}>{pinned}</CappedScroll>
+				</View>
+			)}
+			{ownScroll ? (
+				<View style={[width, styles.fill]}>{children}</View>
+			) : (
+				<KeyboardAwareScrollView
+					tabIndex={0}
+					bottomOffset={footerHeight + measures.touch}
+					keyboardShouldPersistTaps="handled"
+					style={styles.fill}
+					contentContainerStyle={[width, styles.content]}
+				>
+					{children}
+				</KeyboardAwareScrollView>
+			)}
+			<View style={width}>{notices}</View>
+			{(feedback || footer) && (
+				<ScreenFooter feedback={feedback} onHeight={setFooterHeight}>
+					{footer}
+				</ScreenFooter>
 			)}
 		</View>
 	);

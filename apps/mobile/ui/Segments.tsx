@@ -1,7 +1,8 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { measures } from '#/styles/measures';
 import { themedStyles } from '#/styles/theme';
 import type { SelectProps } from './Select';
+import { Tappable } from './Tappable';
 import { ThemedText } from './ThemedText';
 
 /** A few short options side by side, for a choice made often. */
@@ -17,9 +18,9 @@ export function Segments<T extends string>({
 			{options.map((option) => {
 				const isChosen = option.value === value;
 				return (
-					<Pressable
+					<Tappable
 						key={option.value}
-						role="button"
+						repeatable
 						aria-label={option.label}
 						aria-pressed={isChosen}
 						accessibilityState={{ selected: isChosen }}
@@ -33,7 +34,7 @@ export function Segments<T extends string>({
 						<ThemedText kind="label" tone={isChosen ? 'onAccent' : 'text'}>
 							{option.label}
 						</ThemedText>
-					</Pressable>
+					</Tappable>
 				);
 			})}
 		</View>

@@ -1,11 +1,19 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
-import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import {
+	ActionSheetIOS,
+	Platform,
+	View,
+	type StyleProp,
+	type TextStyle,
+} from 'react-native';
+import { t } from '#/i18n';
 import { typeScale } from '#/styles/fonts';
 import { measures } from '#/styles/measures';
-import { usePalette } from '#/styles/theme';
+import { themedStyles, usePalette } from '#/styles/theme';
 import { FieldFrame, useFieldStyles, type FieldProps } from './FieldFrame';
 import { Icon } from './Icon';
+import { Tappable } from './Tappable';
 import { ThemedText } from './ThemedText';
 
 type SelectOption<T> = { value: T; label: string };
@@ -16,33 +24,56 @@ export type SelectProps<T> = FieldProps & {
 	onChange(value: NoInfer<T>): void;
 };
 
-/** The platform's picker. On iOS that is a tall wheel, so it unfolds from a row. */
+type ControlProps = FieldProps & {
+	options: readonly SelectOption<string | number>[];
+	chosen?: SelectOption<string | number>;
+	onPick(index: number): void;
+};
+
+/** One choice from a list, made with the platform's own picker. */
 export function Select<T extends string | number>({
 	options,
 	value,
 	onChange,
 	...frame
 }: SelectProps<T>) {
-	const field = useFieldStyles();
+	const Control = Platform.OS === 'ios' ? IosSelect : DropDown;
+	return (
+		<FieldFrame {...frame}>
+			<Control
+				{...frame}
+				options={options}
+				chosen={options.find((option) => option.value === value)}
+				onPick={(index) => {
+					const option = options[index];
+					if (option && option.value !== value) onChange(option.value);
+				}}
+			/>
+		</FieldFrame>
+	);
+}
+
+function NativePicker({
+	label,
+	options,
+	chosen,
+	onPick,
+	style,
+}: ControlProps & { style?: StyleProp<TextStyle> }) {
 	const palette = usePalette();
-	const [isUnfolded, setIsUnfolded] = useState(false);
 	const [picks, setPicks] = useState(0);
 	const isAndroid = Platform.OS === 'android';
-	const chosen = options.find((option) => option.value === value)?.label;
-	const box = [field.box, !!frame.error && field.faulty];
-
-	const picker = (style: object) => (
+	return (
 		<Picker
 			// Android's picker keeps a choice that was refused, and the old scheme's colours.
 			key={isAndroid ? `${palette.page} ${picks}` : undefined}
-			aria-label={frame.label}
-			accessibilityLabel={isAndroid ? `${frame.label}, ${chosen}` : frame.label}
+			aria-label={label}
+			accessibilityLabel={isAndroid ? `${label}, ${chosen?.label}` : label}
 			mode="dropdown"
-			selectedValue={String(value)}
+			selectedValue={String(chosen?.value)}
 			onValueChange={(_, index) => {
 				setPicks(picks + 1);
-				const option = options[index];
-				if (option && option.value !== value) onChange(option.value);
+				onPick(index);
 			}}
 			dropdownIconColor={palette.soft}
 			itemStyle={{ color: palette.strong, fontSize: typeScale.input.fontSize }}
@@ -57,55 +88,107 @@ export function Select<T extends string | number>({
 			))}
 		</Picker>
 	);
+}
 
-	if (Platform.OS !== 'ios') {
-		return (
-			<FieldFrame {...frame}>
-				<View style={[box, styles.clipped]}>
-					{picker([
-						field.text,
-						styles.dropDown,
-						{ backgroundColor: palette.raised },
-					])}
-				</View>
-			</FieldFrame>
-		);
-	}
+function ChosenOption({
+	chosen,
+	compactWidth,
+	isOpen,
+}: ControlProps & { isOpen?: boolean }) {
+	const styles = useStyles();
+	const field = useFieldStyles();
 	return (
-		<FieldFrame {...frame}>
-			<Pressable
-				role="button"
-				aria-label={frame.label}
-				aria-valuetext={chosen}
-				aria-expanded={isUnfolded}
-				onPress={() => setIsUnfolded(!isUnfolded)}
-				style={({ pressed }) => [
-					box,
-					styles.row,
-					pressed && { backgroundColor: palette.pressed },
-				]}
-			>
-				<ThemedText kind="input" tone="strong">
-					{chosen}
-				</ThemedText>
-				<Icon name={isUnfolded ? 'chevron-up' : 'chevron-down'} size={18} />
-			</Pressable>
-			{isUnfolded && picker({})}
-		</FieldFrame>
+		<View aria-hidden style={[styles.chosen, !!compactWidth && field.compact]}>
+			<ThemedText kind="input" tone="strong" numberOfLines={compactWidth && 1}>
+				{chosen?.label}
+			</ThemedText>
+			<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={14} />
+		</View>
 	);
 }
 
-const styles = StyleSheet.create({
+/** The picker's own text and arrow need more width than a compact field has, so that form draws over them. */
+function DropDown(props: ControlProps) {
+	const styles = useStyles();
+	const field = useFieldStyles();
+	const isCompact = !!props.compactWidth;
+	return (
+		<View
+			style={[
+				field.box,
+				!!props.error && field.faulty,
+				!isCompact && styles.clipped,
+			]}
+		>
+			<NativePicker
+				{...props}
+				style={[field.text, styles.dropDown, isCompact && styles.covered]}
+			/>
+			{isCompact && (
+				<View style={styles.cover}>
+					<ChosenOption {...props} />
+				</View>
+			)}
+		</View>
+	);
+}
+
+/** The iOS picker is a tall wheel, so it unfolds from a row. A compact field has no room for it and opens an action sheet. */
+function IosSelect(props: ControlProps) {
+	const { label, error, options, chosen, compactWidth, onPick } = props;
+	const styles = useStyles();
+	const field = useFieldStyles();
+	const [isOpen, setIsOpen] = useState(false);
+	const showActionSheet = () =>
+		ActionSheetIOS.showActionSheetWithOptions(
+			{
+				title: label,
+				options: [...options.map((each) => each.label), t('common.cancel')],
+				cancelButtonIndex: options.length,
+			},
+			onPick,
+		);
+	return (
+		<>
+			<Tappable
+				aria-label={label}
+				aria-valuetext={chosen?.label ?? ''}
+				aria-expanded={isOpen}
+				onPress={compactWidth ? showActionSheet : () => setIsOpen(!isOpen)}
+				style={({ pressed }) => [
+					field.box,
+					!!error && field.faulty,
+					pressed && styles.pressed,
+				]}
+			>
+				<ChosenOption {...props} isOpen={isOpen} />
+			</Tappable>
+			{isOpen && <NativePicker {...props} />}
+		</>
+	);
+}
+
+const useStyles = themedStyles((palette) => ({
 	clipped: { overflow: 'hidden', paddingRight: 6 },
 	dropDown: {
 		minHeight: measures.touch - 2,
 		borderWidth: 0,
 		paddingHorizontal: 8,
+		backgroundColor: palette.raised,
 	},
-	row: {
+	covered: { position: 'absolute', inset: 0, borderRadius: measures.radius },
+	cover: {
+		flexGrow: 1,
+		borderRadius: measures.radius,
+		backgroundColor: palette.raised,
+		pointerEvents: 'none',
+	},
+	chosen: {
+		flexGrow: 1,
 		flexDirection: 'row',
 		alignItems: 'center',
 		justifyContent: 'space-between',
 		paddingHorizontal: 12,
 	},
-});
+	pressed: { backgroundColor: palette.pressed },
+}));

@@ -1,22 +1,12 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import Animated, {
-	useAnimatedStyle,
-	useSharedValue,
-	withTiming,
-} from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { t } from '#/i18n';
 import { measures } from '#/styles/measures';
-import { themedStyles } from '#/styles/theme';
 import { askInSheet } from './ask-in-sheet';
 import { CappedScroll } from './CappedScroll';
 import { Overlay } from './Overlay';
+import { SheetPanel } from './SheetPanel';
 import { SheetScroll } from './SheetScroll';
-import { ThemedText } from './ThemedText';
-
-const OPEN_MS = 200;
-const RISE = 48;
 
 type Props = {
 	title: string;
@@ -24,6 +14,8 @@ type Props = {
 	isSticky?: boolean;
 	/** Holds typed text, so Back asks before it closes. */
 	isDirty?: boolean;
+	/** Stays under the title while the content scrolls. */
+	pinned?: ReactNode;
 	/** What has just happened, kept in view above the footer. */
 	feedback?: ReactNode;
 	/** Stays in view while the content scrolls. */
@@ -32,45 +24,16 @@ type Props = {
 	children?: ReactNode;
 };
 
-function Panel({
-	onEscape,
-	children,
-}: {
-	onEscape(): void;
-	children: ReactNode;
-}) {
-	const styles = useStyles();
-	const { bottom } = useSafeAreaInsets();
-	const offset = useSharedValue(RISE);
-	useEffect(() => offset.set(withTiming(0, { duration: OPEN_MS })), [offset]);
-	const rising = useAnimatedStyle(() => ({
-		transform: [{ translateY: offset.get() }],
-	}));
-	return (
-		<Animated.View
-			onAccessibilityEscape={onEscape}
-			style={[
-				styles.sheet,
-				{ paddingBottom: bottom + measures.gutter },
-				rising,
-			]}
-		>
-			<View style={styles.handle} />
-			{children}
-		</Animated.View>
-	);
-}
-
-/** Open for as long as it is mounted. */
+/** A bottom sheet, open for as long as it is mounted. */
 export function Sheet({
 	title,
 	isSticky,
 	isDirty,
+	pinned,
 	onClose,
 	children,
 	...own
 }: Props) {
-	const styles = useStyles();
 	const [isAsking, setIsAsking] = useState(false);
 	if (isAsking && !isDirty) setIsAsking(false);
 	const leave = () => (isDirty ? setIsAsking(true) : onClose());
@@ -90,47 +53,20 @@ export function Sheet({
 			onBack={leave}
 			onTapOutside={isSticky ? undefined : leave}
 		>
-			<Panel onEscape={leave}>
-				<SheetScroll>
-					<ThemedText
-						role="heading"
-						aria-level={2}
-						kind="title"
-						tone="strong"
-						maxFontSizeMultiplier={1.3}
-					>
-						{title}
-					</ThemedText>
-					{children}
-				</SheetScroll>
+			<SheetPanel title={title} onLeave={leave}>
+				{pinned && <CappedScroll share={0.25}>{pinned}</CappedScroll>}
+				<SheetScroll>{children}</SheetScroll>
 				{feedback && <CappedScroll share={0.3}>{feedback}</CappedScroll>}
 				<View style={styles.footer}>{footer}</View>
-			</Panel>
+			</SheetPanel>
 		</Overlay>
 	);
 }
 
-const useStyles = themedStyles((palette) => ({
-	sheet: {
-		flexShrink: 1,
-		alignSelf: 'center',
-		width: '100%',
-		maxWidth: measures.formWidth,
-		borderTopLeftRadius: 16,
-		borderTopRightRadius: 16,
-		backgroundColor: palette.bar,
-	},
-	handle: {
-		alignSelf: 'center',
-		width: 42,
-		height: 3,
-		marginVertical: 10,
-		borderRadius: 2,
-		backgroundColor: palette.outline,
-	},
+const styles = StyleSheet.create({
 	footer: {
 		gap: measures.rowGap,
 		paddingHorizontal: measures.gutter,
 		paddingTop: measures.rowGap,
 	},
-}));
+});

@@ -1,13 +1,14 @@
 import { useRef, type ReactNode, type RefObject } from 'react';
 import {
 	Platform,
-	ScrollView,
 	StyleSheet,
 	TextInput,
 	type LayoutChangeEvent,
+	type ScrollView,
 	type View,
 } from 'react-native';
 import { measures } from '#/styles/measures';
+import { HintedScroll } from './HintedScroll';
 
 const ROOM_FOR_ERROR = 28;
 
@@ -32,20 +33,15 @@ export function SheetScroll({ children }: { children: ReactNode }) {
 	const isIos = Platform.OS === 'ios';
 
 	return (
-		<ScrollView
+		<HintedScroll
 			ref={scroller}
 			innerViewRef={isIos ? (content as RefObject<View>) : undefined}
 			onLayout={isIos ? showFocusedField : undefined}
-			// The footer can be used without scrolling, so it must show that there is more to read.
-			persistentScrollbar
-			onContentSizeChange={() => scroller.current?.flashScrollIndicators()}
-			tabIndex={0}
-			keyboardShouldPersistTaps="handled"
 			style={styles.scroll}
 			contentContainerStyle={styles.content}
 		>
 			{children}
-		</ScrollView>
+		</HintedScroll>
 	);
 }
 
@@ -54,6 +50,7 @@ const styles = StyleSheet.create({
 	content: {
 		gap: measures.tileGap,
 		paddingHorizontal: measures.gutter,
+		paddingTop: measures.rowGap,
 		paddingBottom: 4,
 	},
 });

@@ -1,82 +1,90 @@
-import type { Ref } from 'react';
-import { Platform, TextInput, type TextInputProps } from 'react-native';
+import {
+	useContext,
+	useEffect,
+	useImperativeHandle,
+	useRef,
+	type Ref,
+} from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
 import { usePalette } from '#/styles/theme';
 import { FieldFrame, useFieldStyles, type FieldProps } from './FieldFrame';
+import { KEYPADS, type Keypad } from './keypads';
+import { ModalStageContext } from './Overlay';
+import { BAR_GROWTH } from './ThemedText';
 
-const LITERAL = {
-	autoCapitalize: 'none',
-	autoCorrect: false,
-	spellCheck: false,
-	autoComplete: 'off',
-} as const;
+export type { Keypad };
 
-// The iOS number pads have no minus and no A–F.
-const KEYPADS = {
-	words: {},
-	literal: LITERAL,
-	host: { ...LITERAL, keyboardType: 'url' },
-	digits: { ...LITERAL, keyboardType: 'number-pad' },
-	signed: {
-		...LITERAL,
-		keyboardType: Platform.select({
-			ios: 'numbers-and-punctuation',
-			android: 'numeric',
-		}),
-	},
-	symbols: {
-		...LITERAL,
-		keyboardType: Platform.select({
-			ios: 'numbers-and-punctuation',
-			android: 'visible-password',
-		}),
-	},
-	hex: {
-		...LITERAL,
-		autoCapitalize: 'characters',
-		keyboardType: Platform.select({
-			ios: 'ascii-capable',
-			android: 'visible-password',
-		}),
-	},
-} satisfies Record<string, TextInputProps>;
-
-export type Keypad = keyof typeof KEYPADS;
-
-export type TextFieldProps = FieldProps &
-	Pick<TextInputProps, 'placeholder' | 'multiline'> & {
+export type TextFieldProps = Omit<FieldProps, 'compactWidth'> &
+	Pick<
+		TextInputProps,
+		'placeholder' | 'multiline' | 'autoFocus' | 'selectTextOnFocus' | 'onBlur'
+	> & {
 		keypad?: Keypad;
 		value: string;
 		onChange(text: string): void;
 		onSubmit?: () => void;
-		ref?: Ref<TextInput>;
+		ref?: Ref<TextInput | null>;
 	};
 
-export function TextField({
+/** The text input of a field or a search pill, with no frame of its own. */
+export function BareInput({
 	label,
 	hint,
 	error,
 	keypad = 'words',
+	autoFocus,
 	onChange,
 	onSubmit,
+	ref,
 	...rest
-}: TextFieldProps) {
-	const styles = useFieldStyles();
+}: TextFieldProps &
+	Pick<TextInputProps, 'style' | 'maxFontSizeMultiplier' | 'returnKeyType'>) {
 	const palette = usePalette();
+	const input = useRef<TextInput>(null);
+	useImperativeHandle<TextInput | null, TextInput | null>(
+		ref,
+		() => input.current,
+	);
+	const canFocus = useContext(ModalStageContext) !== 'opening';
+	useEffect(() => {
+		if (autoFocus && canFocus) input.current?.focus();
+	}, [autoFocus, canFocus, keypad]);
 	return (
-		<FieldFrame label={label} hint={hint} error={error}>
-			<TextInput
-				// A mounted input keeps part of its old keypad: Android would show dots after HEX.
-				key={keypad}
-				{...KEYPADS[keypad]}
-				{...rest}
-				aria-label={label}
-				aria-invalid={!!error}
-				accessibilityHint={error ?? hint}
-				onChangeText={onChange}
-				onSubmitEditing={onSubmit}
-				placeholderTextColor={palette.muted}
-				cursorColor={palette.accent}
-				style={[styles.box, styles.text, !!error && styles.faulty]}
+		<TextInput
+			// A mounted input keeps part of its old keypad: Android would show dots after HEX.
+			key={keypad}
+			ref={input}
+			{...KEYPADS[keypad]}
+			{...rest}
+			aria-label={label}
+			aria-invalid={!!error}
+			accessibilityHint={error ?? hint ?? ''}
+			onChangeText={onChange}
+			onSubmitEditing={onSubmit}
+			placeholderTextColor={palette.muted}
+			cursorColor={palette.accent}
+		/>
+	);
+}
+
+/** A labelled text input. */
+export function TextField({
+	compactWidth,
+	...input
+}: TextFieldProps & FieldProps) {
+	const styles = useFieldStyles();
+	const { label, hint, error } = input;
+	return (
+		<FieldFrame {...{ label, hint, error, compactWidth }}>
+			<BareInput
+				{...input}
+				maxFontSizeMultiplier={compactWidth ? BAR_GROWTH : 0}
+				style={[
+					styles.box,
+					styles.text,
+					!!compactWidth && styles.compact,
+					!!error && styles.faulty,
+				]}
 			/>
 		</FieldFrame>
 	);

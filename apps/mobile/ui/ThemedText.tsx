@@ -9,13 +9,21 @@ type Props = TextProps & { kind?: keyof typeof typeScale; tone?: Tone };
 /** Large type grows less, as the platforms' own headings do. */
 const LARGEST_SIZE = 44;
 
+/** The most that text grows in a bar. */
+export const BAR_GROWTH = 1.3;
+
 const GrowthContext = createContext(Infinity);
 
 /** For bars that never scroll away: at full growth they would leave no room for the content. */
 export const BarText = ({ children }: { children: ReactNode }) => (
-	<GrowthContext value={1.3}>{children}</GrowthContext>
+	<GrowthContext value={BAR_GROWTH}>{children}</GrowthContext>
 );
 
+/** How many times its size a letter or an icon may grow with the system's text size. */
+export const useMaxGrowth = (size: number) =>
+	Math.max(1, Math.min(useContext(GrowthContext), LARGEST_SIZE / size));
+
+/** All of the app's text, in one of the type scale's kinds and one of the palette's tones. */
 export function ThemedText({
 	kind = 'body',
 	tone = 'text',
@@ -23,13 +31,10 @@ export function ThemedText({
 	...rest
 }: Props) {
 	const tones = useTones();
-	const growth = Math.min(
-		useContext(GrowthContext),
-		LARGEST_SIZE / typeScale[kind].fontSize,
-	);
+	const growth = useMaxGrowth(typeScale[kind].fontSize);
 	return (
 		<Text
-			maxFontSizeMultiplier={Math.max(1, growth)}
+			maxFontSizeMultiplier={growth}
 			{...rest}
 			style={[styles.wraps, kinds[kind], tones[tone], style]}
 		/>

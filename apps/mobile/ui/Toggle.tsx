@@ -1,9 +1,11 @@
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useIsSettled } from '#/hooks/double-tap';
 import { haptics } from '#/services/haptics';
 import { measures } from '#/styles/measures';
 import { themedStyles, usePalette } from '#/styles/theme';
+import { Chip } from './Chip';
 import { Column } from './Layout';
+import { Tappable } from './Tappable';
 import { ThemedText } from './ThemedText';
 
 const TRACK_WIDTH = 52;
@@ -13,6 +15,8 @@ export type ToggleProps = {
 	hint?: string;
 	/** Shows only the switch; the label is still its name. */
 	bare?: boolean;
+	/** Drawn as a chip, for a `FieldRow` or a `ChipRow`. */
+	compact?: boolean;
 	value: boolean;
 	disabled?: boolean;
 	busy?: boolean;
@@ -26,6 +30,7 @@ export function Toggle({
 	label,
 	hint,
 	bare,
+	compact,
 	value,
 	disabled,
 	busy,
@@ -34,18 +39,29 @@ export function Toggle({
 }: ToggleProps) {
 	const styles = useStyles();
 	const palette = usePalette();
+	function flip() {
+		haptics.tick();
+		onChange(!value);
+	}
+	if (compact)
+		return (
+			<Chip
+				role="switch"
+				label={label}
+				selected={value}
+				disabled={disabled || busy}
+				onPress={flip}
+			/>
+		);
 	return (
-		<Pressable
+		<Tappable
 			role="switch"
 			aria-label={label}
 			aria-checked={value}
-			aria-busy={busy}
-			accessibilityHint={hint}
-			disabled={disabled || busy || inert}
-			onPress={() => {
-				haptics.tick();
-				onChange(!value);
-			}}
+			busy={busy}
+			accessibilityHint={hint ?? ''}
+			disabled={disabled || inert}
+			onPress={flip}
 			style={({ pressed }) => [
 				styles.row,
 				bare && styles.bare,
@@ -74,7 +90,7 @@ export function Toggle({
 					<View style={[styles.thumb, value && styles.thumbOn]} />
 				)}
 			</View>
-		</Pressable>
+		</Tappable>
 	);
 }
 

@@ -8,10 +8,15 @@ import { Column } from './Layout';
 
 const ARMED_MS = 15_000;
 
-type Props = { action: string; pauseMs: number; onConfirm(): void };
+type Props = {
+	action: string;
+	look: 'main' | 'machine';
+	pauseMs: number;
+	onConfirm(): void;
+};
 
 /** As deliberate as a hold: one button arms another, which works only after a pause. */
-export function TwoStepButton({ action, pauseMs, onConfirm }: Props) {
+export function TwoStepButton({ action, look, pauseMs, onConfirm }: Props) {
 	const [stage, setStage] = useState<'safe' | 'pausing' | 'armed'>('safe');
 
 	useEffect(() => watchAppState(() => setStage('safe')), []);
@@ -31,7 +36,7 @@ export function TwoStepButton({ action, pauseMs, onConfirm }: Props) {
 				onPress={() => setStage('pausing')}
 			/>
 			<Button
-				look="main"
+				look={look}
 				label={t('hold.confirm', { action })}
 				disabled={stage !== 'armed'}
 				onPress={() => {

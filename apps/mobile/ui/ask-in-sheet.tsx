@@ -1,5 +1,5 @@
 import { t } from '#/i18n';
-import { Button, GuardedButton } from './Button';
+import { Button } from './Button';
 import { Callout } from './Callout';
 
 type Question = {
@@ -23,7 +23,7 @@ export const askInSheet = (question: Question) => ({
 	),
 	footer: (
 		<>
-			<GuardedButton
+			<Button
 				look="danger"
 				label={question.action}
 				busy={question.isBusy}

@@ -1,9 +1,10 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { Platform, Pressable, useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { t } from '#/i18n';
 import { measures } from '#/styles/measures';
 import { themedStyles } from '#/styles/theme';
 import { Icon } from '#/ui/Icon';
+import { Tappable } from '#/ui/Tappable';
 import { ThemedText } from '#/ui/ThemedText';
 
 export const TABS = [
@@ -43,7 +44,8 @@ function Tab({
 		if (!isSelected) navigation.navigate(route);
 	}
 	return (
-		<Pressable
+		<Tappable
+			repeatable
 			role={TAB_ROLE}
 			aria-label={t(`tabs.${key}`)}
 			aria-selected={isSelected}
@@ -51,6 +53,7 @@ function Tab({
 			style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
 		>
 			<Icon
+				isFixed
 				name={isSelected ? icon : `${icon}-outline`}
 				tone={tone}
 				size={24}
@@ -60,7 +63,7 @@ function Tab({
 					{t(`tabs.${key}`)}
 				</ThemedText>
 			)}
-		</Pressable>
+		</Tappable>
 	);
 }
 

@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { RunBar } from '#/features/batches/RunBar';
+import { DoubleTapShield } from '#/ui/DoubleTapShield';
 import { NoticeSlotContext } from '#/ui/Screen';
 import { TabBarHeightContext } from '#/ui/ScreenFooter';
 import { ErrorNotices, SuccessToast } from './Notices';
@@ -31,6 +32,7 @@ export default function TabsLayout() {
 				</Tabs>
 			</NoticeSlotContext>
 			<SuccessToast />
+			<DoubleTapShield />
 		</TabBarHeightContext>
 	);
 }

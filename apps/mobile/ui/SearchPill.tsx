@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useAnnouncement } from '#/hooks/useAnnouncement';
+import { t } from '#/i18n';
+import { typeScale } from '#/styles/fonts';
+import { measures } from '#/styles/measures';
+import { themedStyles } from '#/styles/theme';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { BareInput, type TextFieldProps } from './TextField';
+import { BAR_GROWTH, BarText } from './ThemedText';
+
+type Props = TextFieldProps & {
+	/** Controls at the pill's end, in place of its clear button. */
+	children?: ReactNode;
+};
+
+/** A rounded search field for a `FieldRow`, which also shows its error. The label is its name and its placeholder. */
+export function SearchPill({ children, ...input }: Props) {
+	const styles = useStyles();
+	const { label, error, value, onChange } = input;
+	useAnnouncement(error && `${label}. ${error}`);
+	const clear = value !== '' && (
+		<Button
+			iconOnly
+			icon="close-circle"
+			label={t('common.clearText')}
+			onPress={() => onChange('')}
+		/>
+	);
+	return (
+		<View style={styles.pill}>
+			<View style={[styles.outline, !!error && styles.faulty]} />
+			<BarText>
+				<BareInput
+					keypad="literal"
+					placeholder={label}
+					returnKeyType="search"
+					{...input}
+					maxFontSizeMultiplier={BAR_GROWTH}
+					style={styles.input}
+				/>
+				<View style={styles.icon}>
+					<Icon name="search" tone="accent" size={18} />
+				</View>
+				{children ?? clear}
+			</BarText>
+		</View>
+	);
+}
+
+const RADIUS = measures.touch / 2;
+
+const useStyles = themedStyles((palette) => ({
+	pill: {
+		flexGrow: 200,
+		flexShrink: 1,
+		flexBasis: 130,
+		flexDirection: 'row',
+		alignItems: 'center',
+	},
+	// Drawn behind the input, so that the border takes nothing from its touch size.
+	outline: {
+		position: 'absolute',
+		inset: 0,
+		borderRadius: RADIUS,
+		borderWidth: 1,
+		borderColor: palette.accent,
+		backgroundColor: palette.raised,
+	},
+	faulty: { borderColor: palette.danger },
+	input: {
+		...typeScale.input,
+		position: 'relative',
+		flex: 1,
+		minWidth: measures.touch,
+		minHeight: measures.touch,
+		paddingLeft: 38,
+		borderRadius: RADIUS,
+		color: palette.strong,
+	},
+	icon: { position: 'absolute', left: 12, pointerEvents: 'none' },
+}));
