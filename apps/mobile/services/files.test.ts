@@ -12,7 +12,7 @@ jest.mock('expo-sharing/build/SharingNativeModule', () => ({
 }));
 
 /** As from an Android provider that gives no size. */
-function userPicks(text: string) {
+function userPicks(text: string | Uint8Array) {
 	const copy = new File(Paths.cache, 'picked.json');
 	copy.write(text);
 	mockPick.mockResolvedValueOnce({
@@ -32,7 +32,7 @@ it('reads a picked file of the largest size, and removes the copy', async () => 
 
 it('refuses one byte more without reading it', async () => {
 	const copy = userPicks('−5 °C');
-	const read = jest.spyOn(File.prototype, 'text');
+	const read = jest.spyOn(File.prototype, 'bytes');
 	expect(await pickTextFile(7)).toEqual({ kind: 'tooLarge' });
 	expect(read).not.toHaveBeenCalled();
 	expect(copy.exists).toBe(false);
@@ -40,9 +40,16 @@ it('refuses one byte more without reading it', async () => {
 
 it('removes the copy when it cannot be read', async () => {
 	const copy = userPicks('{}');
-	jest.spyOn(File.prototype, 'text').mockRejectedValue(new Error('Not UTF-8'));
-	await expect(pickTextFile(100)).rejects.toThrow('Not UTF-8');
+	jest.spyOn(File.prototype, 'bytes').mockRejectedValue(new Error('No access'));
+	await expect(pickTextFile(100)).rejects.toThrow('No access');
 	expect(copy.exists).toBe(false);
+});
+
+it('refuses Windows-1252, and drops a byte-order mark', async () => {
+	userPicks(Uint8Array.of(0xb0, 0x43));
+	expect(await pickTextFile(100)).toEqual({ kind: 'notUtf8' });
+	userPicks('\ufeff°C');
+	expect(await pickTextFile(100)).toEqual({ kind: 'picked', text: '°C' });
 });
 
 it('reports a cancelled picker', async () => {

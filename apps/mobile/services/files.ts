@@ -1,11 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-
-type PickedText =
-	| { kind: 'picked'; text: string }
-	| { kind: 'cancelled' }
-	| { kind: 'tooLarge' };
+import { decodeText, type PickedText } from './picked-text';
 
 export async function pickTextFile(maxBytes: number): Promise<PickedText> {
 	// Any type: mail and chat apps often label JSON as a plain binary file.
@@ -16,7 +12,7 @@ export async function pickTextFile(maxBytes: number): Promise<PickedText> {
 	try {
 		// The picker's own `size` is missing for some Android providers.
 		if (copy.size > maxBytes) return { kind: 'tooLarge' };
-		return { kind: 'picked', text: await copy.text() };
+		return decodeText(await copy.bytes());
 	} finally {
 		copy.delete();
 	}

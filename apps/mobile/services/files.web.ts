@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import type * as Phone from './files';
+import { decodeText } from './picked-text';
 
 export const pickTextFile: typeof Phone.pickTextFile = async (maxBytes) => {
 	// With base64 the picker would read the file before its size is known.
@@ -8,7 +9,7 @@ export const pickTextFile: typeof Phone.pickTextFile = async (maxBytes) => {
 	if (!picked?.file) return { kind: 'cancelled' };
 	URL.revokeObjectURL(picked.uri);
 	if (picked.file.size > maxBytes) return { kind: 'tooLarge' };
-	return { kind: 'picked', text: await picked.file.text() };
+	return decodeText(new Uint8Array(await picked.file.arrayBuffer()));
 };
 
 export const shareTextFile: typeof Phone.shareTextFile = async (

@@ -13,6 +13,7 @@ export * from './model/batch';
 export { checkRecord } from './model/check';
 export {
 	HISTORY_KINDS,
+	isEntryOf,
 	type HistoryEntry,
 	type LogEntry,
 } from './model/history-entry';
@@ -22,12 +23,19 @@ export {
 	EMPTY_RECORDS,
 	findById,
 	inOrder,
+	type Backup,
 	type Records,
 } from './model/records';
 export * from './model/site';
+export {
+	DEFAULT_VIEW_STATE,
+	type RegisterQuery,
+	type ViewState,
+} from './model/view-state';
 export * from './model/watchlist';
 export * from './problem';
 export * from './sensor-value';
 export type { History } from './storage/history-pages';
 export * from './storage/key-value-store';
-export * from './storage/record-store';
+export * from './storage/open';
+export type { RecordStore } from './storage/record-store';

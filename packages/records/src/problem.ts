@@ -1,5 +1,4 @@
 import type { AddressProblem, NumberProblem } from '@plc/fatek';
-import type { Records } from './model/records';
 
 /** What is wrong with one field of a record. */
 export type FieldProblem =
@@ -16,6 +15,10 @@ export type FieldProblem =
 				| 'invalid'
 				| 'notHost'
 				| 'notTimeOfDay'
+				| 'notTimestamp'
+				| 'nameTaken'
+				/** A file gives it twice, in different letter cases. */
+				| 'repeatedField'
 				| 'floatWidth'
 				/** The record, or one that it links to, does not exist. */
 				| 'missingRecord'
@@ -30,22 +33,21 @@ type StorageProblem = {
 		| 'storageDamaged'
 		| 'storageNewer'
 		/** The records would no longer fit in a backup file. */
-		| 'storageFull'
-		/** Another copy of the app, such as a second browser tab, has saved since. */
-		| 'storageChanged';
+		| 'storageFull';
 };
-
-export type BackupSection = keyof Records | 'history';
 
 type BackupProblem =
 	| { code: 'backupTooLarge'; megabytes: number }
-	| { code: 'backupNotJson' | 'backupForeign' }
+	| { code: 'backupNotUtf8' | 'backupForeign' }
+	/** `detail` is the JSON parser's own message, which says where. */
+	| { code: 'backupNotJson'; detail: string }
+	| { code: 'backupSectionRepeated'; name: string }
 	| { code: 'backupNewer'; version: number }
-	| { code: 'backupSectionMissing'; section: BackupSection }
+	| { code: 'backupSectionMissing'; section: string }
 	| { code: 'backupHistoryTooLong'; max: number }
 	| {
 			code: 'backupRecord';
-			section: BackupSection;
+			section: string;
 			/** Its name, label or id, or else its number in the section, as "#3". */
 			record: string;
 			field: string;

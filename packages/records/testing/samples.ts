@@ -6,8 +6,9 @@ import {
 	type HistoryEntry,
 	type KeyValueStore,
 } from '../src';
-import { MemoryStore } from './memory-store';
+import { MemoryStore, type Platform } from './memory-store';
 import sampleFile from './sample-backup.json';
+import storedFormat1 from './stored-format-1.json';
 
 export function unwrap<T>(result: Result<T, unknown>): T {
 	if (result.ok) return result.value;
@@ -15,7 +16,8 @@ export function unwrap<T>(result: Result<T, unknown>): T {
 }
 
 export const SAMPLE_TEXT = JSON.stringify(sampleFile, null, '\t');
-export const SAMPLE = unwrap(readBackup(SAMPLE_TEXT));
+const { records, history } = unwrap(readBackup(SAMPLE_TEXT));
+export const SAMPLE: Backup = { records, history };
 
 export function first<T>(list: readonly T[]): T {
 	if (list[0] === undefined) throw new Error('The list is empty');
@@ -61,6 +63,11 @@ export const longestFields = (character: string): Partial<HistoryEntry> => ({
 	outcome: 'confirmed',
 	before: 2 ** 32 - 1,
 	after: 2 ** 32 - 1,
+	profileId: 'p'.repeat(64),
+	label: character.repeat(60),
+	ref: { type: 'R', address: 8070, is32: true },
+	format: 'FLOAT',
+	written: 2 ** 32 - 1,
 });
 
 export const sampleWithHistory = (
@@ -87,3 +94,7 @@ export async function contentsOf(store: KeyValueStore) {
 	const { entries, unreadable } = await recordStore.loadHistory();
 	return { records: recordStore.records, history: entries, unreadable };
 }
+
+/** A store as the release with storage format 1 left it, with every kind of record. */
+export const format1Store = (platform?: Platform) =>
+	new MemoryStore({ platform }, new Map(Object.entries(storedFormat1)));

@@ -2,8 +2,8 @@ import { previewImport, type ImportMode } from '@plc/records';
 import { useMemo, useState } from 'react';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
+import { countLines, warningLines } from '#/i18n/import-text';
 import { problemText } from '#/i18n/problem-text';
-import { addressText } from '#/i18n/value-text';
 import { notify } from '#/states/notify';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
@@ -24,28 +24,19 @@ function Preview({
 		return (
 			<Callout tone="danger" title={title} text={problemText(preview.error)} />
 		);
-	const { records, history, addressChanges, deactivated } = preview.value;
 	return (
 		<Card>
 			<ThemedText kind="action" tone="accent">
 				{title}
 			</ThemedText>
-			<ThemedText>{t('backup.records', records)}</ThemedText>
-			<ThemedText>{t('backup.history', history)}</ThemedText>
-			{addressChanges.map(({ from, to }) => (
-				<ThemedText key={from.id} tone="warning">
-					{t('backup.addressChange', {
-						name: from.name,
-						from: addressText(from),
-						to: addressText(to),
-					})}
+			{countLines(preview.value).map((line) => (
+				<ThemedText key={line}>{line}</ThemedText>
+			))}
+			{warningLines(preview.value).map((line, index) => (
+				<ThemedText key={index} tone="warning">
+					{line}
 				</ThemedText>
 			))}
-			{deactivated && (
-				<ThemedText tone="warning">
-					{t('backup.deactivated', { name: deactivated.name })}
-				</ThemedText>
-			)}
 		</Card>
 	);
 }
@@ -96,6 +87,13 @@ export function ImportSheet({
 				</>
 			}
 		>
+			{file.unknownFields.length > 0 && (
+				<Callout
+					tone="warning"
+					title={t('backup.unknownTitle')}
+					text={t('backup.unknown', { fields: file.unknownFields.join(', ') })}
+				/>
+			)}
 			<Preview title={t('backup.ifMerge')} preview={merged} />
 			<Preview title={t('backup.ifReplace')} preview={replaced} />
 		</Sheet>

@@ -5,6 +5,7 @@ import {
 	readBackup,
 	writeBackup,
 	type Backup,
+	type BackupFile,
 	type ImportMode,
 } from '@plc/records';
 import { format } from 'date-fns/format';
@@ -16,7 +17,7 @@ import { isBatchRunning } from '#/states/selectors';
 import { store } from '#/states/store';
 import { getRecordStore, reasonFor } from '#/states/record-store';
 
-export type PendingImport = { own: Backup; file: Backup };
+export type PendingImport = { own: Backup; file: BackupFile };
 
 const duringRun = () =>
 	isBatchRunning(store.getState()) ? t('backup.duringRun') : null;
@@ -60,6 +61,8 @@ export async function pickBackup(): Promise<
 	try {
 		const picked = await pickTextFile(MAX_BACKUP_BYTES);
 		if (picked.kind === 'cancelled') return succeed(null);
+		if (picked.kind === 'notUtf8')
+			return fail(problemText({ code: 'backupNotUtf8' }));
 		const file =
 			picked.kind === 'tooLarge'
 				? fail(BACKUP_TOO_LARGE)

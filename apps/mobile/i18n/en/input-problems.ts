@@ -19,10 +19,15 @@ export const inputProblems = {
 		notHost: 'Enter an IPv4 address such as 192.168.2.3, or a host name.',
 		notSubnet: 'Enter a /24 subnet, such as 192.168.2.0/24.',
 		notTimeOfDay: 'Enter a time from 00:00 to 23:59, as HH:mm.',
+		notTimestamp:
+			'Write a date and time with its zone, such as 2027-01-04T08:00:00Z or 2027-01-04T08:00:00+01:00.',
+		nameTaken: 'Another profile has this name. Choose a different one.',
+		repeatedField:
+			'It is given twice, in different spellings and with different values. Keep one.',
 		addressOutsideMap: '{{address}} is out of range. An FBs has {{ranges}}.',
 		addressWidth: '{{address}} is always {{width}}-bit.',
 		inputAddress: '{{address}} is an input, and cannot be written.',
-		notBit: '{{address}} is not a bit. Use Y or M.',
+		notBit: '{{address}} is not a bit. Use Y, M or S.',
 		tooManyItems: 'A watchlist holds at most {{max}} items.',
 		tooManySteps: 'A batch has at most {{max}} steps.',
 		presetOnOtherProfile:
@@ -34,16 +39,17 @@ export const inputProblems = {
 			'The device’s storage could not be read. Nothing has been overwritten.',
 		storageWriteFailed:
 			'The device’s storage refused the save, so the old data was kept. Free some space and try again.',
-		storageDamaged:
-			'The stored data is damaged. It has not been overwritten. To start again, clear the app’s data and import a backup.',
+		storageDamaged: 'Some of the stored data is missing or damaged.',
 		storageNewer:
 			'The stored data comes from a newer version of this app. It has not been overwritten. Update the app.',
 		storageFull:
 			'There is too much data to fit in a backup. Delete some records first.',
-		storageChanged:
-			'Another copy of the app has saved since this one opened. Reopen the app.',
 		backupTooLarge: 'The file is too large. The limit is {{megabytes}} MB.',
-		backupNotJson: 'The file is not valid JSON. It may be truncated.',
+		backupNotUtf8:
+			'The file is not UTF-8 text. Save it again with the encoding UTF-8.',
+		backupNotJson:
+			'The file is not valid JSON. It may be truncated, or have a stray comma or quote. {{detail}}',
+		backupSectionRepeated: 'The file has “{{name}}” twice. Keep one.',
 		backupForeign: 'The file is not a PLC Console backup.',
 		backupNewer:
 			'The file is from a newer version of this app (format version {{version}}). Update the app.',

@@ -47,12 +47,78 @@ describe('reading', () => {
 	});
 
 	it.each([
-		['a byte-order mark', `\ufeff${SAMPLE_TEXT}`],
 		['CRLF line ends', SAMPLE_TEXT.replaceAll('\n', '\r\n')],
 		['reordered keys', mapObjects((entries) => entries.reverse())],
-		['unknown fields', mapObjects((entries) => [...entries, ['extra', 1]])],
+		[
+			'fields in capitals',
+			mapObjects((entries) =>
+				entries.map(([key, value]) => [key.toUpperCase(), value]),
+			),
+		],
+		[
+			'numbers and switches in quotes',
+			SAMPLE_TEXT.replace(/: ([\d.]+|true|false)/g, ': "$1"'),
+		],
+		[
+			'choices in another case',
+			SAMPLE_TEXT.replace(/"(D|DEC)"/g, (word) =>
+				word.toLowerCase(),
+			).replaceAll('"sensor"', '"Sensor"'),
+		],
+		[
+			'empty text left out',
+			mapObjects((entries) => entries.filter(([, value]) => value !== '')),
+		],
+		['a space for T', SAMPLE_TEXT.replaceAll('-04T08', '-04 08')],
 	])('is the same with %s', (_, text) => {
-		expect(readBackup(text)).toEqual(succeed(SAMPLE));
+		expect(readBackup(text)).toEqual(succeed({ ...SAMPLE, unknownFields: [] }));
+	});
+
+	const withProfile = (fields: object) =>
+		readWith({ profiles: [{ ...first(sampleFile.profiles), ...fields }] });
+
+	it.each([
+		[{ readonly: true }, { readOnly: true }],
+		[{ read_only: 'TRUE' }, { readOnly: true }],
+		[{ name: 101 }, { name: '101' }],
+		[
+			{ createdAt: '2027-01-04T09:00:00+0100' },
+			{ createdAt: '2027-01-04T09:00:00+01:00' },
+		],
+		[
+			{ createdAt: '2027-01-04 03:00 -05' },
+			{ createdAt: '2027-01-04T03:00:00-05:00' },
+		],
+	])('reads %j as %j', (given, read) => {
+		expect(first(unwrap(withProfile(given)).records.profiles)).toMatchObject(
+			read,
+		);
+	});
+
+	it.each([
+		[{ createdAt: '2027-01-04T08:00:00' }, 'createdAt', 'notTimestamp'],
+		[{ createdAt: '2027-02-30T08:00:00Z' }, 'createdAt', 'notTimestamp'],
+		[{ readOnly: false, readonly: true }, 'readOnly', 'repeatedField'],
+		[{ readOnly: 'yes' }, 'readOnly', 'invalid'],
+	])('refuses %j rather than guess', (given, field, code) => {
+		expect(withProfile(given)).toMatchObject(
+			fail({ field, problem: { code } }),
+		);
+	});
+
+	it('names each unknown field once, at any depth', () => {
+		const text = mapObjects((entries) => [...entries, ['Extra', 1]]);
+		const { unknownFields, ...backup } = unwrap(readBackup(text));
+		expect(backup).toEqual(SAMPLE);
+		expect(unknownFields).toHaveLength(14);
+		expect(unknownFields).toEqual(
+			expect.arrayContaining([
+				'Extra',
+				'devices.Extra',
+				'devices.ref.Extra',
+				'preferences.Extra',
+			]),
+		);
 	});
 
 	it('keeps Chinese and accented names', () => {
@@ -77,7 +143,7 @@ describe('reading', () => {
 			{ code: 'backupTooLarge', megabytes: 20 },
 		],
 	])('refuses %s', (_, text, problem) => {
-		expect(readBackup(text)).toEqual(fail(problem));
+		expect(readBackup(text)).toMatchObject(fail(problem));
 	});
 
 	it.each(['zones', 'history', 'preferences'])(
@@ -221,7 +287,7 @@ describe('export, then Replace all on a fresh install', () => {
 	});
 
 	it("restores 10,000 of the longest entries within Android's limits", async () => {
-		const history = makeHistory(10_000, longestFields('🏭'));
+		const history = makeHistory(10_000, longestFields('閥'));
 		const { restored } = await carryOver(sampleWithHistory(history));
 		expect(JSON.stringify(restored.history) === JSON.stringify(history)).toBe(
 			true,

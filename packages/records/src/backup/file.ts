@@ -1,23 +1,27 @@
 import { fail, succeed, type Result } from '@plc/fatek';
 import { z } from 'zod';
 import { LIMITS, MAX_BACKUP_BYTES, MEGABYTE } from '../limits';
-import { presetSchema, stepSchema } from '../model/batch';
 import { checkUntilFault } from '../model/check';
-import { historyEntrySchema, type HistoryEntry } from '../model/history-entry';
-import { preferencesSchema } from '../model/preferences';
-import { profileSchema } from '../model/profile';
-import type { Records } from '../model/records';
-import { deviceSchema, siteSchema, zoneSchema } from '../model/site';
-import { watchItemSchema, watchlistSchema } from '../model/watchlist';
-import type { BackupSection, RecordProblem } from '../problem';
-import { byteSize, parseJson } from '../text';
+import { count } from '../model/fields';
+import type { HistoryEntry } from '../model/history-entry';
+import type { Preferences } from '../model/preferences';
+import {
+	buildCollections,
+	SECTION_SCHEMAS,
+	SECTIONS,
+	type Backup,
+	type Section,
+} from '../model/records';
+import type { RecordProblem } from '../problem';
+import { byteSize } from '../text';
 import { checkIntegrity, titleOf } from './integrity';
+import { isObject, Tidier } from './tidy';
 
 const FORMAT = 'plc-console';
 const VERSION = 1;
 
-/** The history is newest first. */
-export type Backup = { records: Records; history: HistoryEntry[] };
+/** A checked file. Its unknown fields are dropped, and listed as "section.field". */
+export type BackupFile = Backup & { unknownFields: string[] };
 
 export const BACKUP_TOO_LARGE: RecordProblem = {
 	code: 'backupTooLarge',
@@ -46,76 +50,78 @@ export function writeBackup(
 	};
 }
 
-const envelopeSchema = z.looseObject({
+const envelopeSchema = z.object({
 	format: z.literal(FORMAT),
-	version: z.int().min(1),
+	version: count,
+	exportedAt: z.unknown().optional(),
+	...Object.fromEntries(SECTIONS.map((name) => [name, z.unknown().optional()])),
 });
 
-function readSections(
-	file: Record<string, unknown>,
-): Result<Backup, RecordProblem> {
-	const problems: RecordProblem[] = [];
+function readSection(
+	section: Section,
+	content: unknown,
+	unknownFields: string[],
+): Result<unknown[], RecordProblem> {
+	const list =
+		section === 'preferences' ? isObject(content) && [content] : content;
+	if (!Array.isArray(list))
+		return fail({ code: 'backupSectionMissing', section });
+	const { max } = LIMITS.historyMax;
+	if (section === 'history' && list.length > max)
+		return fail({ code: 'backupHistoryTooLong', max });
 
-	function readOne<T>(
-		section: BackupSection,
-		schema: z.ZodType<T>,
-		candidate: unknown,
-		index: number,
-	): T[] {
-		// Only the first fault is reported, so the rest need no checking.
-		if (problems.length > 0) return [];
-		const checked = checkUntilFault(schema, candidate);
-		if (checked.ok) return [checked.value];
-		const record = titleOf(candidate) || `#${index + 1}`;
-		problems.push({ code: 'backupRecord', section, record, ...checked.error });
-		return [];
+	const schema: z.ZodType = SECTION_SCHEMAS[section];
+	const tidier = new Tidier(schema);
+	const records: unknown[] = [];
+	for (const [index, given] of list.entries()) {
+		const candidate = tidier.tidy(given);
+		const field = tidier.repeatedField;
+		const checked = field
+			? fail({ field, problem: { code: 'repeatedField' } })
+			: checkUntilFault(schema, candidate);
+		if (!checked.ok) {
+			const record = titleOf(candidate) || `#${index + 1}`;
+			return fail({ code: 'backupRecord', section, record, ...checked.error });
+		}
+		records.push(checked.value);
 	}
-
-	function readAll<T>(section: BackupSection, schema: z.ZodType<T>): T[] {
-		const list = file[section];
-		if (Array.isArray(list))
-			return list.flatMap((each, at) => readOne(section, schema, each, at));
-		problems.push({ code: 'backupSectionMissing', section });
-		return [];
-	}
-
-	const collections = {
-		profiles: readAll('profiles', profileSchema),
-		watchlists: readAll('watchlists', watchlistSchema),
-		watchItems: readAll('watchItems', watchItemSchema),
-		presets: readAll('presets', presetSchema),
-		steps: readAll('steps', stepSchema),
-		sites: readAll('sites', siteSchema),
-		zones: readAll('zones', zoneSchema),
-		devices: readAll('devices', deviceSchema),
-	};
-	const history = readAll('history', historyEntrySchema);
-	const [preferences] =
-		file.preferences instanceof Object
-			? readOne('preferences', preferencesSchema, file.preferences, 0)
-			: [];
-	return preferences
-		? succeed({ records: { ...collections, preferences }, history })
-		: fail(
-				problems[0] ?? { code: 'backupSectionMissing', section: 'preferences' },
-			);
+	for (const name of tidier.unknownFields)
+		unknownFields.push(`${section}.${name}`);
+	return succeed(records);
 }
 
-/** Gives the file's records, or its first fault. Unknown fields are dropped. */
-export function readBackup(text: string): Result<Backup, RecordProblem> {
+/** Gives the file's records, or its first fault. */
+export function readBackup(text: string): Result<BackupFile, RecordProblem> {
 	if (byteSize(text) > MAX_BACKUP_BYTES) return fail(BACKUP_TOO_LARGE);
-	const json = parseJson(text.replace(/^\ufeff/, ''));
-	if (json === undefined) return fail({ code: 'backupNotJson' });
-	const file = envelopeSchema.safeParse(json).data;
-	if (!file) return fail({ code: 'backupForeign' });
+	let json: unknown;
+	try {
+		json = JSON.parse(text);
+	} catch (error) {
+		return fail({ code: 'backupNotJson', detail: (error as Error).message });
+	}
+	const tidier = new Tidier(envelopeSchema);
+	const file: (Record<string, unknown> & { version: number }) | undefined =
+		envelopeSchema.safeParse(tidier.tidy(json)).data;
+	if (!file?.version) return fail({ code: 'backupForeign' });
 	if (file.version > VERSION)
 		return fail({ code: 'backupNewer', version: file.version });
+	if (tidier.repeatedField)
+		return fail({ code: 'backupSectionRepeated', name: tidier.repeatedField });
 
-	const backup = readSections(file);
-	if (!backup.ok) return backup;
-	const { max } = LIMITS.historyMax;
-	if (backup.value.history.length > max)
-		return fail({ code: 'backupHistoryTooLong', max });
-	const problem = checkIntegrity(backup.value);
-	return problem ? fail(problem) : backup;
+	const unknownFields = [...tidier.unknownFields];
+	const lists = new Map<Section, unknown[]>();
+	for (const section of SECTIONS) {
+		const read = readSection(section, file[section], unknownFields);
+		if (!read.ok) return read;
+		lists.set(section, read.value);
+	}
+	const backup = {
+		records: {
+			...buildCollections((name) => lists.get(name) ?? []),
+			preferences: lists.get('preferences')?.[0] as Preferences,
+		},
+		history: lists.get('history') as HistoryEntry[],
+	};
+	const problem = checkIntegrity(backup);
+	return problem ? fail(problem) : succeed({ ...backup, unknownFields });
 }

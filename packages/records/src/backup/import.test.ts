@@ -7,6 +7,7 @@ import {
 	type Backup,
 	type ImportMode,
 	type Preferences,
+	type Profile,
 	type Records,
 } from '..';
 import {
@@ -54,6 +55,26 @@ describe.each(['merge', 'replace'] as const)('%s', (mode) => {
 		expect(unwrap(previewImport(own, file, mode))).toMatchObject({
 			addressChanges: [{ from: active, to: { station: 2, isActive: false } }],
 			deactivated: active,
+		});
+	});
+
+	it("takes no test result from the file, and keeps this device's", () => {
+		const passed = { ...profile, lastTestOk: true, lastTestMs: 9 };
+		const resultOf = (own: Profile[], file: Profile) =>
+			first(imported({ profiles: own }, { profiles: [file] }).profiles)
+				.lastTestOk;
+		expect(resultOf([], passed)).toBeNull();
+		expect(resultOf([passed], profile)).toBe(true);
+		expect(resultOf([passed], { ...passed, port: 9 })).toBeNull();
+	});
+
+	it('previews the settings as they will be, not as the file has them', () => {
+		const file = sampleWith(
+			preferring({ zoneRefreshSec: 5, confirmWrites: false }),
+		);
+		expect(unwrap(previewImport(SAMPLE, file, mode)).settings.to).toEqual({
+			...records.preferences,
+			zoneRefreshSec: 5,
 		});
 	});
 
@@ -166,16 +187,31 @@ it('previews what each mode adds, replaces and removes', () => {
 		records: { ...EMPTY_RECORDS, sites },
 		history: [makeEntry(1)],
 	};
-	expect(unwrap(previewImport(own, file, 'merge'))).toEqual({
-		records: { added: 1, replaced: 1, removed: 0 },
-		history: { added: 1, replaced: 0, removed: 0 },
+	const same = {
+		added: { sites: 1, history: 1 },
+		replaced: { sites: 1 },
 		addressChanges: [],
+		settings: { from: records.preferences, to: records.preferences },
+	};
+	expect(unwrap(previewImport(own, file, 'merge'))).toEqual({
+		...same,
+		removed: {},
 		deactivated: null,
+		hasActiveProfile: true,
 	});
 	expect(unwrap(previewImport(own, file, 'replace'))).toEqual({
-		records: { added: 1, replaced: 1, removed: 14 },
-		history: { added: 1, replaced: 0, removed: 1 },
-		addressChanges: [],
+		...same,
+		removed: {
+			profiles: 1,
+			watchlists: 1,
+			watchItems: 3,
+			presets: 1,
+			steps: 3,
+			zones: 1,
+			devices: 4,
+			history: 1,
+		},
 		deactivated: active,
+		hasActiveProfile: false,
 	});
 });

@@ -1,9 +1,20 @@
 import { fail, succeed, type Result } from '@plc/fatek';
 import type { HistoryEntry } from '../model/history-entry';
-import { addressKey, isSameAddress, type Profile } from '../model/profile';
-import { byId, idsOf, type Records } from '../model/records';
+import {
+	addressKey,
+	isSameAddress,
+	testResultOf,
+	type Profile,
+} from '../model/profile';
+import {
+	buildCollections,
+	byId,
+	idsOf,
+	stepsByPreset,
+	type Backup,
+	type Records,
+} from '../model/records';
 import type { RecordProblem } from '../problem';
-import type { Backup } from './file';
 import { checkIntegrity } from './integrity';
 
 export type ImportMode = 'merge' | 'replace';
@@ -17,10 +28,9 @@ function mergeById<T extends { id: string }>(own: T[], incoming: T[]): T[] {
 function mergeRecords(own: Records, file: Records): Records {
 	const presetsInFile = idsOf(file.presets);
 	return {
-		profiles: mergeById(own.profiles, file.profiles),
-		watchlists: mergeById(own.watchlists, file.watchlists),
-		watchItems: mergeById(own.watchItems, file.watchItems),
-		presets: mergeById(own.presets, file.presets),
+		...buildCollections((name) =>
+			mergeById<{ id: string }>(own[name], file[name]),
+		),
 		// A preset is replaced whole: a mix of two is a sequence that nobody wrote.
 		steps:
 			file.presets.length === 0
@@ -28,9 +38,6 @@ function mergeRecords(own: Records, file: Records): Records {
 				: own.steps
 						.filter((step) => !presetsInFile.has(step.presetId))
 						.concat(file.steps),
-		sites: mergeById(own.sites, file.sites),
-		zones: mergeById(own.zones, file.zones),
-		devices: mergeById(own.devices, file.devices),
 		preferences: {
 			...file.preferences,
 			// A merge must not shorten this device's history.
@@ -54,6 +61,8 @@ function guardProfiles(incoming: Profile[], own: Profile[]): Profile[] {
 		const reachesGuardedPlc = !staysPut && guardedPlcs.has(addressKey(profile));
 		return {
 			...profile,
+			// A test from another device says nothing about this one's network.
+			...testResultOf(staysPut ? old : undefined),
 			// Left active at a new address, it would turn the app to another PLC.
 			isActive: staysPut && old.isActive,
 			readOnly: profile.readOnly || Boolean(old?.readOnly) || reachesGuardedPlc,
@@ -85,7 +94,8 @@ export function applyImport(
 	file: Backup,
 	mode: ImportMode,
 ): Result<Backup, RecordProblem> {
-	const guarded = guard(file.records, own.records);
+	const steps = stepsByPreset(file.records.steps).flat();
+	const guarded = guard({ ...file.records, steps }, own.records);
 	const merging = mode === 'merge';
 	const records = merging ? mergeRecords(own.records, guarded) : guarded;
 	const history = newestFirst(

@@ -5,11 +5,10 @@ import {
 	checkWatchlistLinks,
 	findDuplicate,
 } from '../model/references';
-import { COLLECTIONS } from '../model/records';
+import { COLLECTIONS, type Backup } from '../model/records';
 import type { RecordProblem } from '../problem';
 import { LIMITS } from '../limits';
 import { shorten } from '../text';
-import type { Backup } from './file';
 
 const words = z.string().trim().catch('');
 const titleSchema = z.object({ name: words, label: words, id: words });

@@ -1,36 +1,49 @@
 import { succeed, type Result } from '@plc/fatek';
+import type { Preferences } from '../model/preferences';
 import { isSameAddress, type Profile } from '../model/profile';
-import { byId, COLLECTIONS, idsOf } from '../model/records';
+import {
+	byId,
+	COLLECTIONS,
+	idsOf,
+	type Backup,
+	type Collection,
+} from '../model/records';
 import type { RecordProblem } from '../problem';
-import type { Backup } from './file';
 import { applyImport, type ImportMode } from './import';
 
-type ImportCounts = { added: number; replaced: number; removed: number };
+/** How many records of each kind. A kind with none is left out. */
+export type KindCounts = Partial<Record<Collection | 'history', number>>;
 
+/** What an import would do to this device. */
 export type ImportPreview = {
-	/** All collections but the history, together. */
-	records: ImportCounts;
-	history: ImportCounts;
+	added: KindCounts;
+	replaced: KindCounts;
+	removed: KindCounts;
 	addressChanges: { from: Profile; to: Profile }[];
+	settings: { from: Preferences; to: Preferences };
 	/** The active profile, if the import removes it or changes its address. */
 	deactivated: Profile | null;
+	hasActiveProfile: boolean;
 };
 
-type List = readonly { id: string }[];
-
-function countChanges(
-	lists: [own: List, file: List, after: List][],
-): ImportCounts {
-	const counts = { added: 0, replaced: 0, removed: 0 };
-	for (const [own, file, after] of lists) {
-		const ownIds = idsOf(own);
-		const fileIds = idsOf(file);
-		const staying = after.filter(({ id }) => ownIds.has(id));
-		counts.added += after.length - staying.length;
-		counts.replaced += staying.filter(({ id }) => fileIds.has(id)).length;
-		counts.removed += own.length - staying.length;
+function countChanges(own: Backup, file: Backup, after: Backup) {
+	const added: KindCounts = {};
+	const replaced: KindCounts = {};
+	const removed: KindCounts = {};
+	for (const kind of [...COLLECTIONS, 'history' as const]) {
+		const listIn = (data: Backup): { id: string }[] =>
+			kind === 'history' ? data.history : data.records[kind];
+		const tally = (counts: KindCounts, count: number) => {
+			if (count > 0) counts[kind] = count;
+		};
+		const ownIds = idsOf(listIn(own));
+		const fileIds = idsOf(listIn(file));
+		const staying = listIn(after).filter(({ id }) => ownIds.has(id));
+		tally(added, listIn(after).length - staying.length);
+		tally(replaced, staying.filter(({ id }) => fileIds.has(id)).length);
+		tally(removed, ownIds.size - staying.length);
 	}
-	return counts;
+	return { added, replaced, removed };
 }
 
 /** What importing `file` would do to `own`, or why that mode is refused. */
@@ -41,23 +54,18 @@ export function previewImport(
 ): Result<ImportPreview, RecordProblem> {
 	const imported = applyImport(own, file, mode);
 	if (!imported.ok) return imported;
-	const { records, history } = imported.value;
+	const { records } = imported.value;
 	const active = own.records.profiles.find((profile) => profile.isActive);
-	const staysActive = records.profiles.some((profile) => profile.isActive);
+	const hasActiveProfile = records.profiles.some((profile) => profile.isActive);
 	const profiles = byId(records.profiles);
 	return succeed({
-		records: countChanges(
-			COLLECTIONS.map((name) => [
-				own.records[name],
-				file.records[name],
-				records[name],
-			]),
-		),
-		history: countChanges([[own.history, file.history, history]]),
+		...countChanges(own, file, imported.value),
 		addressChanges: own.records.profiles.flatMap((from) => {
 			const to = profiles.get(from.id);
 			return to && !isSameAddress(from, to) ? [{ from, to }] : [];
 		}),
-		deactivated: active && !staysActive ? active : null,
+		settings: { from: own.records.preferences, to: records.preferences },
+		deactivated: active && !hasActiveProfile ? active : null,
+		hasActiveProfile,
 	});
 }

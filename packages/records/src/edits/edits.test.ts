@@ -1,4 +1,4 @@
-import { fail } from '@plc/fatek';
+import { fail, makeRef } from '@plc/fatek';
 import { describe, expect, it } from 'vitest';
 import * as edits from '..';
 import { inOrder, type EditResult, type Records } from '..';
@@ -57,13 +57,19 @@ it('refuses a record whose parent is gone', () => {
 });
 
 describe('profiles', () => {
-	const tested = unwrap(edits.recordTestResult(records, profile, 12.4));
+	const status = {
+		running: false,
+		ladderChecksumError: true,
+		watchdogError: false,
+		emergencyStop: false,
+	};
+	const tested = unwrap(edits.recordTestResult(records, profile, 12.4, status));
 	const activeIn = (each: Records) =>
 		idsOf(each.profiles.filter(({ isActive }) => isActive));
 
 	it('has one active at most, which a form cannot change', () => {
 		const one = unwrap(edits.activateProfile(records, profile.id));
-		const second = { ...profile, id: 'second', isActive: true };
+		const second = { ...profile, id: 'second', name: 'Second', isActive: true };
 		const two = unwrap(edits.saveProfile(one, second));
 		expect(activeIn(two)).toEqual([profile.id]);
 		expect(activeIn(unwrap(edits.saveProfile(two, profile)))).toEqual([
@@ -75,10 +81,22 @@ describe('profiles', () => {
 	});
 
 	it.each([
-		[{ name: 'Renamed' }, { lastTestOk: true, lastTestMs: 12 }],
-		[{ host: 'plc' }, { lastTestOk: null, lastTestMs: null }],
-		[{ port: 501 }, { lastTestOk: null, lastTestMs: null }],
-		[{ station: 2 }, { lastTestOk: null, lastTestMs: null }],
+		[
+			{ name: 'Renamed' },
+			{ lastTestOk: true, lastTestMs: 12, lastTestStatus: status },
+		],
+		[
+			{ host: 'plc' },
+			{ lastTestOk: null, lastTestMs: null, lastTestStatus: null },
+		],
+		[
+			{ port: 501 },
+			{ lastTestOk: null, lastTestMs: null, lastTestStatus: null },
+		],
+		[
+			{ station: 2 },
+			{ lastTestOk: null, lastTestMs: null, lastTestStatus: null },
+		],
 	])('saved with %j has the test result %j', (fields, result) => {
 		const draft = { ...first(tested.profiles), ...fields };
 		const saved = unwrap(edits.saveProfile(tested, draft));
@@ -93,6 +111,19 @@ describe('profiles', () => {
 		});
 		const former = { ...profile, station: 9 };
 		expect(unwrap(edits.recordTestResult(tested, former, null))).toBe(tested);
+	});
+
+	it("refuses another profile's name, but lets stored twins be edited", () => {
+		const twin = { ...profile, id: 'twin', name: ' line  1' };
+		expect(edits.saveProfile(records, twin)).toEqual(
+			fail({ code: 'nameTaken' }),
+		);
+		const form = { ...twin, host: '' };
+		expect(edits.checkProfile(records.profiles, form)).toEqual(
+			fail({ name: { code: 'nameTaken' }, host: { code: 'required' } }),
+		);
+		const twins = { ...records, profiles: [profile, twin] };
+		expect(edits.saveProfile(twins, { ...twin, port: 9 }).ok).toBe(true);
 	});
 
 	it('leaves links to a deleted one, so that none falls back to the active', () => {
@@ -125,6 +156,28 @@ describe('watchlists', () => {
 		const full = unwrap(edits.saveWatchItem(almost, item));
 		expect(edits.saveWatchItem(full, { ...item, label: 'New' }).ok).toBe(true);
 		expect(edits.saveWatchItem(full, { ...item, id: 'extra' })).toEqual(
+			fail({ code: 'tooManyItems', max: 64 }),
+		);
+	});
+
+	it('adds a range at once, passing over what it has, or nothing if that is too many', () => {
+		const range = (count: number) =>
+			Array.from({ length: count }, (_, address) => ({
+				...item,
+				id: `y${address}`,
+				ref: makeRef('Y', address),
+			}));
+		const refs = range(5).map(({ ref }) => ref);
+		expect(idsOf(edits.findRepeats(records, 'filler', refs))).toEqual([
+			'item-2',
+		]);
+		expect(orderIn(edits.addWatchItems(records, range(5))).slice(3)).toEqual([
+			'y0',
+			'y1',
+			'y2',
+			'y4',
+		]);
+		expect(edits.addWatchItems(records, range(64))).toEqual(
 			fail({ code: 'tooManyItems', max: 64 }),
 		);
 	});
@@ -184,6 +237,39 @@ describe('presets', () => {
 		expect(after).toMatchObject({ presets: [], steps: [] });
 		expect(after.devices.at(-1)).toEqual({ ...action, presetId: null });
 		expect(first(after.devices)).toBe(sensor);
+		const renamed = { ...action, presetId: null, name: 'Rinse' };
+		expect(unwrap(edits.saveDevice(after, renamed)).devices).toContainEqual(
+			renamed,
+		);
+	});
+
+	it('moves with all its actions in one save, from either editor', () => {
+		const second = { ...action, id: 'second' };
+		const both = unwrap(edits.saveDevice(records, second));
+		const draft = { ...action, profileId: 'other' };
+		expect(edits.batchToMove(both, action)).toBeNull();
+		expect(edits.batchToMove(both, draft)).toEqual({
+			preset,
+			otherActions: [second],
+		});
+		expect(edits.actionsToMove(both, preset.id, null)).toEqual([]);
+		expect(edits.actionsToMove(both, preset.id, 'other')).toEqual([
+			action,
+			second,
+		]);
+
+		const moved = edits.moveBatch(both, preset.id, 'other');
+		for (const edited of [
+			edits.saveDevice(moved, draft),
+			edits.savePreset(moved, { ...preset, profileId: 'other' }, both.steps),
+		]) {
+			const { presets, devices } = unwrap(edited);
+			expect(
+				idsOf(
+					[...presets, ...devices].filter((each) => each.profileId === 'other'),
+				),
+			).toEqual(['pulse', 'flush', 'second']);
+		}
 	});
 });
 

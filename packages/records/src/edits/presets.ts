@@ -6,6 +6,7 @@ import {
 	findDuplicate,
 } from '../model/references';
 import { findById, type Records } from '../model/records';
+import type { Device } from '../model/site';
 import {
 	change,
 	keepIfEqual,
@@ -64,3 +65,45 @@ export const deletePreset = (records: Records, id: string): EditResult =>
 			device.presetId === id ? { ...device, presetId: null } : device,
 		),
 	});
+
+/** The actions that have to move if the batch is tied to `profileId`. */
+export const actionsToMove = (
+	records: Records,
+	presetId: string,
+	profileId: string | null,
+) =>
+	records.devices.filter(
+		(device) =>
+			device.presetId === presetId &&
+			profileId !== null &&
+			device.profileId !== profileId,
+	);
+
+/** The batch that has to move if `action` is saved, with its other actions, or null. */
+export function batchToMove(
+	records: Records,
+	action: Pick<Device, 'id' | 'presetId' | 'profileId'>,
+) {
+	const preset = findById(records.presets, action.presetId);
+	if (!preset?.profileId || preset.profileId === action.profileId) return null;
+	const actions = actionsToMove(records, preset.id, action.profileId);
+	return { preset, otherActions: withoutId(actions, action.id) };
+}
+
+/**
+ * Ties a batch and all its actions to one profile. An editor passes the result
+ * to `savePreset` or `saveDevice`, so that one save does both.
+ */
+export const moveBatch = (
+	records: Records,
+	presetId: string,
+	profileId: string,
+): Records => ({
+	...records,
+	presets: revise(records.presets, (preset) =>
+		preset.id === presetId ? { ...preset, profileId } : preset,
+	),
+	devices: revise(records.devices, (device) =>
+		device.presetId === presetId ? { ...device, profileId } : device,
+	),
+});

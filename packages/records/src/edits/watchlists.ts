@@ -1,7 +1,12 @@
+import { refKey, succeed, type RegisterRef } from '@plc/fatek';
 import type { z } from 'zod';
 import { checkWatchlistLinks } from '../model/references';
 import { inOrder, type Records } from '../model/records';
-import { watchItemSchema, watchlistSchema } from '../model/watchlist';
+import {
+	watchItemSchema,
+	watchlistSchema,
+	type WatchItem,
+} from '../model/watchlist';
 import {
 	change,
 	positionAmong,
@@ -43,6 +48,32 @@ export function saveWatchItem(
 			checkWatchlistLinks,
 		),
 	);
+}
+
+/** The items of a watchlist that already show one of `refs`. */
+export function findRepeats(
+	records: Records,
+	watchlistId: string,
+	refs: readonly RegisterRef[],
+) {
+	const keys = new Set(refs.map(refKey));
+	return itemsOf(records, watchlistId).filter(({ ref }) =>
+		keys.has(refKey(ref)),
+	);
+}
+
+/** Adds all but the addresses that their list already has, or nothing if they do not all fit. */
+export function addWatchItems(
+	records: Records,
+	drafts: readonly Omit<WatchItem, 'position'>[],
+): EditResult {
+	let result: EditResult = succeed(records);
+	for (const draft of drafts) {
+		if (!result.ok) break;
+		if (findRepeats(result.value, draft.watchlistId, [draft.ref]).length === 0)
+			result = saveWatchItem(result.value, draft);
+	}
+	return result;
 }
 
 export const deleteWatchItem = (records: Records, id: string): EditResult =>

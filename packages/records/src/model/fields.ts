@@ -103,8 +103,22 @@ export const id = z.string().transform(checkFilled(LIMITS.idLength));
 
 export const name = z.string().trim().transform(checkFilled(LIMITS.nameLength));
 
-// The pattern alone allows any number of decimals.
-export const timestamp = z.iso.datetime({ offset: true }).max(35);
+const isoTime = z.iso.datetime({ offset: true });
+const TYPED_TIME =
+	/^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(:\d\d(?:[.,]\d{1,9})?)? ?(?:Z|UTC|([+-]\d\d):?(\d\d)?)$/i;
+
+/** Takes the usual spellings of ISO 8601. A time with no zone could be any of several. */
+function parseTimestamp(typed: string): Result<string, FieldProblem> {
+	const [, date, time, seconds = ':00', hours, minutes = '00'] =
+		TYPED_TIME.exec(typed.trim()) ?? [];
+	const zone = hours ? `${hours}:${minutes}` : 'Z';
+	const iso = `${date}T${time}${seconds.replace(',', '.')}${zone}`;
+	return isoTime.safeParse(iso).success
+		? succeed(iso)
+		: fail({ code: 'notTimestamp' });
+}
+
+export const timestamp = z.string().transform(parsedBy(parseTimestamp));
 
 export const ref = z
 	.object({

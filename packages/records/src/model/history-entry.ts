@@ -1,9 +1,9 @@
-import { valueRange } from '@plc/fatek';
+import { VALUE_FORMATS, valueRange } from '@plc/fatek';
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { shorten } from '../text';
-import { count, id, text, timestamp, wholeNumber } from './fields';
-import { addressFields } from './profile';
+import { count, id, ref, text, timestamp, wholeNumber } from './fields';
+import { addressFields, isSameAddress, type Profile } from './profile';
 
 export const HISTORY_KINDS = [
 	'status',
@@ -32,20 +32,43 @@ export const historyEntrySchema = z.object({
 		.nullable()
 		.default(null),
 	before: rawValue,
+	/** What was read back, which may not be what was `written`. */
 	after: rawValue,
+	profileId: id.nullable().default(null),
+	/** The user's name for the device or watch item. */
+	label: text(LIMITS.nameLength).nullable().default(null),
+	// A write's address, format and raw value. Without them there is no Put back.
+	ref: ref.nullable().default(null),
+	format: z.enum(VALUE_FORMATS).nullable().default(null),
+	written: rawValue,
 });
 
 export type HistoryEntry = z.output<typeof historyEntrySchema>;
 
-type ChangeField = 'outcome' | 'before' | 'after';
-export type LogEntry = Omit<HistoryEntry, ChangeField> &
-	Partial<Pick<HistoryEntry, ChangeField>>;
+type OptionalField =
+	| 'outcome'
+	| 'before'
+	| 'after'
+	| 'profileId'
+	| 'label'
+	| 'ref'
+	| 'format'
+	| 'written';
+export type LogEntry = Omit<HistoryEntry, OptionalField> &
+	Partial<Pick<HistoryEntry, OptionalField>>;
+
+/** Holds across a rename. An entry without a `profileId` goes by its address or name. */
+export const isEntryOf = (entry: HistoryEntry, profile: Profile) =>
+	entry.profileId === null
+		? entry.profileName === profile.name || isSameAddress(entry, profile)
+		: entry.profileId === profile.id;
 
 /** A command must not go unrecorded because its words are long. */
 export const fitToLimits = (entry: LogEntry): LogEntry => ({
 	...entry,
 	profileName: shorten(entry.profileName, LIMITS.nameLength),
 	summary: shorten(entry.summary, LIMITS.summaryLength),
+	label: entry.label && shorten(entry.label, LIMITS.nameLength),
 	error: entry.error && shorten(entry.error, LIMITS.errorLength),
 	durationMs: Math.max(0, Math.round(entry.durationMs)),
 });

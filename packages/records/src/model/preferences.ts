@@ -15,3 +15,12 @@ export const preferencesSchema = z.object({
 });
 
 export type Preferences = z.output<typeof preferencesSchema>;
+
+export const DEFAULT_PREFERENCES: Preferences = {
+	defaultFormat: 'DEC',
+	confirmWrites: true,
+	historyMax: 2000,
+	zoneView: 'list',
+	zoneRefreshSec: 0,
+	safetyAck: false,
+};

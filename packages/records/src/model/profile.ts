@@ -9,6 +9,13 @@ export const addressFields = {
 	station: wholeNumber(LIMITS.station),
 };
 
+const statusSchema = z.object({
+	running: z.boolean(),
+	ladderChecksumError: z.boolean(),
+	watchdogError: z.boolean(),
+	emergencyStop: z.boolean(),
+});
+
 export const profileSchema = z.object({
 	id,
 	name,
@@ -19,6 +26,8 @@ export const profileSchema = z.object({
 	isActive: z.boolean().default(false),
 	lastTestOk: z.boolean().nullable().default(null),
 	lastTestMs: count.nullable().default(null),
+	/** RUN or STOP and the faults, as the last test that passed found them. */
+	lastTestStatus: statusSchema.nullable().default(null),
 	createdAt: timestamp,
 	updatedAt: timestamp,
 });
@@ -39,3 +48,10 @@ export const addressKey = ({ host, port, station }: PlcAddress) =>
 
 export const isSameAddress = (one: PlcAddress, other: PlcAddress) =>
 	addressKey(one) === addressKey(other);
+
+/** "Not tested", if there is no profile. */
+export const testResultOf = (profile?: Profile) => ({
+	lastTestOk: profile?.lastTestOk ?? null,
+	lastTestMs: profile?.lastTestMs ?? null,
+	lastTestStatus: profile?.lastTestStatus ?? null,
+});

@@ -1,16 +1,14 @@
 import { LIMITS } from '../limits';
 import type { FieldProblem } from '../problem';
-import { byId, idsOf, type Collection, type Records } from './records';
+import { byId, idsOf, type Records, type Section } from './records';
 
 /** A broken rule between records, and the record that it is blamed on. */
 export type BrokenReference = {
-	section: Collection | 'history';
+	section: Section;
 	record: { id: string };
 	field: string;
 	problem: FieldProblem;
 };
-
-type Section = BrokenReference['section'];
 
 /** Finds the first record that makes more than `max` with the same key. */
 function findExcess<T>(list: T[], keyOf: (record: T) => string, max = 1) {

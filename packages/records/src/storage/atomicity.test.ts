@@ -108,7 +108,8 @@ describe.each(['android', 'ios'] as const)('on %s', (platform) => {
 					const recordStore = unwrap(await openRecordStore(restarted));
 					const blank = { records: EMPTY_RECORDS, history: [] };
 					unwrap(await recordStore.importBackup(blank, 'replace'));
-					expect(restarted.disk.size).toBe(1);
+					// The manifest and the preferences.
+					expect(restarted.disk.size).toBe(2);
 				}
 			},
 		);

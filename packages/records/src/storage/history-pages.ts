@@ -1,5 +1,6 @@
 import type { HistoryEntry } from '../model/history-entry';
-import { splitIntoPages, type Page } from './page';
+import { findById } from '../model/records';
+import { countRecords, splitIntoPages, type Page } from './page';
 import type { PageStore } from './page-store';
 
 // Logging rewrites one page and the manifest. At this size the two stay under
@@ -15,11 +16,11 @@ export type History = {
 
 /** Drops the oldest entries beyond `max`, without reading a page. */
 export function prunePages(pages: readonly Page[], max: number) {
-	let excess = pages.reduce((sum, page) => sum + page[1], 0) - max;
-	for (const [index, [id, count, checksum]] of pages.entries()) {
+	let excess = countRecords(pages) - max;
+	for (const [index, [id, count, ...rest]] of pages.entries()) {
 		if (excess <= 0) return index === 0 ? pages : pages.slice(index);
 		if (count > excess) {
-			const shortened: Page = [id, count - excess, checksum];
+			const shortened: Page = [id, count - excess, ...rest];
 			return [shortened, ...pages.slice(index + 1)];
 		}
 		excess -= count;
@@ -43,8 +44,17 @@ export class HistoryPages {
 		const pages = await Promise.all(this.pages.map((page) => this.read(page)));
 		return {
 			entries: pages.flatMap((entries) => entries ?? []).reverse(),
-			unreadable: this.unreadPages().reduce((sum, page) => sum + page[1], 0),
+			unreadable: countRecords(this.unreadPages()),
 		};
+	}
+
+	/** Reads from the newest page, and no further than it must. */
+	async find(id: string): Promise<HistoryEntry | null> {
+		for (const page of [...this.pages].reverse()) {
+			const found = findById((await this.read(page)) ?? [], id);
+			if (found) return found;
+		}
+		return null;
 	}
 
 	/** After `load`, these are the pages that cannot be read. */
@@ -103,7 +113,7 @@ export class HistoryPages {
 
 	private async read(page: Page) {
 		if (!this.entriesByPage.has(page[0])) {
-			const records = await this.store.read(page).catch(() => null);
+			const records = await this.store.read('history', page);
 			// The checksum proves that these are the checked entries that were staged.
 			if (records) this.remember(page, records as HistoryEntry[]);
 		}

@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { openRecordStore, setPreferences, type HistoryEntry } from '..';
+import {
+	isEntryOf,
+	openRecordStore,
+	setPreferences,
+	type HistoryEntry,
+} from '..';
 import {
 	contentsOf,
 	first,
@@ -8,6 +13,7 @@ import {
 	makeEntry,
 	makeHistory,
 	MemoryStore,
+	SAMPLE,
 	sampleWithHistory,
 	storeHolding,
 	unwrap,
@@ -130,4 +136,41 @@ it('behaves as a plain list under any mix of commands', async () => {
 		),
 		{ numRuns: 25 },
 	);
+});
+
+it('finds a batch that was killed, from the newest pages alone, until it is logged again', async () => {
+	const store = await storeHolding(sampleWithHistory(makeHistory(3000)));
+	const running = unwrap(await openRecordStore(store));
+	const run = makeEntry(3000, { kind: 'batch', summary: 'Step 1 done' });
+	await running.log({ ...run, summary: 'Started' }, { isRunning: true });
+	await running.log(run, { isRunning: true });
+	await running.log(makeEntry(3001));
+	expect(await running.findInterruptedRun()).toBeNull();
+
+	const restarted = store.restart();
+	const next = unwrap(await openRecordStore(restarted));
+	const reads = restarted.keysRead.length;
+	expect(await next.findInterruptedRun()).toEqual(run);
+	expect(restarted.keysRead.length - reads).toBeLessThanOrEqual(2);
+
+	const ended = { ...run, summary: 'Interrupted' };
+	unwrap(await next.log(ended));
+	expect(await next.findInterruptedRun()).toBeNull();
+	const last = unwrap(await openRecordStore(restarted.restart()));
+	expect(await last.findInterruptedRun()).toBeNull();
+	expect((await last.loadHistory()).entries.slice(0, 3)).toEqual([
+		makeEntry(3001),
+		ended,
+		makeEntry(2999),
+	]);
+});
+
+it("finds a profile's entries from before a rename, and no namesake's", () => {
+	const profile = { ...first(SAMPLE.records.profiles), name: 'Renamed' };
+	const isOwn = (fields: Partial<HistoryEntry>) =>
+		isEntryOf(makeEntry(0, fields), profile);
+	expect(isOwn({ profileId: profile.id, port: 9 })).toBe(true);
+	expect(isOwn({ profileId: null })).toBe(true);
+	expect(isOwn({ profileId: null, port: 9 })).toBe(false);
+	expect(isOwn({ profileId: 'other', profileName: 'Renamed' })).toBe(false);
 });

@@ -1,10 +1,18 @@
-import { byteSize, parseJson } from '../text';
+import { byteSize } from '../text';
 
 /**
  * Names a stored JSON array, which is never changed once written. Only its last
  * `count` records are live, so dropping old ones needs no rewrite.
  */
-export type Page = readonly [id: number, count: number, checksum: number];
+export type Page = readonly [
+	id: number,
+	count: number,
+	checksum: number,
+	format: number,
+];
+
+export const countRecords = (pages: readonly Page[]) =>
+	pages.reduce((sum, page) => sum + page[1], 0);
 
 /** FNV-1a. Far cheaper than validating every record again at each start. */
 export function checksumOf(text: string): number {
@@ -15,13 +23,22 @@ export function checksumOf(text: string): number {
 	return (hash ^ (hash >>> 30)) & 0x3fffffff;
 }
 
-export function splitIntoPages<T>(records: readonly T[], maxBytes: number) {
+/** A page goes over `maxBytes` rather than end between two records that `belongTogether`. */
+export function splitIntoPages<T>(
+	records: readonly T[],
+	maxBytes: number,
+	belongTogether?: (one: T | undefined, other: T) => boolean,
+) {
 	const pages: { records: T[]; texts: string[]; bytes: number }[] = [];
 	for (const record of records) {
 		const text = JSON.stringify(record);
 		const bytes = byteSize(text) + 1;
 		let page = pages.at(-1);
-		if (!page || page.bytes + bytes > maxBytes) {
+		if (
+			!page ||
+			(page.bytes + bytes > maxBytes &&
+				!belongTogether?.(page.records.at(-1), record))
+		) {
 			page = { records: [], texts: [], bytes: 1 };
 			pages.push(page);
 		}
@@ -33,14 +50,4 @@ export function splitIntoPages<T>(records: readonly T[], maxBytes: number) {
 		records: page.records,
 		text: `[${page.texts.join(',')}]`,
 	}));
-}
-
-/** All the page's records, pruned ones too; null unless it is as it was written. */
-export function decodePage(
-	[, , checksum]: Page,
-	text: string | null,
-): unknown[] | null {
-	if (text === null || checksumOf(text) !== checksum) return null;
-	const records = parseJson(text);
-	return Array.isArray(records) ? records : null;
 }
