@@ -43,14 +43,26 @@ declare module 'i18next' {
 	}
 }
 
-const translator = createInstance();
+type Values = Record<string, unknown>;
+
+/**
+ * Fills every `{{name}}` in one pass. i18next's own interpolation searches the
+ * text again after each value, and so reads a user's braces as placeholders.
+ */
+const plainPlaceholders = {
+	type: 'i18nFormat' as const,
+	parse: (text: string, options: Values & { replace?: Values }) =>
+		text.replace(/\{\{(\w+)\}\}/g, (_, name: string) =>
+			String((options.replace ?? options)[name] ?? ''),
+		),
+};
+
+const translator = createInstance().use(plainPlaceholders);
 void translator.init({
 	lng: 'en',
 	resources: { en: { translation: english } },
 	initAsync: false,
 	showSupportNotice: false,
-	// React draws text as text, so escaping would only garble users' names.
-	interpolation: { escapeValue: false },
 });
 
 export const t = translator.t;
