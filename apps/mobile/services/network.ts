@@ -1,10 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
 import { Platform } from 'react-native';
+import { noteInterfaceChange } from './own-address';
 import { isInSubnet } from './subnet';
 
 export type LocalNetwork = {
 	wifiAddress: string | null;
-	/** The phone's address on the network that PLC traffic uses: Wi-Fi, else Ethernet. */
+	/** The phone's address on Wi-Fi, else on Ethernet if that is its default network. */
 	ownAddress: string | null;
 };
 
@@ -52,6 +53,8 @@ export function watchNetwork(
 			network.wifiAddress === known?.wifiAddress &&
 			network.ownAddress === known.ownAddress;
 		if (thisRead !== latestRead || isSame) return;
+		if (known && known.ownAddress !== network.ownAddress)
+			noteInterfaceChange(known.ownAddress);
 		known = network;
 		listener(network);
 	}
@@ -69,7 +72,8 @@ export const discoveryPort = async (): Promise<number> => FATEK_PORT;
 
 /**
  * Android sends over mobile data when Wi-Fi has no internet, unless a socket
- * asks for Wi-Fi. Asking every time would cut off Ethernet and VPN users.
+ * asks for Wi-Fi. Asking every time would cut off a PLC behind a VPN.
+ * The patched library overrides the answer if some network's prefix holds the host.
  */
 export async function mustAskForWifi(host: string): Promise<boolean> {
 	const isLoopback =

@@ -1,11 +1,11 @@
 import type { SocketFailure } from '@plc/link';
 
-// Android's wording, then iOS's. Names go first: their message quotes the host.
+// Android's text, then iOS's. Name errors go first, because they quote the host.
 const KNOWN_MESSAGES: readonly [RegExp, SocketFailure['code']][] = [
 	[/Unable to resolve host|nodename nor servname/, 'nameNotFound'],
 	[/ECONNREFUSED|Connection refused/, 'connectionRefused'],
 	[
-		/Interface wifi unreachable|ENETUNREACH|ENETDOWN|ENONET|Network is (unreachable|down)/,
+		/Interface wifi unreachable|ENETUNREACH|ENETDOWN|ENONET|EPERM|Network is (unreachable|down)/,
 		'noNetwork',
 	],
 	[/ECONNRESET|Connection reset|Socket disconnected/, 'connectionClosed'],

@@ -7,6 +7,8 @@ import { DeviceEventEmitter, Platform } from 'react-native';
 import { setPhoneNetwork, type PhoneNetwork } from '#/testing/fake-netinfo';
 import { nativeSockets } from '#/testing/fake-tcp-sockets';
 import { startStandIn } from '#/testing/stand-in';
+import { watchNetwork } from './network';
+import { watchOwnAddress } from './own-address';
 import { dial } from './socket';
 
 const isAndroid = Platform.OS === 'android';
@@ -38,7 +40,8 @@ async function listen() {
 	const accepted = new Promise<Socket>((resolve) =>
 		server.once('connection', (peer) => {
 			server.close();
-			resolve(peer);
+			// The phone closes with a reset.
+			resolve(peer.on('error', () => undefined));
 		}),
 	);
 	return { endpoint: { host: '127.0.0.1', port }, accepted };
@@ -87,11 +90,9 @@ describe('an open socket', () => {
 		await expectNothingLeft();
 	});
 
-	it('ends after a reset, which Android notices only on a write', async () => {
-		const { socket, sees, peer } = await openCall();
+	it('ends at once when the peer resets', async () => {
+		const { sees, peer } = await openCall();
 		peer.resetAndDestroy();
-		await once(peer, 'close');
-		if (isAndroid) socket.write('anyone there?');
 		await sees('open', 'connectionClosed');
 		await expectNothingLeft();
 	});
@@ -99,7 +100,7 @@ describe('an open socket', () => {
 	it('says nothing after close, which may be repeated', async () => {
 		const { socket, seen, peer } = await openCall();
 		const peerGone = new Promise((resolve) => peer.on('close', resolve));
-		peer.on('error', () => peer.destroy()).resume();
+		peer.resume();
 		peer.write('late');
 		socket.close();
 		socket.close();
@@ -124,7 +125,8 @@ describe('a connect', () => {
 		const { socket, seen } = call(endpoint);
 		while (nativeSockets.connects.length === 0) await Promise.resolve();
 		socket.close();
-		await once((await accepted).resume(), 'close');
+		const peer = (await accepted).resume();
+		await waitFor(() => expect(peer.destroyed).toBe(true));
 		await expectNothingLeft();
 		expect(seen.events).toEqual([]);
 	});
@@ -148,6 +150,7 @@ describe('a connect', () => {
 		['Interface wifi unreachable', 'noNetwork'],
 		['connect failed: ENETUNREACH (Network is unreachable)', 'noNetwork'],
 		['Binding socket to network 101 failed: ENONET', 'noNetwork'],
+		['Binding socket to network 101 failed: EPERM', 'noNetwork'],
 		['Network is down', 'noNetwork'],
 		['isConnected failed: EHOSTUNREACH (No route to host)', 'noAnswer'],
 		['No route to host', 'noAnswer'],
@@ -193,4 +196,58 @@ describe('asking for Wi-Fi, on Android only', () => {
 			asks && isAndroid ? 'wifi' : undefined,
 		);
 	});
+});
+
+describe('on a USB Ethernet adapter, with mobile data as the default', () => {
+	const cable = (ethernetAddress: string, wifiAddress?: string) =>
+		setPhoneNetwork({ defaultType: 'cellular', ethernetAddress, wifiAddress });
+
+	it('dials with no Wi-Fi', async () => {
+		cable('127.0.0.30');
+		(await openCall()).socket.close();
+		expect(nativeSockets.connects[0]?.interface).toBeUndefined();
+	});
+
+	it('reports a new own address before the socket opens', async () => {
+		cable('127.0.0.30');
+		(await openCall()).socket.close();
+		const onChange = jest.fn();
+		const stop = watchOwnAddress(onChange);
+		(await openCall()).socket.close();
+		expect(onChange).not.toHaveBeenCalled();
+
+		cable('127.0.0.31');
+		const { socket, seen } = call((await listen()).endpoint);
+		onChange.mockImplementation(socket.close);
+		await waitFor(() => expect(onChange).toHaveBeenCalled());
+		await expectNothingLeft();
+		expect(seen.events).toEqual([]);
+
+		(await openCall()).socket.close();
+		stop();
+		expect(onChange).toHaveBeenCalledTimes(1);
+	});
+
+	it.each([
+		['ignores', '127.0.0.30', '192.0.2.20', 0],
+		['reports, once,', '192.0.2.30', '127.0.0.20', 1],
+	])(
+		'%s the loss of Wi-Fi, with the cable at %s and Wi-Fi at %s',
+		async (_verb, ethernetAddress, wifiAddress, changes) => {
+			cable(ethernetAddress, wifiAddress);
+			const onNetwork = jest.fn();
+			const stopNetwork = watchNetwork(onNetwork);
+			await waitFor(() => expect(onNetwork).toHaveBeenCalledTimes(1));
+			(await openCall()).socket.close();
+
+			const onChange = jest.fn();
+			const stop = watchOwnAddress(onChange);
+			setPhoneNetwork({ defaultType: 'none', ethernetAddress });
+			await waitFor(() => expect(onNetwork).toHaveBeenCalledTimes(2));
+			(await openCall()).socket.close();
+			stop();
+			stopNetwork();
+			expect(onChange).toHaveBeenCalledTimes(changes);
+		},
+	);
 });

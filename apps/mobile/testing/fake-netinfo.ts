@@ -1,4 +1,5 @@
 import { DeviceEventEmitter, Platform } from 'react-native';
+import { isInSubnet } from '#/services/subnet';
 
 export type PhoneNetwork = {
 	/** Where traffic goes unless it asks otherwise. Wi-Fi without internet loses to `cellular`. */
@@ -65,7 +66,16 @@ export const nativeNetInfo = {
 	removeListeners: jest.fn(),
 };
 
-export const hasWifi = () => network.wifiAddress !== undefined;
+/** The address that the phone has on the network whose prefix holds `host`. A cable comes first. */
+export function ownAddressNear(host: string): string | undefined {
+	const { ethernetAddress, wifiAddress, wifiMask = MASK } = network;
+	if (ethernetAddress && isInSubnet(host, ethernetAddress, MASK))
+		return ethernetAddress;
+	if (wifiAddress && isInSubnet(host, wifiAddress, wifiMask))
+		return wifiAddress;
+}
+
+export const currentWifiAddress = () => network.wifiAddress;
 
 /** Like the platforms, it announces only a change of the default network. */
 export function setPhoneNetwork(next: PhoneNetwork): void {

@@ -1,6 +1,6 @@
 import { connect, isIPv4, type Socket } from 'node:net';
 import { DeviceEventEmitter, Platform } from 'react-native';
-import { hasWifi } from './fake-netinfo';
+import { currentWifiAddress, ownAddressNear } from './fake-netinfo';
 
 type ConnectOptions = {
 	host: string;
@@ -14,6 +14,7 @@ type Client = {
 	/** Absent for a host beyond loopback, which is never dialled. */
 	socket?: Socket;
 	timer?: ReturnType<typeof setTimeout>;
+	isOpen?: boolean;
 };
 
 const isAndroid = Platform.OS === 'android';
@@ -49,7 +50,7 @@ function timeLimitMs({ connectTimeout }: ConnectOptions): number | undefined {
 
 /**
  * `NativeModules.TcpSockets` over Node's sockets, written from the library's
- * Objective-C and its patched Java. An address beyond loopback never answers,
+ * patched Objective-C and Java. An address beyond loopback never answers,
  * and no name but localhost resolves.
  */
 class FakeTcpSockets {
@@ -115,16 +116,23 @@ class FakeTcpSockets {
 	private errorBeforeDialling(options: ConnectOptions) {
 		const scripted = this.nextConnectError;
 		this.nextConnectError = undefined;
-		const lacksWifi = isAndroid && options.interface === 'wifi' && !hasWifi();
+		const lacksWifi =
+			isAndroid &&
+			options.interface === 'wifi' &&
+			!currentWifiAddress() &&
+			!ownAddressNear(options.host);
 		return lacksWifi ? 'Interface wifi unreachable' : scripted;
 	}
 
 	private onConnect(id: number, client: Client) {
 		clearTimeout(client.timer);
 		client.timer = undefined;
+		client.isOpen = true;
 		const { host, port } = client.options;
+		const localAddress =
+			ownAddressNear(host) ?? currentWifiAddress() ?? '127.0.0.1';
 		emit('connect', id, {
-			connection: { remoteAddress: host, remotePort: port },
+			connection: { localAddress, remoteAddress: host, remotePort: port },
 		});
 		client.socket
 			?.removeAllListeners('error')
@@ -132,10 +140,11 @@ class FakeTcpSockets {
 				emit('data', id, { data: bytes.toString('base64') }),
 			)
 			.on('end', () => (isAndroid ? emit('end', id) : this.close(id)))
-			.on('error', () => {
-				// Android's reader swallows a reset.
-				if (!isAndroid) this.close(id, 'Connection reset by peer');
-			});
+			.on('error', () =>
+				isAndroid
+					? emit('error', id, { error: 'Connection reset' })
+					: this.close(id, 'Connection reset by peer'),
+			);
 	}
 
 	private failConnect(id: number, reason: keyof typeof CONNECT_ERRORS) {
@@ -157,7 +166,9 @@ class FakeTcpSockets {
 	private forget(id: number) {
 		const client = this.clients.get(id);
 		clearTimeout(client?.timer);
-		client?.socket?.destroy();
+		if (client?.isOpen && !client.socket?.destroyed)
+			client.socket?.resetAndDestroy();
+		else client?.socket?.destroy();
 		this.clients.delete(id);
 	}
 
