@@ -1,6 +1,6 @@
 import { fail, succeed, type Result } from './result';
 
-export const REGISTER_TYPES = ['R', 'D', 'X', 'Y', 'M', 'T', 'C'] as const;
+export const REGISTER_TYPES = ['R', 'D', 'X', 'Y', 'M', 'S', 'T', 'C'] as const;
 export type RegisterType = (typeof REGISTER_TYPES)[number];
 
 export type RegisterRef = {
@@ -22,18 +22,21 @@ export const ADDRESS_MAP: Record<RegisterType, readonly Span[]> = {
 	X: [[0, 255]],
 	Y: [[0, 255]],
 	M: [[0, 2001]],
+	S: [[0, 999]],
 	T: [[0, 255]],
 	C: [[0, 255]],
 };
 
 export const FIRST_32_BIT_COUNTER = 200;
+/** Starts a new bank, and the manual does not say how a read steps into it. */
+export const FIRST_INPUT_REGISTER = 3840;
 
 export type AddressProblem =
 	| { code: 'addressOutsideMap'; address: string; ranges: string }
 	| { code: 'addressWidth'; address: string; width: Width };
 
 export const isBitType = (type: RegisterType) =>
-	type === 'X' || type === 'Y' || type === 'M';
+	type === 'X' || type === 'Y' || type === 'M' || type === 'S';
 
 export const hasWidthChoice = (type: RegisterType) =>
 	type === 'R' || type === 'D';
@@ -79,6 +82,12 @@ export const refLabel = (ref: RegisterRef) => `${ref.type}${ref.address}`;
 /** Unlike the label, tells D5 from the 32-bit value that starts at D5. */
 export const refKey = (ref: RegisterRef) =>
 	ref.is32 ? `${refLabel(ref)}:32` : refLabel(ref);
+
+/** What is read about an address: its value, its disabled flag, or a timer's or counter's contact. */
+export type Aspect = 'value' | 'forced' | 'done';
+
+export const readingKey = (ref: RegisterRef, aspect: Aspect = 'value') =>
+	aspect === 'value' ? refKey(ref) : `${refLabel(ref)}:${aspect}`;
 
 function isInMap(type: RegisterType, address: number): boolean {
 	return (

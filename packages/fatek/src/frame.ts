@@ -46,8 +46,9 @@ export function decodeFrame(text: string): Result<Frame, FrameDamage> {
 export class FrameSplitter {
 	private partial = '';
 
-	get isEmpty(): boolean {
-		return this.partial === '';
+	/** The bytes since the last ETX. */
+	get unfinished(): string {
+		return this.partial;
 	}
 
 	/** A run too long to be a frame comes out as a piece without an ETX. */

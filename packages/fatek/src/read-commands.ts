@@ -1,7 +1,37 @@
-import type { Width } from './address';
+import type { RegisterRef, Width } from './address';
 import type { Command } from './command';
 import { toHex } from './value';
 import { wireName, type WireItem } from './wire-name';
+
+/** The command's values are raw, and in the order of `refs`. */
+export type ReadExchange = { refs: RegisterRef[]; command: Command<number[]> };
+
+export type Avoid = (command: Command<unknown>) => boolean;
+
+/** A plan can avoid this many reply lengths, by reading as many extra points. */
+export const MOST_AVOIDED = 32;
+
+/** The command with the fewest extra points that need not be avoided. */
+export function withLeastPadding<T>(
+	padded: (extraPoints: number) => Command<T>,
+	avoid: Avoid,
+): Command<T> {
+	let extra = 0;
+	while (extra < MOST_AVOIDED && avoid(padded(extra))) extra++;
+	return padded(extra);
+}
+
+/** The same read, with its values rearranged. */
+export const mapValues = (
+	read: Command<number[]>,
+	map: (items: number[]) => number[],
+): Command<number[]> => ({
+	...read,
+	decode(data) {
+		const items = read.decode(data);
+		return items && map(items);
+	},
+});
 
 /** A mixed read's limit. Its 64 names take at most 386 of the 500 characters. */
 export const MIXED_UNITS = 64;

@@ -2,6 +2,7 @@ import {
 	ADDRESS_MAP,
 	checkRef,
 	FIRST_32_BIT_COUNTER,
+	FIRST_INPUT_REGISTER,
 	hasWidthChoice,
 	REGISTER_TYPES,
 	spanOf,
@@ -29,10 +30,16 @@ const SHORT_COUNTERS: Span = [0, FIRST_32_BIT_COUNTER - 1];
 function roomAround(ref: RegisterRef): Span | null {
 	if (checkRef(ref) || (ref.is32 && !hasWidthChoice(ref.type))) return null;
 	if (ref.type === 'C') return SHORT_COUNTERS;
-	return ADDRESS_MAP[ref.type].find(([, last]) => ref.address <= last) as Span;
+	const [first, last] = ADDRESS_MAP[ref.type].find(
+		([, end]) => ref.address <= end,
+	) as Span;
+	if (ref.type !== 'R' || first > FIRST_INPUT_REGISTER) return [first, last];
+	return ref.address < FIRST_INPUT_REGISTER
+		? [first, FIRST_INPUT_REGISTER - 1]
+		: [FIRST_INPUT_REGISTER, last];
 }
 
-/** With `exact`, a stretch ends at every address that was not asked for. */
+/** With `exact`, a range ends at every address that was not asked for. */
 export function rangesOf(
 	refs: readonly RegisterRef[],
 	exact: boolean,
@@ -46,6 +53,7 @@ export function rangesOf(
 			bounds &&
 			open?.bounds &&
 			open.type === ref.type &&
+			roomAround(open.refs[0] as RegisterRef)?.[0] === room?.[0] &&
 			bounds[0] <= open.bounds[1] + 1
 		) {
 			open.refs.push(ref);

@@ -16,8 +16,12 @@ export type PlcDetail = {
 	points: number | null;
 	pointsCode: string;
 	osVersion: string;
+	/** Model, OS and memory sizes. Two PLCs of one model give the same. */
+	description: string;
 };
 
+/** The 28 bytes of command 53 that the manual explains. */
+const DETAIL_DIGITS = 56;
 const UNIT_TYPES = ['MA', 'MC'];
 const MAIN_UNIT_POINTS = [10, 14, 20, 24, 32, 40, 60];
 
@@ -43,7 +47,7 @@ export const readDetail: Command<PlcDetail> = {
 	code: '53',
 	data: '',
 	replyLength: 128,
-	shortestReply: 56,
+	shortestReply: DETAIL_DIGITS,
 	decode: (data) =>
 		data.length % 2 === 0
 			? {
@@ -52,9 +56,19 @@ export const readDetail: Command<PlcDetail> = {
 					points: MAIN_UNIT_POINTS[byteAt(data, 2)] ?? null,
 					pointsCode: digitsAt(data, 2),
 					osVersion: [...digitsAt(data, 3)].join('.'),
+					description: data.slice(2, DETAIL_DIGITS),
 				}
 			: null,
 };
 
-export const hasFault = (status: PlcStatus) =>
-	status.ladderChecksumError || status.watchdogError || status.emergencyStop;
+export const PLC_FAULTS = [
+	'ladderChecksumError',
+	'watchdogError',
+	'emergencyStop',
+] as const;
+export type PlcFault = (typeof PLC_FAULTS)[number];
+
+export const faultsOf = (status: PlcStatus) =>
+	PLC_FAULTS.filter((fault) => status[fault]);
+
+export const hasFault = (status: PlcStatus) => faultsOf(status).length > 0;

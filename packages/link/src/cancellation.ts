@@ -26,12 +26,9 @@ export class Cancellation {
 
 	/** Null if cancelled before `work` ends. The work itself carries on. */
 	race<T>(work: Promise<T>): Promise<T | null> {
-		return new Promise((resolve) => {
+		return new Promise((resolve, reject) => {
 			const forget = this.onCancel(() => resolve(null));
-			void work.then((value) => {
-				forget();
-				resolve(value);
-			});
+			void work.then(resolve, reject).finally(forget);
 		});
 	}
 }

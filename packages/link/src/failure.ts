@@ -12,14 +12,14 @@ export type SocketFailure = {
 		| 'hostNotAllowed';
 };
 
-/** Why a fixed target no longer stands. */
+/** Why a pinned target may no longer be changed. */
 export type InvalidTarget = {
 	code:
 		'profileChanged' | 'profileDeleted' | 'noLongerActive' | 'networkChanged';
 };
 
-/** The app's own reasons for not going on. None says anything about the PLC. */
-type Withdrawal =
+/** The app's own reasons for not going on. */
+type AppFailure =
 	| InvalidTarget
 	| AddressProblem
 	| {
@@ -34,11 +34,26 @@ type Withdrawal =
 				| 'valueOutOfRange'
 				| 'alreadyPending'
 				| 'alreadyRunning'
-				| 'stoppedByUser';
+				| 'stoppedByUser'
+				| 'internalError';
 	  };
 
+/** The PLC is not as the user last saw it. */
+type PlcChanged = {
+	code: 'valueChanged' | 'plcStopped' | 'plcFault' | 'plcReplaced';
+};
+
+type NoUsableReply = {
+	code:
+		| 'silent'
+		/** Replies came, but could not be matched to their requests. */
+		| 'outOfStep'
+		/** The PLC ignores this command, which is not sent again. */
+		| 'unsupported';
+};
+
 export type Failure =
-	SocketFailure | ReplyFault | { code: 'silent' } | Withdrawal;
+	SocketFailure | ReplyFault | NoUsableReply | PlcChanged | AppFailure;
 
 const COMMS_FAILURES: ReadonlySet<Failure['code']> = new Set([
 	'noNetwork',
@@ -54,3 +69,8 @@ const COMMS_FAILURES: ReadonlySet<Failure['code']> = new Set([
 /** The PLC was tried, and gave no valid answer. */
 export const isCommsFailure = (failure: Failure) =>
 	COMMS_FAILURES.has(failure.code);
+
+/** The app's own reasons for giving up leave a reading as it was. */
+export const isAboutThePlc = (failure: Failure) =>
+	isCommsFailure(failure) ||
+	['plcError', 'outOfStep', 'unsupported'].includes(failure.code);

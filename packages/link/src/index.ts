@@ -8,28 +8,24 @@ export * from './discovery/scan';
 export * from './discovery/subnet';
 export * from './failure';
 export * from './link';
-export type { Poller } from './polling/poller';
-export type { PollSnapshot, Reading } from './polling/readings';
 export type { PollSource } from './polling/poll-source';
-export {
-	detailSource,
-	STATUS_KEY,
-	statusSource,
-} from './polling/status-source';
+export type { Poller } from './polling/poller';
+export { detailSource, statusSource } from './polling/status-source';
 export { ValueSource } from './polling/value-source';
 export * from './ports';
+export {
+	DETAIL_KEY,
+	STATUS_KEY,
+	type Reading,
+	type ReadingsView,
+	type TimedStatus,
+} from './reading/readings';
+export type { Sample } from './reading/samples';
 export {
 	IDLE_STATION,
 	type LinkState,
 	type StationStatus,
-	type TimedStatus,
-} from './station';
-export {
-	plcKey,
-	type PinnedTarget,
-	type PlcAddress,
-	type Target,
-	type TargetProfile,
-} from './targets';
+} from './station-state';
+export type { PinnedTarget, Target, TargetProfile } from './targets';
 export { exchange } from './wire/exchange';
 export type { TrafficFrame, TrafficReport } from './wire/traffic';

@@ -1,80 +1,89 @@
-import { readStatus, succeed, type Result } from '@plc/fatek';
-import type { Cancellation } from './cancellation';
-import type { Change, ChangeRecord, LogChange } from './changes/change';
-import { ChangeExecutor } from './changes/change-executor';
-import { openCancelScope, type CancelScope } from './changes/cancel-scope';
-import type { Failure, InvalidTarget } from './failure';
-import { Poller, type PollerOptions } from './polling/poller';
-import { withRoundTrip } from './polling/status-source';
-import type { Clock, Dial, Endpoint } from './ports';
 import {
-	Station,
-	type StationEvent,
-	type StationHost,
-	type StationStatus,
-	type TimedStatus,
-} from './station';
-import {
+	fail,
 	moduleKey,
 	plcKey,
+	readStatus,
+	succeed,
+	type Endpoint,
+	type RegisterRef,
+	type Result,
+	type StationAddress,
+} from '@plc/fatek';
+import { PlcMonitor } from './batch/plc-monitor';
+import { Cancellation } from './cancellation';
+import { openCancelScope, type CancelScope } from './changes/cancel-scope';
+import type { Change, ChangeOptions, ChangeRecord } from './changes/change';
+import { ChangeExecutor } from './changes/change-executor';
+import type { ChangeHost } from './changes/pending-change';
+import type { Failure, InvalidTarget } from './failure';
+import { Listeners } from './listeners';
+import type { PollSource } from './polling/poll-source';
+import { Poller } from './polling/poller';
+import { readValues } from './reading/read-values';
+import type { ReadingsView, TimedStatus } from './reading/readings';
+import { Station, withRoundTrip, type StationHost } from './station';
+import type { StationEvent, StationStatus } from './station-state';
+import {
 	Targets,
 	type PinnedTarget,
-	type PlcAddress,
 	type Target,
 	type TargetProfile,
 } from './targets';
-import { Channel } from './wire/channel';
+import { Channel, type ChannelHost } from './wire/channel';
 import { Priority } from './wire/queue';
-import type { TrafficReport } from './wire/traffic';
+import type { Traffic } from './wire/traffic';
 
 const TEST_MS = 3000;
 
-export type LinkOptions = {
-	dial: Dial;
-	clock: Clock;
-	/** From 0 up to 1, for loop-back nonces. */
-	random(): number;
-	newId(): string;
-	logChange: LogChange;
-	/** `key` is the PLC's `plcKey`. */
-	onStatus(key: string, status: StationStatus): void;
-	onReachability: StationHost['onReachability'];
-};
+export type LinkOptions = ChannelHost &
+	ChangeHost & {
+		/** `key` is the PLC's `plcKey`. */
+		onStatus(key: string, status: StationStatus): void;
+		onReachability: StationHost['onReachability'];
+	};
 
-/** Everything that the app says to PLCs goes through the one Link. */
+/** The client. Everything that the app says to PLCs goes through the one Link. */
 export class Link {
 	private readonly targets = new Targets();
 	private readonly channels = new Map<string, Channel>();
 	private readonly stations = new Map<string, Station>();
 	private readonly changeExecutor: ChangeExecutor;
+	private readonly targetListeners: Listeners;
 	private isForeground = true;
 	private hasRun = false;
 
 	constructor(readonly options: LinkOptions) {
 		this.changeExecutor = new ChangeExecutor(this.targets, options);
+		this.targetListeners = new Listeners(options.onError);
 	}
 
 	setProfiles(profiles: readonly TargetProfile[]): void {
 		this.targets.setProfiles(profiles);
-		this.notifyAll({ type: 'targetsChanged' });
+		this.emitToAll({ type: 'targetsChanged' });
+		// A socket to an address that no profile has any more would only take up a slot.
+		const inUse = new Set(profiles.map(moduleKey));
+		for (const [key, channel] of this.channels)
+			if (!inUse.has(key)) channel.closeWhenIdle();
+		this.targetListeners.emit();
 	}
 
 	/** The phone's own address changed: sockets are dead, and addresses may mean other PLCs. */
 	noteNetworkChange(): void {
 		this.targets.noteNetworkChange();
-		this.notifyAll({ type: 'halt', reason: { code: 'networkChanged' } });
+		this.emitToAll({ type: 'halt', reason: { code: 'networkChanged' } });
 		for (const channel of this.channels.values())
 			channel.closeSocket({ code: 'networkChanged' });
-		this.startAfresh();
+		this.readAfresh();
+		this.targetListeners.emit();
 	}
 
 	setForeground(isForeground: boolean): void {
 		if (isForeground === this.isForeground) return;
 		this.isForeground = isForeground;
-		if (isForeground) return this.startAfresh();
+		if (isForeground) return this.readAfresh();
 
 		const reason: Failure = { code: 'background' };
-		this.notifyAll({ type: 'halt', reason });
+		this.emitToAll({ type: 'halt', reason });
 		for (const channel of this.channels.values()) {
 			if (!this.changeExecutor.isInFlight(channel)) channel.closeSocket(reason);
 			channel.closeWhenIdle();
@@ -92,72 +101,118 @@ export class Link {
 		return this.targets.invalidReason(target);
 	}
 
-	/** The one way to change a PLC. `run` is set when a batch run asks. */
+	/** Calls back whenever an `invalidReason` may have changed. */
+	readonly subscribeToTargets = (listener: () => void) =>
+		this.targetListeners.add(listener);
+
+	/** The one way to change a PLC. Never rejects. */
 	change(
 		target: PinnedTarget,
 		change: Change,
-		run?: Cancellation,
+		options: ChangeOptions = {},
 	): Promise<ChangeRecord> {
-		return this.changeExecutor.make(this.station(target), target, change, run);
+		return this.changeExecutor.execute(
+			this.station(target),
+			target,
+			change,
+			options,
+		);
 	}
 
 	/** Cancelled by whatever must abort a batch run on this target. One run at a time. */
-	openRunScope(target: PinnedTarget): CancelScope {
-		const scope = openCancelScope(
-			this.station(target),
+	openRunScope(target: PinnedTarget): CancelScope & { monitor: PlcMonitor } {
+		const station = this.station(target);
+		const { cancellation, close } = openCancelScope(
+			station,
 			this.targets,
 			target,
 			true,
 		);
-		if (this.hasRun) {
-			scope.cancellation.cancel({ code: 'alreadyPending' });
-			return scope;
-		}
+		const monitor = new PlcMonitor(station, target, cancellation);
+		const isOnlyRun = !this.hasRun;
+		if (!isOnlyRun) cancellation.cancel({ code: 'alreadyPending' });
 		this.hasRun = true;
 		return {
-			...scope,
+			cancellation,
+			monitor,
 			close: () => {
-				this.hasRun = false;
-				scope.close();
+				if (isOnlyRun) this.hasRun = false;
+				monitor.close();
+				close();
 			},
 		};
 	}
 
-	poller<T>(target: Target, options: PollerOptions<T>): Poller<T> {
-		return new Poller(
-			this.station(target),
-			target,
-			this.options.clock,
-			options,
-		);
+	/**
+	 * A user's read: ahead of polls, and the end of a Disconnect. Gives the values in
+	 * the order of `refs`, or the first failure. Each result also reaches the readings.
+	 */
+	async read(
+		target: Target,
+		refs: readonly RegisterRef[],
+		caller?: Cancellation,
+	): Promise<Result<number[], Failure>> {
+		const refusal = caller?.reason ?? this.backgroundReason();
+		if (refusal) return fail(refusal);
+		const station = this.station(target);
+		const cancellation = new Cancellation();
+		const cleanUps = [
+			station.events.add(
+				(event) => event.type === 'halt' && cancellation.cancel(event.reason),
+			),
+			caller?.onCancel((reason) => cancellation.cancel(reason)),
+		];
+		try {
+			const values = await station.runUserCommand(() => {
+				if (station.status.disconnected) station.connect();
+				return readValues(station, target, refs, {
+					priority: Priority.user,
+					cancellation,
+				});
+			});
+			return cancellation.reason ? fail(cancellation.reason) : values;
+		} finally {
+			for (const cleanUp of cleanUps) cleanUp?.();
+		}
+	}
+
+	poll(target: Target, source: PollSource, periodMs: number | null): Poller {
+		return new Poller(this.station(target), target, source, periodMs);
+	}
+
+	readings(address: StationAddress): ReadingsView {
+		return this.station(address).readings;
+	}
+
+	/** Wall time. */
+	lastReplyAt(address: StationAddress): number | null {
+		return this.station(address).lastReplyAt;
 	}
 
 	/** One status request, three seconds in all. It leaves a Disconnect in place. */
 	async test(target: Target): Promise<Result<TimedStatus, Failure>> {
 		const station = this.station(target);
-		const reply = await station.readOnce(
-			{ ...target, timeoutMs: TEST_MS },
-			readStatus,
-			{
+		const reply = withRoundTrip(
+			await station.readOnce({ ...target, timeoutMs: TEST_MS }, readStatus, {
 				priority: Priority.user,
 				withinMs: TEST_MS,
-				beforeSend: () => (this.isForeground ? null : { code: 'background' }),
-			},
+				beforeSend: () => this.backgroundReason(),
+			}),
 		);
 		if (station.halted) station.channel.closeWhenIdle();
-		return reply.ok ? succeed(withRoundTrip(reply)) : reply;
+		return reply.ok ? succeed(reply.value) : reply;
 	}
 
-	connect(address: PlcAddress): void {
+	connect(address: StationAddress): void {
 		this.station(address).connect();
 	}
 
-	disconnect(address: PlcAddress): void {
+	disconnect(address: StationAddress): void {
 		this.station(address).disconnect();
 	}
 
-	traffic(endpoint: Endpoint): TrafficReport {
-		return this.channel(endpoint).traffic.report();
+	traffic(endpoint: Endpoint): Pick<Traffic, 'report' | 'subscribe'> {
+		return this.channel(endpoint).traffic;
 	}
 
 	/** For discovery, which must share a module's one socket. */
@@ -169,14 +224,15 @@ export class Link {
 		return channel;
 	}
 
-	private station(address: PlcAddress): Station {
+	private station(address: StationAddress): Station {
 		const key = plcKey(address);
-		const { clock, onStatus, onReachability } = this.options;
+		const { clock, onStatus, onReachability, onError } = this.options;
 		const station =
 			this.stations.get(key) ??
 			new Station(this.channel(address), {
 				clock,
 				onReachability,
+				onError,
 				isForeground: () => this.isForeground,
 				onStatus: (status) => onStatus(key, status),
 			});
@@ -184,12 +240,18 @@ export class Link {
 		return station;
 	}
 
-	private notifyAll(event: StationEvent): void {
-		for (const station of this.stations.values()) station.notify(event);
+	private backgroundReason(): Failure | null {
+		return this.isForeground ? null : { code: 'background' };
 	}
 
-	private startAfresh(): void {
-		this.notifyAll({ type: 'markStale' });
-		for (const station of this.stations.values()) station.tryNow();
+	private emitToAll(event: StationEvent): void {
+		for (const station of this.stations.values()) station.events.emit(event);
+	}
+
+	private readAfresh(): void {
+		for (const station of this.stations.values()) {
+			station.readings.markStale();
+			station.tryNow();
+		}
 	}
 }

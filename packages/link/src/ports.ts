@@ -1,6 +1,7 @@
+import type { Endpoint } from '@plc/fatek';
 import type { Failure, SocketFailure } from './failure';
 
-export type Endpoint = { host: string; port: number };
+export type { Endpoint };
 
 export type SocketEvents = {
 	onOpen(): void;
@@ -13,7 +14,10 @@ export type SocketEvents = {
 export type RawSocket = {
 	/** Called only between `onOpen` and the end. Throws only if nothing left. */
 	write(text: string): void;
-	/** Safe at any time and more than once. No event follows. */
+	/**
+	 * Resets the connection, so that bytes not yet acknowledged are never delivered.
+	 * Safe at any time and more than once. No event follows.
+	 */
 	close(): void;
 };
 
@@ -38,8 +42,15 @@ export type Clock = {
 };
 
 export interface PlcTransport {
-	/** Gives the reply frame, unchecked. Rejects only with a `TransportError`. */
-	send(frame: string, timeoutMs: number): Promise<string>;
+	/**
+	 * Gives the reply frame, unchecked. Rejects only with a `TransportError`.
+	 * A transport that also carries other frames passes over those that fail `isReply`.
+	 */
+	send(
+		frame: string,
+		timeoutMs: number,
+		isReply?: (frame: string) => boolean,
+	): Promise<string>;
 }
 
 export class TransportError extends Error {

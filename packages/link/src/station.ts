@@ -1,52 +1,34 @@
 import {
+	readDetail,
 	readStatus,
+	succeed,
 	type Command,
+	type PlcDetail,
 	type PlcStatus,
-	type RegisterRef,
+	type Result,
 } from '@plc/fatek';
-import { isCommsFailure, type Failure } from './failure';
+import { isAboutThePlc, isCommsFailure, type Failure } from './failure';
+import { callSafely, Listeners } from './listeners';
 import type { Clock } from './ports';
+import {
+	DETAIL_KEY,
+	Readings,
+	STATUS_KEY,
+	type TimedStatus,
+} from './reading/readings';
+import {
+	IDLE_STATION,
+	type StationEvent,
+	type StationStatus,
+} from './station-state';
 import type { Target } from './targets';
-import type { Attempt, Channel, RequestOptions } from './wire/channel';
+import { Timeouts } from './timeouts';
+import type { Channel } from './wire/channel';
+import { isAnswered } from './wire/exchange';
 import { Priority } from './wire/queue';
+import type { Attempt, Request, RequestOptions } from './wire/request';
 
-const OFFLINE_PROBE_MS = 5000;
-
-export type LinkState = 'idle' | 'connecting' | 'online' | 'offline';
-
-export type StationStatus = {
-	state: LinkState;
-	/** The user pressed Disconnect, so polling stays off. */
-	disconnected: boolean;
-	/** Why it is offline. */
-	failure: Failure | null;
-	lastReplyAt: number | null;
-	/** Users' requests that are queued or in flight. */
-	queued: number;
-};
-
-export const IDLE_STATION: StationStatus = {
-	state: 'idle',
-	disconnected: false,
-	failure: null,
-	lastReplyAt: null,
-	queued: 0,
-};
-
-export type TimedStatus = PlcStatus & { roundTripMs: number };
-
-/** What the feeds, changes and runs of one PLC need to hear. */
-export type StationEvent =
-	| { type: 'tryNow' }
-	| { type: 'offline'; failure: Failure }
-	/** Disconnect, or the app left the foreground. */
-	| { type: 'halt'; reason: Failure }
-	/** Nothing read so far can still be called live. */
-	| { type: 'markStale' }
-	| { type: 'targetsChanged' }
-	| { type: 'manualStop' }
-	| { type: 'written'; ref: RegisterRef; readBack: number | null }
-	| { type: 'switched'; readBack: TimedStatus | null };
+const OFFLINE_RETRY_MS = 5000;
 
 export type StationHost = {
 	clock: Clock;
@@ -58,19 +40,46 @@ export type StationHost = {
 		failure: Failure | null,
 		durationMs: number,
 	): void;
+	onError(error: unknown): void;
 };
 
-/** The connection state of one PLC, and the retries that decide it. */
+type ReadOptions<T> = RequestOptions & Pick<Request<T>, 'isNew'>;
+
+/** Tells whether an earlier reply really answered its command. */
+type IsInStep = (command: Command<unknown>, reply: Attempt<unknown>) => boolean;
+
+export const withRoundTrip = (
+	reply: Attempt<PlcStatus>,
+): Attempt<TimedStatus> =>
+	reply.ok
+		? {
+				...reply,
+				value: { ...reply.value, roundTripMs: Math.round(reply.latencyMs) },
+			}
+		: reply;
+
+/** One PLC: its connection state, the retries that decide it, and its readings. */
 export class Station {
 	status = IDLE_STATION;
-	private readonly listeners = new Set<(event: StationEvent) => void>();
-	private nextProbeAt = 0;
+	/** Wall time. */
+	lastReplyAt: number | null = null;
+	readonly clock: Clock;
+	readonly onError: StationHost['onError'];
+	readonly readings: Readings;
+	readonly events: Listeners<StationEvent>;
+	readonly timeouts = new Timeouts();
+	private nextRetryAt = 0;
 	private reads = 0;
 
 	constructor(
 		readonly channel: Channel,
 		private readonly host: StationHost,
-	) {}
+	) {
+		this.clock = host.clock;
+		this.onError = host.onError;
+		this.readings = new Readings(host.clock, host.onError);
+		this.events = new Listeners(host.onError);
+	}
 
 	/** Why nothing may start now, if so. */
 	get halted(): Failure | null {
@@ -78,147 +87,244 @@ export class Station {
 		return this.status.disconnected ? { code: 'disconnected' } : null;
 	}
 
-	listen(listener: (event: StationEvent) => void): () => void {
-		this.listeners.add(listener);
-		return () => this.listeners.delete(listener);
-	}
-
-	notify(event: StationEvent): void {
-		for (const listener of [...this.listeners]) listener(event);
+	/** Keeps polls off the wire until `command` ends. */
+	async runUserCommand<T>(command: () => Promise<T>): Promise<T> {
+		const release = this.channel.hold(Priority.user);
+		this.update({ queued: this.status.queued + 1 });
+		try {
+			return await command();
+		} finally {
+			this.update({ queued: this.status.queued - 1 });
+			release();
+			if (this.status.queued === 0) this.events.emit({ type: 'userDone' });
+		}
 	}
 
 	/** One try. A failure does not take the PLC offline. */
 	async attempt<T>(
 		target: Target,
 		command: Command<T>,
-		options: RequestOptions,
+		options: ReadOptions<T>,
 	): Promise<Attempt<T>> {
 		const { station, timeoutMs } = target;
-		const isUsers = options.priority !== Priority.poll;
-		const pending = this.channel.request({
+		const attempt = await this.channel.request({
 			...options,
 			station,
 			timeoutMs,
 			command,
 		});
-		if (isUsers) this.update({ queued: this.status.queued + 1 });
-		const attempt = await pending;
-		if (isUsers) this.update({ queued: this.status.queued - 1 });
-		if (attempt.ok) this.noteReply(target, attempt.latencyMs);
-		else if (attempt.error.code === 'plcError') this.noteReply(target, 0);
+		if (isAnswered(attempt)) this.noteReply(target, attempt.latencyMs);
 		return attempt;
 	}
 
-	/** One try, and another if the module had dropped the socket while it lay unused. */
+	/** One try, and another if the first says nothing about the PLC. */
 	async readOnce<T>(
 		target: Target,
 		command: Command<T>,
-		options: RequestOptions,
+		options: ReadOptions<T>,
+		hasRetry = false,
 	): Promise<Attempt<T>> {
-		const { clock } = this.host;
-		const startedAt = clock.now();
+		const startedAt = this.clock.now();
 		const attempt = await this.attempt(target, command, options);
-		if (
-			attempt.ok ||
-			!attempt.reusedSocket ||
-			attempt.error.code !== 'connectionClosed'
-		)
-			return attempt;
+		if (attempt.ok || !attempt.excuse) return attempt;
+		// The next try uses the other kind of nonce anyway.
+		if (attempt.excuse === 'loopBackIgnored' && hasRetry) return attempt;
 		const withinMs =
-			options.withinMs && options.withinMs - (clock.now() - startedAt);
+			options.withinMs && options.withinMs - (this.clock.now() - startedAt);
 		return this.attempt(target, command, { ...options, withinMs });
 	}
 
 	/** For requests that change nothing, and so may be repeated. */
 	async read<T>(
 		target: Target,
-		command: Command<T>,
-		options: RequestOptions,
+		command: Command<T> | (() => Command<T>),
+		options: ReadOptions<T>,
 	): Promise<Attempt<T>> {
-		const startedAt = this.host.clock.now();
+		const startedAt = this.clock.now();
 		const { state, disconnected } = this.status;
-		let retries =
-			state === 'offline' && options.priority === Priority.poll
-				? 0
-				: target.retries;
+		const isOfflineRetry =
+			state === 'offline' && options.priority === Priority.poll;
+		const timeouts = this.timeouts.forRead(
+			target,
+			isOfflineRetry ? 0 : target.retries,
+			this.channel.foreign.haveBeenSeen,
+		);
 		if (state === 'idle' && !disconnected) this.update({ state: 'connecting' });
 
 		this.reads++;
-		let attempt = await this.readOnce(target, command, options);
-		while (!attempt.ok && isCommsFailure(attempt.error) && retries-- > 0) {
-			attempt = await this.attempt(target, command, options);
+		try {
+			for (;;) {
+				const tried = { ...target, timeoutMs: timeouts.shift() as number };
+				const hasRetry = isOfflineRetry || timeouts.length > 0;
+				const attempt = await this.readOnce(
+					tried,
+					typeof command === 'function' ? command() : command,
+					options,
+					hasRetry,
+				);
+				if (attempt.ok || !isCommsFailure(attempt.error)) return attempt;
+				if (timeouts.length > 0) continue;
+				this.goOffline(target, attempt.error, startedAt);
+				return attempt;
+			}
+		} finally {
+			if (--this.reads === 0 && this.status.state === 'connecting')
+				this.update({ state: 'idle' });
 		}
-		this.reads--;
+	}
 
-		if (!attempt.ok && isCommsFailure(attempt.error))
-			this.goOffline(target, attempt.error, startedAt);
-		else if (this.reads === 0 && this.status.state === 'connecting')
-			this.update({ state: 'idle' });
+	/** For a command that a PLC may ignore: one short try, which never takes it offline. */
+	async readOptional<T>(
+		target: Target,
+		command: Command<T>,
+		options: ReadOptions<T>,
+	): Promise<Attempt<T>> {
+		const { code } = command;
+		const timeoutMs = this.timeouts.forOptional(target, code);
+		if (timeoutMs === null)
+			return {
+				ok: false,
+				error: { code: 'unsupported' },
+				sent: false,
+				latencyMs: 0,
+				socket: null,
+			};
+		const attempt = await this.readOnce(
+			{ ...target, timeoutMs },
+			command,
+			options,
+		);
+		if (isAnswered(attempt)) this.timeouts.noteOptional(code, true);
+		else if (!attempt.ok && attempt.sent && attempt.error.code === 'silent')
+			this.timeouts.noteOptional(code, false);
 		return attempt;
 	}
 
-	/** Zero lets this poll go ahead; otherwise the wait until one may. */
-	claimPoll(): number {
-		if (this.status.state !== 'offline') return 0;
-		const now = this.host.clock.now();
-		if (now < this.nextProbeAt) return this.nextProbeAt - now;
-		this.nextProbeAt = now + OFFLINE_PROBE_MS;
-		return 0;
+	/** Any client's status reply is this PLC's status, so it needs no check. */
+	async readStatus(
+		target: Target,
+		options: RequestOptions,
+	): Promise<Attempt<TimedStatus>> {
+		const reply = withRoundTrip(await this.read(target, readStatus, options));
+		this.publish(STATUS_KEY, reply);
+		if (reply.ok) this.events.emit({ type: 'status', status: reply.value });
+		return reply;
+	}
+
+	async readDetail(
+		target: Target,
+		options: RequestOptions,
+	): Promise<Attempt<PlcDetail>> {
+		const reply = await this.readOptional(target, readDetail, options);
+		this.publish(DETAIL_KEY, reply);
+		return reply;
+	}
+
+	/**
+	 * The line keeps its order. So if one more exchange, of another shape, comes back
+	 * on the same socket, no true reply can still be waiting behind a false one.
+	 */
+	async checkLine(
+		target: Target,
+		options: RequestOptions,
+	): Promise<Result<IsInStep, Failure>> {
+		const { foreign, nonces } = this.channel;
+		// Another client may ask for the status too.
+		const byNonce = foreign.haveBeenSeen;
+		const check = await (byNonce
+			? this.read(target, () => nonces.next(target.station), options)
+			: this.readStatus(target, options));
+		if (!check.ok && !isAnswered(check)) return check;
+		const socket = check.ok || !byNonce ? check.socket : null;
+		return succeed(
+			(command, reply) =>
+				socket !== null &&
+				reply.socket === socket &&
+				!foreign.resemble(target.station, command),
+		);
+	}
+
+	/** Tries an offline PLC if that is due, and gives the time until it next is. */
+	retryOffline(target: Target): number {
+		const now = this.clock.now();
+		if (now >= this.nextRetryAt) {
+			this.nextRetryAt = now + OFFLINE_RETRY_MS;
+			this.probe(target);
+		}
+		return this.nextRetryAt - now;
 	}
 
 	/** Tries an offline PLC that nothing else is trying. */
 	probe(target: Target): void {
 		if (this.status.state !== 'offline' || this.reads > 0) return;
-		void this.read(target, readStatus, {
+		void this.readStatus(target, {
 			priority: Priority.poll,
 			beforeSend: () => this.halted,
 		});
 	}
 
 	tryNow(): void {
-		this.nextProbeAt = 0;
-		this.notify({ type: 'tryNow' });
+		this.nextRetryAt = 0;
+		this.events.emit({ type: 'tryNow' });
 	}
 
 	connect(): void {
-		if (this.status.disconnected) this.update({ disconnected: false });
+		this.update({ disconnected: false });
 		this.tryNow();
 	}
 
 	disconnect(): void {
 		this.update({ state: 'idle', disconnected: true, failure: null });
-		this.notify({ type: 'halt', reason: { code: 'disconnected' } });
-		this.notify({ type: 'markStale' });
+		this.events.emit({ type: 'halt', reason: { code: 'disconnected' } });
+		this.readings.markStale();
 		this.channel.closeWhenIdle();
 	}
 
+	private publish(key: string, reply: Result<unknown, Failure>): void {
+		if (!this.halted && (reply.ok || isAboutThePlc(reply.error)))
+			this.readings.set(key, reply);
+	}
+
 	private noteReply(target: Target, latencyMs: number): void {
+		this.timeouts.noteRoundTrip(latencyMs);
 		if (this.status.disconnected) return;
 		const wasOffline = this.status.state === 'offline';
+		this.lastReplyAt = this.clock.wallTime();
 		this.update({
 			state: 'online',
 			failure: null,
-			lastReplyAt: this.host.clock.wallTime(),
+			hasAnswered: true,
+			isShared: this.channel.foreign.isShared,
 		});
 		if (!wasOffline) return;
-		this.host.onReachability(target, null, latencyMs);
+		callSafely(
+			() => this.host.onReachability(target, null, latencyMs),
+			this.onError,
+		);
 		this.tryNow();
 	}
 
 	private goOffline(target: Target, failure: Failure, startedAt: number): void {
 		if (this.status.disconnected) return;
-		const now = this.host.clock.now();
+		const now = this.clock.now();
 		const wasOffline = this.status.state === 'offline';
 		this.update({ state: 'offline', failure });
 		if (!wasOffline) {
-			this.nextProbeAt = now + OFFLINE_PROBE_MS;
-			this.host.onReachability(target, failure, now - startedAt);
+			this.nextRetryAt = now + OFFLINE_RETRY_MS;
+			this.timeouts.forget();
+			this.readings.markStale();
+			callSafely(
+				() => this.host.onReachability(target, failure, now - startedAt),
+				this.onError,
+			);
 		}
-		this.notify({ type: 'offline', failure });
+		this.events.emit({ type: 'offline', failure });
 	}
 
 	private update(change: Partial<StationStatus>): void {
+		const keys = Object.keys(change) as (keyof StationStatus)[];
+		if (keys.every((key) => change[key] === this.status[key])) return;
 		this.status = { ...this.status, ...change };
-		this.host.onStatus(this.status);
+		callSafely(() => this.host.onStatus(this.status), this.onError);
 	}
 }

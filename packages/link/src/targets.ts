@@ -1,10 +1,8 @@
+import { plcKey, type StationAddress } from '@plc/fatek';
 import type { InvalidTarget } from './failure';
-import type { Endpoint } from './ports';
-
-export type PlcAddress = Endpoint & { station: number };
 
 /** A PLC and how patiently to ask it. */
-export type Target = PlcAddress & {
+export type Target = StationAddress & {
 	name: string;
 	timeoutMs: number;
 	retries: number;
@@ -24,13 +22,15 @@ export type PinnedTarget = Target & {
 	pinnedAt: number;
 };
 
-export const moduleKey = ({ host, port }: Endpoint) =>
-	`${host.toLowerCase()}:${port}`;
+/** Shared objects, so that a view can tell an unchanged reason by its identity. */
+const REASONS = {
+	profileDeleted: { code: 'profileDeleted' },
+	profileChanged: { code: 'profileChanged' },
+	noLongerActive: { code: 'noLongerActive' },
+	networkChanged: { code: 'networkChanged' },
+} as const;
 
-export const plcKey = (address: PlcAddress) =>
-	`${moduleKey(address)}#${address.station}`;
-
-/** Counts revisions, so that a profile changed and changed back still voids a target. */
+/** The profiles that targets are pinned to. It counts revisions, so that a profile changed and changed back still invalidates a target. */
 export class Targets {
 	private revision = 0;
 	private profiles = new Map<
@@ -89,16 +89,16 @@ export class Targets {
 	/** On another network, the same address may be another PLC. */
 	networkChangeSince(target: PinnedTarget): InvalidTarget | null {
 		return this.networkChangedAt > target.pinnedAt
-			? { code: 'networkChanged' }
+			? REASONS.networkChanged
 			: null;
 	}
 
 	invalidReason(target: PinnedTarget): InvalidTarget | null {
 		const entry = this.profiles.get(target.profileId);
-		if (!entry) return { code: 'profileDeleted' };
-		if (entry.changedAt > target.pinnedAt) return { code: 'profileChanged' };
+		if (!entry) return REASONS.profileDeleted;
+		if (entry.changedAt > target.pinnedAt) return REASONS.profileChanged;
 		if (target.followsActive && this.activeChangedAt > target.pinnedAt)
-			return { code: 'noLongerActive' };
+			return REASONS.noLongerActive;
 		return this.networkChangeSince(target);
 	}
 }

@@ -17,7 +17,7 @@ import {
 	type PollSnapshot,
 	type PinnedTarget,
 	type LinkOptions,
-	type PlcAddress,
+	type StationAddress,
 	type PollSource,
 	type StationStatus,
 	type Target,
@@ -97,7 +97,7 @@ export class Rig {
 		this.link.setProfiles([this.profile, OVEN]);
 	}
 
-	status(address: PlcAddress = this.profile): StationStatus {
+	status(address: StationAddress = this.profile): StationStatus {
 		return this.statuses.get(plcKey(address)) ?? IDLE_STATION;
 	}
 

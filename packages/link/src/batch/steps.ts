@@ -21,7 +21,7 @@ export type RunStep =
 export type RunFailure =
 	| Failure
 	| {
-			code: 'plcStopped' | 'conditionTimeout' | 'waitTooLong' | 'changeFailed';
+			code: 'conditionTimeout' | 'waitTooLong' | 'waitLate' | 'changeFailed';
 	  };
 
 export type StepReport = {
@@ -31,6 +31,10 @@ export type StepReport = {
 	/** Wall time at which a wait ends. */
 	until?: number;
 	record?: ChangeRecord;
+	/** How long a read step took. */
+	durationMs?: number;
+	/** A Run step that had nothing to send. */
+	wasAlreadyRunning?: boolean;
 };
 
 export type RunProgress = {

@@ -2,7 +2,7 @@ import { Cancellation } from '../cancellation';
 import type { Station } from '../station';
 import type { PinnedTarget, Targets } from '../targets';
 
-/** The user's say-so for one change or run. It is cancelled when it no longer holds. */
+/** The life of one change or batch run. It is cancelled when what the user confirmed no longer holds. */
 export type CancelScope = { cancellation: Cancellation; close(): void };
 
 export function openCancelScope(
@@ -17,7 +17,7 @@ export function openCancelScope(
 		if (reason) cancellation.cancel(reason);
 	};
 	review();
-	const close = station.listen((event) => {
+	const close = station.events.add((event) => {
 		if (event.type === 'halt' || event.type === 'targetsChanged') review();
 		if (event.type === 'manualStop' && yieldsToStop)
 			cancellation.cancel({ code: 'stoppedByUser' });

@@ -5,6 +5,7 @@ import {
 	type RegisterRef,
 	type ValueFormat,
 } from '@plc/fatek';
+import type { Cancellation } from '../cancellation';
 import type { Failure } from '../failure';
 import type { PinnedTarget } from '../targets';
 
@@ -39,6 +40,14 @@ export type ChangeRecord = {
 
 /** Gets each record as *unknown* just before sending, and again, by id, when it ends. */
 export type LogChange = (record: ChangeRecord) => Promise<unknown>;
+
+export type ChangeOptions = {
+	/** Drops the change if it has not left. A user's Stop goes ahead regardless. */
+	cancellation?: Cancellation;
+	/** The raw value that the user confirmed against. If the PLC holds another, nothing is sent. */
+	expected?: number;
+	isBatchStep?: boolean;
+};
 
 /** What the PLC should give once the change has taken. */
 export function wantedValue(change: Change): number {

@@ -62,7 +62,7 @@ async function askInTurn(
 		if (connection.endedBy) break;
 		onAsk?.(station);
 		const reply = await connection
-			.sendAndMatch(
+			.send(
 				requestFrame(station, readStatus),
 				waitMs,
 				(frame) => readAnyStatus(frame) !== null,

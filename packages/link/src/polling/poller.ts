@@ -1,182 +1,202 @@
+import { fail } from '@plc/fatek';
 import { Cancellation } from '../cancellation';
-import { isCommsFailure, type Failure } from '../failure';
-import type { Clock } from '../ports';
-import type { Station, StationEvent } from '../station';
+import type { Failure } from '../failure';
+import {
+	SHORTEST_LIFE_MS,
+	type Arrival,
+	type Readings,
+} from '../reading/readings';
+import type { Station } from '../station';
+import type { StationEvent } from '../station-state';
 import type { Target } from '../targets';
 import { Priority } from '../wire/queue';
-import { Readings, type PollSnapshot } from './readings';
-import type { PollPass, PollSource } from './poll-source';
+import type { PollSource } from './poll-source';
 
 const STALE_AFTER_PERIODS = 3;
-const STALE_WITHOUT_REFRESH_MS = 10_000;
+/** Polls with a shorter period rest as long as they kept the line. */
+const FAST_PERIOD_MS = 1000;
 
-export type PollerOptions<T> = {
-	source: PollSource<T>;
-	/** Null reads once on `resume`, and otherwise only when asked. */
-	periodMs: number | null;
-	onUpdate(snapshot: PollSnapshot<T>): void;
-};
-
-type Pass = { cancellation: Cancellation; byUser: boolean };
-
-/** The one polling mechanism. A feed belongs to one PLC for life, and starts paused. */
-export class Poller<T> {
-	private source: PollSource<T>;
-	private periodMs: number | null;
-	private readonly readings: Readings<T>;
+/** Refreshes one source's readings on one PLC. It starts paused. A null period reads once on `resume`. */
+export class Poller {
+	/** The time between the last two refreshes. A shorter pulse can be missed. */
+	refreshMs: number | null = null;
+	private hold: ReturnType<Readings['hold']>;
 	private readonly stopListening: () => void;
 	private isActive = false;
-	private pass: Pass | null = null;
+	private isWaitingForUser = false;
+	private pass: Cancellation | null = null;
+	private lastTurn: Arrival;
+	private lastStartedAt: number | null = null;
+	private lineMs = 0;
 	private stopTimer: (() => void) | null = null;
 
 	constructor(
 		private readonly station: Station,
 		private readonly target: Target,
-		private readonly clock: Clock,
-		options: PollerOptions<T>,
+		private source: PollSource,
+		private periodMs: number | null,
 	) {
-		this.source = options.source;
-		this.periodMs = options.periodMs;
-		this.readings = new Readings(clock, options.onUpdate);
-		this.stopListening = station.listen((event) => this.onStationEvent(event));
+		this.hold = station.readings.hold(source.keys);
+		this.lastTurn = station.readings.stamp();
+		this.stopListening = station.events.add((event) =>
+			this.onStationEvent(event),
+		);
 	}
 
 	/** Reads at once, and then every period. */
 	resume(): void {
+		if (this.isActive) return;
 		this.isActive = true;
-		this.poll();
+		this.restart();
 	}
 
 	pause(): void {
 		this.isActive = false;
-		this.stopTimer?.();
-		if (!this.pass?.byUser) this.abandonPass({ code: 'cancelled' });
+		this.restart();
 	}
 
-	/** Keeps the readings so far, which go stale by their own timers. */
-	reconfigure(source: PollSource<T>, periodMs: number | null): void {
+	/** Keys that both sources have keep their readings. */
+	reconfigure(source: PollSource, periodMs: number | null): void {
 		if (source === this.source && periodMs === this.periodMs) return;
+		const old = this.hold;
+		this.hold = this.station.readings.hold(source.keys);
+		old.release();
 		this.source = source;
 		this.periodMs = periodMs;
-		this.abandonPass({ code: 'cancelled' });
-		this.poll();
-	}
-
-	/** A user's read: ahead of polls, and the end of a Disconnect. Gives the first failure. */
-	async refresh(): Promise<Failure | null> {
-		const { station } = this;
-		if (station.halted?.code === 'background') return station.halted;
-		const release = station.channel.hold(Priority.user);
-		if (station.status.disconnected) station.connect();
-		const failure = await this.read(true);
-		release();
-		return failure;
+		this.lineMs = 0;
+		this.restart();
 	}
 
 	close(): void {
 		this.pause();
-		this.abandonPass({ code: 'cancelled' });
 		this.stopListening();
-		this.readings.close();
+		this.hold.release();
+	}
+
+	private get isFast(): boolean {
+		return this.periodMs !== null && this.periodMs < FAST_PERIOD_MS;
+	}
+
+	private restart(): void {
+		this.abandonPass({ code: 'cancelled' });
+		this.lastTurn = this.station.readings.stamp();
+		this.refreshMs = null;
+		this.updateLife();
+		this.poll();
+	}
+
+	private updateLife(): void {
+		const { periodMs, lineMs } = this;
+		const cycleMs =
+			periodMs && Math.max(periodMs, this.isFast ? 2 * lineMs : 0);
+		this.hold.setLife(
+			this.isActive && cycleMs
+				? Math.max(cycleMs * STALE_AFTER_PERIODS, SHORTEST_LIFE_MS)
+				: null,
+		);
 	}
 
 	private abandonPass(reason: Failure): void {
-		this.pass?.cancellation.cancel(reason);
+		this.stopTimer?.();
+		this.pass?.cancel(reason);
 		this.pass = null;
+		this.lastStartedAt = null;
 	}
 
-	private schedule(ms: number): void {
+	private schedule(ms: number | null): void {
 		this.stopTimer?.();
-		if (this.isActive)
-			this.stopTimer = this.clock.after(Math.max(0, ms), () => this.poll());
+		if (this.isActive && ms !== null)
+			this.stopTimer = this.station.clock.after(Math.max(0, ms), () =>
+				this.poll(),
+			);
 	}
 
 	private poll(): void {
 		const { station, source } = this;
+		const { readings } = station;
+		this.isWaitingForUser = false;
 		if (!this.isActive || this.pass || station.halted) return;
-		const { failure } = station.status;
-		const waitMs =
-			failure && source.isOptional ? Infinity : station.claimPoll();
-		if (!failure || waitMs === 0) {
-			void this.read(false);
-			// A source may have nothing to ask, and must not waste the one try.
-			return station.probe(this.target);
+		// The user's command goes first anyway, and may read the same values.
+		if (station.status.queued > 0) return void (this.isWaitingForUser = true);
+		if (station.status.failure) return this.pollOffline(station.status.failure);
+
+		const { keys } = source;
+		if (
+			keys.length > 0 &&
+			keys.every((key) => readings.wasReadSince(key, this.lastTurn))
+		) {
+			this.lastTurn = readings.stamp();
+			this.lastStartedAt = null;
+			return this.schedule(this.periodMs);
 		}
-		this.readings.fail(source.keys, failure);
-		if (waitMs < Infinity) this.schedule(waitMs);
+		const restMs = this.isFast
+			? station.channel.restsUntil - station.clock.now()
+			: 0;
+		if (restMs > 0) this.schedule(restMs);
+		else void this.refresh();
 	}
 
-	private set(values: (readonly [string, T])[]): void {
-		const { periodMs } = this;
-		this.readings.set(
-			values,
-			periodMs ? periodMs * STALE_AFTER_PERIODS : STALE_WITHOUT_REFRESH_MS,
-		);
+	/** All the pollers of an offline PLC share one try every few seconds. */
+	private pollOffline(failure: Failure): void {
+		this.failKeys(failure);
+		this.schedule(this.station.retryOffline(this.target));
 	}
 
-	private async read(byUser: boolean): Promise<Failure | null> {
-		const { station, target, source } = this;
+	private failKeys(failure: Failure): void {
+		for (const key of this.source.keys)
+			this.station.readings.set(key, fail(failure));
+	}
+
+	private async refresh(): Promise<void> {
+		const { station, periodMs } = this;
+		const { clock, channel } = station;
+		const cancellation = (this.pass = new Cancellation());
+		const startedAt = clock.now();
+		let lineMs = 0;
 		this.stopTimer?.();
-		this.abandonPass({ code: 'cancelled' });
-		const cancellation = new Cancellation();
-		this.pass = { cancellation, byUser };
+		try {
+			await this.source.refresh(station, this.target, {
+				priority: Priority.poll,
+				cancellation,
+				onLineTime: (ms) => void (lineMs += ms),
+			});
+		} catch (error) {
+			station.onError(error);
+		}
+		if (cancellation.reason) return;
 
-		const startedAt = this.clock.now();
-		const options = {
-			priority: byUser ? Priority.user : Priority.poll,
-			cancellation,
-		};
-		const failures: Failure[] = [];
-		const pass: PollPass<T> = {
-			byUser,
-			now: startedAt,
-			ask: (command) =>
-				source.isOptional
-					? station.readOnce(target, command, options)
-					: station.read(target, command, options),
-			set: (values) => cancellation.reason ?? this.set(values),
-			fail: (keys, failure) => {
-				failures.push(failure);
-				const isThePlcs =
-					isCommsFailure(failure) ||
-					failure.code === 'plcError' ||
-					'address' in failure;
-				if (!cancellation.reason && isThePlcs)
-					this.readings.fail(keys, failure);
-			},
-		};
-		await source.refresh(pass);
-		if (cancellation.reason) return cancellation.reason;
-
+		const now = clock.now();
+		if (this.isFast)
+			channel.restsUntil = Math.max(channel.restsUntil, now) + lineMs;
+		if (this.lastStartedAt !== null)
+			this.refreshMs = startedAt - this.lastStartedAt;
+		this.lastStartedAt = startedAt;
+		this.lastTurn = station.readings.stamp();
+		this.lineMs = lineMs;
 		this.pass = null;
-		// Even with refresh off, an offline PLC is tried until it is back.
-		if (station.status.state === 'offline') this.schedule(0);
-		else if (this.periodMs)
-			this.schedule(startedAt + this.periodMs - this.clock.now());
-		return failures[0] ?? null;
+		this.updateLife();
+		this.schedule(periodMs && startedAt + periodMs - now);
 	}
 
 	private onStationEvent(event: StationEvent): void {
 		switch (event.type) {
 			case 'tryNow':
 				return this.poll();
+			case 'userDone':
+				return this.isWaitingForUser ? this.poll() : undefined;
 			case 'halt':
-				this.stopTimer?.();
 				return this.abandonPass(event.reason);
-			case 'markStale':
-				return this.readings.markStale();
 			case 'offline':
-				// Another request has just spent the retries; a poll need not repeat them.
-				if (!this.isActive || this.pass?.byUser) return;
+				if (!this.isActive) return;
 				this.abandonPass(event.failure);
-				this.readings.fail(this.source.keys, event.failure);
+				this.failKeys(event.failure);
+				// Even with refresh off, an offline PLC is tried until it is back.
 				return this.schedule(0);
-			default: {
-				const news = this.source.applyWrite?.(event);
-				if (!news) return;
-				this.set(news.values);
-				if (news.unsure.length === 0) return;
-				this.readings.markStale(news.unsure);
+			case 'written': {
+				const keys = this.source.overlapping?.(event.ref) ?? [];
+				if (keys.length === 0) return;
+				this.station.readings.markStale(keys);
+				this.abandonPass({ code: 'cancelled' });
 				return this.poll();
 			}
 		}

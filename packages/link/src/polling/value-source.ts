@@ -1,104 +1,111 @@
 import {
 	checkRef,
+	fail,
 	planRead,
-	refKey,
+	readingKey,
 	spanOf,
 	touches,
+	type Aspect,
 	type ReadExchange,
 	type RegisterRef,
 } from '@plc/fatek';
 import type { Failure } from '../failure';
-import type { StationEvent } from '../station';
-import type { PollPass, PollSource } from './poll-source';
+import { ValueRead } from '../reading/read-values';
+import type { Station } from '../station';
+import type { Target } from '../targets';
+import type { RequestOptions } from '../wire/request';
+import type { PollSource } from './poll-source';
 
 /** Longer than the slowest refresh period, so that not every refresh pays for it. */
 const RECHECK_REFUSED_MS = 15_000;
 
-const planExactly = (refs: RegisterRef[]) => planRead(refs, { exact: true });
-
 /**
- * Raw values by `refKey`. One bad address fails a whole frame, so a refused
- * frame is halved until the culprits stand alone, and later plans leave them out.
+ * Raw values by `readingKey`. One bad address fails a whole frame, so the plan
+ * leaves out those that the PLC has refused, and tries them now and then.
  */
-export class ValueSource implements PollSource<number> {
+export class ValueSource implements PollSource {
 	readonly keys: readonly string[];
-	private readonly refs: RegisterRef[] = [];
-	private readonly outsideMap = new Map<RegisterRef, Failure>();
-	private readonly refused = new Map<RegisterRef, Failure>();
-	private plan: ReadExchange[] | null;
+	private readonly refs = new Map<string, RegisterRef>();
+	private readonly outsideMap = new Map<string, Failure>();
+	private readonly refused = new Map<string, Failure>();
+	private plan: ReadExchange[] | null = null;
+	private isExact = false;
 	private recheckAt = 0;
 
-	constructor(refs: readonly RegisterRef[]) {
-		const byKey = new Map(refs.map((ref) => [refKey(ref), ref]));
-		this.keys = [...byKey.keys()];
-		for (const ref of byKey.values()) {
+	constructor(
+		refs: readonly RegisterRef[],
+		private readonly aspect: Aspect = 'value',
+	) {
+		for (const ref of refs) {
 			const problem = checkRef(ref);
-			if (problem) this.outsideMap.set(ref, problem);
-			else this.refs.push(ref);
+			if (problem) this.outsideMap.set(readingKey(ref, aspect), problem);
+			else this.refs.set(readingKey(ref, aspect), ref);
 		}
-		this.plan = planRead(this.refs);
+		this.keys = [...this.refs.keys(), ...this.outsideMap.keys()];
 	}
 
-	async refresh(pass: PollPass<number>): Promise<void> {
-		const failEach = (failures: Map<RegisterRef, Failure>) =>
-			failures.forEach((failure, ref) => pass.fail([refKey(ref)], failure));
-		failEach(this.outsideMap);
-		this.plan ??= planExactly(
-			this.refs.filter((ref) => !this.refused.has(ref)),
+	async refresh(
+		station: Station,
+		target: Target,
+		options: RequestOptions,
+	): Promise<void> {
+		const { aspect, refused } = this;
+		const now = station.clock.now();
+		const rechecks = refused.size === 0 || now >= this.recheckAt;
+		if (rechecks) this.recheckAt = now + RECHECK_REFUSED_MS;
+		// An outage may have put its own failure in their place.
+		for (const [key, failure] of [
+			...this.outsideMap,
+			...(rechecks ? [] : refused),
+		])
+			if (station.readings.get(key)?.state !== 'live')
+				station.readings.set(key, fail(failure));
+
+		this.plan ??= planRead(this.refsWhere(false), {
+			aspect,
+			exact: this.isExact,
+		});
+		const plan = rechecks ? [...this.plan, ...this.planRefused()] : this.plan;
+		const read = await new ValueRead(station, target, options, aspect).run(
+			plan,
 		);
-		const pending = [...this.plan];
-		if (pass.byUser || pass.now >= this.recheckAt) {
-			this.recheckAt = pass.now + RECHECK_REFUSED_MS;
-			pending.push(
-				...[...this.refused.keys()].flatMap((ref) => planExactly([ref])),
-			);
-		} else {
-			// An outage may have put its own failure in their place.
-			failEach(this.refused);
-		}
 
-		for (let next = pending.shift(); next; next = pending.shift()) {
-			const { refs, command } = next;
-			const reply = await pass.ask(command);
-			if (reply.ok) {
-				pass.set(
-					refs.map((ref, index) => [refKey(ref), reply.value[index] as number]),
-				);
-				for (const ref of refs) if (this.refused.delete(ref)) this.plan = null;
-			} else if (reply.error.code !== 'plcError') {
-				const unread = [next, ...pending].flatMap((exchange) => exchange.refs);
-				return pass.fail(unread.map(refKey), reply.error);
-			} else {
-				pending.unshift(...this.narrow(refs, reply.error));
-				if (refs.length === 1) pass.fail(refs.map(refKey), reply.error);
-			}
+		let isPlanOutdated = read.wasSplit;
+		for (const [key, result] of read.results) {
+			const wasRefused = refused.has(key);
+			if (result.ok) refused.delete(key);
+			else if (result.error.code === 'plcError') refused.set(key, result.error);
+			isPlanOutdated ||= wasRefused !== refused.has(key);
 		}
+		if (!isPlanOutdated) return;
+		this.plan = null;
+		this.isExact = true;
 	}
 
-	applyWrite(event: StationEvent) {
-		if (event.type !== 'written') return null;
-		const { ref: written, readBack } = event;
-		const key = refKey(written);
-		const touched = this.refs
-			.filter((ref) => touches(ref, written.type, spanOf(written)))
-			.map(refKey);
-		if (touched.length === 0) return null;
-		const isKnown = readBack !== null && touched.includes(key);
-		return {
-			values: isKnown ? [[key, readBack] as const] : [],
-			unsure: touched.filter((other) => !isKnown || other !== key),
-		};
+	overlapping(written: RegisterRef): string[] {
+		if (this.aspect !== 'value') return [];
+		return [...this.refs]
+			.filter(
+				([key, ref]) =>
+					key !== readingKey(written) &&
+					touches(ref, written.type, spanOf(written)),
+			)
+			.map(([key]) => key);
 	}
 
-	/** The smaller reads to try after the PLC refused these together. */
-	private narrow(refs: RegisterRef[], refusal: Failure): ReadExchange[] {
-		const [first, second] = refs as [RegisterRef, RegisterRef?];
-		if (second || !this.refused.has(first)) this.plan = null;
-		if (!second) {
-			this.refused.set(first, refusal);
-			return [];
-		}
-		const half = Math.ceil(refs.length / 2);
-		return [refs.slice(0, half), refs.slice(half)].flatMap(planExactly);
+	private refsWhere(isRefused: boolean): RegisterRef[] {
+		return [...this.refs]
+			.filter(([key]) => this.refused.has(key) === isRefused)
+			.map(([, ref]) => ref);
+	}
+
+	/** Values are tried one by one. Flags are refused for a whole area. */
+	private planRefused(): ReadExchange[] {
+		const { aspect } = this;
+		if (this.refused.size === 0) return [];
+		const refs = this.refsWhere(true);
+		return aspect === 'value'
+			? refs.flatMap((ref) => planRead([ref]))
+			: planRead(refs, { aspect });
 	}
 }

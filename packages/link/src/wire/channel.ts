@@ -1,87 +1,86 @@
-import type { Command } from '@plc/fatek';
+import type { Endpoint } from '@plc/fatek';
 import { Cancellation } from '../cancellation';
 import type { Failure } from '../failure';
-import type { Endpoint } from '../ports';
-import { Connection, type Platform } from './connection';
-import { commandDeadlineMs, exchange } from './exchange';
+import type { Platform } from './connection';
+import { deadlineMs, isAnswered } from './exchange';
+import { ForeignReplies } from './foreign-replies';
 import { LineSync } from './line-sync';
+import { isLoopBack, Nonces } from './nonces';
 import { JobQueue, type Priority } from './queue';
+import type { Attempt, Request } from './request';
 import { Traffic } from './traffic';
 
 /** Modules have few connection slots, and the programming software needs one. */
 const UNUSED_SOCKET_MS = 30_000;
 
-export type RequestOptions = {
-	priority: Priority;
-	/** Heeded until the frame leaves; after that the reply is awaited. */
-	cancellation?: Cancellation;
-	/** Asked at the last moment before the frame would leave. */
-	beforeSend?: () => Failure | null;
-	/** A limit on queueing, connecting and asking together. */
-	withinMs?: number;
+export type ChannelHost = Platform & {
+	/** From 0 up to 1, for nonces. */
+	random(): number;
+	/** Gets what the app's callbacks throw, since the link has to carry on. */
+	onError(error: unknown): void;
 };
-
-export type Request<T> = RequestOptions & {
-	station: number;
-	command: Command<T>;
-	timeoutMs: number;
-};
-
-export type Attempt<T> =
-	| { ok: true; value: T; latencyMs: number }
-	| { ok: false; error: Failure; sent: boolean; reusedSocket: boolean };
 
 type Job = Request<unknown> & {
 	endsAt: number;
-	socketAtStart: Connection | null;
+	lineAtStart: LineSync | null;
+	isInFlight: boolean;
 	settle(attempt: Attempt<unknown>): void;
 };
 
 /**
  * The one socket and the one queue of an Ethernet module. Connecting, the
- * loop-back and a request are each a turn, and the most urgent job gets the next.
+ * nonce and a request are each a turn, and the most urgent job gets the next.
  */
 export class Channel {
 	readonly traffic: Traffic;
+	readonly foreign: ForeignReplies;
+	readonly nonces: Nonces;
 	/** The station that last answered. */
 	lastStation: number | null = null;
+	/** Fast polls wait until then, to leave half of the line to other clients. */
+	restsUntil = 0;
 	private readonly queue = new JobQueue<Job>();
-	private readonly lineSync: LineSync;
-	private connection: Connection | null = null;
+	private latestLine: LineSync | null = null;
+	private dials = 0;
 	private turn: Job | null = null;
 	private scanReservation: Cancellation | null = null;
 	private closesWhenIdle = false;
 	private stopUnusedTimer: (() => void) | null = null;
 
 	constructor(
-		private readonly platform: Platform & { random(): number },
+		private readonly host: ChannelHost,
 		private readonly endpoint: Endpoint,
 	) {
-		this.traffic = new Traffic(platform.clock);
-		this.lineSync = new LineSync(() => platform.random());
+		this.traffic = new Traffic(host.clock, host.onError);
+		this.foreign = new ForeignReplies(host.clock);
+		this.nonces = new Nonces(() => host.random(), this.foreign);
 	}
 
-	private get socket(): Connection | null {
-		return this.connection?.endedBy === null ? this.connection : null;
+	private get line(): LineSync | null {
+		return this.latestLine?.connection.endedBy === null
+			? this.latestLine
+			: null;
 	}
 
 	/** One try, with no retry. Never rejects. */
 	request<T>(request: Request<T>): Promise<Attempt<T>> {
-		const { clock } = this.platform;
+		const { clock } = this.host;
 		const { withinMs, cancellation } = request;
 		return new Promise((resolve) => {
 			const cleanUps: (() => void)[] = [];
 			const job: Job = {
 				...request,
 				endsAt: clock.now() + (withinMs ?? Infinity),
-				socketAtStart: this.socket,
+				lineAtStart: this.line,
+				isInFlight: false,
 				settle: (attempt) => {
+					if (!this.queue.remove(job)) return;
 					for (const cleanUp of cleanUps) cleanUp();
 					resolve(attempt as Attempt<T>);
 				},
 			};
 			const withdraw = (reason: Failure) => {
-				this.drop(job, reason);
+				if (!job.isInFlight) this.drop(job, reason);
 				this.advance();
 			};
 			this.queue.add(job);
@@ -110,7 +109,7 @@ export class Channel {
 
 	closeSocket(reason: Failure): void {
 		this.scanReservation?.cancel(reason);
-		this.socket?.close(reason);
+		this.line?.connection.close(reason);
 	}
 
 	closeWhenIdle(): void {
@@ -119,20 +118,29 @@ export class Channel {
 	}
 
 	/**
-	 * Lets discovery dial an unused module. The loan is cancelled as soon as a
-	 * job needs the module; the borrower cancels it when done.
+	 * Lets discovery dial an unused module. The reservation is cancelled as soon
+	 * as a job needs the module, and by the scan when it is done.
 	 */
 	reserveForScan(): Cancellation | null {
-		const isWorking = this.socket !== null && this.lastStation !== null;
+		const isWorking = this.line !== null && this.lastStation !== null;
 		if (isWorking || this.turn || !this.queue.isIdle) return null;
 		this.closeSocket({ code: 'moduleBusy' });
-		this.lineSync.noteRequest();
 		return (this.scanReservation = new Cancellation());
 	}
 
-	private drop(job: Job, error: Failure, reusedSocket = false): void {
-		if (this.queue.remove(job))
-			job.settle({ ok: false, error, sent: false, reusedSocket });
+	private drop(
+		job: Job,
+		error: Failure,
+		excuse?: 'idleSocketClosed' | 'loopBackIgnored',
+	): void {
+		job.settle({
+			ok: false,
+			error,
+			sent: job.isInFlight,
+			excuse,
+			latencyMs: 0,
+			socket: null,
+		});
 	}
 
 	private advance(): void {
@@ -142,83 +150,108 @@ export class Channel {
 		const job = this.queue.peek();
 		if (job) {
 			this.turn = job;
-			void this.takeTurn(job).then(() => {
-				this.turn = null;
-				this.advance();
-			});
+			void this.takeTurn(job);
 		} else if (this.queue.isIdle) {
-			const rest = () => this.socket?.close({ code: 'cancelled' });
-			if (this.closesWhenIdle) rest();
-			else if (this.socket)
-				this.stopUnusedTimer = this.platform.clock.after(
-					UNUSED_SOCKET_MS,
-					rest,
-				);
+			const close = () => this.line?.connection.close({ code: 'cancelled' });
+			if (this.closesWhenIdle) close();
+			else if (this.line)
+				this.stopUnusedTimer = this.host.clock.after(UNUSED_SOCKET_MS, close);
 			this.closesWhenIdle = false;
 		}
 	}
 
 	private async takeTurn(job: Job): Promise<void> {
-		const { socket } = this;
-		const objection = job.beforeSend?.();
+		try {
+			await this.nextStep(job);
+		} catch (error) {
+			this.closeSocket({ code: 'internalError' });
+			this.drop(job, { code: 'internalError' });
+			this.host.onError(error);
+		} finally {
+			this.turn = null;
+			this.advance();
+		}
+	}
+
+	private async nextStep(job: Job): Promise<void> {
+		const { line } = this;
+		const objection = job.cancellation?.reason ?? job.beforeSend?.();
 		if (objection) return this.drop(job, objection);
-		if (socket?.isProven) return this.ask(socket, job);
-
-		const connection = socket ?? this.dial(job);
-		await (socket ? this.prove(socket, job) : connection.opening);
-		if (connection.endedBy)
-			this.drop(job, connection.endedBy, connection === job.socketAtStart);
+		if (line) return line.isSynced ? this.ask(line, job) : this.sync(line, job);
+		const failure = await this.dial(job).connection.opening;
+		if (failure) this.drop(job, failure);
 	}
 
-	private limit(job: Job, ms: number): number {
-		return Math.max(0, Math.min(ms, job.endsAt - this.platform.clock.now()));
+	private timeLeft(job: Job): number {
+		return Math.max(0, job.endsAt - this.host.clock.now());
 	}
 
-	private dial(job: Job): Connection {
+	private dial(job: Job): LineSync {
 		this.closeSocket({ code: 'moduleBusy' });
-		if (this.connection) this.traffic.counts.reconnects++;
-		this.connection = new Connection(
-			this.platform,
+		if (this.dials++ > 0) this.traffic.count('reconnects');
+		const timeoutMs = Math.min(job.timeoutMs, this.timeLeft(job));
+		return (this.latestLine = new LineSync(
+			this.host,
 			this.endpoint,
-			this.limit(job, job.timeoutMs),
-			this.traffic,
-		);
-		return this.connection;
-	}
-
-	private prove(connection: Connection, job: Job): Promise<void> {
-		const limitMs = this.limit(job, Infinity);
-		return this.lineSync.loopBack(
-			connection,
-			job.station,
-			job.timeoutMs,
-			limitMs,
-		);
-	}
-
-	private async ask(connection: Connection, job: Job): Promise<void> {
-		const { clock } = this.platform;
-		this.queue.remove(job);
-		const sentAt = clock.now();
-		const timeoutMs = this.limit(
-			job,
-			commandDeadlineMs(job.timeoutMs, job.command),
-		);
-		this.lineSync.noteRequest();
-		const reply = await exchange(
-			connection,
-			job.station,
-			job.command,
 			timeoutMs,
+			this.traffic,
+			this.foreign,
+		));
+	}
+
+	private async sync(line: LineSync, job: Job): Promise<void> {
+		const { nonces } = this;
+		const { station } = job;
+		const nonce = nonces.next(station);
+		const mayBeIgnored = isLoopBack(nonce) && nonces.isUntried(station);
+		// A job with a time limit keeps half of it for the other kind of nonce.
+		const limitMs = this.timeLeft(job) / (mayBeIgnored ? 2 : 1);
+		const reply = await line.ask(
+			station,
+			nonce,
+			Math.min(deadlineMs(job.timeoutMs, nonce), limitMs),
 		);
-		if (reply.ok || reply.error.code === 'plcError') {
+		if (reply.ok) return nonces.noteAnswer(station, nonce);
+		const { error } = reply;
+		if (error.code === 'plcError' && isLoopBack(nonce))
+			return nonces.noteRefusedLoopBack(station);
+
+		line.connection.close(error);
+		if (error.code !== 'silent' && error.code !== 'damaged')
+			return this.drop(job, error, this.excuseFor(error, line, job));
+		nonces.noteSilence(station);
+		this.drop(job, error, mayBeIgnored ? 'loopBackIgnored' : undefined);
+	}
+
+	private async ask(line: LineSync, job: Job): Promise<void> {
+		const { clock } = this.host;
+		const sentAt = clock.now();
+		const timeoutMs = Math.min(
+			deadlineMs(job.timeoutMs, job.command),
+			this.timeLeft(job),
+		);
+		job.isInFlight = true;
+		const reply = await line.ask(job.station, job.command, timeoutMs);
+		const latencyMs = clock.now() - sentAt;
+		if (isAnswered(reply)) {
 			this.lastStation = job.station;
-			this.lineSync.noteTrueReply();
-		} else connection.close(reply.error);
-		job.settle(
-			reply.ok
-				? { ...reply, latencyMs: clock.now() - sentAt }
-				: { ...reply, reusedSocket: connection === job.socketAtStart },
-		);
+			job.onLineTime?.(latencyMs);
+			// The job stays at the head of the queue, so its next reply is right even if one behind.
+			if (line.mayBeOneBehind && job.isNew?.(reply))
+				return void (job.isInFlight = false);
+		}
+		const socket = line === this.line ? this.dials : null;
+		job.settle({
+			...reply,
+			...(!reply.ok && { excuse: this.excuseFor(reply.error, line, job) }),
+			latencyMs,
+			socket,
+		});
+	}
+
+	private excuseFor({ code }: Failure, line: LineSync, job: Job) {
+		return code === 'connectionClosed' && line === job.lineAtStart
+			? ('idleSocketClosed' as const)
+			: undefined;
 	}
 }

@@ -1,10 +1,9 @@
-import { FrameSplitter, STX } from '@plc/fatek';
+import { FrameSplitter, STX, type Endpoint } from '@plc/fatek';
 import type { Failure } from '../failure';
 import {
 	TransportError,
 	type Clock,
 	type Dial,
-	type Endpoint,
 	type PlcTransport,
 	type RawSocket,
 } from '../ports';
@@ -13,18 +12,18 @@ import type { Traffic } from './traffic';
 export type Platform = { dial: Dial; clock: Clock };
 
 type Waiter = {
-	/** Set while everything but one awaited frame is thrown away. */
-	accepts: ((frame: string) => boolean) | null;
+	isReply(frame: string): boolean;
 	resolve(frame: string): void;
 	reject(failure: Failure): void;
 };
 
-const UNASKED: Failure = { code: 'damaged', damage: 'framing' };
+type Observers = {
+	traffic?: Traffic;
+	/** Gets every frame, and every run of noise, that no request took as its reply. */
+	onStray?(piece: string): void;
+};
 
-/**
- * One socket, from dialling to its end. A reply names no request, so once
- * the socket is proven, any doubt about what the next bytes answer ends it.
- */
+/** One socket, from dialling to its end. It cuts the bytes into frames and hands each to the waiting request. */
 export class Connection implements PlcTransport {
 	/** Null once open, or else why it never opened. */
 	readonly opening: Promise<Failure | null>;
@@ -32,14 +31,15 @@ export class Connection implements PlcTransport {
 	private readonly splitter = new FrameSplitter();
 	private settleOpening: (failure: Failure | null) => void = () => undefined;
 	private waiter: Waiter | null = null;
-	private echo: string | null = null;
 	private ending: Failure | null = null;
+	/** A frame that began before the request left cannot be its reply. */
+	private beganEarly = false;
 
 	constructor(
 		private readonly platform: Platform,
 		endpoint: Endpoint,
 		timeoutMs: number,
-		private readonly traffic?: Traffic,
+		private readonly observers: Observers = {},
 	) {
 		const stopTimer = platform.clock.after(timeoutMs, () =>
 			this.close({ code: 'noAnswer' }),
@@ -66,60 +66,25 @@ export class Connection implements PlcTransport {
 		return this.ending;
 	}
 
-	get isProven(): boolean {
-		return this.echo !== null;
-	}
-
-	send(frame: string, timeoutMs: number): Promise<string> {
-		return this.request(frame, timeoutMs, null);
-	}
-
-	/** Throws away frames until one is accepted. Silence leaves the socket open. */
-	sendAndMatch(
+	/** Silence leaves the socket open, because a scan goes on to the next station. */
+	send(
 		frame: string,
 		timeoutMs: number,
-		accepts: (frame: string) => boolean,
-	): Promise<string> {
-		return this.request(frame, timeoutMs, accepts);
-	}
-
-	/** After the echo, nothing left over from an earlier socket can still arrive. */
-	markProven(echo: string): void {
-		this.echo = echo;
-	}
-
-	close(reason: Failure): void {
-		if (this.ending) return;
-		this.ending = reason;
-		this.socket?.close();
-		if (this.traffic && reason.code === 'damaged')
-			this.traffic.counts.badFrames++;
-		if (this.traffic && reason.code === 'silent')
-			this.traffic.counts.timeouts++;
-		this.settleOpening(reason);
-		this.waiter?.reject(reason);
-	}
-
-	private request(
-		frame: string,
-		timeoutMs: number,
-		accepts: Waiter['accepts'],
+		isReply: Waiter['isReply'] = () => true,
 	): Promise<string> {
 		return new Promise((resolve, reject) => {
 			const sent = this.write(frame);
 			if (this.ending) return reject(new TransportError(this.ending, sent));
 
 			const stopTimer = this.platform.clock.after(timeoutMs, () =>
-				accepts
-					? waiter.reject({ code: 'silent' })
-					: this.close({ code: 'silent' }),
+				waiter.reject({ code: 'silent' }),
 			);
 			const finish = () => {
 				stopTimer();
 				this.waiter = null;
 			};
 			const waiter: Waiter = {
-				accepts,
+				isReply,
 				resolve: (reply) => {
 					finish();
 					resolve(reply);
@@ -133,44 +98,51 @@ export class Connection implements PlcTransport {
 		});
 	}
 
+	close(reason: Failure): void {
+		if (this.ending) return;
+		this.ending = reason;
+		this.settleOpening(reason);
+		this.waiter?.reject(reason);
+		if (reason.code === 'damaged') this.observers.traffic?.count('badFrames');
+		if (reason.code === 'silent') this.observers.traffic?.count('timeouts');
+		try {
+			this.socket?.close();
+		} catch {
+			// The socket is given up either way.
+		}
+	}
+
 	/** Whether the frame may have left, even if the socket ended as it did. */
 	private write(frame: string): boolean {
 		if (this.ending) return false;
+		this.beganEarly = this.splitter.unfinished !== '';
 		try {
 			this.socket?.write(frame);
 		} catch {
 			this.close({ code: 'connectionClosed' });
 			return false;
 		}
-		this.traffic?.record('sent', frame);
+		this.observers.traffic?.record('sent', frame);
 		return true;
 	}
 
 	private receive(chunk: string): void {
-		const pieces = this.splitter.push(chunk);
-		for (const piece of pieces) this.traffic?.record('received', piece);
-
-		let sifted = 0;
-		while (!this.isProven && sifted < pieces.length) {
-			const piece = pieces[sifted++] as string;
-			const frame = piece.slice(Math.max(0, piece.lastIndexOf(STX)));
-			if (this.waiter?.accepts?.(frame)) this.waiter.resolve(frame);
+		for (const piece of this.splitter.push(chunk)) {
+			this.observers.traffic?.record('received', piece);
+			const start = Math.max(0, piece.lastIndexOf(STX));
+			if (start > 0) this.passOver(piece.slice(0, start));
+			const frame = piece.slice(start);
+			const mayBeReply = start > 0 || !this.beganEarly;
+			this.beganEarly = false;
+			if (mayBeReply && this.waiter?.isReply(frame)) this.waiter.resolve(frame);
+			else this.passOver(frame);
 		}
-		// A second copy of the echo cannot pass as data, so it does no harm.
-		if (this.isProven)
-			this.deliver(pieces.slice(sifted).filter((piece) => piece !== this.echo));
+		const { unfinished } = this.splitter;
+		if (!this.waiter && unfinished && !unfinished.startsWith(STX))
+			this.passOver(unfinished);
 	}
 
-	private deliver([reply, ...extra]: string[]): void {
-		const { waiter } = this;
-		const hasPartial = !this.splitter.isEmpty;
-		if (reply === undefined) {
-			if (hasPartial && !waiter) this.close(UNASKED);
-			return;
-		}
-		// With anything but copies behind it, this frame may not be the reply.
-		const isAlone = !hasPartial && extra.every((piece) => piece === reply);
-		if (isAlone) waiter?.resolve(reply);
-		if (!waiter || !isAlone || extra.length > 0) this.close(UNASKED);
+	private passOver(piece: string): void {
+		if (!this.ending) this.observers.onStray?.(piece);
 	}
 }

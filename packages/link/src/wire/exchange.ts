@@ -4,6 +4,7 @@ import {
 	readReply,
 	requestFrame,
 	type Command,
+	type Result,
 } from '@plc/fatek';
 import type { Failure } from '../failure';
 import type { PlcTransport, TransportError } from '../ports';
@@ -14,13 +15,12 @@ export type Exchanged<T> =
 	{ ok: true; value: T } | { ok: false; error: Failure; sent: boolean };
 
 /** The module's baud rate is unknown, so the slowest line gets its time on top. */
-export const deadlineMs = (timeoutMs: number, bytes: number) =>
-	timeoutMs + Math.ceil(lineTimeMs(bytes, SLOWEST_BAUD));
+export const deadlineMs = (timeoutMs: number, command: Command<unknown>) =>
+	timeoutMs + Math.ceil(lineTimeMs(exchangeBytes(command), SLOWEST_BAUD));
 
-export const commandDeadlineMs = (
-	timeoutMs: number,
-	command: Command<unknown>,
-) => deadlineMs(timeoutMs, exchangeBytes(command));
+/** The PLC replied, even if with an error digit. */
+export const isAnswered = (reply: Result<unknown, Failure>) =>
+	reply.ok || reply.error.code === 'plcError';
 
 /** One request and its checked reply, over any transport. Never rejects. */
 export function exchange<T>(
@@ -28,16 +28,19 @@ export function exchange<T>(
 	station: number,
 	command: Command<T>,
 	timeoutMs: number,
+	isReply?: (frame: string) => boolean,
 ): Promise<Exchanged<T>> {
-	return transport.send(requestFrame(station, command), timeoutMs).then(
-		(reply) => {
-			const read = readReply(reply, station, command);
-			return read.ok ? read : { ...read, sent: true };
-		},
-		({ failure, sent }: TransportError) => ({
-			ok: false,
-			error: failure,
-			sent,
-		}),
-	);
+	return transport
+		.send(requestFrame(station, command), timeoutMs, isReply)
+		.then(
+			(reply) => {
+				const read = readReply(reply, station, command);
+				return read.ok ? read : { ...read, sent: true };
+			},
+			({ failure, sent }: TransportError) => ({
+				ok: false,
+				error: failure,
+				sent,
+			}),
+		);
 }

@@ -1,69 +1,152 @@
-import { answersLoopBack, loopBackFrame, toHex } from '@plc/fatek';
-import type { TransportError } from '../ports';
-import type { Connection } from './connection';
-import { deadlineMs } from './exchange';
+import {
+	decodeFrame,
+	readReply,
+	type Command,
+	type Endpoint,
+} from '@plc/fatek';
+import type { Failure } from '../failure';
+import { Connection, type Platform } from './connection';
+import { exchange, isAnswered, type Exchanged } from './exchange';
+import type { ForeignReplies } from './foreign-replies';
+import type { Traffic } from './traffic';
 
-/** Loop-backs by station, since a refusal names the station that gave it. */
-type Counts = Map<number, number>;
+/** After someone else's frame, the app's own reply needs at most a full frame's time at 9,600 baud. */
+const OWN_REPLY_MS = 700;
 
-const add = (counts: Counts, station: number, amount: number) =>
-	counts.set(station, (counts.get(station) ?? 0) + amount);
+const UNASKED: Failure = { code: 'damaged', damage: 'framing' };
+
+type Question = { station: number; command: Command<unknown> };
+
+/** The exchange in flight, with the foreign frames that have come ahead of its reply. */
+type InFlight = Question & {
+	strays: number;
+	damage: Failure | null;
+	stopTimer?(): void;
+};
+
+type Answered = Question & {
+	reply: string;
+	/** The reply may be the second copy of an earlier one, or follow such a copy. */
+	mayBeBehind: boolean;
+	/** If so, it would belong to a different request. */
+	mayBeMisplaced: boolean;
+};
+
+function damageIn(
+	frame: string,
+	{ station, command }: Question,
+): Failure | null {
+	const reply = readReply(frame, station, command);
+	return !reply.ok && reply.error.code === 'damaged' ? reply.error : null;
+}
+
+const isSameRequest = (one: Question, other: Question) =>
+	one.station === other.station &&
+	one.command.code === other.command.code &&
+	one.command.data === other.command.data;
 
 /**
- * The loop-backs of one module. An echo carries its nonce, but a refusal does
- * not: it may be left from an earlier socket, with a late data reply behind it.
- * The line keeps its order, so one more refusal than can be left is proof.
+ * Matches the replies on one socket to its requests. A Fatek reply names no
+ * request, so a frame that nobody expected ends the socket, unless the module is
+ * known to be shared.
  */
 export class LineSync {
-	private readonly unanswered: Counts = new Map();
-	private aheadOfData: Counts = new Map();
+	readonly connection: Connection;
+	/** A nonce has returned, so nothing left from an earlier socket can still arrive. */
+	private synced = false;
+	private inFlight: InFlight | null = null;
+	private last: Answered | null = null;
 
-	constructor(private readonly random: () => number) {}
-
-	/** Anything but a loop-back is about to leave, on any socket to this module. */
-	noteRequest(): void {
-		this.aheadOfData = new Map(this.unanswered);
-	}
-
-	/** Whatever was asked before this has been answered or lost. */
-	noteTrueReply(): void {
-		this.unanswered.clear();
-		this.aheadOfData.clear();
-	}
-
-	/** One loop-back, after which the socket is proven, ended, or needs another. */
-	async loopBack(
-		connection: Connection,
-		station: number,
+	constructor(
+		private readonly platform: Platform,
+		endpoint: Endpoint,
 		timeoutMs: number,
-		limitMs: number,
-	): Promise<void> {
-		const text = `0${toHex(Math.floor(this.random() * 2 ** 32), 8)}`;
-		const frame = loopBackFrame(station, text);
-		let sawDamage = false;
-		const accepts = (reply: string) => {
-			if (!answersLoopBack(reply, station, text)) {
-				sawDamage = true;
-				return false;
-			}
-			if (reply.length === frame.length) this.noteTrueReply();
-			else add(this.unanswered, station, -1);
-			if (this.aheadOfData.get(station)) add(this.aheadOfData, station, -1);
-			else connection.markProven(reply);
-			return true;
-		};
-		add(this.unanswered, station, 1);
-		await connection
-			.sendAndMatch(
-				frame,
-				Math.min(limitMs, deadlineMs(timeoutMs, 2 * frame.length)),
-				accepts,
-			)
-			// Something that talks but never echoes is not a silent station.
-			.catch(({ failure }: TransportError) =>
-				connection.close(
-					sawDamage ? { code: 'damaged', damage: 'framing' } : failure,
-				),
-			);
+		traffic: Traffic,
+		private readonly foreign: ForeignReplies,
+	) {
+		this.connection = new Connection(platform, endpoint, timeoutMs, {
+			traffic,
+			onStray: (piece) => this.onStray(piece),
+		});
+	}
+
+	get isSynced(): boolean {
+		return this.synced;
+	}
+
+	/** Whether the last reply may be the previous request's, sent twice. Asking again settles it. */
+	get mayBeOneBehind(): boolean {
+		return this.last?.mayBeMisplaced ?? false;
+	}
+
+	/** Until the socket is synced, `command` must be a nonce. Anything but an answer ends the socket. */
+	async ask<T>(
+		station: number,
+		command: Command<T>,
+		timeoutMs: number,
+	): Promise<Exchanged<T>> {
+		const question: InFlight = { station, command, strays: 0, damage: null };
+		this.inFlight = question;
+		const reply = await exchange(
+			this.connection,
+			station,
+			command,
+			timeoutMs,
+			(frame) => this.accept(frame, question),
+		);
+		this.inFlight = null;
+		question.stopTimer?.();
+		if (reply.ok || isAnswered(reply)) {
+			if (question.strays > 0) this.onExtraFrames(question.strays);
+			return reply;
+		}
+		// Something that talks but never answers is not a silent station.
+		const error =
+			reply.error.code === 'silent'
+				? (question.damage ?? reply.error)
+				: reply.error;
+		this.connection.close(error);
+		return { ...reply, error };
+	}
+
+	/** Runs as the frame arrives, because the next frame may be in the same chunk. */
+	private accept(reply: string, question: Question): boolean {
+		if (damageIn(reply, question)) return false;
+		const { last } = this;
+		const { station, command } = question;
+		const mayBeBehind =
+			last !== null &&
+			(reply === last.reply || (last.mayBeBehind && !damageIn(reply, last)));
+		const mayBeMisplaced = mayBeBehind && !isSameRequest(question, last);
+		this.last = { station, command, reply, mayBeBehind, mayBeMisplaced };
+		// All refusals look alike, so one may be left from an earlier socket.
+		this.synced ||= readReply(reply, station, command).ok;
+		this.inFlight = null;
+		return true;
+	}
+
+	private onStray(piece: string): void {
+		// A copy that no request took has done no harm.
+		if (piece === this.last?.reply) return;
+		const { foreign, inFlight } = this;
+		const frame = decodeFrame(piece);
+		if (this.synced && frame.ok) foreign.noteShape(frame.value);
+		if (foreign.isShared) return;
+
+		const damage = (inFlight && damageIn(piece, inFlight)) ?? UNASKED;
+		if (inFlight) inFlight.damage ??= damage;
+		if (!this.synced) return;
+		if (!frame.ok) return this.connection.close(damage);
+		if (!inFlight) return this.onExtraFrames(1);
+		// Only the app's own reply, arriving too, shows that this one was someone else's.
+		inFlight.strays++;
+		inFlight.stopTimer ??= this.platform.clock.after(OWN_REPLY_MS, () =>
+			this.connection.close(damage),
+		);
+	}
+
+	private onExtraFrames(frames: number): void {
+		this.foreign.countExtra(frames);
+		this.connection.close(UNASKED);
 	}
 }
