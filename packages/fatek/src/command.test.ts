@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { setRunning } from './change-commands';
 import { errorMeaning, readReply, type Command } from './command';
 import { encodeFrame } from './frame';
-import { answersLoopBack } from './loop-back';
+import { loopBack } from './nonce';
 import { blockRead, mixedRead } from './read-commands';
 import { hasFault, readDetail, readStatus } from './status';
 
@@ -129,21 +129,19 @@ describe('the status', () => {
 			points: null,
 			pointsCode: '09',
 			osVersion: '4.1',
+			description: '070941'.padEnd(54, '0'),
 		});
 	});
 });
 
-describe('answersLoopBack', () => {
+describe('a loop-back', () => {
 	it.each([
-		['the echo', reply('4E', '0AB12'), true],
-		['the echo in lower case', reply('4E', '0ab12'), true],
-		['a refusal', reply('4E', '4'), true],
-		['an older echo', reply('4E', '0AB11'), false],
-		['a bare 0', reply('4E', '0'), false],
-		["another station's echo", reply('4E', '0AB12', 2), false],
-		['a late read', reply('46', '0AB12'), false],
-		['noise', '0AB12', false],
-	])('judges %s', (_, text, expected) => {
-		expect(answersLoopBack(text, 1, '0AB12')).toBe(expected);
+		['00000AB12', { ok: true }],
+		['00000ab12', { ok: true }],
+		['00000AB13', { error: { code: 'damaged' } }],
+		['4', { error: { code: 'plcError' } }],
+	])('answered by %s gives %j', (body, expected) => {
+		const reply = encodeFrame({ station: 1, code: '4E', body });
+		expect(readReply(reply, 1, loopBack(0xab12))).toMatchObject(expected);
 	});
 });

@@ -95,7 +95,7 @@ describe('FrameSplitter', () => {
 				const splitter = new FrameSplitter();
 				const chunks = cut(sent.join(''), places);
 				expect(chunks.flatMap((chunk) => splitter.push(chunk))).toEqual(sent);
-				expect(splitter.isEmpty).toBe(true);
+				expect(splitter.unfinished).toBe('');
 			}),
 		);
 	});
@@ -104,9 +104,9 @@ describe('FrameSplitter', () => {
 		const splitter = new FrameSplitter();
 		const head = STX.padEnd(508, '0');
 		expect(splitter.push(head)).toEqual([]);
-		expect(splitter.isEmpty).toBe(false);
+		expect(splitter.unfinished).toBe(head);
 		expect(splitter.push('0')).toEqual([`${head}0`]);
-		expect(splitter.isEmpty).toBe(true);
+		expect(splitter.unfinished).toBe('');
 	});
 
 	it('keeps the start of a frame that follows a long run of noise', () => {

@@ -6,7 +6,7 @@ import {
 	requestFrame,
 	type Command,
 } from './command';
-import { answersLoopBack, loopBackFrame } from './loop-back';
+import { loopBack } from './nonce';
 import { blockRead, mixedRead } from './read-commands';
 import { readDetail, readStatus } from './status';
 import { MANUAL_EXCHANGES, refOf } from './testing';
@@ -57,6 +57,7 @@ const EXPECTED: [string, Command<unknown>, unknown][] = [
 			points: 20,
 			pointsCode: '02',
 			osVersion: '4.0',
+			description: '0102408000010001000064006407D203E800001F88100001000100',
 		},
 	],
 ];
@@ -71,8 +72,8 @@ describe("the manual's examples", () => {
 
 	it('the loop-back matches byte for byte', () => {
 		const { request, response } = example('4E');
-		expect(loopBackFrame(1, 'ABCDEFG')).toBe(request);
-		expect(answersLoopBack(response, 1, 'ABCDEFG')).toBe(true);
+		expect(requestFrame(1, { ...loopBack(0), data: 'ABCDEFG' })).toBe(request);
+		expect(response).toBe(request);
 	});
 
 	// The manual's requests here force a point and write a group: the app does neither.

@@ -226,11 +226,12 @@ export class Link {
 
 	private station(address: StationAddress): Station {
 		const key = plcKey(address);
-		const { clock, onStatus, onReachability, onError } = this.options;
+		const { clock, random, onStatus, onReachability, onError } = this.options;
 		const station =
 			this.stations.get(key) ??
 			new Station(this.channel(address), {
 				clock,
+				random,
 				onReachability,
 				onError,
 				isForeground: () => this.isForeground,

@@ -28,10 +28,12 @@ import { isAnswered } from './wire/exchange';
 import { Priority } from './wire/queue';
 import type { Attempt, Request, RequestOptions } from './wire/request';
 
-const OFFLINE_RETRY_MS = 5000;
+/** Just under 5 s, so that tries do not keep colliding with an HMI's round period. */
+const OFFLINE_RETRY_MS = 4930;
 
 export type StationHost = {
 	clock: Clock;
+	random: () => number;
 	isForeground(): boolean;
 	onStatus(status: StationStatus): void;
 	/** Went offline with `failure`, or came back. */
@@ -67,7 +69,7 @@ export class Station {
 	readonly onError: StationHost['onError'];
 	readonly readings: Readings;
 	readonly events: Listeners<StationEvent>;
-	readonly timeouts = new Timeouts();
+	readonly timeouts: Timeouts;
 	private nextRetryAt = 0;
 	private reads = 0;
 
@@ -77,6 +79,7 @@ export class Station {
 	) {
 		this.clock = host.clock;
 		this.onError = host.onError;
+		this.timeouts = new Timeouts(host.random);
 		this.readings = new Readings(host.clock, host.onError);
 		this.events = new Listeners(host.onError);
 	}
@@ -137,7 +140,7 @@ export class Station {
 	/** For requests that change nothing, and so may be repeated. */
 	async read<T>(
 		target: Target,
-		command: Command<T> | (() => Command<T>),
+		command: Command<T>,
 		options: ReadOptions<T>,
 	): Promise<Attempt<T>> {
 		const startedAt = this.clock.now();
@@ -156,12 +159,7 @@ export class Station {
 			for (;;) {
 				const tried = { ...target, timeoutMs: timeouts.shift() as number };
 				const hasRetry = isOfflineRetry || timeouts.length > 0;
-				const attempt = await this.readOnce(
-					tried,
-					typeof command === 'function' ? command() : command,
-					options,
-					hasRetry,
-				);
+				const attempt = await this.readOnce(tried, command, options, hasRetry);
 				if (attempt.ok || !isCommsFailure(attempt.error)) return attempt;
 				if (timeouts.length > 0) continue;
 				this.goOffline(target, attempt.error, startedAt);
@@ -229,19 +227,28 @@ export class Station {
 		options: RequestOptions,
 	): Promise<Result<IsInStep, Failure>> {
 		const { foreign, nonces } = this.channel;
-		// Another client may ask for the status too.
-		const byNonce = foreign.haveBeenSeen;
-		const check = await (byNonce
-			? this.read(target, () => nonces.next(target.station), options)
-			: this.readStatus(target, options));
-		if (!check.ok && !isAnswered(check)) return check;
-		const socket = check.ok || !byNonce ? check.socket : null;
-		return succeed(
-			(command, reply) =>
-				socket !== null &&
-				reply.socket === socket &&
-				!foreign.resemble(target.station, command),
+		const isInStepOn = (socket: number | null) =>
+			succeed<IsInStep>(
+				(command, reply) =>
+					socket !== null &&
+					reply.socket === socket &&
+					!foreign.resemble(target.station, command),
+			);
+		if (!foreign.haveBeenSeen) {
+			const status = await this.readStatus(target, options);
+			return status.ok || isAnswered(status)
+				? isInStepOn(status.socket)
+				: status;
+		}
+		// Another client may ask for the status too. A retry would be on a new socket, so there is none.
+		const quickly = { ...target, timeoutMs: this.timeouts.forQuickTry(target) };
+		const nonce = await this.attempt(
+			quickly,
+			nonces.next(target.station),
+			options,
 		);
+		if (nonce.ok) return isInStepOn(nonce.socket);
+		return isAboutThePlc(nonce.error) ? isInStepOn(null) : nonce;
 	}
 
 	/** Tries an offline PLC if that is due, and gives the time until it next is. */

@@ -7,7 +7,7 @@ const CHANGE_MS = 3000;
 /** Short enough that the status does not go stale behind an ignored command. */
 const OPTIONAL_MS = 1000;
 const IGNORED_AFTER_SILENCES = 2;
-const SHARED_RETRY_MS = 300;
+const QUICK_TRY_MS = 150;
 const SHARED_RETRIES = 4;
 
 /** How long to wait for one PLC, from how it has answered lately. */
@@ -15,6 +15,8 @@ export class Timeouts {
 	private roundTrips: number[] = [];
 	/** By command code. */
 	private readonly optional = new Map<string, 'answered' | number>();
+
+	constructor(private readonly random: () => number) {}
 
 	noteRoundTrip(ms: number): void {
 		this.roundTrips = [...this.roundTrips, ms].slice(-ROUND_TRIPS_KEPT);
@@ -38,12 +40,23 @@ export class Timeouts {
 	}
 
 	/** One for each try. A shared converter often gives a reply to the other client, so it gets quick tries first. */
-	forRead({ timeoutMs }: Target, retries: number, isShared: boolean): number[] {
-		const quickMs = Math.min(timeoutMs, this.onSlowLink(SHARED_RETRY_MS));
+	forRead(target: Target, retries: number, isShared: boolean): number[] {
+		const quickTries = Array.from(
+			{ length: isShared ? SHARED_RETRIES : 0 },
+			() => this.forQuickTry(target),
+		);
 		return [
-			...Array<number>(isShared ? SHARED_RETRIES : 0).fill(quickMs),
-			...Array<number>(retries + 1).fill(timeoutMs),
+			...quickTries,
+			...Array<number>(retries + 1).fill(target.timeoutMs),
 		];
+	}
+
+	/** It varies, so that tries do not keep colliding with another client's polls. */
+	forQuickTry({ timeoutMs }: Target): number {
+		return Math.min(
+			timeoutMs,
+			this.onSlowLink(QUICK_TRY_MS * (1 + this.random())),
+		);
 	}
 
 	/** Null once the PLC is known to ignore the command. */

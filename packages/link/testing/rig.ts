@@ -1,4 +1,9 @@
-import { makeRef, refKey, type RegisterRef } from '@plc/fatek';
+import {
+	makeRef,
+	plcKey,
+	type RegisterRef,
+	type StationAddress,
+} from '@plc/fatek';
 import {
 	StandInModule,
 	StandInNetwork,
@@ -9,15 +14,12 @@ import { VirtualClock } from '@plc/stand-in/testing';
 import {
 	IDLE_STATION,
 	Link,
-	plcKey,
-	ValueSource,
 	type Change,
+	type ChangeOptions,
 	type ChangeRecord,
 	type Failure,
-	type PollSnapshot,
 	type PinnedTarget,
 	type LinkOptions,
-	type StationAddress,
 	type PollSource,
 	type StationStatus,
 	type Target,
@@ -74,7 +76,8 @@ export class Rig {
 	readonly module: StandInModule;
 	readonly profile: TargetProfile;
 	readonly link: Link;
-	readonly logChange: ChangeRecord[] = [];
+	readonly logged: ChangeRecord[] = [];
+	readonly errors: unknown[] = [];
 	/** A failure for each going offline, and null for each coming back. */
 	readonly reachability: (Failure | null)[] = [];
 	private readonly statuses = new Map<string, StationStatus>();
@@ -90,7 +93,8 @@ export class Rig {
 			dial: wrapDial?.(network.dial) ?? network.dial,
 			random: () => (++serial * Math.SQRT2) % 1,
 			newId: () => `change-${++serial}`,
-			logChange: logChange ?? (async (record) => this.logChange.push(record)),
+			logChange: logChange ?? (async (record) => this.logged.push(record)),
+			onError: (error) => this.errors.push(error),
 			onStatus: (key, status) => this.statuses.set(key, status),
 			onReachability: (_, failure) => this.reachability.push(failure),
 		});
@@ -121,39 +125,45 @@ export class Rig {
 		return target;
 	}
 
-	change(change: Change, target = this.pin()): Promise<ChangeRecord> {
-		return this.clock.until(this.link.change(target, change));
+	change(
+		change: Change,
+		target = this.pin(),
+		options?: ChangeOptions,
+	): Promise<ChangeRecord> {
+		return this.clock.until(this.link.change(target, change, options));
 	}
 
-	/** A paused feed, and every snapshot that it has published. */
-	open<T>(
-		source: PollSource<T>,
+	/** A paused poller, and every reading that its keys have had. */
+	open(
+		source: PollSource,
 		periodMs: number | null,
 		target: Target = this.profile,
 	) {
-		const snapshots: PollSnapshot<T>[] = [];
-		const poller = this.link.poller(target, {
-			source,
-			periodMs,
-			onUpdate: (snapshot) => snapshots.push(snapshot),
-		});
-		const reading = (key: string) => snapshots.at(-1)?.readings.get(key);
-		const readings = () => Object.fromEntries(snapshots.at(-1)?.readings ?? []);
-		return { poller, snapshots, reading, readings };
+		const poller = this.link.poll(target, source, periodMs);
+		const view = this.link.readings(target);
+		const reading = (key: string) => view.get(key);
+		const readings = () =>
+			Object.fromEntries(source.keys.map((key) => [key, reading(key)]));
+		const shown: unknown[] = [];
+		for (const key of source.keys)
+			view.subscribe(key, () => shown.push(reading(key)));
+		return { poller, shown, reading, readings };
 	}
 
-	poll<T>(source: PollSource<T>, periodMs: number | null, target?: Target) {
+	poll(source: PollSource, periodMs: number | null, target?: Target) {
 		const view = this.open(source, periodMs, target);
 		view.poller.resume();
 		return view;
 	}
 
+	startRead(refs: RegisterRef[], target: Target = this.profile) {
+		return this.link.read(target, refs);
+	}
+
 	/** A user's read of one value. */
 	async read(ref: RegisterRef, target?: Target) {
-		const { poller, reading } = this.open(new ValueSource([ref]), null, target);
-		await this.clock.until(poller.refresh());
-		poller.close();
-		return reading(refKey(ref));
+		const result = await this.clock.until(this.startRead([ref], target));
+		return result.ok ? live(result.value[0]) : failedWith(result.error);
 	}
 
 	/** Lets `fault` spoil the next data read, whichever command carries it. */

@@ -101,6 +101,7 @@ describe('Wait-until', () => {
 
 	it.each([
 		['2027-01-04T12:00+01:00', null],
+		['2027-01-04T21:00+01:00', { code: 'waitLate' }],
 		['2027-01-02T08:00+01:00', { code: 'waitTooLong' }],
 	])(
 		"follows the device's clock when it is set to %s",
@@ -141,7 +142,9 @@ describe('Wait-for-condition', () => {
 			reports: [{ raw: 1 }],
 		});
 		await rig.clock.advance(5000);
-		expect(rig.wire).toEqual(['4E', 'read', 'read', 'read', 'read']);
+		expect(rig.module.seen('48').map(({ at }) => Math.round(at / 100))).toEqual(
+			[0, 5, 10, 15, 15],
+		);
 	});
 
 	it('passes only on a fresh read, and fails at its timeout', async () => {
@@ -156,13 +159,37 @@ describe('Wait-for-condition', () => {
 		});
 	});
 
-	it('fails when the PLC goes offline', async () => {
+	it('goes on after the PLC has been offline', async () => {
 		const rig = new Rig();
 		rig.clock.after(1200, () => (rig.module.silent = true));
+		rig.clock.after(9000, () => {
+			rig.module.silent = false;
+			rig.plc.set('D1', 1);
+		});
 		expect(
 			(await startBatch(rig, [condition({ timeoutMs: MINUTE })]).finish())
-				.failure,
-		).toEqual({ code: 'silent' });
+				.state,
+		).toBe('done');
+	});
+
+	it('fails on an address that the PLC refuses', async () => {
+		const rig = new Rig();
+		rig.plc.refusedAddresses.add('D1');
+		expect(
+			(await startBatch(rig, [condition()]).finish(100)).failure,
+		).toMatchObject({ code: 'plcError' });
+	});
+
+	it('is not passed by one corrupt reply that keeps its LRC', async () => {
+		const rig = new Rig();
+		rig.plc.set('D1', 0x10);
+		rig.module.queueFault('48', {
+			kind: 'rewrite',
+			rewrite: (reply) => reply.replace('00010', '00001'),
+		});
+		expect((await startBatch(rig, [condition()]).finish()).failure).toEqual({
+			code: 'conditionTimeout',
+		});
 	});
 
 	it('ends at once on Stop batch', async () => {

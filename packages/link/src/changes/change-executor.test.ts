@@ -2,7 +2,7 @@ import { makeRef } from '@plc/fatek';
 import type { Fault } from '@plc/stand-in';
 import { describe, expect, it } from 'vitest';
 import { D, live, notSent, PRESS, Rig, stale, write } from '../../testing/rig';
-import { statusSource, ValueSource, type Change } from '..';
+import { detailSource, ValueSource, type Change } from '..';
 
 describe('the five outcomes', () => {
 	it('confirmed: reads, sends once and reads back', async () => {
@@ -15,7 +15,7 @@ describe('the five outcomes', () => {
 			after: 1234,
 			failure: null,
 		});
-		expect(rig.wire).toEqual(['4E', 'read', '47', 'read']);
+		expect(rig.wire).toEqual(['4E', 'read', '40', '47', 'read', '40']);
 		expect(rig.plc.get('D5')).toBe(1234);
 	});
 
@@ -84,7 +84,7 @@ describe('the five outcomes', () => {
 				before: 0,
 				after,
 			});
-			expect(rig.wire).toEqual(['4E', 'read', '47', '4E', 'read']);
+			expect(rig.wire).toEqual(['4E', 'read', '40', '47', '4E', 'read', '40']);
 		},
 	);
 });
@@ -96,6 +96,37 @@ describe('a write', () => {
 		expect(await rig.change(write(D(5), 1))).toMatchObject({
 			outcome: 'confirmed',
 		});
+	});
+
+	it('of a value that is live needs no check before it leaves', async () => {
+		const rig = new Rig();
+		rig.poll(new ValueSource([D(5)]), 1000);
+		await rig.clock.advance(100);
+		rig.module.log.length = 0;
+		await rig.change(write(D(5), 1));
+		expect(rig.wire).toEqual(['read', '47', 'read', '40']);
+	});
+
+	it('is held back, unlogged, if the register is not what the user confirmed against', async () => {
+		const rig = new Rig();
+		rig.plc.set('D0', 5000);
+		expect(
+			await rig.change(write(D(0), 101), rig.pin(), { expected: 100 }),
+		).toMatchObject({ ...notSent('valueChanged'), before: 5000 });
+		expect([rig.changesSent, rig.logged]).toEqual([[], []]);
+		expect(
+			(await rig.change(write(D(0), 101), rig.pin(), { expected: 5000 }))
+				.outcome,
+		).toBe('confirmed');
+	});
+
+	it('is not undone on screen by an older reply that is believed later', async () => {
+		const rig = new Rig();
+		rig.plc.set('D5', 7);
+		const view = rig.poll(new ValueSource([D(5)]), 60_000);
+		rig.whenSeen('48', () => void rig.link.change(rig.pin(), write(D(5), 8)));
+		await rig.clock.advance(1000);
+		expect(view.shown).toEqual([live(7), live(8)]);
 	});
 
 	it('sends 32 bits in one frame, and bits without the force codes', async () => {
@@ -112,27 +143,27 @@ describe('a write', () => {
 
 	it('lets no poll in between its steps', async () => {
 		const rig = new Rig({ module: { baud: 9600 } });
-		rig.poll(statusSource, 1);
+		rig.poll(detailSource, 1);
 		await rig.clock.advance(200);
 		await rig.change(write(D(5), 1));
-		expect(rig.wire.join()).toContain('40,read,47,read');
+		expect(rig.wire.join()).toContain('read,40,47,read,40');
 	});
 
-	it('shows its read-back at once, and doubts values that overlap it', async () => {
+	it('shows its read-back at once, and marks values that overlap it stale', async () => {
 		const rig = new Rig();
 		const view = rig.open(
 			new ValueSource([D(5), D(6), makeRef('D', 4, true)]),
 			null,
 		);
 		const bystander = rig.open(new ValueSource([D(9)]), null);
-		await rig.clock.until(view.poller.refresh());
+		await rig.clock.until(rig.startRead([D(5), D(6), makeRef('D', 4, true)]));
 		await rig.change(write(D(5), 3));
 		expect(view.readings()).toEqual({
 			D5: live(3),
 			D6: live(0),
 			'D4:32': stale(0),
 		});
-		expect(bystander.snapshots).toEqual([]);
+		expect(bystander.shown).toEqual([]);
 	});
 
 	it('makes a screen in view read the overlapping values again', async () => {
@@ -144,13 +175,13 @@ describe('a write', () => {
 		expect(view.reading('D4:32')).toEqual(live(65_536));
 	});
 
-	it('leaves the old value stale when it cannot be read back', async () => {
+	it('does not leave the old value on show when it cannot be read back', async () => {
 		const rig = new Rig();
 		const view = rig.open(new ValueSource([D(5)]), null);
-		await rig.clock.until(view.poller.refresh());
+		await rig.read(D(5));
 		rig.whenSeen('47', () => (rig.module.silent = true));
 		await rig.change(write(D(5), 3));
-		expect(view.reading('D5')).toEqual(stale(0));
+		expect(view.reading('D5')?.state).toBe('failed');
 	});
 
 	it.each<[Change, string]>([

@@ -49,13 +49,13 @@ export class ChangeExecutor {
 		if (change.kind === 'stop' && !options.isBatchStep)
 			station.events.emit({ type: 'manualStop' });
 
-		const control = `${plcKey(target)} ${change.kind === 'write' ? refKey(change.ref) : change.kind}`;
+		const control = `${plcKey(target)} ${change.kind === 'write' ? refKey(change.ref) : 'state'}`;
+		const [latest] =
+			[...this.pending].reverse().find(([, other]) => other === control) ?? [];
 		// A Stop that was cancelled will not be sent, so it must not block a new one.
-		const isRepeat = [...this.pending].some(
-			([other, otherControl]) =>
-				otherControl === control &&
-				!(change.kind === 'stop' && other.isCancelled),
-		);
+		const isRepeat =
+			latest?.change.kind === change.kind &&
+			!(change.kind === 'stop' && latest.isCancelled);
 		if (isRepeat) return pendingChange.refuse({ code: 'alreadyPending' });
 
 		this.pending.set(pendingChange, control);

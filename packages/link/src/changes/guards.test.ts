@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { Cancellation, statusSource } from '..';
 import {
 	D,
 	notSent,
@@ -38,16 +39,62 @@ describe('every change', () => {
 		},
 	);
 
-	it('is dropped unless it leaves within twice the timeout', async () => {
-		const rig = new Rig({ profile: { retries: 3 } });
-		rig.module.silent = true;
-		rig.clock.after(4050, () => (rig.module.silent = false));
-		expect(await rig.change(write(D(5), 1))).toMatchObject({
-			...notSent('expired'),
-			durationMs: 4000,
+	it.each(EACH_KIND)(
+		'$kind is dropped unless it leaves within 3 s, whatever the timeout',
+		async (change) => {
+			const rig = new Rig({ profile: { timeoutMs: 10_000, retries: 3 } });
+			rig.plc.running = false;
+			await rig.read(D(0));
+			rig.spoilNextRead({ kind: 'delay', ms: 3050 });
+			expect(await rig.change(change)).toMatchObject({
+				...notSent('expired'),
+				durationMs: 3000,
+			});
+			await rig.clock.advance(60_000);
+			expect(rig.changesSent).toEqual([]);
+		},
+	);
+
+	it('gets five round trips on a link that answers slowly', async () => {
+		const rig = new Rig({ module: { scanMs: 1800 } });
+		await rig.read(D(0));
+		expect((await rig.change(write(D(5), 1))).outcome).toBe('confirmed');
+	});
+
+	it.each([
+		[write(D(5), 1), []],
+		[RUN, []],
+		[STOP, ['41 0']],
+	])('%j, its sheet closed before it left, sends %j', async (change, sent) => {
+		const rig = new Rig();
+		const cancellation = new Cancellation();
+		rig.plc.running = false;
+		rig.spoilNextRead({ kind: 'delay', ms: 1000 });
+		rig.clock.after(500, () => cancellation.cancel({ code: 'cancelled' }));
+		await rig.change(change, rig.pin(), { cancellation });
+		await rig.clock.advance(10_000);
+		expect(rig.changesSent).toEqual(sent);
+	});
+
+	it('is dropped when the PLC goes offline, since another may come back', async () => {
+		const rig = new Rig({ profile: { timeoutMs: 500, retries: 0 } });
+		await rig.read(D(0));
+		rig.module.queueFault('40', { kind: 'loseReply' });
+		rig.poll(statusSource, 1000);
+		expect(await rig.change(write(D(5), 1))).toMatchObject(notSent('silent'));
+		expect(rig.changesSent).toEqual([]);
+	});
+
+	it('held in the network never arrives once its socket is given up', async () => {
+		const rig = new Rig();
+		rig.plc.running = false;
+		rig.network.chooseHoldMs = (text) => (text.includes('0141') ? 17_000 : 0);
+		expect(await rig.change(RUN)).toMatchObject({
+			outcome: 'unknown',
+			after: 0,
 		});
 		await rig.clock.advance(60_000);
-		expect(rig.changesSent).toEqual([]);
+		expect(rig.plc.running).toBe(false);
 	});
 
 	it('expires by the clock when its timer is late', async () => {
@@ -124,17 +171,17 @@ describe('every change', () => {
 	});
 });
 
-describe('the journal', () => {
+describe('the change log', () => {
 	it('holds the change as unknown before it leaves, and its outcome after', async () => {
 		const rig = new Rig();
 		let storedAtSending: string[] = [];
 		rig.whenSeen(
 			'47',
-			() => (storedAtSending = rig.logChange.map(({ outcome }) => outcome)),
+			() => (storedAtSending = rig.logged.map(({ outcome }) => outcome)),
 		);
 		const record = await rig.change(write(D(5), 1));
 		expect(storedAtSending).toEqual(['unknown']);
-		expect(rig.logChange).toMatchObject([{ id: record.id, before: 0 }, record]);
+		expect(rig.logged).toMatchObject([{ id: record.id, before: 0 }, record]);
 	});
 
 	it.each([
@@ -143,7 +190,10 @@ describe('the journal', () => {
 	])('holds up %j for %i ms when it hangs', async (change, waitMs) => {
 		const rig = new Rig({ logChange: () => new Promise(() => undefined) });
 		await rig.change(change);
-		const [, read, sent] = rig.module.log.map(({ at }) => at);
+		const index = rig.module.log.findIndex(({ code }) =>
+			['41', '47'].includes(code),
+		);
+		const [read, sent] = rig.module.log.slice(index - 1).map(({ at }) => at);
 		expect(sent).toBe(Number(read) + 2 + waitMs);
 	});
 

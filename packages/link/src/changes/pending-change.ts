@@ -46,7 +46,7 @@ export class PendingChange {
 		private readonly targets: Targets,
 		readonly station: Station,
 		private readonly target: PinnedTarget,
-		private readonly change: Change,
+		readonly change: Change,
 		private readonly options: ChangeOptions,
 	) {
 		this.identity = {

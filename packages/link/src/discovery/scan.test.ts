@@ -7,7 +7,6 @@ import {
 	formatSubnet,
 	parseSubnet,
 	scanSubnet,
-	STATUS_KEY,
 	statusSource,
 	type ScanResult,
 } from '..';
@@ -125,11 +124,7 @@ describe('a module that the app is using', () => {
 		await rig.clock.advance(10);
 		expect(await startScan(rig).finish()).toEqual([PRESS_FOUND]);
 		expect(rig.module.socketsOpened).toBe(1);
-		expect(
-			view.snapshots.every(
-				({ readings }) => readings.get(STATUS_KEY)?.state === 'live',
-			),
-		).toBe(true);
+		expect(view.shown).toMatchObject([{ state: 'live' }]);
 	});
 
 	it('is not listed once it has stopped answering', async () => {

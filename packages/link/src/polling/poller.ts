@@ -20,7 +20,7 @@ const FAST_PERIOD_MS = 1000;
 export class Poller {
 	/** The time between the last two refreshes. A shorter pulse can be missed. */
 	refreshMs: number | null = null;
-	private hold: ReturnType<Readings['hold']>;
+	private readonly hold: ReturnType<Readings['hold']>;
 	private readonly stopListening: () => void;
 	private isActive = false;
 	private isWaitingForUser = false;
@@ -33,8 +33,8 @@ export class Poller {
 	constructor(
 		private readonly station: Station,
 		private readonly target: Target,
-		private source: PollSource,
-		private periodMs: number | null,
+		private readonly source: PollSource,
+		private readonly periodMs: number | null,
 	) {
 		this.hold = station.readings.hold(source.keys);
 		this.lastTurn = station.readings.stamp();
@@ -52,18 +52,6 @@ export class Poller {
 
 	pause(): void {
 		this.isActive = false;
-		this.restart();
-	}
-
-	/** Keys that both sources have keep their readings. */
-	reconfigure(source: PollSource, periodMs: number | null): void {
-		if (source === this.source && periodMs === this.periodMs) return;
-		const old = this.hold;
-		this.hold = this.station.readings.hold(source.keys);
-		old.release();
-		this.source = source;
-		this.periodMs = periodMs;
-		this.lineMs = 0;
 		this.restart();
 	}
 
@@ -158,7 +146,12 @@ export class Poller {
 			await this.source.refresh(station, this.target, {
 				priority: Priority.poll,
 				cancellation,
-				onLineTime: (ms) => void (lineMs += ms),
+				onLineTime: (ms) => {
+					lineMs += ms;
+					if (this.isFast)
+						channel.restsUntil =
+							Math.max(channel.restsUntil, clock.now() - ms) + 2 * ms;
+				},
 			});
 		} catch (error) {
 			station.onError(error);
@@ -166,8 +159,6 @@ export class Poller {
 		if (cancellation.reason) return;
 
 		const now = clock.now();
-		if (this.isFast)
-			channel.restsUntil = Math.max(channel.restsUntil, now) + lineMs;
 		if (this.lastStartedAt !== null)
 			this.refreshMs = startedAt - this.lastStartedAt;
 		this.lastStartedAt = startedAt;

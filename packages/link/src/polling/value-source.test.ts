@@ -1,4 +1,4 @@
-import { planRead, refKey } from '@plc/fatek';
+import { makeRef, planRead, refKey } from '@plc/fatek';
 import { describe, expect, it } from 'vitest';
 import { ValueSource } from '..';
 import { D, failedWith, live, Rig } from '../../testing/rig';
@@ -47,10 +47,10 @@ describe('one refused address of 64', () => {
 				...expected,
 				[bad]: REFUSED,
 			});
-			const published = view.snapshots.length;
+			const published = view.shown.length;
 			for (let later = 0; later < 5; later++)
 				expect(await refresh()).toBe(needed);
-			expect(view.snapshots).toHaveLength(published + 5 * needed);
+			expect(view.shown).toHaveLength(published);
 		},
 	);
 
@@ -62,11 +62,11 @@ describe('one refused address of 64', () => {
 	});
 
 	it("comes back by itself, or at once on a user's read", async () => {
-		const { rig, view, bad, expected, ready } = watch64(1);
+		const { rig, view, refs, bad, expected, ready } = watch64(1);
 		await ready;
 		for (const wait of [
 			() => rig.clock.advance(16_000),
-			() => rig.clock.until(view.poller.refresh()),
+			() => rig.clock.until(rig.startRead(refs)),
 		]) {
 			rig.plc.refusedAddresses.add(bad);
 			await rig.clock.advance(1000);
@@ -109,4 +109,65 @@ describe('a list', () => {
 		);
 		expect(rig.network.dials).toBe(0);
 	});
+});
+
+describe('the seam between R3839 and R3840', () => {
+	it('is crossed by no block and no pair of words', async () => {
+		const rig = new Rig();
+		const words = Array.from({ length: 8 }, (_, index) =>
+			makeRef('R', 3836 + index),
+		);
+		words.forEach((ref, index) => rig.plc.set(refKey(ref), index + 1));
+		const values = await rig.clock.until(
+			rig.startRead([...words, makeRef('R', 3839, true)]),
+		);
+		expect(values).toEqual({
+			ok: true,
+			value: [1, 2, 3, 4, 5, 6, 7, 8, 4 + 5 * 65_536],
+		});
+		expect(
+			rig.module.log.filter(({ reply }) => reply?.charAt(5) === 'A'),
+		).toEqual([]);
+	});
+});
+
+describe('flags', () => {
+	const outputs = [250, 3, 255].map((address) => makeRef('Y', address));
+
+	it('tell which points are forced and which timers are done', async () => {
+		const rig = new Rig();
+		rig.plc.forcedPoints.add('Y255');
+		rig.plc.set('T5:done', 1);
+		const forced = rig.poll(new ValueSource(outputs, 'forced'), 2000);
+		const done = rig.poll(
+			new ValueSource([makeRef('T', 4), makeRef('T', 5)], 'done'),
+			250,
+		);
+		await rig.clock.advance(100);
+		expect({ ...forced.readings(), ...done.readings() }).toEqual({
+			'Y3:forced': live(0),
+			'Y250:forced': live(0),
+			'Y255:forced': live(1),
+			'T4:done': live(0),
+			'T5:done': live(1),
+		});
+	});
+
+	it.each([
+		['refusedCommands', 'plcError'],
+		['ignoredCommands', 'unsupported'],
+	] as const)(
+		'with 43 among the %s fail as %s, and are seldom asked for',
+		async (commands, code) => {
+			const rig = new Rig();
+			rig.plc[commands].add('43');
+			const forced = rig.poll(
+				new ValueSource([makeRef('Y', 0), makeRef('Y', 1)], 'forced'),
+				2000,
+			);
+			await rig.clock.advance(20_000);
+			expect(forced.reading('Y1:forced')).toMatchObject({ failure: { code } });
+			expect([rig.module.seen('43').length, rig.reachability]).toEqual([2, []]);
+		},
+	);
 });

@@ -18,7 +18,7 @@ import type { Attempt, RequestOptions } from '../wire/request';
 import type { Arrival } from './readings';
 
 /** Finding a second client costs up to three rounds, and a shared line loses some more. */
-const MOST_ROUNDS = 6;
+const MOST_ROUNDS = 10;
 
 type Reply = Result<number[], Failure>;
 type Unverified = ReadExchange & { reply: Attempt<number[]>; arrival: Arrival };
@@ -88,7 +88,7 @@ export class ValueRead {
 				: station.read(target, command, options));
 			const arrival = station.readings.stamp();
 
-			if (!reply.ok && !isAnswered(reply)) {
+			if (!reply.ok && !(reply.sent && isAnswered(reply))) {
 				this.failAll([...unverified, next, ...pending], reply.error);
 				return [];
 			}

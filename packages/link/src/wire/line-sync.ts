@@ -130,7 +130,8 @@ export class LineSync {
 		if (piece === this.last?.reply) return;
 		const { foreign, inFlight } = this;
 		const frame = decodeFrame(piece);
-		if (this.synced && frame.ok) foreign.noteShape(frame.value);
+		// A late echo is the app's own, and can pass for nothing.
+		if (frame.ok && frame.value.code !== '4E') foreign.noteShape(frame.value);
 		if (foreign.isShared) return;
 
 		const damage = (inFlight && damageIn(piece, inFlight)) ?? UNASKED;
