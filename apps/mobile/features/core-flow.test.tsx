@@ -38,7 +38,7 @@ const hold = (name: string) =>
 		]);
 	});
 
-// One test, because the app's store and link are module singletons.
+// One test, because the device's runtime lasts as long as this file does.
 test('a first launch connects to a PLC, stops it, reads and writes', async () => {
 	const fetch = jest
 		.spyOn(globalThis, 'fetch')
@@ -84,7 +84,7 @@ test('a first launch connects to a PLC, stops it, reads and writes', async () =>
 	await findButton('Write 1234 to D5');
 	expect(plc.get('D5')).toBe(0);
 	await press('Write 1234 to D5');
-	await screen.findByText('D5 now reads 1234.');
+	await screen.findByText('Line 1: D5 now reads 1234.');
 	expect(['D4', 'D5', 'D6'].map((label) => plc.get(label))).toEqual([
 		0, 1234, 0,
 	]);

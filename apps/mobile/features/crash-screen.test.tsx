@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { deviceRuntime } from '#/states/device-runtime';
 import { isBatchRunning } from '#/states/selectors';
-import { store } from '#/states/store';
 import { openTab, press } from '#/testing/press';
 import { renderApp } from '#/testing/render-app';
 import { installSamplePlant } from '#/testing/sample-plant';
@@ -26,7 +26,9 @@ test('a crash stops the running batch, says so, and can be left', async () => {
 	jest.spyOn(console, 'error').mockImplementation(() => {});
 	await openTab('Sites');
 	await screen.findByText(/batch has been stopped.*A screen broke\./);
-	await waitFor(() => expect(isBatchRunning(store.getState())).toBe(false));
+	await waitFor(() =>
+		expect(isBatchRunning(deviceRuntime.store.getState())).toBe(false),
+	);
 
 	mockIsBroken = false;
 	await press('Try again');

@@ -1,5 +1,5 @@
 import { refLabel, widthOf } from '@plc/fatek';
-import type { Change, ChangeRecord } from '@plc/link';
+import type { Change, ChangeRecord, Target } from '@plc/link';
 import { failureMessage, type Message } from './failure-text';
 import { t } from './index';
 import { runStateText, valueText, withWidth } from './value-text';
@@ -29,15 +29,43 @@ export function changeLogText(change: Change): string {
 		: t('change.inNotation', { text, format, raw });
 }
 
-export type OutcomeMessage = Message & { tone: 'ok' | 'warning' | 'danger' };
+export function valueChangedText(
+	{ ref, format = 'DEC' }: Extract<Change, { kind: 'write' }>,
+	{ name }: Target,
+	from: number,
+	to: number,
+): string {
+	return t('confirmation.changed', {
+		address: refLabel(ref),
+		name,
+		from: valueText(from, ref, format),
+		to: valueText(to, ref, format),
+	});
+}
+
+type OutcomeMessage = Message & { tone: 'ok' | 'warning' | 'danger' };
 
 const sentences = (...parts: (string | null)[]) =>
 	parts.filter(Boolean).join(' ');
 
+/** Always names the PLC, because it may be read over another PLC's screen. */
 export function outcomeMessage(record: ChangeRecord): OutcomeMessage {
-	const { change, outcome, after, failure } = record;
+	const { change, target, outcome } = record;
+	const { name } = target;
+	const message = describeOutcome(record);
+	if (outcome !== 'confirmed') {
+		const about = t('outcome.about', { change: changeSummary(change), name });
+		return { ...message, text: sentences(about, message.text) };
+	}
+	return change.kind === 'write'
+		? { ...message, text: t('outcome.onPlc', { name, text: message.text }) }
+		: message;
+}
+
+function describeOutcome(record: ChangeRecord): OutcomeMessage {
+	const { change, target, outcome, after, failure } = record;
 	const isWrite = change.kind === 'write';
-	const subject = isWrite ? refLabel(change.ref) : t('change.plc');
+	const subject = isWrite ? refLabel(change.ref) : target.name;
 	const present =
 		after === null
 			? null

@@ -24,11 +24,19 @@ export function failureTitle(failure: RunFailure): string {
 	}
 }
 
-/** What happened, and what to do next. */
-export const failureMessage = (failure: RunFailure): Message => ({
+function nextStep({ code }: RunFailure, hasAnswered: boolean): string {
+	if (code === 'noAnswer')
+		return t('failure.noAnswer.next', { access: localAccessSteps() });
+	if (code === 'silent' && !hasAnswered)
+		return t('failure.silent.nextIfNeverAnswered');
+	return t(`failure.${code}.next`);
+}
+
+/** What happened, and what to do next. Only a station that never answered may have a wrong number. */
+export const failureMessage = (
+	failure: RunFailure,
+	{ hasAnswered = true } = {},
+): Message => ({
 	title: failureTitle(failure),
-	text:
-		failure.code === 'noAnswer'
-			? t('failure.noAnswer.next', { access: localAccessSteps() })
-			: t(`failure.${failure.code}.next`),
+	text: nextStep(failure, hasAnswered),
 });

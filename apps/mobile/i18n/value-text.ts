@@ -2,10 +2,11 @@ import {
 	formatValue,
 	refLabel,
 	widthOf,
+	type PlcStatus,
 	type RegisterRef,
+	type StationAddress,
 	type ValueFormat,
 } from '@plc/fatek';
-import type { PlcAddress } from '@plc/link';
 import { t } from './index';
 
 export function valueText(
@@ -21,12 +22,24 @@ export function valueText(
 export const runStateText = (running: boolean) =>
 	t(running ? 'value.run' : 'value.stop');
 
+const FAULTS = [
+	'ladderChecksumError',
+	'watchdogError',
+	'emergencyStop',
+] as const;
+
+/** Each fault by name, or '' if there is none. */
+export const faultsText = (status: PlcStatus) =>
+	FAULTS.filter((fault) => status[fault])
+		.map((fault) => t(`fault.${fault}`))
+		.join(' · ');
+
 export const withWidth = (text: string, ref: RegisterRef) =>
 	ref.is32 ? t('change.wide', { text }) : text;
 
 export const refText = (ref: RegisterRef) => withWidth(refLabel(ref), ref);
 
-export const addressText = ({ host, port, station }: PlcAddress) =>
+export const addressText = ({ host, port, station }: StationAddress) =>
 	t('link.address', { host, port, station });
 
 /** Rounded down to the unit that `ageText` shows, so that it changes only when the text does. */

@@ -1,19 +1,12 @@
-import {
-	IDLE_STATION,
-	isUnderWay,
-	plcKey,
-	type PinnedTarget,
-	type PlcAddress,
-	type StationStatus,
-} from '@plc/link';
+import { plcKey, type StationAddress } from '@plc/fatek';
+import { IDLE_STATION, isUnderWay, type StationStatus } from '@plc/link';
 import {
 	findById,
 	type Preferences,
 	type Profile,
 	type Records,
 } from '@plc/records';
-import { shallowEqual, useSelector } from 'react-redux';
-import { link } from './link';
+import { useSelector } from 'react-redux';
 import type { ConsoleState } from './store';
 
 export const useConsoleState = useSelector.withTypes<ConsoleState>();
@@ -33,17 +26,13 @@ export const resolveProfile = (profiles: Profile[], id: string | null) =>
 export const useProfileFor = (id: string | null) =>
 	useConsoleState((state) => resolveProfile(state.records.profiles, id));
 
-export const stationOf = (state: ConsoleState, address: PlcAddress) =>
+export const stationOf = (state: ConsoleState, address: StationAddress) =>
 	state.stations[plcKey(address)] ?? IDLE_STATION;
 
 export const useStation = <Key extends keyof StationStatus>(
-	address: PlcAddress,
+	address: StationAddress,
 	key: Key,
 ) => useConsoleState((state) => stationOf(state, address)[key]);
-
-/** Profiles and the network reach the link before the store, so the store's updates cover this. */
-export const useInvalidReason = (target: PinnedTarget) =>
-	useConsoleState(() => link.invalidReason(target), shallowEqual);
 
 export const isBatchRunning = ({ run }: ConsoleState) =>
 	run !== null && isUnderWay(run.progress);

@@ -1,23 +1,24 @@
 import { configureStore } from '@reduxjs/toolkit';
-import { feedsSlice } from './slices/feeds';
+import { networkSlice } from './slices/network';
 import { noticesSlice } from './slices/notices';
 import { recordsSlice } from './slices/records';
 import { runSlice } from './slices/run';
 import { stationsSlice } from './slices/stations';
-import { environmentSlice } from './slices/environment';
 
-export const store = configureStore({
-	reducer: {
-		records: recordsSlice.reducer,
-		stations: stationsSlice.reducer,
-		pollers: feedsSlice.reducer,
-		run: runSlice.reducer,
-		notices: noticesSlice.reducer,
-		environment: environmentSlice.reducer,
-	},
-	// The development checks walk every record on every poll.
-	middleware: (defaults) =>
-		defaults({ serializableCheck: false, immutableCheck: false }),
-});
+/** State that changes now and then. Readings change too often for it, and stay in the link. */
+export const createStore = () =>
+	configureStore({
+		reducer: {
+			records: recordsSlice.reducer,
+			stations: stationsSlice.reducer,
+			run: runSlice.reducer,
+			notices: noticesSlice.reducer,
+			network: networkSlice.reducer,
+		},
+		// The development checks walk every record on every action.
+		middleware: (defaults) =>
+			defaults({ serializableCheck: false, immutableCheck: false }),
+	});
 
-export type ConsoleState = ReturnType<typeof store.getState>;
+export type ConsoleStore = ReturnType<typeof createStore>;
+export type ConsoleState = ReturnType<ConsoleStore['getState']>;

@@ -2,10 +2,10 @@ import { render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { join } from 'node:path';
-import { link } from '#/states/link';
+import { deviceRuntime } from '#/states/device-runtime';
 
 // Closes the sockets, whose idle timers would otherwise fire inside another test file.
-afterEach(() => link.setForeground(false));
+afterEach(() => deviceRuntime.link.setForeground(false));
 
 /** The app's real routes. `renderRouter` would turn on fake timers, which stall real sockets. */
 export function renderApp(location = '/') {

@@ -15,7 +15,7 @@ import { profileOptions } from '#/features/plc/profile-text';
 import { t } from '#/i18n';
 import { stepText } from '#/i18n/run-text';
 import { useCollection, useProfileFor } from '#/states/selectors';
-import { saveRecords } from '#/states/record-store';
+import { useRuntime } from '#/states/RuntimeProvider';
 import { Button } from '#/ui/Button';
 import { FormSelect, FormText } from '#/ui/FormControls';
 import { ReorderList } from '#/ui/ReorderList';
@@ -24,6 +24,7 @@ import { StepEditor } from './StepEditor';
 import { StepList } from './StepList';
 
 export default function BatchScreen() {
+	const { saveRecords } = useRuntime();
 	const old = findById(
 		useCollection('presets'),
 		useLocalSearchParams<{ id?: string }>().id ?? null,

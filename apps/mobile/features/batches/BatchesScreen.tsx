@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { profileName } from '#/features/plc/profile-text';
 import { t } from '#/i18n';
+import { useRuntime } from '#/states/RuntimeProvider';
 import { useCountOf } from '#/states/counts';
 import { resolveProfile, useCollection } from '#/states/selectors';
 import type { RunPlan } from '#/states/slices/run';
@@ -23,6 +24,7 @@ function BatchCard({
 	preset: BatchPreset;
 	onPlan(plan: RunPlan | null): void;
 }) {
+	const runtime = useRuntime();
 	const { id, name, profileId } = preset;
 	const profiles = useCollection('profiles');
 	const count = useCountOf('steps')(id);
@@ -43,7 +45,7 @@ function BatchCard({
 					label={t('batches.run')}
 					name={t('common.runNamed', { name })}
 					disabled={count === 0 || !resolveProfile(profiles, profileId)}
-					onPress={() => onPlan(planRun(preset))}
+					onPress={() => onPlan(planRun(runtime, preset))}
 				/>
 				<Button
 					icon="create-outline"

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '#/i18n';
-import { stopBatch } from '#/states/batch-control';
+import { useRuntime } from '#/states/RuntimeProvider';
 import { isBatchRunning, useConsoleState } from '#/states/selectors';
 import { measures } from '#/styles/measures';
 import { Button } from '#/ui/Button';
@@ -11,6 +11,7 @@ import { BarText, ThemedText } from '#/ui/ThemedText';
 
 /** Above the tabs, and so on every screen, for as long as a batch runs. */
 export function RunBar() {
+	const { stopBatch } = useRuntime();
 	const run = useConsoleState((state) =>
 		isBatchRunning(state) ? state.run : null,
 	);

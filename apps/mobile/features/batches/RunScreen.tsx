@@ -2,7 +2,7 @@ import { isUnderWay, type RunStep, type StepReport } from '@plc/link';
 import { format } from 'date-fns/format';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
-import { TargetBar } from '#/features/plc/TargetBar';
+import { PlcHeader } from '#/features/plc/PlcHeader';
 import { t } from '#/i18n';
 import { outcomeMessage } from '#/i18n/change-text';
 import {
@@ -11,7 +11,7 @@ import {
 	numberedStepText,
 } from '#/i18n/run-text';
 import { valueText } from '#/i18n/value-text';
-import { dismissNotice } from '#/states/notify';
+import { useRuntime } from '#/states/RuntimeProvider';
 import { useConsoleState } from '#/states/selectors';
 import { Badge } from '#/ui/Badge';
 import { Callout } from '#/ui/Callout';
@@ -71,13 +71,14 @@ function StepCard({ step, index, report, isOver }: StepProps) {
 const renderStep = (props: StepProps) => <StepCard {...props} />;
 
 export default function RunScreen() {
+	const { dismissNotice } = useRuntime();
 	const run = useConsoleState((state) => state.run);
 	const isFocused = useIsFocused();
 	const noticeId = run?.noticeId;
 	// This screen says all that the notice does.
 	useEffect(() => {
 		if (isFocused && noticeId) dismissNotice(noticeId);
-	}, [isFocused, noticeId]);
+	}, [isFocused, noticeId, dismissNotice]);
 	if (!run)
 		return (
 			<Screen title={t('run.title')}>
@@ -110,7 +111,7 @@ export default function RunScreen() {
 			isForm
 			ownScroll
 			title={name}
-			pinned={<TargetBar target={target} />}
+			pinned={<PlcHeader target={target} />}
 		>
 			<LongList
 				items={steps.map((step, index) => ({

@@ -1,13 +1,13 @@
 import { cautionFor, refKey } from '@plc/fatek';
 import { isChange, switchesPlc } from '@plc/link';
 import { CautionCallout } from '#/features/plc/CautionCallout';
-import { TargetBar } from '#/features/plc/TargetBar';
-import { useSheetBlock } from '#/features/plc/useChange';
+import { useLinkBlock, useWithdrawal } from '#/features/plc/change-guards';
+import { PlcHeader } from '#/features/plc/PlcHeader';
 import { outlastDoubleTap } from '#/hooks/double-tap';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
 import { numberedStepText } from '#/i18n/run-text';
-import { startBatch } from '#/states/batch-control';
+import { useRuntime } from '#/states/RuntimeProvider';
 import { isBatchRunning, useConsoleState } from '#/states/selectors';
 import type { RunPlan } from '#/states/slices/run';
 import { Button, GuardedButton } from '#/ui/Button';
@@ -36,9 +36,11 @@ export function StartSheet({
 	onStarted?: () => void;
 	onClose(): void;
 }) {
+	const { startBatch } = useRuntime();
 	const { name, target, steps } = plan;
 	const hasChanges = steps.some(isChange);
-	const linkBlock = useSheetBlock(target, hasChanges);
+	const linkBlock = useLinkBlock(target, hasChanges);
+	const { withdrawn, renew } = useWithdrawal(target);
 	const isRunning = useConsoleState(isBatchRunning);
 	const [start, isStarting] = useSingleFlight(async () => {
 		void startBatch(plan);
@@ -51,15 +53,25 @@ export function StartSheet({
 		isRunning && !isStarting
 			? { title: t('run.busy'), text: t('run.busyNext') }
 			: linkBlock;
+	const objection = block ?? withdrawn;
 	return (
 		<Sheet
 			title={name}
 			isSticky={isStarting}
 			onClose={onClose}
-			feedback={block && <Callout isAnnounced tone="warning" {...block} />}
+			pinned={<PlcHeader target={target} />}
+			feedback={
+				objection && <Callout isAnnounced tone="warning" {...objection} />
+			}
 			footer={
 				<>
-					{switchesPlc(steps) ? (
+					{withdrawn ? (
+						<Button
+							label={t('confirmation.renew')}
+							disabled={!!block}
+							onPress={renew}
+						/>
+					) : switchesPlc(steps) ? (
 						<HoldButton
 							label={t('run.hold')}
 							action={t('run.start')}
@@ -93,7 +105,6 @@ export function StartSheet({
 						/>
 					),
 			)}
-			<TargetBar target={target} />
 			{cautioned(steps).map((register) => (
 				<CautionCallout key={refKey(register)} register={register} />
 			))}

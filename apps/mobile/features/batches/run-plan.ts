@@ -1,9 +1,8 @@
 import { toRaw } from '@plc/fatek';
 import type { RunStep } from '@plc/link';
 import { inOrder, type BatchPreset, type BatchStep } from '@plc/records';
-import { link } from '#/states/link';
+import type { Runtime } from '#/states/runtime';
 import type { RunPlan } from '#/states/slices/run';
-import { store } from '#/states/store';
 
 export function toRunStep(step: BatchStep): RunStep {
 	if (step.kind !== 'write') return step;
@@ -21,6 +20,7 @@ export const stepsOf = (steps: BatchStep[], id: string | undefined) =>
 
 /** Freezes the steps and the target. An action gives its own profile. */
 export function planRun(
+	{ link, store }: Runtime,
 	preset: BatchPreset,
 	profileId = preset.profileId,
 ): RunPlan | null {

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { t } from '#/i18n';
 import { useCollection, useConsoleState } from '#/states/selectors';
-import { saveRecords } from '#/states/record-store';
+import { useRuntime } from '#/states/RuntimeProvider';
 import { Button } from '#/ui/Button';
 import { ConfirmDialog } from '#/ui/ConfirmDialog';
 import { EmptyState } from '#/ui/EmptyState';
@@ -19,6 +19,7 @@ function DeleteProfile({
 	profile: Profile;
 	onClose(): void;
 }) {
+	const { saveRecords } = useRuntime();
 	const users = useConsoleState(
 		({ records }) =>
 			[...records.devices, ...records.watchlists, ...records.presets].filter(

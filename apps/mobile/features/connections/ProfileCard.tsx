@@ -6,11 +6,9 @@ import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
 import { failureMessage } from '#/i18n/failure-text';
 import { addressText } from '#/i18n/value-text';
-import { clock } from '#/services/clock';
 import { haptics } from '#/services/haptics';
-import { logRequest } from '#/states/command-log';
-import { link } from '#/states/link';
-import { saveOrNotify } from '#/states/record-store';
+import { useRuntime } from '#/states/RuntimeProvider';
+import { useStation } from '#/states/selectors';
 import { Badge, type BadgeProps } from '#/ui/Badge';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
@@ -41,7 +39,9 @@ export function ProfileCard({
 	profile: Profile;
 	onDelete(profile: Profile): void;
 }) {
+	const { link, clock, logRequest, saveOrNotify } = useRuntime();
 	const { id, name } = profile;
+	const hasAnswered = useStation(profile, 'hasAnswered');
 	const [failure, setFailure] = useState<Failure | null>(null);
 
 	const [test, isTesting] = useSingleFlight(async () => {
@@ -96,7 +96,10 @@ export function ProfileCard({
 			</Row>
 			<Column style={{ marginTop: 6 }}>
 				{failure && profile.lastTestOk === false && (
-					<Callout tone="danger" {...failureMessage(failure)} />
+					<Callout
+						tone="danger"
+						{...failureMessage(failure, { hasAnswered })}
+					/>
 				)}
 				<Row wrap spread>
 					<Row wrap style={{ flexShrink: 1 }}>

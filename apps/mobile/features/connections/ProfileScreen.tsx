@@ -11,7 +11,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { EditorScreen } from '#/features/editing/EditorScreen';
 import {
-	storeWith,
+	useSaveWith,
 	useRecordForm,
 	useRecordId,
 } from '#/features/editing/useRecordForm';
@@ -58,7 +58,7 @@ export default function ProfileScreen() {
 				updatedAt: now,
 			});
 		},
-		save: storeWith(saveProfile),
+		save: useSaveWith(saveProfile),
 		onSaved: () => setIsSaved(true),
 	});
 	const { control } = form;

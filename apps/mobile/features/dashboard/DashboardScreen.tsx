@@ -1,14 +1,15 @@
-import { detailSource, STATUS_KEY, type PinnedTarget } from '@plc/link';
+import type { PinnedTarget } from '@plc/link';
 import type { Profile } from '@plc/records';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { NoProfile } from '#/features/plc/NoProfile';
-import { TargetBar } from '#/features/plc/TargetBar';
-import { useLinkBlock } from '#/features/plc/useChange';
+import { PlcHeader } from '#/features/plc/PlcHeader';
+import { useLinkBlock } from '#/features/plc/change-guards';
 import { t } from '#/i18n';
-import { usePoller, useReading } from '#/states/poller-hooks';
-import { link } from '#/states/link';
+import { useDetail, useStatus } from '#/states/readings';
+import { useRuntime } from '#/states/RuntimeProvider';
 import { useProfileFor, useStation } from '#/states/selectors';
+import { usePolling } from '#/states/usePolling';
 import { Button } from '#/ui/Button';
 import { Heading } from '#/ui/Heading';
 import { EqualColumns } from '#/ui/Layout';
@@ -17,17 +18,15 @@ import { ThemedText } from '#/ui/ThemedText';
 import { Diagnostics } from './Diagnostics';
 import { RunStopSheet } from './RunStopSheet';
 import { StateTile } from './StateTile';
-import { useStatusPoller } from './useStatusPoller';
 
-const DETAIL_PERIOD_SEC = 10;
+const DETAIL_PERIOD_MS = 10_000;
 
 function Dashboard({ profile }: { profile: Profile }) {
-	const statusPoller = useStatusPoller(profile);
-	const detail = useReading(
-		usePoller(profile, detailSource, DETAIL_PERIOD_SEC),
-		STATUS_KEY,
-	);
-	const status = useReading(statusPoller, STATUS_KEY);
+	const { link } = useRuntime();
+	// The header polls the status.
+	usePolling([{ target: profile, reads: 'detail' }], DETAIL_PERIOD_MS);
+	const detail = useDetail(profile);
+	const status = useStatus(profile);
 	const isDisconnected = useStation(profile, 'disconnected');
 	const block = useLinkBlock(profile);
 	const [asked, setAsked] = useState<{
@@ -55,6 +54,7 @@ function Dashboard({ profile }: { profile: Profile }) {
 		<Screen
 			isRoot
 			title={t('tabs.dashboard')}
+			pinned={<PlcHeader target={profile} />}
 			actions={
 				<Button
 					look="quiet"
@@ -77,8 +77,7 @@ function Dashboard({ profile }: { profile: Profile }) {
 				</>
 			}
 		>
-			<TargetBar target={profile} />
-			<StateTile poller={statusPoller} status={status} />
+			<StateTile target={profile} status={status} />
 			<Heading text={t('dashboard.diagnostics')}>
 				{!isDisconnected && (
 					<Button
@@ -90,13 +89,7 @@ function Dashboard({ profile }: { profile: Profile }) {
 				)}
 			</Heading>
 			<Diagnostics status={status} detail={detail} />
-			{asked && (
-				<RunStopSheet
-					{...asked}
-					running={running}
-					onClose={() => setAsked(null)}
-				/>
-			)}
+			{asked && <RunStopSheet {...asked} onClose={() => setAsked(null)} />}
 		</Screen>
 	);
 }

@@ -1,8 +1,11 @@
 import type { PinnedTarget } from '@plc/link';
-import { TargetBar } from '#/features/plc/TargetBar';
-import { useChange, useSheetBlock } from '#/features/plc/useChange';
+import { useLinkBlock, useWithdrawal } from '#/features/plc/change-guards';
+import { PlcHeader } from '#/features/plc/PlcHeader';
+import { useChange } from '#/features/plc/useChange';
 import { t } from '#/i18n';
+import { outcomeMessage } from '#/i18n/change-text';
 import { runStateText } from '#/i18n/value-text';
+import { usePlcState } from '#/states/readings';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
 import { HoldButton } from '#/ui/HoldButton';
@@ -12,21 +15,23 @@ import { ThemedText } from '#/ui/ThemedText';
 type Props = {
 	kind: 'run' | 'stop';
 	target: PinnedTarget;
-	/** Null unless the status is live. */
-	running: boolean | null;
 	onClose(): void;
 };
 
-export function RunStopSheet({ kind, target, running, onClose }: Props) {
+export function RunStopSheet({ kind, target, onClose }: Props) {
 	const { name } = target;
-	const block = useSheetBlock(target);
-	const { send, isSending, outcome } = useChange(target, onClose);
-	const doubt =
-		running === null
+	const block = useLinkBlock(target);
+	const { withdrawn, renew } = useWithdrawal(target);
+	const plc = usePlcState(target);
+	const { send, isSending, record } = useChange(target, onClose);
+	const outcome = record && outcomeMessage(record);
+	const stateProblem =
+		!plc || plc.isStale
 			? t('dashboard.unsure')
-			: t('dashboard.changed', { state: runStateText(running) });
+			: plc.running === (kind === 'run') &&
+				t('dashboard.changed', { state: runStateText(plc.running) });
 	const objection =
-		block ?? (running === (kind === 'stop') ? null : { title: doubt });
+		block ?? withdrawn ?? (stateProblem ? { title: stateProblem } : null);
 	const action = t(`dashboard.${kind}.action`, { name });
 	const isOver = isSending || outcome !== null;
 
@@ -34,6 +39,7 @@ export function RunStopSheet({ kind, target, running, onClose }: Props) {
 		<Sheet
 			isSticky={isOver}
 			title={action}
+			pinned={<PlcHeader target={target} />}
 			onClose={onClose}
 			feedback={
 				outcome ? (
@@ -53,7 +59,15 @@ export function RunStopSheet({ kind, target, running, onClose }: Props) {
 							onPress={onClose}
 						/>
 					)}
-					{!isOver && (
+					{!isOver && withdrawn && (
+						<Button
+							tall
+							label={t('confirmation.renew')}
+							disabled={!!block}
+							onPress={renew}
+						/>
+					)}
+					{!isOver && !withdrawn && (
 						<HoldButton
 							label={t(`dashboard.${kind}.hold`, { name })}
 							action={action}
@@ -69,8 +83,7 @@ export function RunStopSheet({ kind, target, running, onClose }: Props) {
 			}
 		>
 			<Callout tone="warning" text={t(`dashboard.${kind}.warning`)} />
-			<TargetBar target={target} />
-			{!isOver && (
+			{!isOver && !withdrawn && (
 				<ThemedText tone="muted">{t('dashboard.holdHint')}</ThemedText>
 			)}
 		</Sheet>

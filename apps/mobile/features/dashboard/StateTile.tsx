@@ -1,3 +1,4 @@
+import type { StationAddress } from '@plc/fatek';
 import { STATUS_KEY, type Reading, type TimedStatus } from '@plc/link';
 import { ValueAge } from '#/features/plc/ValueAge';
 import { t } from '#/i18n';
@@ -10,10 +11,10 @@ import { Column, Row } from '#/ui/Layout';
 import { ThemedText } from '#/ui/ThemedText';
 
 export function StateTile({
-	poller,
+	target,
 	status,
 }: {
-	poller: string;
+	target: StationAddress;
 	status: Reading<TimedStatus> | undefined;
 }) {
 	const running =
@@ -47,7 +48,7 @@ export function StateTile({
 						{text}
 					</ThemedText>
 					{isStale && (
-						<ValueAge isStale poller={poller} valueKey={STATUS_KEY} />
+						<ValueAge isStale target={target} valueKey={STATUS_KEY} />
 					)}
 				</Row>
 				{status?.state === 'failed' && status.failure.code === 'plcError' && (

@@ -2,21 +2,21 @@ import { ETX, STX } from '@plc/fatek';
 import type { TrafficFrame } from '@plc/link';
 import type { Profile } from '@plc/records';
 import { format } from 'date-fns/format';
-import { TargetBar } from '#/features/plc/TargetBar';
+import { useCallback } from 'react';
+import { PlcHeader } from '#/features/plc/PlcHeader';
 import GoneScreen from '#/features/shell/GoneScreen';
 import { t } from '#/i18n';
 import { addressText } from '#/i18n/value-text';
 import { shareTextFile } from '#/services/files';
-import { link } from '#/states/link';
-import { notify } from '#/states/notify';
-import { stationOf, useConsoleState, useProfileFor } from '#/states/selectors';
+import { useWhileInView } from '#/states/in-view';
+import { useRuntime } from '#/states/RuntimeProvider';
+import { useProfileFor, useStation } from '#/states/selectors';
 import { Button } from '#/ui/Button';
 import { Card } from '#/ui/Card';
 import { EmptyState } from '#/ui/EmptyState';
 import { LongList } from '#/ui/LongList';
 import { Screen } from '#/ui/Screen';
 import { ThemedText } from '#/ui/ThemedText';
-import { useStatusPoller } from './useStatusPoller';
 
 const readable = (text: string) =>
 	text
@@ -43,11 +43,15 @@ const renderFrame = (frame: TrafficFrame) => (
 );
 
 function Traffic({ profile }: { profile: Profile }) {
-	'use no memo';
-	useStatusPoller(profile);
-	// The frames are not in the store. The status is, and changes whenever they do.
-	const { queued } = useConsoleState((state) => stationOf(state, profile));
-	const { frames, counts } = link.traffic(profile);
+	const { link, notify } = useRuntime();
+	const queued = useStation(profile, 'queued');
+	const subscribe = useCallback(
+		(onChange: () => void) => link.traffic(profile).subscribe(onChange),
+		[link, profile],
+	);
+	const { frames, counts } = useWhileInView(subscribe, () =>
+		link.traffic(profile).report(),
+	);
 	const totals = t('traffic.counts', counts);
 
 	function share() {
@@ -73,6 +77,7 @@ function Traffic({ profile }: { profile: Profile }) {
 		<Screen
 			ownScroll
 			title={t('dashboard.traffic')}
+			pinned={<PlcHeader target={profile} />}
 			footer={
 				<Button
 					icon="share-outline"
@@ -89,7 +94,6 @@ function Traffic({ profile }: { profile: Profile }) {
 				leastColumn={Infinity}
 				header={
 					<>
-						<TargetBar target={profile} />
 						<ThemedText>{totals}</ThemedText>
 						{queued > 0 && (
 							<ThemedText>{t('traffic.queued', { queued })}</ThemedText>

@@ -171,7 +171,7 @@ function Scanner({
 }
 
 export default function ScanScreen() {
-	const network = useConsoleState((state) => state.environment.network);
+	const network = useConsoleState((state) => state.network);
 	const [usualPort, setUsualPort] = useState<number | null>(null);
 	useEffect(() => void discoveryPort().then(setUsualPort), []);
 	const wifiAddress = network?.wifiAddress;

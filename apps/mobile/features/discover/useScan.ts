@@ -6,10 +6,11 @@ import {
 } from '@plc/link';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
-import { link } from '#/states/link';
+import { useRuntime } from '#/states/RuntimeProvider';
 
 /** One scan or one station sweep at a time, ended by leaving the screen. */
 export function useScan() {
+	const { link } = useRuntime();
 	const [scanResults, setScanResults] = useState<ScanResult[]>([]);
 	const [checked, setChecked] = useState<number | null>(null);
 	const [sweep, setSweep] = useState<{

@@ -5,7 +5,7 @@ import {
 } from 'expo-router/react-navigation';
 import { useEffect, useState, type ReactNode } from 'react';
 import { t } from '#/i18n';
-import { saveRecords } from '#/states/record-store';
+import { useRuntime } from '#/states/RuntimeProvider';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
 import { ConfirmDialog } from '#/ui/ConfirmDialog';
@@ -34,6 +34,7 @@ export function EditorScreen({
 	removal,
 	children,
 }: Props) {
+	const { saveRecords } = useRuntime();
 	const navigation = useNavigation();
 	const [held, setHeld] = useState<NavigationAction | null>(null);
 	const [stage, setStage] = useState<'editing' | 'removing' | 'removed'>(

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
-import { saveRecords } from '#/states/record-store';
+import { useRuntime } from '#/states/RuntimeProvider';
 import { askInSheet } from '#/ui/ask-in-sheet';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
@@ -28,6 +28,7 @@ export function EditorSheet({
 	onClose,
 	children,
 }: Props) {
+	const { saveRecords } = useRuntime();
 	const [isAsking, setIsAsking] = useState(false);
 	const [removalError, setRemovalError] = useState<string | null>(null);
 	const [remove, isRemoving] = useSingleFlight(async ({ edit }: Removal) => {

@@ -11,17 +11,19 @@ import {
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { problemText } from '#/i18n/problem-text';
 import { newId } from '#/services/ids';
-import { saveRecords } from '#/states/record-store';
+import { useRuntime } from '#/states/RuntimeProvider';
 
 /** A new record keeps one id while it is edited, so that saving again makes no copy. */
 export const useRecordId = (old: { id: string } | undefined) =>
 	useState(() => old?.id ?? newId())[0];
 
 /** A form's `save` for a record that goes to storage. */
-export const storeWith =
-	<T>(edit: (records: Records, record: T) => EditResult) =>
-	(record: T) =>
-		saveRecords((records) => edit(records, record));
+export function useSaveWith<T>(
+	edit: (records: Records, record: T) => EditResult,
+) {
+	const { saveRecords } = useRuntime();
+	return (record: T) => saveRecords((records) => edit(records, record));
+}
 
 type Options<Form, T> = {
 	initial: Form;

@@ -2,7 +2,8 @@ import { HISTORY_KINDS, type History, type HistoryEntry } from '@plc/records';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 import { t } from '#/i18n';
-import { getRecordStore, reasonFor } from '#/states/record-store';
+import { reasonFor } from '#/states/record-store';
+import { useRuntime } from '#/states/RuntimeProvider';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
 import { Select } from '#/ui/Select';
@@ -19,13 +20,14 @@ const renderEntry = (entry: HistoryEntry) => <HistoryCard entry={entry} />;
 
 /** Loaded only while on screen: 10,000 entries are too many for the store. */
 function useHistory(): History | null {
+	const { getRecordStore } = useRuntime();
 	const [history, setHistory] = useState<History | null>(null);
 	useFocusEffect(
 		useCallback(() => {
 			const load = () => void getRecordStore().loadHistory().then(setHistory);
 			load();
 			return getRecordStore().subscribe((change) => change.history && load());
-		}, []),
+		}, [getRecordStore]),
 	);
 	return history;
 }
@@ -110,6 +112,7 @@ function Entries({ history: { entries, unreadable } }: { history: History }) {
 }
 
 export default function HistoryScreen() {
+	const { getRecordStore } = useRuntime();
 	const history = useHistory();
 	const [isClearing, setIsClearing] = useState(false);
 	const hasEntries =

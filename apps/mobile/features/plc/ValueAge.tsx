@@ -1,15 +1,20 @@
+import type { StationAddress } from '@plc/fatek';
 import { t } from '#/i18n';
 import { ageText, roundAge } from '#/i18n/value-text';
-import { useConsoleState } from '#/states/selectors';
+import { useReadings, useSampled } from '#/states/readings';
+import { useRuntime } from '#/states/RuntimeProvider';
 import { Badge } from '#/ui/Badge';
 import { ThemedText } from '#/ui/ThemedText';
 
-type Props = { poller: string; valueKey: string; isStale: boolean };
+type Props = { target: StationAddress; valueKey: string; isStale: boolean };
 
 /** Apart from its value, so that time passing redraws only this. */
-export function ValueAge({ poller, valueKey, isStale }: Props) {
-	const seconds = useConsoleState(({ pollers, environment: { now } }) =>
-		roundAge(now - (pollers[poller]?.readAt.get(valueKey) ?? now)),
+export function ValueAge({ target, valueKey, isStale }: Props) {
+	const { link } = useRuntime();
+	// A new value resets the age at once, without waiting for the next sample.
+	useReadings(target, valueKey, (readings) => readings.get(valueKey));
+	const seconds = useSampled((now) =>
+		roundAge(now - (link.readings(target).readAt(valueKey) ?? now)),
 	);
 	const age = ageText(seconds);
 	if (!isStale)

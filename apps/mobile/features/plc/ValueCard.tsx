@@ -1,10 +1,14 @@
-import { refKey, refLabel, type RegisterRef } from '@plc/fatek';
+import {
+	readingKey,
+	refLabel,
+	type RegisterRef,
+	type StationAddress,
+} from '@plc/fatek';
 import type { ReactNode } from 'react';
 import { t } from '#/i18n';
 import { failureTitle } from '#/i18n/failure-text';
 import { refText } from '#/i18n/value-text';
-import type { PollerId } from '#/states/poller-group';
-import { useReading } from '#/states/poller-hooks';
+import { useReading } from '#/states/readings';
 import { Badge } from '#/ui/Badge';
 import { Card } from '#/ui/Card';
 import { ControlCard } from '#/ui/ControlCard';
@@ -44,8 +48,9 @@ const LevelWithControls = ({ label, address, value }: Parts) => (
 );
 
 type Props = {
-	/** In place of a feed, why there is none. */
-	from: { poller: PollerId<number> } | { missing: string };
+	target: StationAddress | undefined;
+	/** Why there is no target. */
+	missing?: string;
 	register: RegisterRef;
 	show(raw: number): string;
 	label?: string;
@@ -58,7 +63,8 @@ type Props = {
 
 /** One address's value: not read yet, live, stale or failed. */
 export function ValueCard({
-	from,
+	target,
+	missing,
 	register,
 	show,
 	label,
@@ -68,13 +74,10 @@ export function ValueCard({
 	onPress,
 	controls,
 }: Props) {
-	const poller = 'poller' in from ? from.poller : '';
-	const valueKey = refKey(register);
-	const reading = useReading<number>(poller, valueKey);
-	const error =
-		'missing' in from
-			? from.missing
-			: reading?.state === 'failed' && failureTitle(reading.failure);
+	const reading = useReading(target, register);
+	const error = target
+		? reading?.state === 'failed' && failureTitle(reading.failure)
+		: missing;
 	const known =
 		reading && reading.state !== 'failed' ? show(reading.value) : null;
 	const value = error ? t('value.none') : known;
@@ -124,9 +127,14 @@ export function ValueCard({
 			{error ? (
 				<Badge icon="alert-circle" tone="danger" text={error} />
 			) : (
+				target &&
 				known !== null &&
 				(showsAge || isStale) && (
-					<ValueAge poller={poller} valueKey={valueKey} isStale={isStale} />
+					<ValueAge
+						target={target}
+						valueKey={readingKey(register)}
+						isStale={isStale}
+					/>
 				)
 			)}
 		</>

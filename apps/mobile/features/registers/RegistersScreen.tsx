@@ -10,12 +10,12 @@ import type { Profile } from '@plc/records';
 import { useState } from 'react';
 import { FORMAT_OPTIONS, TYPE_OPTIONS } from '#/features/plc/select-options';
 import { NoProfile } from '#/features/plc/NoProfile';
-import { TargetBar } from '#/features/plc/TargetBar';
+import { PlcHeader } from '#/features/plc/PlcHeader';
 import { ValueCard } from '#/features/plc/ValueCard';
 import { t } from '#/i18n';
 import { failureMessage } from '#/i18n/failure-text';
 import { valueText } from '#/i18n/value-text';
-import { link } from '#/states/link';
+import { useRuntime } from '#/states/RuntimeProvider';
 import { usePreference, useProfileFor } from '#/states/selectors';
 import { measures } from '#/styles/measures';
 import { Button } from '#/ui/Button';
@@ -31,6 +31,7 @@ import { useRegisterRead, type ReadQuery } from './useRegisterRead';
 import { WriteSheet } from './WriteSheet';
 
 function Registers({ profile }: { profile: Profile }) {
+	const { link } = useRuntime();
 	const [query, setQuery] = useState<ReadQuery>({
 		type: 'D',
 		start: '0',
@@ -40,16 +41,8 @@ function Registers({ profile }: { profile: Profile }) {
 	const defaultFormat = usePreference('defaultFormat');
 	const [chosenFormat, setFormat] = useState<ValueFormat | null>(null);
 	const format = chosenFormat ?? defaultFormat;
-	const {
-		read,
-		isReading,
-		errors,
-		startField,
-		countField,
-		poller,
-		refs,
-		failure,
-	} = useRegisterRead(profile);
+	const { read, isReading, errors, startField, countField, refs, failure } =
+		useRegisterRead(profile);
 	const [opened, setOpened] = useState<{
 		register: RegisterRef;
 		target: PinnedTarget;
@@ -62,7 +55,7 @@ function Registers({ profile }: { profile: Profile }) {
 	const submit = () => read(query);
 	const render = (register: RegisterRef) => (
 		<ValueCard
-			from={{ poller }}
+			target={profile}
 			register={register}
 			show={(raw) => valueText(raw, register, format)}
 			onPress={() => {
@@ -136,7 +129,7 @@ function Registers({ profile }: { profile: Profile }) {
 			isRoot
 			ownScroll
 			title={t('tabs.registers')}
-			pinned={<TargetBar target={profile} />}
+			pinned={<PlcHeader target={profile} />}
 			footer={
 				<Button
 					look="main"

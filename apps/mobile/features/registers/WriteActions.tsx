@@ -21,7 +21,7 @@ export function WriteActions({ write, isBit, onClose }: Props) {
 	if (outcome)
 		return (
 			<EqualColumns key="outcome">
-				<GuardedButton label={t('write.change')} onPress={write.startAgain} />
+				<GuardedButton label={t('write.change')} onPress={write.reset} />
 				<GuardedButton {...leave} />
 			</EqualColumns>
 		);
@@ -29,7 +29,10 @@ export function WriteActions({ write, isBit, onClose }: Props) {
 		return (
 			<>
 				<GuardedButton
+					// A new button, so that the second tap of a double tap cannot answer the second question.
+					key={String(write.isAskingAgain)}
 					{...sending}
+					disabled={!write.canConfirm}
 					label={changeText(asked)}
 					onPress={write.confirm}
 				/>

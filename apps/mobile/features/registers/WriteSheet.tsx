@@ -2,7 +2,8 @@ import { isInput, widthOf, type ValueFormat } from '@plc/fatek';
 import { useState } from 'react';
 import { CautionCallout } from '#/features/plc/CautionCallout';
 import { FORMAT_OPTIONS } from '#/features/plc/select-options';
-import { TargetBar } from '#/features/plc/TargetBar';
+import { PlcHeader } from '#/features/plc/PlcHeader';
+import { WarningCallout } from '#/features/plc/WarningCallout';
 import { AddToWatchlist } from '#/features/watchlists/AddToWatchlist';
 import { t } from '#/i18n';
 import { refText } from '#/i18n/value-text';
@@ -57,7 +58,7 @@ export function WriteSheet({
 }: WriteRequest & { label?: string; canWatch?: boolean }) {
 	const { target, register, onClose } = request;
 	const write = useWrite(request);
-	const { typed, asked, outcome, block, isSending } = write;
+	const { typed, asked, outcome, warning, block, isSending } = write;
 	const [isWatching, setIsWatching] = useState(false);
 	const width = widthOf(register);
 	const isWritable = !isInput(register);
@@ -70,7 +71,14 @@ export function WriteSheet({
 			isSticky={!isChoosing || isSending || isWatching}
 			isDirty={typed.text !== '' && !isSending && !outcome}
 			onClose={onClose}
-			feedback={outcome && <Callout isAnnounced {...outcome} />}
+			pinned={<PlcHeader target={target} />}
+			feedback={
+				outcome ? (
+					<Callout isAnnounced {...outcome} />
+				) : (
+					warning && <WarningCallout {...warning} />
+				)
+			}
 			footer={
 				isWritable && !isWatching ? (
 					<WriteActions write={write} isBit={width === 1} onClose={onClose} />
@@ -82,7 +90,6 @@ export function WriteSheet({
 				)
 			}
 		>
-			<TargetBar target={target} />
 			{isWatching ? (
 				<AddToWatchlist
 					{...shown}
@@ -93,7 +100,7 @@ export function WriteSheet({
 				<>
 					{block && !outcome && <Callout tone="soft" {...block} />}
 					{isWritable && <CautionCallout register={register} />}
-					<CurrentValue {...shown} target={target} />
+					<CurrentValue {...shown} target={target} reading={write.reading} />
 					{asked && !outcome && <NewValue {...shown} raw={asked.raw} />}
 					{isChoosing && isWritable && width !== 1 && (
 						<ValueEntry write={write} is32={width === 32} />

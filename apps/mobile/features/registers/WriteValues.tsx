@@ -1,22 +1,18 @@
 import {
 	formatValue,
-	refKey,
+	readingKey,
 	widthOf,
 	type RegisterRef,
 	type ValueFormat,
 } from '@plc/fatek';
-import { ValueSource, type PinnedTarget } from '@plc/link';
-import { useState } from 'react';
+import type { PinnedTarget, Reading } from '@plc/link';
 import { ValueAge } from '#/features/plc/ValueAge';
 import { t } from '#/i18n';
 import { failureTitle } from '#/i18n/failure-text';
 import { valueText } from '#/i18n/value-text';
-import { usePollers, useReading } from '#/states/poller-hooks';
-import { useInvalidReason } from '#/states/selectors';
+import { useInvalidReason } from '#/states/targets';
 import { Card } from '#/ui/Card';
 import { ThemedText } from '#/ui/ThemedText';
-
-const NO_FEEDS: never[] = [];
 
 type Props = { register: RegisterRef; format: ValueFormat };
 
@@ -33,19 +29,12 @@ function inFull(raw: number, { register, format }: Props): string {
 		: `${formatValue(raw, width, format)}\n${both}`;
 }
 
-/** Read each second for as long as it shows. */
 export function CurrentValue({
 	target,
+	reading,
 	...shown
-}: Props & { target: PinnedTarget }) {
-	const valueKey = refKey(shown.register);
-	const [specs] = useState(() => [
-		{ target, source: new ValueSource([shown.register]) },
-	]);
-	// Once the target has lapsed, its address may be another PLC's.
+}: Props & { target: PinnedTarget; reading: Reading<number> | undefined }) {
 	const isInvalid = useInvalidReason(target) !== null;
-	const poller = usePollers(isInvalid ? NO_FEEDS : specs, 1).idFor(target);
-	const reading = useReading(poller, valueKey);
 	return (
 		<Card>
 			<ThemedText kind="label" tone="muted">
@@ -57,7 +46,11 @@ export function CurrentValue({
 					: t(reading || isInvalid ? 'value.none' : 'value.waiting')}
 			</ThemedText>
 			{reading?.state === 'stale' && (
-				<ValueAge isStale poller={poller} valueKey={valueKey} />
+				<ValueAge
+					isStale
+					target={target}
+					valueKey={readingKey(shown.register)}
+				/>
 			)}
 			{reading?.state === 'failed' && reading.failure.code === 'plcError' && (
 				<ThemedText tone="danger">{failureTitle(reading.failure)}</ThemedText>

@@ -1,12 +1,13 @@
 import {
 	makeRef,
 	parseInteger,
+	plcKey,
 	refLabel,
 	refsFrom,
 	type RegisterRef,
 	type RegisterType,
 } from '@plc/fatek';
-import { plcKey, ValueSource, type Failure, type Target } from '@plc/link';
+import { type Failure, type Target } from '@plc/link';
 import { useRef, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 import { withoutTypeLetter } from '#/features/plc/typed-address';
@@ -15,7 +16,8 @@ import { t } from '#/i18n';
 import { problemText } from '#/i18n/problem-text';
 import { withWidth } from '#/i18n/value-text';
 import { haptics } from '#/services/haptics';
-import { usePollerGroup } from '#/states/poller-hooks';
+import { useRuntime } from '#/states/RuntimeProvider';
+import { usePolling } from '#/states/usePolling';
 
 const MOST_VALUES = 64;
 const NO_REFS: RegisterRef[] = [];
@@ -54,7 +56,7 @@ function checkQuery(query: ReadQuery): {
 
 /** The table of the last Read, which belongs to the PLC that gave it. */
 export function useRegisterRead(target: Target) {
-	const pollers = usePollerGroup<number>();
+	const { readAndLog } = useRuntime();
 	const [errors, setErrors] = useState<ReadErrors>({});
 	const startField = useRef<TextInput>(null);
 	const countField = useRef<TextInput>(null);
@@ -73,12 +75,11 @@ export function useRegisterRead(target: Target) {
 			return (errors.start ? startField : countField).current?.focus();
 		Keyboard.dismiss();
 		const plc = plcKey(target);
-		// An earlier read's values must not pass for this one's.
-		pollers.clear();
-		pollers.follow([{ target, source: new ValueSource(refs) }], null);
 		setTable({ plc, refs, failure: null });
 		const range = [first, ...rest.slice(-1)].map(refLabel).join('–');
-		const [failure] = await pollers.refresh(
+		const failure = await readAndLog(
+			target,
+			refs,
 			withWidth(t('registers.summary', { range }), first),
 		);
 		if (!failure) return;
@@ -87,14 +88,15 @@ export function useRegisterRead(target: Target) {
 	});
 
 	const shown = table?.plc === plcKey(target) ? table : null;
+	const refs = shown?.refs ?? NO_REFS;
+	usePolling([{ target, reads: refs }], null, { isPaused: true });
 	return {
 		read,
 		isReading,
 		errors,
 		startField,
 		countField,
-		poller: pollers.idFor(target),
-		refs: shown?.refs ?? NO_REFS,
+		refs,
 		failure: shown?.failure,
 	};
 }

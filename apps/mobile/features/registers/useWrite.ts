@@ -1,18 +1,10 @@
-import {
-	isInput,
-	widthOf,
-	type RegisterRef,
-	type ValueFormat,
-} from '@plc/fatek';
+import { widthOf, type RegisterRef, type ValueFormat } from '@plc/fatek';
 import type { PinnedTarget } from '@plc/link';
-import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import {
-	useChange,
-	useMustConfirm,
-	useSheetBlock,
-} from '#/features/plc/useChange';
-import { failureMessage } from '#/i18n/failure-text';
+	useRegisterChange,
+	type WriteChange,
+} from '#/features/plc/useRegisterChange';
 import { useTypedValue } from './useTypedValue';
 
 export type WriteRequest = {
@@ -24,7 +16,7 @@ export type WriteRequest = {
 	onClose(): void;
 };
 
-/** One write, from choosing its value through the confirmation to the outcome. */
+/** One write, from typing its value through the confirmation to the outcome. */
 export function useWrite({
 	target,
 	register,
@@ -33,42 +25,24 @@ export function useWrite({
 	onClose,
 }: WriteRequest) {
 	const typed = useTypedValue(widthOf(register) === 32 ? 32 : 16, format);
-	const changeTo = (raw: number) =>
-		({ kind: 'write', ref: register, raw, format: typed.format }) as const;
-	const [asked, setAsked] = useState(
-		proposed === undefined ? null : changeTo(proposed),
-	);
-	const { send, isSending, outcome, forgetOutcome } = useChange(
-		target,
-		onClose,
-	);
-	const mustConfirm = useMustConfirm(register);
-	const sheetBlock = useSheetBlock(target);
-	const block = isInput(register)
-		? failureMessage({ code: 'inputAddress' })
-		: sheetBlock;
+	const writeOf = (raw: number): WriteChange => ({
+		kind: 'write',
+		ref: register,
+		raw,
+		format: typed.format,
+	});
+	const change = useRegisterChange(target, register, {
+		proposed: proposed === undefined ? undefined : writeOf(proposed),
+		onConfirmed: onClose,
+	});
 
 	function choose(raw: number | null) {
-		if (raw === null || block) return;
+		if (raw === null || change.block) return;
 		Keyboard.dismiss();
-		if (mustConfirm) setAsked(changeTo(raw));
-		else void send(changeTo(raw));
+		change.ask(writeOf(raw));
 	}
 
-	return {
-		typed,
-		asked,
-		outcome,
-		block,
-		isSending,
-		mustConfirm,
-		choose,
-		confirm: () => asked && void send(asked),
-		startAgain() {
-			forgetOutcome();
-			setAsked(null);
-		},
-	};
+	return { ...change, typed, choose };
 }
 
 export type Write = ReturnType<typeof useWrite>;

@@ -4,7 +4,8 @@ import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
 import { countLines, warningLines } from '#/i18n/import-text';
 import { problemText } from '#/i18n/problem-text';
-import { notify } from '#/states/notify';
+import { addressText } from '#/i18n/value-text';
+import { useRuntime } from '#/states/RuntimeProvider';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
 import { Card } from '#/ui/Card';
@@ -46,6 +47,7 @@ export function ImportSheet({
 	file,
 	onClose,
 }: PendingImport & { onClose(): void }) {
+	const runtime = useRuntime();
 	const merged = useMemo(() => previewImport(own, file, 'merge'), [own, file]);
 	const replaced = useMemo(
 		() => previewImport(own, file, 'replace'),
@@ -53,9 +55,9 @@ export function ImportSheet({
 	);
 	const [error, setError] = useState<string | null>(null);
 	const [apply, isBusy] = useSingleFlight(async (mode: ImportMode) => {
-		const reason = await importBackup(file, mode);
+		const reason = await importBackup(runtime, file, mode);
 		if (reason) return setError(reason);
-		notify({ tone: 'ok', title: t('backup.imported') });
+		runtime.notify({ tone: 'ok', title: t('backup.imported') });
 		onClose();
 	});
 	return (

@@ -14,7 +14,7 @@ import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
 import { rangeText } from '#/i18n/problem-text';
 import { useCollection } from '#/states/selectors';
-import { savePreferences, saveRecords } from '#/states/record-store';
+import { useRuntime } from '#/states/RuntimeProvider';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
 import { Select } from '#/ui/Select';
@@ -34,6 +34,7 @@ function RetentionEditor({
 	preferences: Preferences;
 	onClose(): void;
 }) {
+	const { saveRecords } = useRuntime();
 	const form = useRecordForm({
 		initial: { historyMax: String(preferences.historyMax) },
 		check: (typed) =>
@@ -58,6 +59,8 @@ function RetentionEditor({
 }
 
 export default function SettingsScreen() {
+	const runtime = useRuntime();
+	const { savePreferences } = runtime;
 	const preferences = useCollection('preferences');
 	const [sheet, setSheet] = useState<'retention' | 'safety' | null>(null);
 	const [picked, setPicked] = useState<Awaited<
@@ -65,9 +68,9 @@ export default function SettingsScreen() {
 	> | null>(null);
 	const [pick] = useSingleFlight(async () => {
 		setPicked(null);
-		setPicked(await pickBackup());
+		setPicked(await pickBackup(runtime));
 	});
-	const [share, isSharing] = useSingleFlight(exportBackup);
+	const [share, isSharing] = useSingleFlight(() => exportBackup(runtime));
 	const close = () => setSheet(null);
 
 	return (

@@ -12,17 +12,19 @@ import { format } from 'date-fns/format';
 import { t } from '#/i18n';
 import { problemText } from '#/i18n/problem-text';
 import { pickTextFile, shareTextFile } from '#/services/files';
-import { notify } from '#/states/notify';
+import { reasonFor } from '#/states/record-store';
+import type { Runtime } from '#/states/runtime';
 import { isBatchRunning } from '#/states/selectors';
-import { store } from '#/states/store';
-import { getRecordStore, reasonFor } from '#/states/record-store';
 
 export type PendingImport = { own: Backup; file: BackupFile };
 
-const duringRun = () =>
+const duringRun = ({ store }: Runtime) =>
 	isBatchRunning(store.getState()) ? t('backup.duringRun') : null;
 
-export async function exportBackup(): Promise<void> {
+export async function exportBackup({
+	getRecordStore,
+	notify,
+}: Runtime): Promise<void> {
 	const { entries, unreadable } = await getRecordStore().loadHistory();
 	const now = new Date();
 	const { text, historyLeftOut } = writeBackup(
@@ -53,10 +55,11 @@ export async function exportBackup(): Promise<void> {
 }
 
 /** Picks and checks a file, changing nothing. The value is null if the user cancelled. */
-export async function pickBackup(): Promise<
-	Result<PendingImport | null, string>
-> {
-	const refusal = duringRun();
+export async function pickBackup(
+	runtime: Runtime,
+): Promise<Result<PendingImport | null, string>> {
+	const { getRecordStore } = runtime;
+	const refusal = duringRun(runtime);
 	if (refusal) return fail(refusal);
 	try {
 		const picked = await pickTextFile(MAX_BACKUP_BYTES);
@@ -79,5 +82,10 @@ export async function pickBackup(): Promise<
 }
 
 /** Gives the reason if nothing was imported. */
-export const importBackup = async (file: Backup, mode: ImportMode) =>
-	duringRun() ?? reasonFor(await getRecordStore().importBackup(file, mode));
+export const importBackup = async (
+	runtime: Runtime,
+	file: Backup,
+	mode: ImportMode,
+) =>
+	duringRun(runtime) ??
+	reasonFor(await runtime.getRecordStore().importBackup(file, mode));

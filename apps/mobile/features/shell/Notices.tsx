@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '#/i18n';
 import { clock } from '#/services/clock';
-import { dismissNotice } from '#/states/notify';
+import { useRuntime } from '#/states/RuntimeProvider';
 import { useConsoleState } from '#/states/selectors';
 import { measures } from '#/styles/measures';
 import { themedStyles } from '#/styles/theme';
@@ -16,6 +16,7 @@ const TOAST_MS = 3500;
 
 /** Floats over the title for a moment, and lets touches through. */
 export function SuccessToast() {
+	const { dismissNotice } = useRuntime();
 	const styles = useStyles();
 	const { top, left, right } = useSafeAreaInsets();
 	const toast = useConsoleState(({ notices }) =>
@@ -23,7 +24,7 @@ export function SuccessToast() {
 	);
 	useEffect(
 		() => toast && clock.after(TOAST_MS, () => dismissNotice(toast.id)),
-		[toast],
+		[toast, dismissNotice],
 	);
 	if (!toast) return null;
 	return (
@@ -44,6 +45,7 @@ export function SuccessToast() {
 
 /** Stays on whichever screen is open until it is dismissed, the newest first. */
 export function ErrorNotices() {
+	const { dismissNotice } = useRuntime();
 	const notices = useConsoleState((state) => state.notices);
 	const isFocused = useIsFocused();
 	const errors = notices.filter(({ tone }) => tone !== 'ok').reverse();

@@ -8,14 +8,12 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { Provider } from 'react-redux';
 import { t } from '#/i18n';
 import { problemText } from '#/i18n/problem-text';
 import { bestEffort } from '#/services/best-effort';
-import { stopBatch } from '#/states/batch-control';
+import { deviceRuntime, followDevice } from '#/states/device-runtime';
+import { RuntimeProvider, useRuntime } from '#/states/RuntimeProvider';
 import { usePreference } from '#/states/selectors';
-import { followEnvironment, loadRecords } from '#/states/startup';
-import { store } from '#/states/store';
 import { fontAssets } from '#/styles/fonts';
 import { palettes } from '#/styles/palette';
 import { SchemeContext } from '#/styles/theme';
@@ -59,14 +57,15 @@ function ErrorScreen({
 }
 
 function Gate() {
+	const runtime = useRuntime();
 	const [hasFonts, fontError] = useFonts(fontAssets);
 	const [problem, setProblem] = useState<RecordProblem | null>();
-	const load = () => void loadRecords().then(setProblem);
+	const load = () => void runtime.openRecords().then(setProblem);
 	const isAcknowledged = usePreference('safetyAck');
 	const isReady = (hasFonts || !!fontError) && problem !== undefined;
 
-	useEffect(load, []);
-	useEffect(followEnvironment, []);
+	useEffect(load, [runtime]);
+	useEffect(() => followDevice(runtime), [runtime]);
 	useEffect(() => {
 		if (isReady) SplashScreen.hide();
 	}, [isReady]);
@@ -85,20 +84,20 @@ function Gate() {
 
 export default function RootLayout() {
 	return (
-		<Provider store={store}>
+		<RuntimeProvider runtime={deviceRuntime}>
 			<Themed>
 				<KeyboardProvider>
 					<Gate />
 				</KeyboardProvider>
 			</Themed>
-		</Provider>
+		</RuntimeProvider>
 	);
 }
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
 	useEffect(() => {
 		// The bar with "Stop batch" has gone with the screens.
-		stopBatch();
+		deviceRuntime.stopBatch();
 		SplashScreen.hide();
 	}, []);
 	return (

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
-import { saveRecords } from '#/states/record-store';
+import { useRuntime } from '#/states/RuntimeProvider';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
 import { Screen } from '#/ui/Screen';
@@ -20,6 +20,7 @@ export function SafetyPoints() {
 }
 
 export function FirstLaunch() {
+	const { saveRecords } = useRuntime();
 	const [error, setError] = useState<string | null>(null);
 	const [accept, isSaving] = useSingleFlight(async () =>
 		setError(

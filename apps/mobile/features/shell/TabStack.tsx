@@ -1,10 +1,19 @@
 import { Stack, useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
-import { PausableStore } from '#/states/PausableStore';
+import { InViewContext } from '#/states/in-view';
 import { usePalette } from '#/styles/theme';
 
 /** A screen opened by a link still has its tab's first screen behind it. */
 export const stackSettings = { anchor: 'index' };
+
+const InViewWhileFocused = ({ children }: { children: ReactNode }) => (
+	<InViewContext value={useIsFocused()}>{children}</InViewContext>
+);
+
+const screenLayout = ({ children }: { children: ReactNode }) => (
+	<InViewWhileFocused>{children}</InViewWhileFocused>
+);
 
 export default function TabStack() {
 	const isOpen = useIsFocused();
@@ -13,14 +22,13 @@ export default function TabStack() {
 	const isHidden = !isOpen && Platform.OS === 'web';
 	return (
 		<View style={{ flex: 1, display: isHidden ? 'none' : 'flex' }}>
-			<PausableStore isPaused={!isOpen}>
-				<Stack
-					screenOptions={{
-						headerShown: false,
-						contentStyle: { backgroundColor: page },
-					}}
-				/>
-			</PausableStore>
+			<Stack
+				screenLayout={screenLayout}
+				screenOptions={{
+					headerShown: false,
+					contentStyle: { backgroundColor: page },
+				}}
+			/>
 		</View>
 	);
 }

@@ -1,6 +1,7 @@
 import { findById, type Device, type Profile } from '@plc/records';
 import { planRun } from '#/features/batches/run-plan';
 import { t } from '#/i18n';
+import { useRuntime } from '#/states/RuntimeProvider';
 import { stationOf, useCollection, useConsoleState } from '#/states/selectors';
 import type { RunPlan } from '#/states/slices/run';
 import { Badge } from '#/ui/Badge';
@@ -24,11 +25,12 @@ export function ActionCard({
 	cornerIcon,
 	onPlan,
 }: Props) {
+	const runtime = useRuntime();
 	const preset = findById(useCollection('presets'), presetId);
 	const isOffline = useConsoleState(
 		(state) => !!profile && stationOf(state, profile).state === 'offline',
 	);
-	const trouble =
+	const problem =
 		(!profile && t('link.noConnection')) ||
 		(!preset && t('devices.noBatch')) ||
 		(isOffline && t('link.isOffline'));
@@ -40,9 +42,9 @@ export function ActionCard({
 					icon="play"
 					label={t('batches.run')}
 					name={t('common.runNamed', { name })}
-					disabled={!!trouble}
+					disabled={!!problem}
 					onPress={() =>
-						preset && profile && onPlan(planRun(preset, profile.id))
+						preset && profile && onPlan(planRun(runtime, preset, profile.id))
 					}
 				/>
 			}
@@ -55,7 +57,7 @@ export function ActionCard({
 					{[preset.name, plcName].filter(Boolean).join(' · ')}
 				</ThemedText>
 			)}
-			{trouble && <Badge icon="alert-circle" tone="danger" text={trouble} />}
+			{problem && <Badge icon="alert-circle" tone="danger" text={problem} />}
 		</ControlCard>
 	);
 }

@@ -1,17 +1,13 @@
-import { refKey, type RegisterRef } from '@plc/fatek';
+import type { RegisterRef } from '@plc/fatek';
 import type { PinnedTarget } from '@plc/link';
 import type { Profile } from '@plc/records';
-import {
-	notifyOutcome,
-	useLinkBlock,
-	useMustConfirm,
-} from '#/features/plc/useChange';
+import { useLinkBlock, useMustConfirm } from '#/features/plc/change-guards';
 import { outlastDoubleTap } from '#/hooks/double-tap';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
-import type { PollerId } from '#/states/poller-group';
-import { useReading } from '#/states/poller-hooks';
-import { link } from '#/states/link';
+import { outcomeMessage } from '#/i18n/change-text';
+import { useReading } from '#/states/readings';
+import { useRuntime } from '#/states/RuntimeProvider';
 import { GuardedButton } from '#/ui/Button';
 import { Row } from '#/ui/Layout';
 import { GuardedToggle } from '#/ui/Toggle';
@@ -28,7 +24,6 @@ type Props = {
 	name: string;
 	register: RegisterRef;
 	profile: Profile;
-	poller: PollerId<number>;
 	onConfirm(request: ActorRequest): void;
 };
 
@@ -60,14 +55,9 @@ export function OnOffButtons({
 	);
 }
 
-export function ActorControls({
-	name,
-	register,
-	profile,
-	poller,
-	onConfirm,
-}: Props) {
-	const reading = useReading(poller, refKey(register));
+export function ActorControls({ name, register, profile, onConfirm }: Props) {
+	const { link, notify } = useRuntime();
+	const reading = useReading(profile, register);
 	const block = useLinkBlock(profile);
 	const mustConfirm = useMustConfirm(register);
 
@@ -80,7 +70,7 @@ export function ActorControls({
 		await Promise.all([
 			link
 				.change(target, { kind: 'write', ref: register, raw })
-				.then(notifyOutcome),
+				.then((record) => notify(outcomeMessage(record))),
 			outlastDoubleTap(),
 		]);
 	});

@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import { ValueCard } from '#/features/plc/ValueCard';
 import { t } from '#/i18n';
 import { valueText } from '#/i18n/value-text';
-import type { PollerGroup } from '#/states/poller-group';
 import { useProfileFor } from '#/states/selectors';
 import type { RunPlan } from '#/states/slices/run';
 import { Card } from '#/ui/Card';
@@ -23,7 +22,6 @@ const ICONS = {
 
 type Props = {
 	device: Device;
-	pollers: PollerGroup<number>;
 	isTile: boolean;
 	/** In a zone with several PLCs, each card says which is its own. */
 	namesPlc: boolean;
@@ -34,7 +32,6 @@ type Props = {
 
 export function DeviceCard({
 	device,
-	pollers,
 	isTile,
 	namesPlc,
 	isEditing,
@@ -76,11 +73,8 @@ export function DeviceCard({
 		);
 	return (
 		<ValueCard
-			from={
-				profile
-					? { poller: pollers.idFor(profile) }
-					: { missing: t('link.noConnection') }
-			}
+			target={profile}
+			missing={t('link.noConnection')}
 			register={device.ref}
 			label={name}
 			note={plcName}
@@ -97,7 +91,6 @@ export function DeviceCard({
 						name={name}
 						register={device.ref}
 						profile={profile}
-						poller={pollers.idFor(profile)}
 						onConfirm={onConfirm}
 					/>
 				) : (

@@ -13,7 +13,7 @@ import { EditorScreen } from '#/features/editing/EditorScreen';
 import { RefFields, refForm, typedRef } from '#/features/editing/RefFields';
 import { removalOf } from '#/features/editing/removal';
 import {
-	storeWith,
+	useSaveWith,
 	useRecordForm,
 	useRecordId,
 } from '#/features/editing/useRecordForm';
@@ -56,7 +56,7 @@ export default function DeviceScreen() {
 				zoneId: params.zoneId,
 				ref: typedRef(typed),
 			}),
-		save: storeWith(saveDevice),
+		save: useSaveWith(saveDevice),
 		onSaved: () => setIsSaved(true),
 	});
 	const { control } = form;

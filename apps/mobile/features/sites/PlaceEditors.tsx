@@ -12,7 +12,7 @@ import {
 import { EditorSheet, type EditorProps } from '#/features/editing/EditorSheet';
 import { removalOf } from '#/features/editing/removal';
 import {
-	storeWith,
+	useSaveWith,
 	useRecordForm,
 	useRecordId,
 } from '#/features/editing/useRecordForm';
@@ -24,7 +24,7 @@ export function SiteEditor({ old, onClose }: EditorProps<Site>) {
 	const form = useRecordForm({
 		initial: { name: old?.name ?? '', note: old?.note ?? '' },
 		check: (typed) => checkRecord(siteSchema, { ...typed, id }),
-		save: storeWith(saveSite),
+		save: useSaveWith(saveSite),
 		onSaved: onClose,
 	});
 	return (
@@ -55,7 +55,7 @@ export function ZoneEditor({
 		initial: { name: old?.name ?? '' },
 		check: (typed) =>
 			checkRecord(zoneSchema, { ...typed, id, siteId, position: 0 }),
-		save: storeWith(saveZone),
+		save: useSaveWith(saveZone),
 		onSaved: onClose,
 	});
 	return (

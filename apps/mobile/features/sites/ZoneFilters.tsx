@@ -1,7 +1,7 @@
 import { DEVICE_KINDS } from '@plc/records';
 import { t } from '#/i18n';
 import { usePreference } from '#/states/selectors';
-import { savePreferences } from '#/states/record-store';
+import { useRuntime } from '#/states/RuntimeProvider';
 import { Select } from '#/ui/Select';
 import { EqualColumns } from '#/ui/Layout';
 import { Segments } from '#/ui/Segments';
@@ -24,6 +24,7 @@ const VIEWS = (['list', 'grid'] as const).map((value) => ({
 type Props = { filter: ZoneFilter; onChange(filter: ZoneFilter): void };
 
 export function ZoneFilters({ filter, onChange }: Props) {
+	const { savePreferences } = useRuntime();
 	const view = usePreference('zoneView');
 	return (
 		<>

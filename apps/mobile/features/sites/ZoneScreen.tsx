@@ -8,14 +8,14 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { StartSheet } from '#/features/batches/StartSheet';
 import { RefreshBar } from '#/features/plc/RefreshBar';
-import { TargetBar } from '#/features/plc/TargetBar';
+import { PlcHeader } from '#/features/plc/PlcHeader';
 import { WriteSheet } from '#/features/registers/WriteSheet';
 import GoneScreen from '#/features/shell/GoneScreen';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
 import { useCollection, usePreference } from '#/states/selectors';
 import type { RunPlan } from '#/states/slices/run';
-import { savePreferences } from '#/states/record-store';
+import { useRuntime } from '#/states/RuntimeProvider';
 import { measures } from '#/styles/measures';
 import { Button } from '#/ui/Button';
 import { EmptyState } from '#/ui/EmptyState';
@@ -27,6 +27,7 @@ import { useZoneDevices, type ZoneFilter } from './useZoneDevices';
 import { ZoneFilters } from './ZoneFilters';
 
 function ZoneView({ zone }: { zone: Zone }) {
+	const { readAndLog, savePreferences } = useRuntime();
 	const view = usePreference('zoneView');
 	const period = usePreference('zoneRefreshSec');
 	const [filter, setFilter] = useState<ZoneFilter>({
@@ -34,26 +35,29 @@ function ZoneView({ zone }: { zone: Zone }) {
 		search: '',
 		onlyErrors: false,
 	});
-	const { isEmpty, shown, targets, pollers } = useZoneDevices(
+	const { isEmpty, shown, targets, polls } = useZoneDevices(
 		zone.id,
 		filter,
 		period,
 	);
 	const [refresh, isRefreshing] = useSingleFlight(() =>
-		pollers.refresh(t('value.refreshed', { name: zone.name })),
+		Promise.all(
+			polls.map(({ target, reads }) =>
+				readAndLog(target, reads, t('value.refreshed', { name: zone.name })),
+			),
+		),
 	);
 	const [isEditing, setIsEditing] = useState(false);
 	const [request, setRequest] = useState<ActorRequest | null>(null);
 	const [plan, setPlan] = useState<RunPlan | null>(null);
 	const isTile = view === 'grid';
 	const hasManyPlcs = targets.length > 1;
-	const bars = targets.map((target) => (
-		<TargetBar key={target.id} target={target} />
+	const headers = targets.map((target) => (
+		<PlcHeader key={target.id} target={target} />
 	));
 	const render = (device: Device) => (
 		<DeviceCard
 			device={device}
-			pollers={pollers}
 			isTile={isTile}
 			namesPlc={hasManyPlcs}
 			isEditing={isEditing}
@@ -64,18 +68,12 @@ function ZoneView({ zone }: { zone: Zone }) {
 
 	const addDevice = () =>
 		router.navigate({ pathname: '/sites/device', params: { zoneId: zone.id } });
-	const header = (
-		<>
-			{hasManyPlcs && bars}
-			<ZoneFilters filter={filter} onChange={setFilter} />
-		</>
-	);
 
 	return (
 		<Screen
 			ownScroll={!isEmpty}
 			title={zone.name}
-			pinned={targets.length === 1 && bars}
+			pinned={targets.length > 0 && headers}
 			actions={
 				!isEmpty && (
 					<>
@@ -127,7 +125,7 @@ function ZoneView({ zone }: { zone: Zone }) {
 					rowHeight={100}
 					leastColumn={isTile ? measures.tileColumn : measures.cardColumn}
 					gap={isTile ? measures.tileGap : measures.rowGap}
-					header={header}
+					header={<ZoneFilters filter={filter} onChange={setFilter} />}
 					empty={
 						<EmptyState
 							icon="options-outline"

@@ -1,10 +1,10 @@
-import { refKey, refLabel } from '@plc/fatek';
-import { plcKey, ValueSource } from '@plc/link';
+import { plcKey, readingKey, refLabel, type RegisterRef } from '@plc/fatek';
 import { findById, type Device, type Profile } from '@plc/records';
-import { useDeferredValue, useMemo } from 'react';
-import { shallowEqual } from 'react-redux';
-import { readingIn, usePollers } from '#/states/poller-hooks';
-import { stationOf, useCollection, useConsoleState } from '#/states/selectors';
+import { useCallback, useDeferredValue, useMemo } from 'react';
+import { useWhileInView } from '#/states/in-view';
+import { useRuntime } from '#/states/RuntimeProvider';
+import { stationOf, useCollection } from '#/states/selectors';
+import { usePolling } from '#/states/usePolling';
 
 export type ZoneFilter = {
 	kind: Device['kind'] | '';
@@ -14,12 +14,13 @@ export type ZoneFilter = {
 
 const NO_DEVICES: Device[] = [];
 
-/** The devices that pass the filter, and a feed for each PLC that they are on. */
+/** The devices that pass the filter, and what is read for them from each PLC. */
 export function useZoneDevices(
 	zoneId: string,
 	{ kind, search, onlyErrors }: ZoneFilter,
 	periodSec: number,
 ) {
+	const { link, store } = useRuntime();
 	const allDevices = useCollection('devices');
 	const profiles = useCollection('profiles');
 	const inZone = useMemo(
@@ -39,41 +40,47 @@ export function useZoneDevices(
 	const matching = useDeferredValue(filtered, NO_DEVICES);
 
 	// "Only errors" hides healthy devices but still reads them, or none could ever join the list.
-	const specs = useMemo(() => {
-		const byPlc = new Map<string, { target: Profile; devices: Device[] }>();
-		for (const device of matching) {
-			const target = findById(profiles, device.profileId);
-			if (!target) continue;
-			const group = byPlc.get(plcKey(target)) ?? { target, devices: [] };
-			group.devices.push(device);
-			byPlc.set(plcKey(target), group);
+	const polls = useMemo(() => {
+		const byPlc = new Map<string, { target: Profile; reads: RegisterRef[] }>();
+		for (const { profileId, ref } of matching) {
+			const target = findById(profiles, profileId);
+			if (!target || !ref) continue;
+			const poll = byPlc.get(plcKey(target)) ?? { target, reads: [] };
+			poll.reads.push(ref);
+			byPlc.set(plcKey(target), poll);
 		}
-		const sources = [...byPlc.values()].map(({ target, devices }) => ({
-			target,
-			source: new ValueSource(devices.flatMap(({ ref }) => ref ?? [])),
-		}));
-		return sources.filter(({ source }) => source.keys.length > 0);
+		return [...byPlc.values()];
 	}, [matching, profiles]);
-	const pollers = usePollers(specs, periodSec);
+	usePolling(polls, periodSec * 1000 || null);
 
-	const shown = useConsoleState((state) => {
-		if (!onlyErrors) return matching;
-		return matching.filter((device) => {
-			const profile = findById(profiles, device.profileId);
-			if (!profile) return true;
-			if (!device.ref)
-				return (
-					device.presetId === null ||
-					stationOf(state, profile).state === 'offline'
-				);
-			return (
-				readingIn(state, pollers.idFor(profile), refKey(device.ref))?.state ===
-				'failed'
+	function hasError({ profileId, ref, presetId }: Device): boolean {
+		const profile = findById(profiles, profileId);
+		if (!profile) return true;
+		if (ref)
+			return link.readings(profile).get(readingKey(ref))?.state === 'failed';
+		return (
+			presetId === null ||
+			stationOf(store.getState(), profile).state === 'offline'
+		);
+	}
+	const subscribeToErrors = useCallback(
+		(onChange: () => void) => {
+			if (!onlyErrors) return () => undefined;
+			const stops = polls.flatMap(({ target, reads }) =>
+				reads.map((ref) =>
+					link.readings(target).subscribe(readingKey(ref), onChange),
+				),
 			);
-		});
-	}, shallowEqual);
+			stops.push(store.subscribe(onChange));
+			return () => stops.forEach((stop) => stop());
+		},
+		[link, store, polls, onlyErrors],
+	);
+	const shown = useWhileInView(subscribeToErrors, () =>
+		onlyErrors ? matching.filter(hasError) : matching,
+	);
 
 	const used = new Set(inZone.map(({ profileId }) => profileId));
 	const targets = profiles.filter(({ id }) => used.has(id));
-	return { isEmpty: inZone.length === 0, shown, targets, pollers };
+	return { isEmpty: inZone.length === 0, shown, targets, polls };
 }

@@ -10,9 +10,8 @@ import { profileName } from '#/features/plc/profile-text';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
 import { newId } from '#/services/ids';
-import { notify } from '#/states/notify';
+import { useRuntime } from '#/states/RuntimeProvider';
 import { useCollection } from '#/states/selectors';
-import { saveRecords } from '#/states/record-store';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
 import { OpenRow } from '#/ui/OpenRow';
@@ -33,6 +32,7 @@ export function AddToWatchlist({
 	profileId,
 	onAdded,
 }: Props) {
+	const { saveRecords, notify } = useRuntime();
 	const profiles = useCollection('profiles');
 	const lists = useCollection('watchlists').filter(
 		(list) => (list.profileId ?? profileId) === profileId,

@@ -10,7 +10,7 @@ import { EditorSheet, type EditorProps } from '#/features/editing/EditorSheet';
 import { RefFields, refForm, typedRef } from '#/features/editing/RefFields';
 import { removalOf } from '#/features/editing/removal';
 import {
-	storeWith,
+	useSaveWith,
 	useRecordForm,
 	useRecordId,
 } from '#/features/editing/useRecordForm';
@@ -40,7 +40,7 @@ export function WatchItemEditor({
 				ref: typedRef(typed),
 				position: 0,
 			}),
-		save: storeWith(saveWatchItem),
+		save: useSaveWith(saveWatchItem),
 		onSaved: onClose,
 	});
 	return (

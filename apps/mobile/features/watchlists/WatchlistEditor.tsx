@@ -8,7 +8,7 @@ import {
 import { useState } from 'react';
 import { EditorSheet, type EditorProps } from '#/features/editing/EditorSheet';
 import { removalOf } from '#/features/editing/removal';
-import { storeWith, useRecordForm } from '#/features/editing/useRecordForm';
+import { useSaveWith, useRecordForm } from '#/features/editing/useRecordForm';
 import { profileOptions } from '#/features/plc/profile-text';
 import { t } from '#/i18n';
 import { useCollection, useProfileFor } from '#/states/selectors';
@@ -27,7 +27,7 @@ export function WatchlistEditor({ old, onClose }: EditorProps<Watchlist>) {
 				name,
 				profileId: profileId || null,
 			}),
-		save: storeWith(saveWatchlist),
+		save: useSaveWith(saveWatchlist),
 		onSaved: onClose,
 	});
 	return (

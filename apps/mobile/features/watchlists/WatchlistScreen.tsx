@@ -1,4 +1,3 @@
-import { ValueSource } from '@plc/link';
 import {
 	findById,
 	inOrder,
@@ -12,15 +11,15 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { RefreshBar } from '#/features/plc/RefreshBar';
-import { TargetBar } from '#/features/plc/TargetBar';
+import { PlcHeader } from '#/features/plc/PlcHeader';
 import { ValueCard } from '#/features/plc/ValueCard';
 import GoneScreen from '#/features/shell/GoneScreen';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
 import { refText, valueText } from '#/i18n/value-text';
-import { usePollers } from '#/states/poller-hooks';
 import { useCollection, useProfileFor } from '#/states/selectors';
-import { saveOrNotify } from '#/states/record-store';
+import { useRuntime } from '#/states/RuntimeProvider';
+import { usePolling } from '#/states/usePolling';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
 import { EmptyState } from '#/ui/EmptyState';
@@ -32,6 +31,7 @@ import { WatchItemEditor } from './WatchItemEditor';
 const ROW_HEIGHT = 90;
 
 function Watched({ list }: { list: Watchlist }) {
+	const { readAndLog, saveOrNotify } = useRuntime();
 	const allItems = useCollection('watchItems');
 	const items = useMemo(
 		() =>
@@ -39,33 +39,27 @@ function Watched({ list }: { list: Watchlist }) {
 		[allItems, list.id],
 	);
 	const profile = useProfileFor(list.profileId);
-	const specs = useMemo(
-		() =>
-			profile && items.length > 0
-				? [
-						{
-							target: profile,
-							source: new ValueSource(items.map(({ ref }) => ref)),
-						},
-					]
-				: [],
-		[profile, items],
+	const refs = items.map(({ ref }) => ref);
+	usePolling(
+		[{ target: profile, reads: refs }],
+		list.refreshSec * 1000 || null,
 	);
-	const pollers = usePollers(specs, list.refreshSec);
-	const [refresh, isRefreshing] = useSingleFlight(() =>
-		pollers.refresh(t('value.refreshed', { name: list.name })),
+	const [refresh, isRefreshing] = useSingleFlight(
+		async () =>
+			profile &&
+			readAndLog(profile, refs, t('value.refreshed', { name: list.name })),
 	);
 	const [editing, setEditing] = useState<{ old?: WatchItem } | null>(null);
 	const [isReordering, setIsReordering] = useState(false);
 
 	const isEmpty = items.length === 0;
-	const poller = profile && pollers.idFor(profile);
 	const followsActive = list.profileId === null;
 	const missing = t(followsActive ? 'link.noActive' : 'link.noConnection');
 	const render = (item: WatchItem) => (
 		<ValueCard
 			showsAge
-			from={poller ? { poller } : { missing }}
+			target={profile}
+			missing={missing}
 			register={item.ref}
 			label={item.label}
 			show={(raw) => valueText(raw, item.ref, item.format)}
@@ -80,7 +74,7 @@ function Watched({ list }: { list: Watchlist }) {
 				title={list.name}
 				pinned={
 					profile ? (
-						<TargetBar target={profile} />
+						<PlcHeader target={profile} />
 					) : (
 						<Callout
 							tone="warning"

@@ -71,6 +71,7 @@ export const batches = {
 		until: 'Until {{time}}',
 		saw: 'Read {{value}}',
 		ended: '{{name}}: {{state}}',
+		ranOn: 'On {{name}}.',
 		made: 'Changes made: {{steps}}.',
 		unsure: 'May have been made: {{steps}}.',
 		notMade: 'Not made: {{steps}}.',

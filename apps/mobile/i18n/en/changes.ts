@@ -7,7 +7,18 @@ export const changes = {
 		stop: 'Stop the PLC',
 		wide: '{{text}} (32-bit)',
 		inNotation: '{{text}} · {{format}} for {{raw}}',
-		plc: 'The PLC',
+	},
+	confirmation: {
+		changed: '{{address}} on {{name}} changed from {{from}} to {{to}}.',
+		again: 'The value changed just before sending',
+		againText:
+			'Nothing was sent to {{name}}. Confirm again to write whatever it holds by then.',
+		stale: 'The current value is stale',
+		staleText: 'You can confirm once {{name}} answers.',
+		withdrawn: 'Confirmation withdrawn',
+		withdrawnText:
+			'{{name}} went offline, and another PLC may answer at its address. Check before you go on.',
+		renew: 'Ask me again',
 	},
 	outcome: {
 		confirmed: 'Confirmed',
@@ -16,6 +27,7 @@ export const changes = {
 		notSent: 'Not sent',
 		unknown: 'Outcome unknown',
 		about: '{{change}}, on {{name}}.',
+		onPlc: '{{name}}: {{text}}',
 		nowReads: '{{subject}} now reads {{value}}.',
 		overwritten: 'Accepted, but it now reads otherwise',
 		overwrittenText: 'The ladder may have overwritten it.',
@@ -25,7 +37,7 @@ export const changes = {
 		uncheckedText:
 			'The PLC acknowledged the command, and then could not be read.',
 		unknownText:
-			'The command left this device, and no valid reply came. It has not been repeated.',
+			'The command left this device, and no valid reply came. It has not been repeated, and may still arrive.',
 		unknownUnread:
 			'{{subject}} could not be read afterwards. Check the equipment before you try again.',
 	},
@@ -35,6 +47,10 @@ export const changes = {
 			'It is a timer’s current value. Changing it can end or prolong a timed step.',
 		counter:
 			'It is a counter’s current value. Changing it can trip or skip a count.',
+		stepRelay:
+			'It is a step relay. Changing it can start, skip or end a step of a sequence.',
+		linkSettings:
+			'It sets up a serial port. Changing it can cut this app’s own link to the PLC.',
 		outputRegister:
 			'It is an output register, and drives an analogue or other output module.',
 		specialRegister:

@@ -26,11 +26,25 @@ export const linkFailures = {
 		},
 		silent: {
 			title: 'Connected, but no reply in time',
-			next: 'Check the station number, and that the port speaks the Fatek protocol.',
+			next: 'Check the PLC’s power, and its cable to the module.',
+			nextIfNeverAnswered:
+				'Check the station number, and that the port speaks the Fatek protocol.',
 		},
 		damaged: {
 			title: 'Damaged reply: {{damage}}',
 			next: 'Check the cabling, and that the port speaks the Fatek protocol.',
+		},
+		outOfStep: {
+			title: 'Replies could not be matched to requests',
+			next: 'Another client may share this module. Try again, or give the app a port of its own.',
+		},
+		unsupported: {
+			title: 'The PLC does not answer this request',
+			next: 'Everything else still works.',
+		},
+		internalError: {
+			title: 'The app met an internal error',
+			next: 'Try again. If it happens again, restart the app.',
 		},
 		plcError: {
 			title: 'PLC error {{digit}}: {{meaning}}',
@@ -90,11 +104,27 @@ export const linkFailures = {
 			title: 'The same change is still under way',
 			next: 'Wait for its result.',
 		},
+		valueChanged: {
+			title: 'The value has changed',
+			next: 'Check it, and confirm again.',
+		},
 		alreadyRunning: { title: 'The PLC is already in RUN', next: '' },
 		stoppedByUser: { title: 'Stop was pressed on this PLC', next: '' },
 		plcStopped: {
 			title: 'The PLC went from RUN to STOP',
 			next: 'Find out who stopped it before you start again.',
+		},
+		plcFault: {
+			title: 'The PLC reported a new fault',
+			next: 'Check it on the Dashboard before you start again.',
+		},
+		plcReplaced: {
+			title: 'Another PLC answered after the outage',
+			next: 'Check which PLC is at this address before you start again.',
+		},
+		waitLate: {
+			title: 'The wait ended over a minute late',
+			next: 'Check this device’s clock before you start again.',
 		},
 		conditionTimeout: { title: 'The condition was not met in time', next: '' },
 		waitTooLong: { title: 'The wait would be longer than 24 hours', next: '' },

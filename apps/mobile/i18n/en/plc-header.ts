@@ -9,6 +9,8 @@ export const plcHeader = {
 		disconnect: 'Disconnect',
 		address: '{{host}}:{{port}} · station {{station}}',
 		lastReply: 'Last reply {{age}}',
+		staleState: '{{text}} (stale)',
+		shared: 'Shared connection',
 		readOnly: 'Read-only',
 		isOffline: 'The PLC is offline',
 		offlineNext: 'Changes are possible again once it answers.',
@@ -22,5 +24,10 @@ export const plcHeader = {
 		pickAction: 'Choose a PLC',
 		profile: 'Profile',
 		activeProfile: 'Whichever is active',
+	},
+	fault: {
+		ladderChecksumError: 'Ladder checksum error',
+		watchdogError: 'Watchdog error',
+		emergencyStop: 'CPU emergency-stop flag',
 	},
 };

@@ -14,7 +14,7 @@ export const noticesSlice = createSlice({
 	reducers: {
 		raised: {
 			prepare: (notice: Notice) => ({ payload: { ...notice, id: nanoid() } }),
-			// Good news gives way to any news; trouble stays until it is dismissed.
+			// A success is replaced by any later notice. An error stays until it is dismissed.
 			reducer: (notices, { payload }: PayloadAction<Notice & { id: string }>) =>
 				[
 					...notices.filter(

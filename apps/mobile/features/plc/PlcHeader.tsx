@@ -1,0 +1,158 @@
+import { hasFault, type StationAddress } from '@plc/fatek';
+import type { Target } from '@plc/link';
+import type { ReactNode } from 'react';
+import { useAnnouncement } from '#/hooks/useAnnouncement';
+import { t } from '#/i18n';
+import { failureMessage } from '#/i18n/failure-text';
+import {
+	addressText,
+	ageText,
+	faultsText,
+	roundAge,
+	runStateText,
+} from '#/i18n/value-text';
+import { useIsInView } from '#/states/in-view';
+import { usePlcState, useSampled, type PlcState } from '#/states/readings';
+import { useRuntime } from '#/states/RuntimeProvider';
+import { useStation } from '#/states/selectors';
+import { useValidTarget } from '#/states/targets';
+import { usePolling } from '#/states/usePolling';
+import { Badge } from '#/ui/Badge';
+import { Button } from '#/ui/Button';
+import { Column, Row } from '#/ui/Layout';
+import { BarText, ThemedText } from '#/ui/ThemedText';
+
+const LINK_LOOKS = {
+	idle: { icon: 'ellipse-outline', tone: 'muted' },
+	disconnected: { icon: 'unlink', tone: 'muted' },
+	connecting: { icon: 'sync', tone: 'soft' },
+	online: { icon: 'link', tone: 'soft' },
+	offline: { icon: 'cloud-offline', tone: 'danger' },
+} as const;
+
+const STATUS_PERIOD_MS = 1000;
+const QUIET_MS = 3000;
+
+const markedIfStale = (text: string, { isStale }: PlcState) =>
+	isStale ? t('link.staleState', { text }) : text;
+
+/** Green only for a PLC that is known to be running, with no fault. */
+function RunBadge({ plc }: { plc: PlcState }) {
+	const text = markedIfStale(runStateText(plc.running), plc);
+	if (plc.isStale) return <Badge icon="time" tone="warning" text={text} />;
+	if (!plc.running)
+		return <Badge icon="stop-circle" tone="warning" text={text} />;
+	const tone = hasFault(plc) ? 'strong' : 'ok';
+	return <Badge icon="play-circle" tone={tone} text={text} />;
+}
+
+function LastReply({ address }: { address: StationAddress }) {
+	const { link } = useRuntime();
+	const seconds = useSampled((now) => {
+		const ms = now - (link.lastReplyAt(address) ?? now);
+		return ms > QUIET_MS ? roundAge(ms) : null;
+	});
+	return (
+		seconds !== null && (
+			<ThemedText kind="caption" tone="muted">
+				{t('link.lastReply', { age: ageText(seconds) })}
+			</ThemedText>
+		)
+	);
+}
+
+/** What is wrong with the link, and what to do about it. */
+function LinkProblem({ target }: { target: Target }) {
+	const { link } = useRuntime();
+	const failure = useStation(target, 'failure');
+	const hasAnswered = useStation(target, 'hasAnswered');
+	const isDisconnected = useStation(target, 'disconnected');
+	const cause = failure && failureMessage(failure, { hasAnswered });
+	useAnnouncement(useIsInView() && cause && `${target.name}. ${cause.title}`);
+	return (
+		<>
+			{cause && (
+				<ThemedText role="alert" kind="caption" tone="danger">
+					{`${cause.title}. ${cause.text}`}
+				</ThemedText>
+			)}
+			{isDisconnected && (
+				<Button
+					icon="link"
+					label={t('link.connect')}
+					onPress={() => link.connect(target)}
+				/>
+			)}
+		</>
+	);
+}
+
+type Props = {
+	/** A profile, or the target that a sheet or run pinned. */
+	target: Target & { readOnly: boolean };
+	/** A button beside the two lines. */
+	action?: ReactNode;
+};
+
+/**
+ * Names the PLC that a screen or sheet is about, with its state and the link's.
+ * It polls the status, which also brings an offline PLC back.
+ */
+export function PlcHeader({ target, action }: Props) {
+	const validTarget = useValidTarget(target);
+	usePolling([{ target: validTarget, reads: 'status' }], STATUS_PERIOD_MS);
+	const plc = usePlcState(validTarget);
+	const state = useStation(target, 'state');
+	const isDisconnected = useStation(target, 'disconnected');
+	const isShared = useStation(target, 'isShared');
+	const linkState = isDisconnected ? 'disconnected' : state;
+	return (
+		<BarText>
+			<Column gap={2}>
+				<Row>
+					<Column grow gap={0}>
+						<Row>
+							<Column grow>
+								<ThemedText kind="action" tone="strong">
+									{target.name}
+								</ThemedText>
+							</Column>
+							{plc && <RunBadge plc={plc} />}
+							{validTarget && (
+								<Badge
+									{...LINK_LOOKS[linkState]}
+									text={t(`link.${linkState}`)}
+								/>
+							)}
+						</Row>
+						<Row wrap spread style={{ rowGap: 0 }}>
+							<ThemedText kind="caption" tone="address">
+								{addressText(target)}
+							</ThemedText>
+							{target.readOnly && (
+								<ThemedText kind="caption" tone="soft">
+									{t('link.readOnly')}
+								</ThemedText>
+							)}
+							{validTarget && isShared && (
+								<ThemedText kind="caption" tone="soft">
+									{t('link.shared')}
+								</ThemedText>
+							)}
+							{validTarget && <LastReply address={validTarget} />}
+						</Row>
+					</Column>
+					{action}
+				</Row>
+				{plc && hasFault(plc) && (
+					<Badge
+						icon="alert-circle"
+						tone="danger"
+						text={markedIfStale(faultsText(plc), plc)}
+					/>
+				)}
+				{validTarget && <LinkProblem target={validTarget} />}
+			</Column>
+		</BarText>
+	);
+}

@@ -1,0 +1,22 @@
+import type { InvalidTarget, PinnedTarget, Target } from '@plc/link';
+import { useCallback } from 'react';
+import { useWhileInView } from './in-view';
+import { useRuntime } from './RuntimeProvider';
+
+/** Why a pinned target no longer stands. A profile itself always does. */
+export function useInvalidReason(
+	target: Target | PinnedTarget,
+): InvalidTarget | null {
+	const { link } = useRuntime();
+	const subscribe = useCallback(
+		(onChange: () => void) => link.subscribeToTargets(onChange),
+		[link],
+	);
+	return useWhileInView(subscribe, () =>
+		'pinnedAt' in target ? link.invalidReason(target) : null,
+	);
+}
+
+/** The target to read from, or null once another PLC may be at its address. */
+export const useValidTarget = <T extends Target>(target: T) =>
+	useInvalidReason(target) ? null : target;
