@@ -1,4 +1,5 @@
 import {
+	faultsOf,
 	formatValue,
 	refLabel,
 	widthOf,
@@ -22,15 +23,9 @@ export function valueText(
 export const runStateText = (running: boolean) =>
 	t(running ? 'value.run' : 'value.stop');
 
-const FAULTS = [
-	'ladderChecksumError',
-	'watchdogError',
-	'emergencyStop',
-] as const;
-
 /** Each fault by name, or '' if there is none. */
 export const faultsText = (status: PlcStatus) =>
-	FAULTS.filter((fault) => status[fault])
+	faultsOf(status)
 		.map((fault) => t(`fault.${fault}`))
 		.join(' · ');
 

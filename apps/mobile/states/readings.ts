@@ -5,7 +5,7 @@ import {
 	type RegisterRef,
 	type StationAddress,
 } from '@plc/fatek';
-import { DETAIL_KEY, STATUS_KEY, type Link } from '@plc/link';
+import { DETAIL_KEY, STATUS_KEY, type ReadingsView } from '@plc/link';
 import { useCallback } from 'react';
 import { useWhileInView } from './in-view';
 import { useRuntime } from './RuntimeProvider';
@@ -13,7 +13,6 @@ import { useRuntime } from './RuntimeProvider';
 // These hooks only show what the link holds. `usePolling` makes it read.
 
 type MaybeAddress = StationAddress | null | undefined;
-type PlcReadings = ReturnType<Link['readings']>;
 
 const SAMPLE_MS = 1000;
 
@@ -21,7 +20,7 @@ const SAMPLE_MS = 1000;
 export function useReadings<T>(
 	address: MaybeAddress,
 	key: string,
-	select: (readings: PlcReadings) => T,
+	select: (readings: ReadingsView) => T,
 ): T | undefined {
 	const { link } = useRuntime();
 	const readings = address ? link.readings(address) : null;

@@ -1,5 +1,4 @@
 import type { InvalidTarget, PinnedTarget, Target } from '@plc/link';
-import { useCallback } from 'react';
 import { useWhileInView } from './in-view';
 import { useRuntime } from './RuntimeProvider';
 
@@ -8,11 +7,7 @@ export function useInvalidReason(
 	target: Target | PinnedTarget,
 ): InvalidTarget | null {
 	const { link } = useRuntime();
-	const subscribe = useCallback(
-		(onChange: () => void) => link.subscribeToTargets(onChange),
-		[link],
-	);
-	return useWhileInView(subscribe, () =>
+	return useWhileInView(link.subscribeToTargets, () =>
 		'pinnedAt' in target ? link.invalidReason(target) : null,
 	);
 }

@@ -2,7 +2,6 @@ import { ETX, STX } from '@plc/fatek';
 import type { TrafficFrame } from '@plc/link';
 import type { Profile } from '@plc/records';
 import { format } from 'date-fns/format';
-import { useCallback } from 'react';
 import { PlcHeader } from '#/features/plc/PlcHeader';
 import GoneScreen from '#/features/shell/GoneScreen';
 import { t } from '#/i18n';
@@ -45,12 +44,9 @@ const renderFrame = (frame: TrafficFrame) => (
 function Traffic({ profile }: { profile: Profile }) {
 	const { link, notify } = useRuntime();
 	const queued = useStation(profile, 'queued');
-	const subscribe = useCallback(
-		(onChange: () => void) => link.traffic(profile).subscribe(onChange),
-		[link, profile],
-	);
-	const { frames, counts } = useWhileInView(subscribe, () =>
-		link.traffic(profile).report(),
+	const traffic = link.traffic(profile);
+	const { frames, counts } = useWhileInView(traffic.subscribe, () =>
+		traffic.report(),
 	);
 	const totals = t('traffic.counts', counts);
 

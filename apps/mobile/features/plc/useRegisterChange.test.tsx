@@ -111,7 +111,7 @@ test('a stale value disables the confirmation, and going offline withdraws it fo
 test('closing the sheet drops a write that has not left, and says so', async () => {
 	const { confirm, close, pass, module, changesSent, notices } =
 		await openConfirmation();
-	module.queueFault('46', { kind: 'delay', ms: 1000 });
+	module.chooseFault = () => ({ kind: 'delay', ms: 1000 });
 	confirm();
 	await pass(200);
 	close();

@@ -49,7 +49,7 @@ export const changes = {
 			'It is a counter’s current value. Changing it can trip or skip a count.',
 		stepRelay:
 			'It is a step relay. Changing it can start, skip or end a step of a sequence.',
-		linkSettings:
+		serialPortSetting:
 			'It sets up a serial port. Changing it can cut this app’s own link to the PLC.',
 		outputRegister:
 			'It is an output register, and drives an analogue or other output module.',
