@@ -39,10 +39,10 @@ test('a confirmation leaves the name of its PLC in view', async ({
 	await openZone(app);
 	await app.toggle('Pump').click();
 	await app.press('Set Y3');
-	const news = await page
+	const toast = await page
 		.getByRole('alert')
 		.filter({ hasText: 'Y3 now reads ON.' })
 		.boundingBox();
 	const name = await app.text(/^Line 1$/).boundingBox();
-	expect(news.y + news.height).toBeLessThanOrEqual(name.y);
+	expect(toast.y + toast.height).toBeLessThanOrEqual(name.y);
 });

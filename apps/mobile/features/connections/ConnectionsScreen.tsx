@@ -43,9 +43,9 @@ function DeleteProfile({
 
 export default function ConnectionsScreen() {
 	const profiles = useCollection('profiles');
-	const [doomed, setDoomed] = useState<Profile | null>(null);
+	const [deleting, setDeleting] = useState<Profile | null>(null);
 	const render = (profile: Profile) => (
-		<ProfileCard profile={profile} onDelete={setDoomed} />
+		<ProfileCard profile={profile} onDelete={setDeleting} />
 	);
 	const hasProfiles = profiles.length > 0;
 	const buttons = (
@@ -86,8 +86,8 @@ export default function ConnectionsScreen() {
 					{buttons}
 				</EmptyState>
 			)}
-			{doomed && (
-				<DeleteProfile profile={doomed} onClose={() => setDoomed(null)} />
+			{deleting && (
+				<DeleteProfile profile={deleting} onClose={() => setDeleting(null)} />
 			)}
 		</Screen>
 	);
