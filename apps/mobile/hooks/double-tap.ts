@@ -3,10 +3,6 @@ import { clock } from '#/services/clock';
 
 export const DOUBLE_TAP_MS = 500;
 
-/** Resolves once the second tap of a double tap would have landed. */
-export const outlastDoubleTap = () =>
-	new Promise<void>((resolve) => clock.after(DOUBLE_TAP_MS, resolve));
-
 /** False while a touch may still be meant for whatever was here before this component. */
 export function useIsSettled(): boolean {
 	const [isSettled, setIsSettled] = useState(false);

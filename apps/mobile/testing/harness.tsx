@@ -42,8 +42,6 @@ const STEP_MS = 50;
 
 type Options = { records?: Partial<Records>; module?: ModuleOptions };
 
-afterEach(() => jest.restoreAllMocks());
-
 /**
  * The real runtime on a virtual clock, with the sample records and two stand-in
  * PLCs, for testing a hook or a component without the router or real sockets.

@@ -3,8 +3,6 @@ import { isChange, switchesPlc } from '@plc/link';
 import { CautionCallout } from '#/features/plc/CautionCallout';
 import { useLinkBlock, useWithdrawal } from '#/features/plc/change-guards';
 import { PlcHeader } from '#/features/plc/PlcHeader';
-import { outlastDoubleTap } from '#/hooks/double-tap';
-import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
 import { numberedStepText } from '#/i18n/run-text';
 import { useRuntime } from '#/states/RuntimeProvider';
@@ -13,6 +11,7 @@ import type { RunPlan } from '#/states/slices/run';
 import { Button, GuardedButton } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
 import { HoldButton } from '#/ui/HoldButton';
+import { afterModalCloses } from '#/ui/modal-sequence';
 import { Sheet } from '#/ui/Sheet';
 import { ThemedText } from '#/ui/ThemedText';
 
@@ -42,22 +41,18 @@ export function StartSheet({
 	const linkBlock = useLinkBlock(target, hasChanges);
 	const { withdrawn, renew } = useWithdrawal(target);
 	const isRunning = useConsoleState(isBatchRunning);
-	const [start, isStarting] = useSingleFlight(async () => {
+	function start() {
 		void startBatch(plan);
-		// "Stop batch" appears under this sheet's button, where a double tap would hit it.
-		await outlastDoubleTap();
 		onClose();
-		onStarted?.();
-	});
-	const block =
-		isRunning && !isStarting
-			? { title: t('run.busy'), text: t('run.busyNext') }
-			: linkBlock;
+		if (onStarted) afterModalCloses(onStarted);
+	}
+	const block = isRunning
+		? { title: t('run.busy'), text: t('run.busyNext') }
+		: linkBlock;
 	const objection = block ?? withdrawn;
 	return (
 		<Sheet
 			title={name}
-			isSticky={isStarting}
 			onClose={onClose}
 			pinned={<PlcHeader target={target} />}
 			feedback={
@@ -75,23 +70,18 @@ export function StartSheet({
 						<HoldButton
 							label={t('run.hold')}
 							action={t('run.start')}
-							disabled={!!block || isStarting}
+							disabled={!!block}
 							onHeld={start}
 						/>
 					) : (
 						<GuardedButton
-							busy={isStarting}
 							look="main"
 							label={t('run.start')}
 							disabled={!!block}
 							onPress={start}
 						/>
 					)}
-					<Button
-						label={t('common.cancel')}
-						disabled={isStarting}
-						onPress={onClose}
-					/>
+					<Button label={t('common.cancel')} onPress={onClose} />
 				</>
 			}
 		>

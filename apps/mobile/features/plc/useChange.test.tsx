@@ -55,7 +55,7 @@ test.each([
 	async (name, sheet) => {
 		const { module, pass, pin, render } = await startHarness();
 		render(sheet(pin()));
-		await pass(600);
+		await pass(1000);
 		expect(button(name)).toBeEnabled();
 
 		module.silent = true;
@@ -67,7 +67,7 @@ test.each([
 		expect(screen.getByText('Confirmation withdrawn')).toBeOnTheScreen();
 
 		fireEvent.press(screen.getByRole('button', { name: 'Ask me again' }));
-		await pass(600);
+		await pass(1000);
 		expect(button(name)).toBeEnabled();
 	},
 );

@@ -5,12 +5,10 @@ import {
 	type PinnedTarget,
 } from '@plc/link';
 import { useEffect, useRef, useState } from 'react';
-import { outlastDoubleTap } from '#/hooks/double-tap';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { outcomeMessage } from '#/i18n/change-text';
 import { haptics } from '#/services/haptics';
 import { useRuntime } from '#/states/RuntimeProvider';
-import { isBatchRunning } from '#/states/selectors';
 
 /**
  * Sends a sheet's change, one at a time, and keeps its record for the sheet to
@@ -19,7 +17,7 @@ import { isBatchRunning } from '#/states/selectors';
  * sheet, a confirmed change comes as a notice too.
  */
 export function useChange(target: PinnedTarget, onConfirmed?: () => void) {
-	const { link, store, notify } = useRuntime();
+	const { link, notify } = useRuntime();
 	const [record, setRecord] = useState<ChangeRecord | null>(null);
 	const closing = useRef<Cancellation>(undefined);
 	useEffect(() => {
@@ -31,20 +29,18 @@ export function useChange(target: PinnedTarget, onConfirmed?: () => void) {
 		/** `expected` is the raw value that the user confirmed against. */
 		async (change: Change, expected?: number) => {
 			const cancellation = closing.current;
-			const isOpen = () => !cancellation?.reason;
 			const ended = await link.change(target, change, {
 				cancellation,
 				expected,
 			});
+			const isOpen = !cancellation?.reason;
 			const isConfirmed = ended.outcome === 'confirmed';
-			if (isOpen() && !(isConfirmed && onConfirmed)) {
+			if (isOpen && !(isConfirmed && onConfirmed)) {
 				if (!isConfirmed) haptics.failure();
 				return setRecord(ended);
 			}
 			notify(outcomeMessage(ended));
-			// "Stop batch" lies under the sheet's buttons.
-			if (isBatchRunning(store.getState())) await outlastDoubleTap();
-			if (isOpen()) onConfirmed?.();
+			if (isOpen) onConfirmed?.();
 		},
 	);
 	return { send, isSending, record, forgetRecord: () => setRecord(null) };

@@ -2,7 +2,6 @@ import type { RegisterRef } from '@plc/fatek';
 import type { PinnedTarget } from '@plc/link';
 import type { Profile } from '@plc/records';
 import { useLinkBlock, useMustConfirm } from '#/features/plc/change-guards';
-import { outlastDoubleTap } from '#/hooks/double-tap';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
 import { outcomeMessage } from '#/i18n/change-text';
@@ -66,13 +65,11 @@ export function ActorControls({ name, register, profile, onConfirm }: Props) {
 		if (!target) return;
 		if (mustConfirm)
 			return onConfirm({ target, register, label: name, proposed: raw });
-		// A quick PLC answers between the taps of a double tap, and the second would undo the first.
-		await Promise.all([
-			link
-				.change(target, { kind: 'write', ref: register, raw })
-				.then((record) => notify(outcomeMessage(record))),
-			outlastDoubleTap(),
-		]);
+		notify(
+			outcomeMessage(
+				await link.change(target, { kind: 'write', ref: register, raw }),
+			),
+		);
 	});
 
 	return (
