@@ -1,6 +1,7 @@
 import { clock } from '#/services/clock';
 import { isInBackground, watchAppState } from '#/services/lifecycle';
 import { watchNetwork } from '#/services/network';
+import { watchOwnAddress } from '#/services/own-address';
 import { dial } from '#/services/socket';
 import { storage } from '#/services/storage';
 import { createRuntime, type Runtime } from './runtime';
@@ -26,15 +27,14 @@ export function followDevice({ link, store }: Runtime): () => void {
 		// iOS is `inactive` under a notification or a prompt, with the app still running.
 		if (state !== 'inactive') link.setForeground(state === 'active');
 	});
-	const stopNetwork = watchNetwork((network) => {
-		const known = store.getState().network;
-		if (known && known.ownAddress !== network.ownAddress)
-			link.noteNetworkChange();
-		store.dispatch(networkSlice.actions.changed(network));
-	});
+	const stopAddress = watchOwnAddress(() => link.noteNetworkChange());
+	const stopNetwork = watchNetwork((network) =>
+		store.dispatch(networkSlice.actions.changed(network)),
+	);
 
 	return () => {
 		stopAppState();
+		stopAddress();
 		stopNetwork();
 	};
 }

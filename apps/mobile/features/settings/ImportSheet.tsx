@@ -4,7 +4,6 @@ import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
 import { countLines, warningLines } from '#/i18n/import-text';
 import { problemText } from '#/i18n/problem-text';
-import { addressText } from '#/i18n/value-text';
 import { useRuntime } from '#/states/RuntimeProvider';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
