@@ -24,7 +24,7 @@ const WITHOUT_THE_PATCH: Expected = {
 	choosesEthernetOverMobileData: 'bound to the wrong network',
 	reachesARoutedPlcAsAsked: 'bound the whole process',
 	connectsSixteenAtOnce: 'connects wait for each other',
-	leaksNothingIn2000Dials: 'threads grow',
+	leaksNothingOneAtATime: 'threads grow',
 	survivesWifiLostBeforeAConnect: 'No socket with id 0',
 };
 
@@ -86,7 +86,7 @@ async function findSurprisesUnpatched(scratch: string): Promise<string[]> {
 		scratch,
 		join(scratch, 'unpatched'),
 		WITHOUT_THE_PATCH,
-		['-DfaultWaitMs=200'],
+		['-Dunpatched=true'],
 	);
 	return surprises.map((line) => `Without the patch: ${line}`);
 }

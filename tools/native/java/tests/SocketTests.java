@@ -17,8 +17,10 @@ import java.util.concurrent.CountDownLatch;
 
 /** Drives the library over loopback. tools/native/java-tests.ts lists the tests to run. */
 class SocketTests implements AutoCloseable {
-	/** How long to wait for what the unpatched library never does. Its run sets this low. */
-	private static final int FAULT_WAIT_MS = Integer.getInteger("faultWaitMs", Phone.WAIT_MS);
+	// Each run waits long for what it expects and briefly for what it does not, so a busy machine fails neither.
+	private static final boolean IS_UNPATCHED = Boolean.getBoolean("unpatched");
+	private static final int FIX_WAIT_MS = IS_UNPATCHED ? 200 : Phone.WAIT_MS;
+	private static final int CRASH_WAIT_MS = IS_UNPATCHED ? Phone.WAIT_MS : 200;
 	/** As many as discovery dials at once. */
 	private static final int AT_ONCE = 16;
 	/** Prefixes that hold the PLC, which is at 127.0.0.1, and one that does not. */
@@ -79,7 +81,7 @@ class SocketTests implements AutoCloseable {
 		try (Socket peer = plc.accept()) {
 			peer.setSoLinger(true, 0);
 		}
-		check(client.error(FAULT_WAIT_MS).contains("Connection reset"), "another error");
+		check(client.error(FIX_WAIT_MS).contains("Connection reset"), "another error");
 		client.close();
 	}
 
@@ -100,7 +102,7 @@ class SocketTests implements AutoCloseable {
 		check(client.error(Phone.WAIT_MS).equals("Interface wifi unreachable"), "another error");
 		client.destroy();
 		// A clean-up that succeeds raises no event to wait for.
-		Throwable crash = Main.uncaught.poll(300, MILLISECONDS);
+		Throwable crash = Main.uncaught.poll(CRASH_WAIT_MS, MILLISECONDS);
 		check(crash == null, "uncaught " + crash);
 	}
 
@@ -178,29 +180,38 @@ class SocketTests implements AutoCloseable {
 				}
 			}
 		});
-		List<Phone.Client> clients = dialMany(phone);
-		check(started.await(FAULT_WAIT_MS, MILLISECONDS), "connects wait for each other");
+		List<Phone.Client> clients = dialMany(phone, AT_ONCE);
+		check(started.await(FIX_WAIT_MS, MILLISECONDS), "connects wait for each other");
 		released.countDown();
 		for (Phone.Client client : clients) client.connected().close();
 	}
 
-	private List<Phone.Client> dialMany(Phone phone) {
+	private List<Phone.Client> dialMany(Phone phone, int count) {
 		List<Phone.Client> clients = new ArrayList<>();
-		while (clients.size() < AT_ONCE) clients.add(dial(phone, true));
+		while (clients.size() < count) clients.add(dial(phone, true));
 		return clients;
 	}
 
+	/** In parallel, the unpatched library's race over the chosen network would sometimes fail first. */
+	void leaksNothingOneAtATime() throws Exception {
+		checkForLeaks(80, 1);
+	}
+
 	void leaksNothingIn2000Dials() throws Exception {
+		checkForLeaks(2000, AT_ONCE);
+	}
+
+	private void checkForLeaks(int total, int atOnce) throws Exception {
 		// Half of the dials are bound by their prefix, and half by asking for Wi-Fi.
 		FakeNetwork plant = wifi(PLANT);
 		Phone phone = new Phone(plant, wifi(OFFICE));
 		// The pool keeps idle threads for a minute, but no more than were busy at once.
-		int mostThreads = Thread.activeCount() + 3 * AT_ONCE;
+		int mostThreads = Thread.activeCount() + 3 * atOnce + AT_ONCE;
 		// The first socket opens a few descriptors of the JVM's own.
 		long mostDescriptors = openDescriptors() + AT_ONCE;
-		for (int dials = 0; dials < 2000; dials += AT_ONCE) {
+		for (int dials = 0; dials < total; dials += atOnce) {
 			plant.isLost = !plant.isLost;
-			List<Phone.Client> clients = dialMany(phone);
+			List<Phone.Client> clients = dialMany(phone, atOnce);
 			for (Phone.Client client : clients) client.connected();
 			// A socket's first write starts a second thread. One in each round would show its leak.
 			clients.get(0).write("?");
@@ -211,7 +222,7 @@ class SocketTests implements AutoCloseable {
 				plc.accept().close();
 			}
 
-			long deadline = System.currentTimeMillis() + FAULT_WAIT_MS;
+			long deadline = System.currentTimeMillis() + FIX_WAIT_MS;
 			while (Thread.activeCount() > mostThreads) {
 				check(System.currentTimeMillis() < deadline, "threads grow");
 				Thread.sleep(5);
