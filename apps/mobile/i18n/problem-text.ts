@@ -1,8 +1,9 @@
-import type { ValueProblem } from '@plc/fatek';
+import type { TypedAddressProblem, ValueProblem } from '@plc/fatek';
 import type { RecordProblem } from '@plc/records';
 import { t } from './index';
 
-export type InputProblem = RecordProblem | ValueProblem | { code: 'notSubnet' };
+export type InputProblem =
+	RecordProblem | TypedAddressProblem | ValueProblem | { code: 'notSubnet' };
 
 /** A dash between the two would be hard to tell from a minus. */
 export const rangeText = ({ min, max }: { min: number; max: number }) =>

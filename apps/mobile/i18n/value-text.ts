@@ -8,6 +8,8 @@ import {
 	type StationAddress,
 	type ValueFormat,
 } from '@plc/fatek';
+import type { Reading } from '@plc/link';
+import { failureTitle } from './failure-text';
 import { t } from './index';
 
 export function valueText(
@@ -18,6 +20,40 @@ export function valueText(
 	const width = widthOf(ref);
 	if (width === 1) return t(raw ? 'value.on' : 'value.off');
 	return formatValue(raw, width, format);
+}
+
+type ValueContext = {
+	/** The user's name for the address. */
+	label?: string;
+	/** Such as Forced or Done. */
+	marks?: (string | false | null | undefined)[];
+	/** Why there is no PLC to read from. */
+	missing?: string | false;
+};
+
+/** How any row, tile or lamp words a reading. Its accessible name always ends in "ADDRESS, VALUE". */
+export function describeValue(
+	ref: RegisterRef,
+	reading: Reading<number> | undefined,
+	show: (raw: number) => string,
+	{ label, marks = [], missing }: ValueContext = {},
+) {
+	const error =
+		missing || (reading?.state === 'failed' && failureTitle(reading.failure));
+	const known = reading && reading.state !== 'failed' && show(reading.value);
+	const value = error ? t('value.none') : known;
+	const isStale = reading?.state === 'stale';
+	const name = [
+		error,
+		isStale && t('value.stale'),
+		...marks,
+		label,
+		refLabel(ref),
+		value || t('value.unread'),
+	]
+		.filter(Boolean)
+		.join(', ');
+	return { name, text: value || t('value.waiting'), error, isStale };
 }
 
 export const runStateText = (running: boolean) =>

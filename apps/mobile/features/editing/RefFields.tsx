@@ -2,17 +2,20 @@ import {
 	describeRanges,
 	hasWidthChoice,
 	makeRef,
-	parseInteger,
+	parseSingleAddress,
 	REGISTER_TYPES,
+	splitAddress,
 	type RegisterRef,
 	type RegisterType,
 } from '@plc/fatek';
-import { useWatch, type Control } from 'react-hook-form';
+import { useController, type Control } from 'react-hook-form';
 import { asOptions } from '#/features/plc/select-options';
-import { withoutTypeLetter } from '#/features/plc/typed-address';
 import { t } from '#/i18n';
-import { FormSelect, FormText, FormToggle } from '#/ui/FormControls';
+import { problemText } from '#/i18n/problem-text';
 import { EqualColumns } from '#/ui/Layout';
+import { Select } from '#/ui/Select';
+import { TextField } from '#/ui/TextField';
+import { Toggle } from '#/ui/Toggle';
 
 type RefForm = { type: RegisterType; address: string; is32: boolean };
 
@@ -22,39 +25,74 @@ export const refForm = (ref?: RegisterRef | null): RefForm => ({
 	is32: ref?.is32 ?? false,
 });
 
-/** The address stays as typed, for the schema to judge. */
-export function typedRef({ type, is32, ...typed }: RefForm) {
-	const address = withoutTypeLetter(typed.address, type);
-	const parsed = parseInteger(address, 0, Infinity);
-	return { ...makeRef(type, parsed.ok ? parsed.value : 0, is32), address };
+/** A faulty address has no number, so the record's schema refuses it. `RefFields` says why. */
+export function typedRef(form: RefForm): RegisterRef {
+	const parsed = parseSingleAddress(form.address, form);
+	return parsed.ok ? parsed.value : makeRef(form.type, NaN, form.is32);
 }
 
+/** Type, Address and 32-bit. An address with letters sets the other two, and they take its letters away. */
 export function RefFields<Form extends RefForm>(props: {
 	control: Control<Form>;
 	types?: readonly RegisterType[];
 }) {
+	const types = props.types ?? REGISTER_TYPES;
 	// A form's control is invariant in its fields, though only these three are touched.
 	const control = props.control as unknown as Control<RefForm>;
-	const type = useWatch({ control, name: 'type' });
+	const { field: type } = useController({ control, name: 'type' });
+	const { field: is32 } = useController({ control, name: 'is32' });
+	const {
+		field: { ref: input, value: text, onChange: setText },
+		fieldState: { error },
+	} = useController({ control, name: 'address' });
+	const parsed = parseSingleAddress(text, {
+		type: type.value,
+		is32: is32.value,
+	});
+
+	function typeAddress(typed: string) {
+		const { prefix } = splitAddress(typed);
+		if (prefix && types.includes(prefix.type)) {
+			type.onChange(prefix.type);
+			is32.onChange(!!prefix.is32);
+		}
+		setText(typed);
+	}
+	const dropLetters = () => setText(splitAddress(text).rest);
+
 	return (
 		<>
 			<EqualColumns>
-				<FormSelect
-					control={control}
-					name="type"
+				<Select
 					label={t('value.type')}
-					options={asOptions(props.types ?? REGISTER_TYPES)}
+					options={asOptions(types)}
+					value={type.value}
+					onChange={(chosen) => {
+						type.onChange(chosen);
+						dropLetters();
+					}}
 				/>
-				<FormText
-					control={control}
-					name="address"
+				<TextField
+					ref={input}
 					label={t('value.address')}
-					keypad="digits"
-					hint={describeRanges(type)}
+					keypad="address"
+					hint={describeRanges(type.value)}
+					value={text}
+					error={
+						error && (parsed.ok ? error.message : problemText(parsed.error))
+					}
+					onChange={typeAddress}
 				/>
 			</EqualColumns>
-			{hasWidthChoice(type) && (
-				<FormToggle control={control} name="is32" label={t('value.wide')} />
+			{hasWidthChoice(type.value) && (
+				<Toggle
+					label={t('value.wide')}
+					value={is32.value}
+					onChange={(isOn) => {
+						is32.onChange(isOn);
+						dropLetters();
+					}}
+				/>
 			)}
 		</>
 	);

@@ -25,6 +25,10 @@ export const inputProblems = {
 		repeatedField:
 			'It is given twice, in different spellings and with different values. Keep one.',
 		addressOutsideMap: '{{address}} is out of range. An FBs has {{ranges}}.',
+		notAddress: 'Enter a number, or an address such as M50, D100 or DR2.',
+		notSingleAddress: 'Enter one whole word or one point, such as R100 or Y16.',
+		noSuchBit: '{{address}} has bits 0–{{last}}.',
+		pointHasNoBits: '{{address}} is a point, and has no bits.',
 		addressWidth: '{{address}} is always {{width}}-bit.',
 		inputAddress: '{{address}} is an input, and cannot be written.',
 		notBit: '{{address}} is not a bit. Use Y, M or S.',
