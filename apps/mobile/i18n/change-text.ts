@@ -1,4 +1,4 @@
-import { refLabel, widthOf } from '@plc/fatek';
+import { lastAddressOf, refLabel, widthOf, type RegisterRef } from '@plc/fatek';
 import type { Change, ChangeRecord, Target } from '@plc/link';
 import { failureMessage, type Message } from './failure-text';
 import { t } from './index';
@@ -14,19 +14,25 @@ export function changeText(change: Change): string {
 	return t('change.write', { value: valueText(raw, ref, format), address });
 }
 
-export const changeSummary = (change: Change) =>
-	change.kind === 'write'
-		? withWidth(changeText(change), change.ref)
-		: changeText(change);
+/** The register that holds the upper half of a 32-bit value. A 32-bit counter has none. */
+export function upperRegisterLabel(ref: RegisterRef): string | null {
+	const address = lastAddressOf(ref);
+	return address === ref.address ? null : refLabel({ ...ref, address });
+}
 
-/** History's old and new values are in DEC, so any other notation is spelled out. */
-export function changeLogText(change: Change): string {
-	const text = changeSummary(change);
-	if (change.kind !== 'write') return text;
-	const { ref, raw, format = 'DEC' } = change;
-	return valueText(raw, ref, format) === valueText(raw, ref, 'DEC')
-		? text
-		: t('change.inNotation', { text, format, raw });
+/** Names both registers of a 32-bit write, and a format that could pass for decimal. */
+export function changeSummary(change: Change): string {
+	const text = changeText(change);
+	if (change.kind !== 'write' || widthOf(change.ref) === 1) return text;
+	const { ref, format } = change;
+	const upper = upperRegisterLabel(ref);
+	const whole = withWidth(
+		upper ? t('change.pair', { text, upper }) : text,
+		ref,
+	);
+	return format === 'HEX' || format === 'BIN'
+		? t('change.inFormat', { text: whole, format })
+		: whole;
 }
 
 export function valueChangedText(
@@ -45,7 +51,7 @@ export function valueChangedText(
 
 type OutcomeMessage = Message & { tone: 'ok' | 'warning' | 'danger' };
 
-const sentences = (...parts: (string | null)[]) =>
+export const sentences = (...parts: (string | false | null)[]) =>
 	parts.filter(Boolean).join(' ');
 
 /** Always names the PLC, because it may be read over another PLC's screen. */
@@ -63,18 +69,17 @@ export function outcomeMessage(record: ChangeRecord): OutcomeMessage {
 }
 
 function describeOutcome(record: ChangeRecord): OutcomeMessage {
-	const { change, target, outcome, after, failure } = record;
+	const { change, target, outcome, before, after, failure } = record;
 	const isWrite = change.kind === 'write';
 	const subject = isWrite ? refLabel(change.ref) : target.name;
+	const show = (raw: number) =>
+		isWrite
+			? valueText(raw, change.ref, change.format ?? 'DEC')
+			: runStateText(raw === 1);
 	const present =
-		after === null
-			? null
-			: t('outcome.nowReads', {
-					subject,
-					value: isWrite
-						? valueText(after, change.ref, change.format ?? 'DEC')
-						: runStateText(after === 1),
-				});
+		after !== null && t('outcome.nowReads', { subject, value: show(after) });
+	const past =
+		isWrite && before !== null && t('outcome.was', { value: show(before) });
 	const cause = failure && failureMessage(failure);
 	const reason = cause && sentences(`${cause.title}.`, cause.text);
 
@@ -83,20 +88,20 @@ function describeOutcome(record: ChangeRecord): OutcomeMessage {
 			return {
 				tone: 'ok',
 				title: t('outcome.confirmed'),
-				text: sentences(present),
+				text: sentences(present, past),
 			};
 		case 'accepted': {
 			if (!present)
 				return {
 					tone: 'warning',
 					title: t('outcome.unchecked'),
-					text: sentences(t('outcome.uncheckedText'), reason),
+					text: sentences(t('outcome.uncheckedText'), past, reason),
 				};
 			return isWrite
 				? {
 						tone: 'warning',
 						title: t('outcome.overwritten'),
-						text: sentences(present, t('outcome.overwrittenText')),
+						text: sentences(present, past, t('outcome.overwrittenText')),
 					}
 				: {
 						tone: 'danger',
@@ -110,7 +115,8 @@ function describeOutcome(record: ChangeRecord): OutcomeMessage {
 				title: t('outcome.unknown'),
 				text: sentences(
 					t('outcome.unknownText'),
-					present ?? t('outcome.unknownUnread', { subject }),
+					present || t('outcome.unknownUnread', { subject }),
+					past,
 				),
 			};
 		default:

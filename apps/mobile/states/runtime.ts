@@ -7,7 +7,6 @@ import {
 	type Target,
 } from '@plc/link';
 import type { KeyValueStore } from '@plc/records';
-import { t } from '#/i18n';
 import { newId } from '#/services/ids';
 import { createBatchControl } from './batch-control';
 import { createCommandLog } from './command-log';
@@ -45,14 +44,7 @@ export function createRuntime({ storage, ...services }: PlatformServices) {
 		logChange: log.logChange,
 		onStatus: (key, status) =>
 			store.dispatch(stationsSlice.actions.changed({ key, status })),
-		onReachability: (target, failure, durationMs) =>
-			log.logRequest(
-				target,
-				'status',
-				t(failure ? 'link.wentOffline' : 'link.cameBack'),
-				failure,
-				durationMs,
-			),
+		onReachability: log.logReachability,
 	});
 
 	/** A user's read, recorded in History. The values go to the link's readings. */
@@ -64,7 +56,9 @@ export function createRuntime({ storage, ...services }: PlatformServices) {
 		const startedAt = clock.now();
 		const result = await link.read(target, refs);
 		const failure = result.ok ? null : result.error;
-		log.logRequest(target, 'read', summary, failure, clock.now() - startedAt);
+		const durationMs = clock.now() - startedAt;
+		const onlyRef = refs.length === 1 ? refs[0] : undefined;
+		log.logRequest(target, 'read', summary, failure, durationMs, onlyRef);
 		return failure;
 	}
 

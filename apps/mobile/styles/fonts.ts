@@ -32,6 +32,7 @@ export const typeScale = {
 	caption: { fontFamily: regular, fontSize: 13 },
 	fieldLabel: { fontFamily: regular, fontSize: 11 },
 	tab: { fontFamily: semiBold, fontSize: 10.5 },
+	largeValue: { fontFamily: mono, fontSize: 44 },
 	value: { fontFamily: mono, fontSize: 22 },
 	/** Small enough for 32 binary digits on a 360 wide phone. */
 	code: { fontFamily: mono, fontSize: 15 },

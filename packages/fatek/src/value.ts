@@ -43,10 +43,20 @@ export const toHex = (value: number, digits: number) =>
 
 const floatBits = new DataView(new ArrayBuffer(4));
 
+function toFloat(raw: number): number {
+	floatBits.setUint32(0, raw);
+	return floatBits.getFloat32(0);
+}
+
+/** The number that an address holds, as this format reads it. */
+export const numberIn = (ref: RegisterRef, raw: number, format: ValueFormat) =>
+	format === 'FLOAT' && ref.is32
+		? toFloat(raw)
+		: numberAt(ref, raw, format === 'SDEC');
+
 /** The fewest digits that name the same single-precision number. */
 function formatFloat(raw: number): string {
-	floatBits.setUint32(0, raw);
-	const value = floatBits.getFloat32(0);
+	const value = toFloat(raw);
 	if (Object.is(value, -0)) return '-0';
 	for (let digits = 1; digits < 9; digits++) {
 		const short = Number(value.toPrecision(digits));
@@ -60,6 +70,13 @@ export const formatFor = (
 	width: WordWidth,
 	format: ValueFormat,
 ): ValueFormat => (format === 'FLOAT' && width === 16 ? 'DEC' : format);
+
+export const formatsFor = (width: WordWidth) =>
+	VALUE_FORMATS.filter((format) => formatFor(width, format) === format);
+
+export const bitOf = (raw: number, bit: number) => (raw >>> bit) & 1;
+
+export const flipBit = (raw: number, bit: number) => (raw ^ (1 << bit)) >>> 0;
 
 export function formatValue(
 	raw: number,

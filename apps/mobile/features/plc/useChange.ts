@@ -14,9 +14,14 @@ import { useRuntime } from '#/states/RuntimeProvider';
  * Sends a sheet's change, one at a time, and keeps its record for the sheet to
  * show. Closing the sheet drops a change that has not left, unless it is Stop,
  * and the outcome then comes as a notice. With `onConfirmed`, which closes the
- * sheet, a confirmed change comes as a notice too.
+ * sheet, a confirmed change comes as a notice too. `onRecord` gets each record
+ * that stays on the sheet.
  */
-export function useChange(target: PinnedTarget, onConfirmed?: () => void) {
+export function useChange(
+	target: PinnedTarget,
+	onConfirmed?: () => void,
+	onRecord?: (record: ChangeRecord) => void,
+) {
 	const { link, notify } = useRuntime();
 	const [record, setRecord] = useState<ChangeRecord | null>(null);
 	const closing = useRef<Cancellation>(undefined);
@@ -37,7 +42,8 @@ export function useChange(target: PinnedTarget, onConfirmed?: () => void) {
 			const isConfirmed = ended.outcome === 'confirmed';
 			if (isOpen && !(isConfirmed && onConfirmed)) {
 				if (!isConfirmed) haptics.failure();
-				return setRecord(ended);
+				setRecord(ended);
+				return onRecord?.(ended);
 			}
 			notify(outcomeMessage(ended));
 			if (isOpen) onConfirmed?.();

@@ -1,9 +1,14 @@
-import { isInput, type RegisterRef } from '@plc/fatek';
-import type { Change, PinnedTarget } from '@plc/link';
+import { isInput, refLabel, type RegisterRef } from '@plc/fatek';
+import type { Change, ChangeRecord, PinnedTarget } from '@plc/link';
 import { useState } from 'react';
 import { t } from '#/i18n';
-import { outcomeMessage, valueChangedText } from '#/i18n/change-text';
+import {
+	outcomeMessage,
+	sentences,
+	valueChangedText,
+} from '#/i18n/change-text';
 import { failureMessage, type Message } from '#/i18n/failure-text';
+import { valueText } from '#/i18n/value-text';
 import { useReading } from '#/states/readings';
 import { useStation } from '#/states/selectors';
 import { useValidTarget } from '#/states/targets';
@@ -15,24 +20,55 @@ import {
 } from './change-guards';
 import { useChange } from './useChange';
 
-export type WriteChange = Extract<Change, { kind: 'write' }>;
+export const VALUE_PERIOD_MS = 250;
+
+export type WriteChange = Extract<Change, { kind: 'write' }> & {
+	/** For Put back: the raw value that the earlier write left. */
+	undoes?: number;
+};
 
 type Options = {
-	/** Opens at the confirmation of this write. */
-	proposed?: WriteChange;
 	/** Closes the sheet. Without it, a confirmed write stays as the `outcome`. */
 	onConfirmed?: () => void;
-	periodMs?: number;
+	/** Gets each write's record, except one that is asked about again. */
+	onResult?: (record: ChangeRecord) => void;
+	/** Opens at the confirmation of this write. */
+	proposed?: WriteChange;
 };
+
+/** How the live value differs from what the user has reason to expect, if it does. */
+function differenceMessage(
+	write: WriteChange,
+	target: PinnedTarget,
+	seen: number | undefined,
+	live: number | undefined,
+): Message | null {
+	const { ref, format = 'DEC', undoes } = write;
+	if (live === undefined) return null;
+	if (undoes !== undefined && live !== undoes)
+		return {
+			title: t('confirmation.noLongerHeld', { address: refLabel(ref) }),
+			text: t('confirmation.noLongerHeldText', {
+				name: target.name,
+				written: valueText(undoes, ref, format),
+				value: valueText(live, ref, format),
+			}),
+		};
+	if (seen === undefined || live === seen) return null;
+	return {
+		title: t('failure.valueChanged.title'),
+		text: valueChangedText(write, target, seen, live),
+	};
+}
 
 /** A sheet's write to one address: its live value, the confirmation and the outcome. */
 export function useRegisterChange(
 	target: PinnedTarget,
 	register: RegisterRef,
-	{ proposed, onConfirmed, periodMs = 1000 }: Options = {},
+	{ proposed, onConfirmed, onResult }: Options = {},
 ) {
 	const validTarget = useValidTarget(target);
-	usePolling([{ target: validTarget, reads: [register] }], periodMs);
+	usePolling([{ target: validTarget, reads: [register] }], VALUE_PERIOD_MS);
 	const reading = useReading(validTarget, register);
 	const liveValue = reading?.state === 'live' ? reading.value : undefined;
 	const isOffline = useStation(target, 'state') === 'offline';
@@ -42,56 +78,55 @@ export function useRegisterChange(
 		? failureMessage({ code: 'inputAddress' })
 		: linkBlock;
 
-	const change = useChange(target, onConfirmed);
+	const [asked, setAsked] = useState(proposed ?? null);
+	const [isWithdrawn, setIsWithdrawn] = useState(false);
+	/** The value when the sheet opened, or after the user's own last write. */
+	const [seenValue, setSeenValue] = useState<number>();
+	const change = useChange(target, onConfirmed, (ended) => {
+		if (ended.failure?.code === 'valueChanged') return;
+		setAsked(null);
+		if (ended.after !== null) setSeenValue(ended.after);
+		onResult?.(ended);
+	});
 	const { isSending, forgetRecord } = change;
 	/** The link found another value than the one confirmed against, and sent nothing. */
 	const isAskingAgain = change.record?.failure?.code === 'valueChanged';
 	const record = isAskingAgain ? null : change.record;
 
-	const [asked, setAsked] = useState(proposed ?? null);
-	const [isWithdrawn, setIsWithdrawn] = useState(false);
-	const [firstValue, setFirstValue] = useState<number>();
-	if (firstValue === undefined && liveValue !== undefined)
-		setFirstValue(liveValue);
+	if (seenValue === undefined && liveValue !== undefined)
+		setSeenValue(liveValue);
 	// Another PLC may come back at this address.
-	if (isOffline && asked && !isSending && !record) {
+	if (isOffline && asked && !isSending) {
 		setAsked(null);
 		setIsWithdrawn(true);
 		forgetRecord();
 	}
 
-	const isConfirming = asked !== null && !record;
 	const canConfirm =
-		isConfirming && !block && !!reading && reading.state !== 'stale';
+		asked !== null && !block && !!reading && reading.state !== 'stale';
 
 	function warning(): Message | null {
 		if (isWithdrawn) return withdrawnMessage(target);
-		if (!isConfirming) return null;
-		if (reading?.state === 'stale' && !isSending)
+		// While it is being sent, a new value may be the user's own.
+		if (!asked || isSending) return null;
+		if (reading?.state === 'stale')
 			return {
 				title: t('confirmation.stale'),
 				text: t('confirmation.staleText', { name: target.name }),
 			};
-		const changed =
-			firstValue !== undefined &&
-			liveValue !== undefined &&
-			liveValue !== firstValue &&
-			valueChangedText(asked, target, firstValue, liveValue);
-		if (!isAskingAgain)
-			return changed
-				? { title: t('failure.valueChanged.title'), text: changed }
-				: null;
+		const difference = differenceMessage(asked, target, seenValue, liveValue);
+		if (!isAskingAgain) return difference;
 		return {
 			title: t('confirmation.again'),
-			text: [changed, t('confirmation.againText', { name: target.name })]
-				.filter(Boolean)
-				.join(' '),
+			text: sentences(
+				difference && difference.text,
+				t('confirmation.againText', { name: target.name }),
+			),
 		};
 	}
 
-	/** Back to choosing a value. The user's own write does not count as a change since opening. */
+	/** Back to choosing a value. */
 	function reset() {
-		if (record) setFirstValue(undefined);
 		forgetRecord();
 		setAsked(null);
 		setIsWithdrawn(false);
@@ -102,21 +137,20 @@ export function useRegisterChange(
 		/** Why no write can be asked for, if none can. */
 		block,
 		mustConfirm,
-		/** The write that the confirmation is about, also while it is pending and afterwards. */
+		/** The write that the confirmation is about, until it has ended. */
 		asked,
 		canConfirm,
 		isAskingAgain,
 		isSending,
-		record,
 		outcome: record && outcomeMessage(record),
 		/** To show beside the buttons: withdrawn, stale, changed, or asked again. */
 		warning: warning(),
 		reset,
-		/** Opens the confirmation, or sends at once where none is needed. */
-		ask(write: WriteChange, { alwaysConfirm = false } = {}) {
+		/** Opens the confirmation, or sends at once where none is needed. Put back always asks. */
+		ask(write: WriteChange) {
 			if (block || isSending) return;
 			reset();
-			if (mustConfirm || alwaysConfirm) setAsked(write);
+			if (mustConfirm || write.undoes !== undefined) setAsked(write);
 			else void change.send(write);
 		},
 		/** The second confirmation sends whatever the value is, so that a running counter can be written. */

@@ -28,7 +28,7 @@ import { TextField } from '#/ui/TextField';
 import { Toggle } from '#/ui/Toggle';
 import { ThemedText } from '#/ui/ThemedText';
 import { useRegisterRead, type ReadQuery } from './useRegisterRead';
-import { WriteSheet } from './WriteSheet';
+import { ValueSheet } from '#/features/value-sheet/ValueSheet';
 
 function Registers({ profile }: { profile: Profile }) {
 	const { link } = useRuntime();
@@ -150,7 +150,7 @@ function Registers({ profile }: { profile: Profile }) {
 				header={header}
 			/>
 			{opened && (
-				<WriteSheet
+				<ValueSheet
 					canWatch
 					{...opened}
 					format={format}

@@ -9,7 +9,7 @@ import { useState } from 'react';
 import { StartSheet } from '#/features/batches/StartSheet';
 import { RefreshBar } from '#/features/plc/RefreshBar';
 import { PlcHeader } from '#/features/plc/PlcHeader';
-import { WriteSheet } from '#/features/registers/WriteSheet';
+import { ValueSheet } from '#/features/value-sheet/ValueSheet';
 import GoneScreen from '#/features/shell/GoneScreen';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
@@ -137,7 +137,7 @@ function ZoneView({ zone }: { zone: Zone }) {
 				/>
 			)}
 			{request && (
-				<WriteSheet
+				<ValueSheet
 					{...request}
 					format="DEC"
 					onClose={() => setRequest(null)}

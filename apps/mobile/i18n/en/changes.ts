@@ -6,13 +6,17 @@ export const changes = {
 		run: 'Run the PLC',
 		stop: 'Stop the PLC',
 		wide: '{{text}} (32-bit)',
-		inNotation: '{{text}} · {{format}} for {{raw}}',
+		pair: '{{text}} and {{upper}}',
+		inFormat: '{{text}}, in {{format}}',
 	},
 	confirmation: {
 		changed: '{{address}} on {{name}} changed from {{from}} to {{to}}.',
 		again: 'The value changed just before sending',
 		againText:
 			'Nothing was sent to {{name}}. Confirm again to write whatever it holds by then.',
+		noLongerHeld: '{{address}} no longer holds what was written',
+		noLongerHeldText:
+			'{{written}} was written, and it has changed to {{value}} on {{name}}.',
 		stale: 'The current value is stale',
 		staleText: 'You can confirm once {{name}} answers.',
 		withdrawn: 'Confirmation withdrawn',
@@ -29,8 +33,10 @@ export const changes = {
 		about: '{{change}}, on {{name}}.',
 		onPlc: '{{name}}: {{text}}',
 		nowReads: '{{subject}} now reads {{value}}.',
+		was: 'It was {{value}}.',
 		overwritten: 'Accepted, but it now reads otherwise',
-		overwrittenText: 'The ladder may have overwritten it.',
+		overwrittenText:
+			'The PLC took the write, and then its ladder or another device put a different value there.',
 		unchanged: 'PLC did not change state',
 		unchangedText: 'It acknowledged the command.',
 		unchecked: 'Accepted, but could not check',
@@ -40,6 +46,13 @@ export const changes = {
 			'The command left this device, and no valid reply came. It has not been repeated, and may still arrive.',
 		unknownUnread:
 			'{{subject}} could not be read afterwards. Check the equipment before you try again.',
+	},
+	putBack: {
+		action: 'Put back {{value}}',
+		named: 'Put back {{value}} in {{address}} on {{name}}',
+		noProfile:
+			'No profile has this address now. Add one to put the value back.',
+		readOnly: '{{name}} is read-only. Edit the profile to allow changes.',
 	},
 	caution: {
 		title: 'Take care with {{address}}',

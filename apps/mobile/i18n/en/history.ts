@@ -25,6 +25,7 @@ export const history = {
 		clearAction: 'Delete all entries',
 		unreadable:
 			'Entries that could not be read from storage: {{unreadable}}. They have not been overwritten.',
+		repeated: '{{text}} {{times}} times, last at {{time}}',
 		notLogged: 'The command was not recorded in History',
 	},
 };

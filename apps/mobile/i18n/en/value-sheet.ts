@@ -1,12 +1,32 @@
 export const valueSheet = {
-	write: {
+	valueSheet: {
 		current: 'Current value',
 		next: 'New value',
-		notation: 'Notation',
+		format: 'Format of the value',
 		set: 'Set',
 		reset: 'Reset',
-		decAndHex: '{{dec}} · hex {{hex}}',
 		change: 'Change value',
+		editItem: 'Edit item',
+		inDecimal: 'decimal {{value}}',
+		inHex: 'hex {{value}}',
 		useSigned: 'For a negative value, choose SDEC.',
+		signedHint: 'SDEC is signed decimal: it can be negative.',
+		pair: '32-bit: {{lower}} is the low word and {{upper}} the high word.',
+		pairChanges: 'This changes both {{lower}} and {{upper}}.',
+		done: 'Done',
+		forced: 'Forced',
+		forcedText:
+			'The programming software has disabled {{address}}, so it does not follow its wiring or ladder.',
+		forcedHolds: 'What you write will hold until it is enabled again.',
+		forcingUnseen: 'Forcing cannot be seen on this PLC.',
+		bits: 'Bits',
+		bitsHint: 'Bits. A tap changes the new value, and sends nothing.',
+		bitBecomes: '{{value}} in the new value',
+	},
+	plot: {
+		span: 'Last {{seconds}} s',
+		spanWithGaps: 'Last {{seconds}} s · shaded: no value',
+		lowest: 'Lowest {{value}}',
+		highest: 'Highest {{value}}',
 	},
 };

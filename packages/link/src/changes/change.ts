@@ -17,6 +17,8 @@ export type Change =
 			raw: number;
 			/** How the user wrote the value, for the messages about it. */
 			format?: ValueFormat;
+			/** The user's name for the address, for History. */
+			label?: string;
 	  }
 	| { kind: 'run' }
 	| { kind: 'stop' };

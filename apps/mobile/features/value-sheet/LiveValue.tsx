@@ -1,0 +1,134 @@
+import {
+	formatsFor,
+	readingKey,
+	refLabel,
+	widthOf,
+	type RegisterRef,
+	type ValueFormat,
+} from '@plc/fatek';
+import type { Reading, Target } from '@plc/link';
+import { VALUE_PERIOD_MS } from '#/features/plc/useRegisterChange';
+import { ValueAge } from '#/features/plc/ValueAge';
+import { t } from '#/i18n';
+import { upperRegisterLabel } from '#/i18n/change-text';
+import { failureTitle } from '#/i18n/failure-text';
+import { useReading } from '#/states/readings';
+import { usePolling } from '#/states/usePolling';
+import { Badge } from '#/ui/Badge';
+import { Card } from '#/ui/Card';
+import { Column, Row } from '#/ui/Layout';
+import { ThemedText } from '#/ui/ThemedText';
+import { groupedText, type ValueDisplay } from './value-display';
+import { ValuePlot } from './ValuePlot';
+
+const LONGEST_LARGE_VALUE = 11;
+
+type Props = {
+	/** Null once another PLC may be at the address. */
+	target: Target | null;
+	register: RegisterRef;
+	reading: Reading<number> | undefined;
+	display: ValueDisplay;
+	/** The format of the large value, which the list of formats then leaves out. */
+	format?: ValueFormat;
+};
+
+function DoneMark({ target, register }: Pick<Props, 'target' | 'register'>) {
+	usePolling([{ target, reads: [register], aspect: 'done' }], VALUE_PERIOD_MS);
+	const contact = useReading(target, register, 'done');
+	return (
+		contact?.state === 'live' &&
+		contact.value === 1 && (
+			<Badge icon="checkmark-done" tone="ok" text={t('valueSheet.done')} />
+		)
+	);
+}
+
+function OtherFormats({
+	register,
+	format,
+	raw,
+}: Pick<Props, 'register' | 'format'> & { raw: number | undefined }) {
+	const upper = upperRegisterLabel(register);
+	// Binary is the widest, so it comes last.
+	const formats = formatsFor(register.is32 ? 32 : 16)
+		.filter((other) => other !== format)
+		.reverse();
+	return (
+		<Column gap={2}>
+			<Row wrap gap={16} style={{ rowGap: 0 }}>
+				{formats.map((other) => (
+					<ThemedText key={other} kind="code">
+						<ThemedText kind="caption" tone="muted">{`${other} `}</ThemedText>
+						{raw === undefined
+							? t('value.none')
+							: groupedText(raw, register, other)}
+					</ThemedText>
+				))}
+			</Row>
+			<ThemedText kind="caption" tone="muted">
+				{t('valueSheet.signedHint')}
+			</ThemedText>
+			{upper && (
+				<ThemedText kind="caption" tone="muted">
+					{t('valueSheet.pair', { lower: refLabel(register), upper })}
+				</ThemedText>
+			)}
+		</Column>
+	);
+}
+
+/** The current value in large type, in its other formats, and over the last minute. */
+export function LiveValue({
+	target,
+	register,
+	reading,
+	display,
+	format,
+}: Props) {
+	const raw = reading?.state === 'failed' ? undefined : reading?.value;
+	const missing = reading || !target ? 'value.none' : 'value.waiting';
+	const text = raw === undefined ? t(missing) : display.text(raw);
+	const valueKey = readingKey(register);
+	const isWord = widthOf(register) !== 1;
+	return (
+		<Card>
+			<Row wrap spread>
+				<ThemedText
+					kind={text.length > LONGEST_LARGE_VALUE ? 'value' : 'largeValue'}
+					tone="strong"
+				>
+					{text}
+				</ThemedText>
+				<Row wrap>
+					{(register.type === 'T' || register.type === 'C') && (
+						<DoneMark target={target} register={register} />
+					)}
+					{target && reading?.state === 'stale' && (
+						<ValueAge isStale target={target} valueKey={valueKey} />
+					)}
+					{isWord && format && (
+						<ThemedText kind="label" tone="muted">
+							{format}
+						</ThemedText>
+					)}
+				</Row>
+			</Row>
+			{reading?.state === 'failed' && reading.failure.code === 'plcError' && (
+				<Badge
+					icon="alert-circle"
+					tone="danger"
+					text={failureTitle(reading.failure)}
+				/>
+			)}
+			<Column>
+				{isWord && (
+					<OtherFormats register={register} format={format} raw={raw} />
+				)}
+				{target && (
+					<ValuePlot target={target} valueKey={valueKey} display={display} />
+				)}
+			</Column>
+		</Card>
+	);
+}
