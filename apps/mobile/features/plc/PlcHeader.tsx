@@ -32,6 +32,8 @@ const LINK_LOOKS = {
 
 const STATUS_PERIOD_MS = 1000;
 const QUIET_MS = 3000;
+/** With less room than this beside them, the states go under the name. */
+const LEAST_NAME_WIDTH = 80;
 
 const markedIfStale = (text: string, { isStale }: PlcState) =>
 	isStale ? t('link.staleState', { text }) : text;
@@ -111,8 +113,8 @@ export function PlcHeader({ target, action }: Props) {
 			<Column gap={2}>
 				<Row>
 					<Column grow gap={0}>
-						<Row>
-							<Column grow>
+						<Row wrap style={{ rowGap: 0 }}>
+							<Column style={{ flexGrow: 1, flexBasis: LEAST_NAME_WIDTH }}>
 								<ThemedText kind="action" tone="strong">
 									{target.name}
 								</ThemedText>
