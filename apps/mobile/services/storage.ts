@@ -1,12 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { KeyValueStore } from '@plc/records';
 
-export const storage: Pick<
-	typeof AsyncStorage,
-	| 'getItem'
-	| 'setItem'
-	| 'removeItem'
-	| 'multiGet'
-	| 'multiSet'
-	| 'multiRemove'
-	| 'getAllKeys'
-> = AsyncStorage;
+export const storage: KeyValueStore = AsyncStorage;

@@ -1,6 +1,7 @@
 import {
 	openRecordStore,
 	setPreferences,
+	type Damage,
 	type EditResult,
 	type KeyValueStore,
 	type Preferences,
@@ -27,16 +28,26 @@ export function createRecordAccess(
 ) {
 	let opened: RecordStore | null = null;
 
-	async function openRecords(): Promise<RecordProblem | null> {
-		if (opened) return null;
-		const result = await openRecordStore(storage);
-		if (!result.ok) return result.error;
-		const recordStore = (opened = result.value);
+	function adopt(recordStore: RecordStore) {
+		opened = recordStore;
 		onRecords(recordStore.records);
 		recordStore.subscribe(
 			(change) => change.records && onRecords(recordStore.records),
 		);
 		return null;
+	}
+
+	/** Gives what is in the way, or null once the records are open. */
+	async function openRecords(): Promise<RecordProblem | Damage | null> {
+		if (opened) return null;
+		const result = await openRecordStore(storage);
+		return result.ok ? adopt(result.value) : result.error;
+	}
+
+	/** Opens what `damage` left. Gives the reason if that could not be stored. */
+	async function recoverRecords(damage: Damage): Promise<string | null> {
+		const result = await damage.recover(t('dataLoss.recovered'), new Date());
+		return result.ok ? adopt(result.value) : problemText(result.error);
 	}
 
 	function getRecordStore(): RecordStore {
@@ -63,6 +74,7 @@ export function createRecordAccess(
 
 	return {
 		openRecords,
+		recoverRecords,
 		getRecordStore,
 		saveRecords,
 		saveOrNotify,

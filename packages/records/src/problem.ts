@@ -30,7 +30,6 @@ type StorageProblem = {
 	code:
 		| 'storageReadFailed'
 		| 'storageWriteFailed'
-		| 'storageDamaged'
 		| 'storageNewer'
 		/** The records would no longer fit in a backup file. */
 		| 'storageFull';

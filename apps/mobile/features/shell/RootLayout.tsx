@@ -1,16 +1,17 @@
-import type { RecordProblem } from '@plc/records';
+import type { Damage, RecordProblem } from '@plc/records';
 import { useFonts } from 'expo-font';
 import { Slot, type ErrorBoundaryProps } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { t } from '#/i18n';
 import { problemText } from '#/i18n/problem-text';
 import { bestEffort } from '#/services/best-effort';
+import { lockStorage } from '#/services/storage-lock';
 import { deviceRuntime, followDevice } from '#/states/device-runtime';
 import { RuntimeProvider, useRuntime } from '#/states/RuntimeProvider';
 import { usePreference } from '#/states/selectors';
@@ -19,6 +20,7 @@ import { palettes } from '#/styles/palette';
 import { SchemeContext } from '#/styles/theme';
 import { Button } from '#/ui/Button';
 import { EmptyState } from '#/ui/EmptyState';
+import { DamageScreen } from './DamageScreen';
 import { FirstLaunch } from './SafetyNotice';
 
 void SplashScreen.preventAutoHideAsync();
@@ -59,18 +61,33 @@ function ErrorScreen({
 function Gate() {
 	const runtime = useRuntime();
 	const [hasFonts, fontError] = useFonts(fontAssets);
-	const [problem, setProblem] = useState<RecordProblem | null>();
-	const load = () => void runtime.openRecords().then(setProblem);
+	const [problem, setProblem] = useState<
+		RecordProblem | Damage | 'otherTab' | null
+	>();
+	const load = useCallback(async () => {
+		await lockStorage(() => setProblem('otherTab'));
+		setProblem(await runtime.openRecords());
+	}, [runtime]);
 	const isAcknowledged = usePreference('safetyAck');
 	const isReady = (hasFonts || !!fontError) && problem !== undefined;
 
-	useEffect(load, [runtime]);
+	useEffect(() => void load(), [load]);
 	useEffect(() => followDevice(runtime), [runtime]);
 	useEffect(() => {
 		if (isReady) SplashScreen.hide();
 	}, [isReady]);
 
 	if (!isReady) return null;
+	if (problem === 'otherTab')
+		return (
+			<EmptyState
+				icon="browsers-outline"
+				title={t('otherTab.title')}
+				text={t('otherTab.text')}
+			/>
+		);
+	if (problem?.code === 'storageDamaged')
+		return <DamageScreen damage={problem} onReopen={load} />;
 	if (problem)
 		return (
 			<ErrorScreen

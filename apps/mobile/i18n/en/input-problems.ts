@@ -43,7 +43,6 @@ export const inputProblems = {
 			'The device’s storage could not be read. Nothing has been overwritten.',
 		storageWriteFailed:
 			'The device’s storage refused the save, so the old data was kept. Free some space and try again.',
-		storageDamaged: 'Some of the stored data is missing or damaged.',
 		storageNewer:
 			'The stored data comes from a newer version of this app. It has not been overwritten. Update the app.',
 		storageFull:

@@ -1,11 +1,6 @@
-import { fail, succeed, type Result } from '@plc/fatek';
+import { fail, plcKey, succeed, type Result } from '@plc/fatek';
 import type { HistoryEntry } from '../model/history-entry';
-import {
-	addressKey,
-	isSameAddress,
-	testResultOf,
-	type Profile,
-} from '../model/profile';
+import { isSameAddress, testResultOf, type Profile } from '../model/profile';
 import {
 	buildCollections,
 	byId,
@@ -52,13 +47,13 @@ function mergeRecords(own: Records, file: Records): Records {
 function guardProfiles(incoming: Profile[], own: Profile[]): Profile[] {
 	const ownById = byId(own);
 	const guardedPlcs = new Set(
-		own.filter(({ readOnly }) => readOnly).map(addressKey),
+		own.filter(({ readOnly }) => readOnly).map(plcKey),
 	);
 	return incoming.map((profile) => {
 		const old = ownById.get(profile.id);
 		const staysPut = old !== undefined && isSameAddress(old, profile);
 		// Another id must not be a way round a PLC's read-only flag.
-		const reachesGuardedPlc = !staysPut && guardedPlcs.has(addressKey(profile));
+		const reachesGuardedPlc = !staysPut && guardedPlcs.has(plcKey(profile));
 		return {
 			...profile,
 			// A test from another device says nothing about this one's network.

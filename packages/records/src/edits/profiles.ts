@@ -1,11 +1,16 @@
-import { fail, succeed, type PlcStatus, type Result } from '@plc/fatek';
+import {
+	fail,
+	succeed,
+	type PlcStatus,
+	type Result,
+	type StationAddress,
+} from '@plc/fatek';
 import type { z } from 'zod';
 import { checkRecord } from '../model/check';
 import {
 	isSameAddress,
 	profileSchema,
 	testResultOf,
-	type PlcAddress,
 	type Profile,
 } from '../model/profile';
 import { findById, type Records } from '../model/records';
@@ -81,7 +86,7 @@ export function activateProfile(records: Records, id: string): EditResult {
  */
 export function recordTestResult(
 	records: Records,
-	tested: PlcAddress & { id: string },
+	tested: StationAddress & { id: string },
 	latencyMs: number | null,
 	status: PlcStatus | null = null,
 ): EditResult {

@@ -1,3 +1,4 @@
+import { plcKey, type StationAddress } from '@plc/fatek';
 import { z } from 'zod';
 import { parseHost } from '../host';
 import { LIMITS } from '../limits';
@@ -33,7 +34,6 @@ export const profileSchema = z.object({
 });
 
 export type Profile = z.output<typeof profileSchema>;
-export type PlcAddress = Pick<Profile, keyof typeof addressFields>;
 
 export const PROFILE_DEFAULTS = {
 	port: 500,
@@ -43,11 +43,8 @@ export const PROFILE_DEFAULTS = {
 	readOnly: false,
 } satisfies Partial<Profile>;
 
-export const addressKey = ({ host, port, station }: PlcAddress) =>
-	`${host}:${port}#${station}`;
-
-export const isSameAddress = (one: PlcAddress, other: PlcAddress) =>
-	addressKey(one) === addressKey(other);
+export const isSameAddress = (one: StationAddress, other: StationAddress) =>
+	plcKey(one) === plcKey(other);
 
 /** "Not tested", if there is no profile. */
 export const testResultOf = (profile?: Profile) => ({
