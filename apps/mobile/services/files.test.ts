@@ -1,4 +1,6 @@
 import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { clock } from './clock';
 import { pickTextFile, shareTextFile } from './files';
 
 const mockPick = jest.fn();
@@ -22,7 +24,29 @@ function userPicks(text: string | Uint8Array) {
 	return copy;
 }
 
+beforeEach(() => {
+	jest.spyOn(clock, 'after').mockImplementation((_, run) => {
+		run();
+		return () => undefined;
+	});
+});
 afterEach(() => jest.restoreAllMocks());
+
+it('answers on iOS only once the picker has had time to close', async () => {
+	const timers: (() => void)[] = [];
+	jest.mocked(clock.after).mockImplementation((_, run) => {
+		timers.push(run);
+		return () => undefined;
+	});
+	userPicks('{}');
+	const answered = jest.fn();
+	const picking = pickTextFile(100).then(answered);
+	await new Promise((resolve) => setTimeout(resolve));
+	expect(answered).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);
+	for (const run of timers) run();
+	await picking;
+	expect(answered).toHaveBeenCalledWith({ kind: 'picked', text: '{}' });
+});
 
 it('reads a picked file of the largest size, and removes the copy', async () => {
 	const copy = userPicks('−5 °C');

@@ -4,14 +4,17 @@ import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
 import { countLines, warningLines } from '#/i18n/import-text';
 import { problemText } from '#/i18n/problem-text';
+import { reasonFor } from '#/states/record-store';
 import { useRuntime } from '#/states/RuntimeProvider';
+import { isBatchRunning, useConsoleState } from '#/states/selectors';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
 import { Card } from '#/ui/Card';
 import { EqualColumns } from '#/ui/Layout';
 import { Sheet } from '#/ui/Sheet';
 import { ThemedText } from '#/ui/ThemedText';
-import { importBackup, type PendingImport } from './backup-actions';
+import type { PendingImport } from './backup-actions';
+import { Working } from './Working';
 
 function Preview({
 	title,
@@ -52,10 +55,14 @@ export function ImportSheet({
 		() => previewImport(own, file, 'replace'),
 		[own, file],
 	);
-	const [error, setError] = useState<string | null>(null);
+	const [saveError, setSaveError] = useState<string | null>(null);
+	const isRunning = useConsoleState(isBatchRunning);
+	const error = isRunning ? t('backup.duringRun') : saveError;
 	const [apply, isBusy] = useSingleFlight(async (mode: ImportMode) => {
-		const reason = await importBackup(runtime, file, mode);
-		if (reason) return setError(reason);
+		const reason = reasonFor(
+			await runtime.getRecordStore().importBackup(file, mode),
+		);
+		if (reason) return setSaveError(reason);
 		runtime.notify({ tone: 'ok', title: t('backup.imported') });
 		onClose();
 	});
@@ -64,8 +71,12 @@ export function ImportSheet({
 			title={t('backup.previewTitle')}
 			onClose={onClose}
 			feedback={
-				error && (
-					<Callout tone="danger" title={t('backup.refused')} text={error} />
+				isBusy ? (
+					<Working text={t('backup.importing')} />
+				) : (
+					error && (
+						<Callout tone="danger" title={t('backup.refused')} text={error} />
+					)
 				)
 			}
 			footer={
@@ -74,17 +85,21 @@ export function ImportSheet({
 						<Button
 							look="danger"
 							label={t('backup.replace')}
-							disabled={!replaced.ok || isBusy}
+							disabled={!replaced.ok || isBusy || isRunning}
 							onPress={() => apply('replace')}
 						/>
 						<Button
 							look="main"
 							label={t('backup.merge')}
-							disabled={!merged.ok || isBusy}
+							disabled={!merged.ok || isBusy || isRunning}
 							onPress={() => apply('merge')}
 						/>
 					</EqualColumns>
-					<Button label={t('common.cancel')} busy={isBusy} onPress={onClose} />
+					<Button
+						label={t('common.cancel')}
+						disabled={isBusy}
+						onPress={onClose}
+					/>
 				</>
 			}
 		>

@@ -13,7 +13,11 @@ import { SafetyPoints } from '#/features/shell/SafetyNotice';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
 import { rangeText } from '#/i18n/problem-text';
-import { useCollection } from '#/states/selectors';
+import {
+	isBatchRunning,
+	useCollection,
+	useConsoleState,
+} from '#/states/selectors';
 import { useRuntime } from '#/states/RuntimeProvider';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
@@ -26,6 +30,7 @@ import { Sheet } from '#/ui/Sheet';
 import { Toggle } from '#/ui/Toggle';
 import { exportBackup, pickBackup } from './backup-actions';
 import { ImportSheet } from './ImportSheet';
+import { Working } from './Working';
 
 function RetentionEditor({
 	preferences,
@@ -66,7 +71,13 @@ export default function SettingsScreen() {
 	const [picked, setPicked] = useState<Awaited<
 		ReturnType<typeof pickBackup>
 	> | null>(null);
-	const [pick] = useSingleFlight(async () => {
+	const isRunning = useConsoleState(isBatchRunning);
+	const [isRefused, setIsRefused] = useState(false);
+	if (isRefused && !isRunning) setIsRefused(false);
+	const error = isRefused
+		? t('backup.duringRun')
+		: picked?.ok === false && picked.error;
+	const [pick, isPicking] = useSingleFlight(async () => {
 		setPicked(null);
 		setPicked(await pickBackup(runtime));
 	});
@@ -78,18 +89,17 @@ export default function SettingsScreen() {
 			isForm
 			title={t('settings.title')}
 			feedback={
-				picked?.ok === false && (
-					<Callout
-						tone="danger"
-						title={t('backup.refused')}
-						text={picked.error}
-					/>
-				)
+				(isPicking && <Working text={t('backup.reading')} />) ||
+				(isSharing && <Working text={t('backup.exporting')} />) ||
+				(error && (
+					<Callout tone="danger" title={t('backup.refused')} text={error} />
+				))
 			}
 		>
 			<Heading text={t('settings.values')} />
 			<Select
 				label={t('settings.defaultFormat')}
+				hint={t('settings.formatHint')}
 				options={FORMAT_OPTIONS}
 				value={preferences.defaultFormat}
 				onChange={(defaultFormat) => savePreferences({ defaultFormat })}
@@ -126,7 +136,7 @@ export default function SettingsScreen() {
 				title={t('backup.import')}
 				name={t('backup.import')}
 				detail={t('backup.importDetail')}
-				onPress={pick}
+				onPress={isRunning ? () => setIsRefused(true) : pick}
 			/>
 			{sheet === 'retention' && (
 				<RetentionEditor preferences={preferences} onClose={close} />

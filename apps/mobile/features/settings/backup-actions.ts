@@ -6,20 +6,14 @@ import {
 	writeBackup,
 	type Backup,
 	type BackupFile,
-	type ImportMode,
 } from '@plc/records';
 import { format } from 'date-fns/format';
 import { t } from '#/i18n';
 import { problemText } from '#/i18n/problem-text';
 import { pickTextFile, shareTextFile } from '#/services/files';
-import { reasonFor } from '#/states/record-store';
 import type { Runtime } from '#/states/runtime';
-import { isBatchRunning } from '#/states/selectors';
 
 export type PendingImport = { own: Backup; file: BackupFile };
-
-const duringRun = ({ store }: Runtime) =>
-	isBatchRunning(store.getState()) ? t('backup.duringRun') : null;
 
 export async function exportBackup({
 	getRecordStore,
@@ -55,12 +49,9 @@ export async function exportBackup({
 }
 
 /** Picks and checks a file, changing nothing. The value is null if the user cancelled. */
-export async function pickBackup(
-	runtime: Runtime,
-): Promise<Result<PendingImport | null, string>> {
-	const { getRecordStore } = runtime;
-	const refusal = duringRun(runtime);
-	if (refusal) return fail(refusal);
+export async function pickBackup({
+	getRecordStore,
+}: Runtime): Promise<Result<PendingImport | null, string>> {
 	try {
 		const picked = await pickTextFile(MAX_BACKUP_BYTES);
 		if (picked.kind === 'cancelled') return succeed(null);
@@ -80,12 +71,3 @@ export async function pickBackup(
 		return fail(t('backup.unreadable', { message: (error as Error).message }));
 	}
 }
-
-/** Gives the reason if nothing was imported. */
-export const importBackup = async (
-	runtime: Runtime,
-	file: Backup,
-	mode: ImportMode,
-) =>
-	duringRun(runtime) ??
-	reasonFor(await runtime.getRecordStore().importBackup(file, mode));
