@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { NoProfile } from '#/features/plc/NoProfile';
 import { PlcHeader } from '#/features/plc/PlcHeader';
+import { SwitchPlc } from '#/features/plc/SwitchPlc';
 import { useLinkBlock } from '#/features/plc/change-guards';
 import { t } from '#/i18n';
 import { useDetail, useStatus } from '#/states/readings';
@@ -54,7 +55,7 @@ function Dashboard({ profile }: { profile: Profile }) {
 		<Screen
 			isRoot
 			title={t('tabs.dashboard')}
-			pinned={<PlcHeader target={profile} />}
+			pinned={<PlcHeader target={profile} action={<SwitchPlc />} />}
 			actions={
 				<Button
 					look="quiet"

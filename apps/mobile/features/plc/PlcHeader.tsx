@@ -109,9 +109,9 @@ export function PlcHeader({ target, action }: Props) {
 	const isShared = useStation(target, 'isShared');
 	const linkState = isDisconnected ? 'disconnected' : state;
 	return (
-		<BarText>
-			<Column gap={2}>
-				<Row>
+		<Column gap={2}>
+			<Row>
+				<BarText>
 					<Column grow gap={0}>
 						<Row wrap style={{ rowGap: 0 }}>
 							<Column style={{ flexGrow: 1, flexBasis: LEAST_NAME_WIDTH }}>
@@ -144,8 +144,10 @@ export function PlcHeader({ target, action }: Props) {
 							{validTarget && <LastReply address={validTarget} />}
 						</Row>
 					</Column>
-					{action}
-				</Row>
+				</BarText>
+				{action}
+			</Row>
+			<BarText>
 				{plc && hasFault(plc) && (
 					<Badge
 						icon="alert-circle"
@@ -154,7 +156,7 @@ export function PlcHeader({ target, action }: Props) {
 					/>
 				)}
 				{validTarget && <LinkProblem target={validTarget} />}
-			</Column>
-		</BarText>
+			</BarText>
+		</Column>
 	);
 }

@@ -7,6 +7,8 @@ export const plcHeader = {
 		disconnected: 'Idle · Disconnected',
 		connect: 'Connect',
 		disconnect: 'Disconnect',
+		switch: 'Switch PLC',
+		onlyProfile: 'Add more PLCs under Connections, and they appear here.',
 		address: '{{host}}:{{port}} · station {{station}}',
 		lastReply: 'Last reply {{age}}',
 		staleState: '{{text}} (stale)',
