@@ -259,6 +259,24 @@ describe('reading', () => {
 		);
 	});
 
+	it('checks a long list as it does a short one', () => {
+		const many = (list: { id: string }[]) =>
+			list.flatMap((each) => copiesOf(each, 30));
+		const { devices } = unwrap(
+			readWith({ devices: many(sampleFile.devices) }),
+		).records;
+		expect(devices).toStrictEqual(many(records.devices));
+
+		const history = [...makeHistory(200), { ...entry, at: '2027-01-04 08:00' }];
+		expect(readWith({ history })).toMatchObject(
+			fail({
+				record: 'entry-0',
+				field: 'at',
+				problem: { code: 'notTimestamp' },
+			}),
+		);
+	});
+
 	it('names the first of several faults', () => {
 		const faulty = { ...profile, name: 'Second', host: '', port: 0 };
 		expect(

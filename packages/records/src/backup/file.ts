@@ -72,13 +72,15 @@ function readSection(
 
 	const schema: z.ZodType = SECTION_SCHEMAS[section];
 	const tidier = new Tidier(schema);
+	// Compiling costs more than it saves on a short list.
+	const checker = list.length > 100 ? z.compile(schema) : schema;
 	const records: unknown[] = [];
 	for (const [index, given] of list.entries()) {
 		const candidate = tidier.tidy(given);
 		const field = tidier.repeatedField;
 		const checked = field
 			? fail({ field, problem: { code: 'repeatedField' } })
-			: checkUntilFault(schema, candidate);
+			: checkUntilFault(checker, candidate);
 		if (!checked.ok) {
 			const record = titleOf(candidate) || `#${index + 1}`;
 			return fail({ code: 'backupRecord', section, record, ...checked.error });

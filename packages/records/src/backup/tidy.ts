@@ -2,20 +2,29 @@ import { z } from 'zod';
 
 /** What a schema accepts at one place, gathered over all the kinds of a union. */
 type Shape = {
-	/** By folded name. */
+	/** By name, both as it is and folded. */
 	fields: Map<string, { name: string; shape: Shape }>;
-	/** By folded spelling. */
+	/** By spelling, both as it is and folded. */
 	choices: Map<string, unknown>;
 	types: Set<unknown>;
+	/** The fields that hold text and cannot be null. */
+	texts: Set<string>;
 };
 
 const fold = (word: string) => word.toLowerCase().replace(/[\s_-]/g, '');
+
+const lookUp = <T>(known: Map<string, T>, word: string) =>
+	known.get(word) ?? known.get(fold(word));
 
 const emptyShape = (): Shape => ({
 	fields: new Map(),
 	choices: new Map(),
 	types: new Set(),
+	texts: new Set(),
 });
+
+const isText = ({ types, choices }: Shape) =>
+	types.has('string') && !types.has('number') && choices.size === 0;
 
 function gather(node: z.core.JSONSchema._JSONSchema, shape: Shape): Shape {
 	if (typeof node === 'boolean') return shape;
@@ -25,19 +34,20 @@ function gather(node: z.core.JSONSchema._JSONSchema, shape: Shape): Shape {
 	const choices = types.includes('boolean')
 		? [true, false]
 		: (node.enum ?? (node.const === undefined ? [] : [node.const]));
-	for (const choice of choices) shape.choices.set(fold(String(choice)), choice);
+	for (const choice of choices)
+		shape.choices.set(String(choice), choice).set(fold(String(choice)), choice);
 	for (const [name, child] of Object.entries(node.properties ?? {})) {
 		const known = shape.fields.get(fold(name))?.shape ?? emptyShape();
-		shape.fields.set(fold(name), { name, shape: gather(child, known) });
+		const field = { name, shape: gather(child, known) };
+		shape.fields.set(name, field).set(fold(name), field);
+		if (isText(known) && !known.types.has('null')) shape.texts.add(name);
+		else shape.texts.delete(name);
 	}
 	return shape;
 }
 
 export const isObject = (value: unknown): value is Record<string, unknown> =>
 	typeof value === 'object' && value !== null && !Array.isArray(value);
-
-const isText = ({ types, choices }: Shape) =>
-	types.has('string') && !types.has('number') && choices.size === 0;
 
 /**
  * Respells what people type into a file as the schema spells it: a field or a
@@ -50,8 +60,6 @@ export class Tidier {
 	/** A field that was given twice, in different spellings and with different values. */
 	repeatedField: string | null = null;
 	private readonly shape: Shape;
-	/** A file repeats the same few names thousands of times. */
-	private readonly folded = new Map<string, string>();
 
 	constructor(schema: z.ZodType) {
 		const described = z.toJSONSchema(schema, { io: 'input' });
@@ -62,14 +70,19 @@ export class Tidier {
 		if (isObject(value) && shape.fields.size > 0)
 			return this.tidyFields(value, shape, path);
 		if (typeof value === 'string' && shape.choices.size > 0)
-			return shape.choices.get(this.fold(value)) ?? value;
+			return lookUp(shape.choices, value) ?? value;
 		return typeof value === 'number' && isText(shape) ? String(value) : value;
 	}
 
-	private tidyFields(given: object, shape: Shape, path: string) {
+	private tidyFields(
+		given: Record<string, unknown>,
+		shape: Shape,
+		path: string,
+	) {
 		const tidied: Record<string, unknown> = {};
-		for (const [key, raw] of Object.entries(given)) {
-			const field = shape.fields.get(this.fold(key));
+		for (const key of Object.keys(given)) {
+			const raw = given[key];
+			const field = lookUp(shape.fields, key);
 			if (!field) {
 				this.unknownFields.add(path + key);
 				continue;
@@ -83,14 +96,7 @@ export class Tidier {
 			if (name in tidied && tidied[name] !== value) this.repeatedField = name;
 			tidied[name] = value;
 		}
-		for (const { name, shape: inner } of shape.fields.values())
-			if (isText(inner) && !inner.types.has('null')) tidied[name] ??= '';
+		for (const name of shape.texts) tidied[name] ??= '';
 		return tidied;
-	}
-
-	private fold(word: string) {
-		let folded = this.folded.get(word);
-		if (folded === undefined) this.folded.set(word, (folded = fold(word)));
-		return folded;
 	}
 }

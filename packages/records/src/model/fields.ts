@@ -103,19 +103,21 @@ export const id = z.string().transform(checkFilled(LIMITS.idLength));
 
 export const name = z.string().trim().transform(checkFilled(LIMITS.nameLength));
 
-const isoTime = z.iso.datetime({ offset: true });
+const ISO_TIME = z.regexes.datetime({ offset: true });
+// That pattern allows any number of decimals.
+const MAX_TIME_LENGTH = 35;
 const TYPED_TIME =
 	/^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(:\d\d(?:[.,]\d{1,9})?)? ?(?:Z|UTC|([+-]\d\d):?(\d\d)?)$/i;
 
 /** Takes the usual spellings of ISO 8601. A time with no zone could be any of several. */
 function parseTimestamp(typed: string): Result<string, FieldProblem> {
+	if (typed.length <= MAX_TIME_LENGTH && ISO_TIME.test(typed))
+		return succeed(typed);
 	const [, date, time, seconds = ':00', hours, minutes = '00'] =
 		TYPED_TIME.exec(typed.trim()) ?? [];
 	const zone = hours ? `${hours}:${minutes}` : 'Z';
 	const iso = `${date}T${time}${seconds.replace(',', '.')}${zone}`;
-	return isoTime.safeParse(iso).success
-		? succeed(iso)
-		: fail({ code: 'notTimestamp' });
+	return ISO_TIME.test(iso) ? succeed(iso) : fail({ code: 'notTimestamp' });
 }
 
 export const timestamp = z.string().transform(parsedBy(parseTimestamp));
