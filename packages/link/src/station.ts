@@ -227,28 +227,25 @@ export class Station {
 		options: RequestOptions,
 	): Promise<Result<IsInStep, Failure>> {
 		const { foreign, nonces } = this.channel;
-		const isInStepOn = (socket: number | null) =>
+		const isInStepWith = (check: Attempt<unknown> | null) =>
 			succeed<IsInStep>(
 				(command, reply) =>
-					socket !== null &&
-					reply.socket === socket &&
+					reply.socket !== null &&
+					reply.socket === check?.socket &&
+					reply.suspectFrames === check.suspectFrames &&
 					!foreign.resemble(target.station, command),
 			);
 		if (!foreign.haveBeenSeen) {
 			const status = await this.readStatus(target, options);
-			return status.ok || isAnswered(status)
-				? isInStepOn(status.socket)
-				: status;
+			return status.ok || isAnswered(status) ? isInStepWith(status) : status;
 		}
 		// Another client may ask for the status too. A retry would be on a new socket, so there is none.
 		const quickly = { ...target, timeoutMs: this.timeouts.forQuickTry(target) };
-		const nonce = await this.attempt(
-			quickly,
-			nonces.next(target.station),
-			options,
-		);
-		if (nonce.ok) return isInStepOn(nonce.socket);
-		return isAboutThePlc(nonce.error) ? isInStepOn(null) : nonce;
+		const nonce = nonces.next(target.station);
+		const echo = await this.attempt(quickly, nonce, options);
+		if (echo.ok || echo.sent) nonces.noteResult(target.station, nonce, echo);
+		if (echo.ok) return isInStepWith(echo);
+		return isAboutThePlc(echo.error) ? isInStepWith(null) : echo;
 	}
 
 	/** Tries an offline PLC if that is due, and gives the time until it next is. */

@@ -8,7 +8,7 @@ const CHANGE_MS = 3000;
 const OPTIONAL_MS = 1000;
 const IGNORED_AFTER_SILENCES = 2;
 const QUICK_TRY_MS = 150;
-const SHARED_RETRIES = 4;
+const SHARED_RETRIES = 6;
 
 /** How long to wait for one PLC, from how it has answered lately. */
 export class Timeouts {

@@ -270,6 +270,19 @@ describe('a batch run is aborted', () => {
 		expect(rig.changesSent).toEqual([]);
 	});
 
+	it('for another PLC, though the first two tries to describe the old one failed', async () => {
+		const rig = new Rig();
+		rig.module.queueFault('53', { kind: 'loseRequest' });
+		rig.module.queueFault('53', { kind: 'badLrc' });
+		rig.clock.after(10_500, () => {
+			rig.module.dropSockets();
+			rig.plc.model.points++;
+		});
+		expect(
+			await startBatch(rig, [delay(HOUR), write(D(1), 1)]).finish(12_000),
+		).toMatchObject({ failure: { code: 'plcReplaced' } });
+	});
+
 	it('only after reading back a change that has left', async () => {
 		const rig = new Rig();
 		const batch = startBatch(rig, [write(D(1), 1), write(D(2), 1)]);

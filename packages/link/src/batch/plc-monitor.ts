@@ -1,4 +1,4 @@
-import { faultsOf, type PlcStatus } from '@plc/fatek';
+import { faultsOf, type PlcStatus, type Result } from '@plc/fatek';
 import type { Cancellation } from '../cancellation';
 import type { Failure } from '../failure';
 import { Poller } from '../polling/poller';
@@ -9,6 +9,8 @@ import { Priority } from '../wire/queue';
 import type { RequestOptions } from '../wire/request';
 
 const STATUS_POLL_MS = 1000;
+/** Two silences show that a PLC ignores command 53, and the third try says so. */
+const DETAIL_TRIES = 3;
 
 /** Aborts a batch run when its PLC stops, gets a new fault, or turns out to be another. */
 export class PlcMonitor {
@@ -95,18 +97,17 @@ export class PlcMonitor {
 		options: RequestOptions,
 	): Promise<Failure | null> {
 		const { station, target } = this;
-		const ask = () => station.readDetail(target, options);
-		let detail = await ask();
-		if (!detail.ok && detail.error.code !== 'plcError') detail = await ask();
+		const isInconclusive = (reply: Result<unknown, Failure>) =>
+			!reply.ok && !['plcError', 'unsupported'].includes(reply.error.code);
+		let detail = await station.readDetail(target, options);
+		for (let tries = 1; tries < DETAIL_TRIES && isInconclusive(detail); tries++)
+			detail = await station.readDetail(target, options);
 		if (options.cancellation?.reason) return options.cancellation.reason;
+		// A lost reply must not pass for a PLC without command 53, whose replacement cannot be seen.
+		if (!detail.ok && isInconclusive(detail)) return detail.error;
 
 		const description = detail.ok ? detail.value.description : null;
 		if (this.description === undefined) this.description = description;
-		else if (
-			!detail.ok &&
-			!['plcError', 'unsupported'].includes(detail.error.code)
-		)
-			return detail.error;
 		if (description !== this.description)
 			this.cancellation.cancel({ code: 'plcReplaced' });
 		this.describedSocket = detail.socket;

@@ -14,6 +14,7 @@ import { isAboutThePlc, type Failure } from '../failure';
 import type { Station } from '../station';
 import type { Target } from '../targets';
 import { isAnswered } from '../wire/exchange';
+import { Priority } from '../wire/queue';
 import type { Attempt, RequestOptions } from '../wire/request';
 import type { Arrival } from './readings';
 
@@ -44,23 +45,46 @@ export class ValueRead {
 	) {}
 
 	async run(plan: readonly ReadExchange[]): Promise<this> {
-		let pending = [...plan];
-		for (let round = 0; round < MOST_ROUNDS && pending.length > 0; round++) {
-			const unverified = await this.readAll(pending);
-			if (unverified.length === 0) return this;
-			const check = await this.station.checkLine(this.target, this.options);
-			if (!check.ok) return this.failAll(unverified, check.error);
-			pending = [];
-			for (const { refs, command, reply, arrival } of unverified) {
-				if (check.value(command, reply)) this.publish(refs, reply, arrival);
-				else pending.push({ refs, command });
-			}
+		let pending = await this.readAndCheck([...plan], this.options);
+		// Another poll between a read and its check can end the socket, and a silent station's does so every time.
+		const priority =
+			this.options.priority === Priority.poll
+				? Priority.repeatedPoll
+				: this.options.priority;
+		for (let round = 1; round < MOST_ROUNDS && pending.length > 0; round++) {
+			const release = this.station.channel.hold(priority);
+			pending = await this.readAndCheck(pending, {
+				...this.options,
+				priority,
+			}).finally(release);
 		}
 		return this.failAll(pending, { code: 'outOfStep' });
 	}
 
+	/** Gives the exchanges that have to be repeated. */
+	private async readAndCheck(
+		pending: ReadExchange[],
+		options: RequestOptions,
+	): Promise<ReadExchange[]> {
+		const unverified = await this.readAll(pending, options);
+		if (unverified.length === 0) return [];
+		const check = await this.station.checkLine(this.target, options);
+		if (!check.ok) {
+			this.failAll(unverified, check.error);
+			return [];
+		}
+		return unverified.flatMap(({ refs, command, reply, arrival }) => {
+			if (!check.value(command, reply)) return [{ refs, command }];
+			this.publish(refs, reply, arrival);
+			return [];
+		});
+	}
+
 	/** Gives the replies that bring something new. A failure ends the pass, and leaves none. */
-	private async readAll(pending: ReadExchange[]): Promise<Unverified[]> {
+	private async readAll(
+		pending: ReadExchange[],
+		requestOptions: RequestOptions,
+	): Promise<Unverified[]> {
 		const { station, target, aspect } = this;
 		const avoid = (command: Command<unknown>) =>
 			station.channel.foreign.resemble(target.station, command);
@@ -82,7 +106,7 @@ export class ValueRead {
 							valueAt(reply, index),
 						),
 				);
-			const options = { ...this.options, isNew };
+			const options = { ...requestOptions, isNew };
 			const reply = await (aspect === 'forced'
 				? station.readOptional(target, command, options)
 				: station.read(target, command, options));

@@ -211,15 +211,14 @@ export class Channel {
 			nonce,
 			Math.min(deadlineMs(job.timeoutMs, nonce), limitMs),
 		);
-		if (reply.ok) return nonces.noteAnswer(station, nonce);
+		nonces.noteResult(station, nonce, reply);
+		if (reply.ok) return;
 		const { error } = reply;
-		if (error.code === 'plcError' && isLoopBack(nonce))
-			return nonces.noteRefusedLoopBack(station);
+		if (error.code === 'plcError' && isLoopBack(nonce)) return;
 
 		line.connection.close(error);
 		if (error.code !== 'silent' && error.code !== 'damaged')
 			return this.drop(job, error, this.excuseFor(error, line, job));
-		nonces.noteSilence(station);
 		this.drop(job, error, mayBeIgnored ? 'loopBackIgnored' : undefined);
 	}
 
@@ -231,6 +230,7 @@ export class Channel {
 			this.timeLeft(job),
 		);
 		job.isInFlight = true;
+		this.nonces.noteUsed(job.command);
 		const reply = await line.ask(job.station, job.command, timeoutMs);
 		const latencyMs = clock.now() - sentAt;
 		if (isAnswered(reply)) {
@@ -246,6 +246,7 @@ export class Channel {
 			...(!reply.ok && { excuse: this.excuseFor(reply.error, line, job) }),
 			latencyMs,
 			socket,
+			suspectFrames: line.suspectFramesAtLastReply,
 		});
 	}
 

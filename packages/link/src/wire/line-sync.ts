@@ -30,6 +30,7 @@ type Answered = Question & {
 	mayBeBehind: boolean;
 	/** If so, it would belong to a different request. */
 	mayBeMisplaced: boolean;
+	suspectFrames: number;
 };
 
 function damageIn(
@@ -56,6 +57,8 @@ export class LineSync {
 	private synced = false;
 	private inFlight: InFlight | null = null;
 	private last: Answered | null = null;
+	/** Stray frames that may have been a true reply, whose place a false one took. */
+	private suspectFrames = 0;
 
 	constructor(
 		private readonly platform: Platform,
@@ -77,6 +80,10 @@ export class LineSync {
 	/** Whether the last reply may be the previous request's, sent twice. Asking again settles it. */
 	get mayBeOneBehind(): boolean {
 		return this.last?.mayBeMisplaced ?? false;
+	}
+
+	get suspectFramesAtLastReply(): number | undefined {
+		return this.last?.suspectFrames;
 	}
 
 	/** Until the socket is synced, `command` must be a nonce. Anything but an answer ends the socket. */
@@ -112,13 +119,20 @@ export class LineSync {
 	/** Runs as the frame arrives, because the next frame may be in the same chunk. */
 	private accept(reply: string, question: Question): boolean {
 		if (damageIn(reply, question)) return false;
-		const { last } = this;
+		const { last, suspectFrames } = this;
 		const { station, command } = question;
 		const mayBeBehind =
 			last !== null &&
 			(reply === last.reply || (last.mayBeBehind && !damageIn(reply, last)));
 		const mayBeMisplaced = mayBeBehind && !isSameRequest(question, last);
-		this.last = { station, command, reply, mayBeBehind, mayBeMisplaced };
+		this.last = {
+			station,
+			command,
+			reply,
+			mayBeBehind,
+			mayBeMisplaced,
+			suspectFrames,
+		};
 		// All refusals look alike, so one may be left from an earlier socket.
 		this.synced ||= readReply(reply, station, command).ok;
 		this.inFlight = null;
@@ -126,10 +140,12 @@ export class LineSync {
 	}
 
 	private onStray(piece: string): void {
-		// A copy that no request took has done no harm.
-		if (piece === this.last?.reply) return;
-		const { foreign, inFlight } = this;
+		const { foreign, inFlight, last } = this;
 		const frame = decodeFrame(piece);
+		if (!frame.ok || (last && !damageIn(piece, last))) this.suspectFrames++;
+		// A copy of the last reply bears that reply out, but the ones before it may have been one behind.
+		if (piece === last?.reply)
+			return void (last.suspectFrames = this.suspectFrames);
 		// A late echo is the app's own, and can pass for nothing.
 		if (frame.ok && frame.value.code !== '4E') foreign.noteShape(frame.value);
 		if (foreign.isShared) return;

@@ -1,5 +1,5 @@
 /** Lower goes first. */
-export const Priority = { stop: 0, user: 1, poll: 2 } as const;
+export const Priority = { stop: 0, user: 1, repeatedPoll: 2, poll: 3 } as const;
 export type Priority = (typeof Priority)[keyof typeof Priority];
 
 /** First in, first out within a priority. A hold keeps lower priorities waiting. */

@@ -183,6 +183,12 @@ describe('the loop-back', () => {
 		rig.module.dropSockets();
 		await rig.clock.advance(20_000);
 		expect(view.reading('status')?.state).toBe('live');
+
+		// It must not go offline again for each new socket.
+		rig.reachability.length = 0;
+		rig.module.dropSockets();
+		await rig.clock.advance(20_000);
+		expect(rig.reachability).toEqual([]);
 	});
 
 	it('gives the error of a PLC that refuses both kinds of nonce', async () => {

@@ -37,4 +37,6 @@ export type Attempt<T> = (
 	latencyMs: number;
 	/** Numbers the socket that gave the answer. Null if there was none, or the socket did not outlive it. */
 	socket: number | null;
+	/** The socket's `suspectFrames` as the answer came. */
+	suspectFrames?: number;
 };
