@@ -1,9 +1,9 @@
 import type { Fault } from '@plc/stand-in';
-import type { Dice } from './dice';
+import type { Random } from './random';
 
 const FIRST_DATA_CHARACTER = 6;
 
-/** Swaps two unlike neighbours in the data, which no sum can notice. */
+/** Swaps two neighbouring digits that differ, which leaves the LRC as it was. */
 export const KEEPS_LRC: Fault = {
 	kind: 'rewrite',
 	rewrite: (reply) =>
@@ -13,30 +13,39 @@ export const KEEPS_LRC: Fault = {
 };
 
 /** The ways in which one exchange goes wrong. */
-export const FAULTS: Record<string, (dice: Dice) => Fault> = {
+export const FAULTS: Record<string, (random: Random) => Fault> = {
 	lostRequest: () => ({ kind: 'loseRequest' }),
 	lostReply: () => ({ kind: 'loseReply' }),
-	delay: (dice) => ({ kind: 'delay', ms: dice.below(3000) }),
-	split: (dice) => ({
+	delay: (random) => ({ kind: 'delay', ms: random.below(3000) }),
+	split: (random) => ({
 		kind: 'split',
-		pieceLength: 1 + dice.below(8),
-		gapMs: dice.below(20),
+		pieceLength: 1 + random.below(8),
+		gapMs: random.below(20),
 	}),
-	flippedBit: (dice) => ({
+	flippedBit: (random) => ({
 		kind: 'rewrite',
 		rewrite(reply) {
-			const at = dice.below(reply.length);
-			const byte = reply.charCodeAt(at) ^ (1 << dice.below(8));
+			const at = random.below(reply.length);
+			const byte = reply.charCodeAt(at) ^ (1 << random.below(8));
 			return (
 				reply.slice(0, at) + String.fromCharCode(byte) + reply.slice(at + 1)
 			);
 		},
 	}),
 	keptLrc: () => KEEPS_LRC,
-	duplicate: (dice) => ({ kind: 'duplicate', gapMs: dice.pick([0, 1, 5, 50]) }),
-	foreignReply: (dice) => ({ kind: 'foreignReply', gapMs: dice.pick([0, 5]) }),
+	duplicate: (random) => ({
+		kind: 'duplicate',
+		gapMs: random.pick([0, 1, 5, 30, 50]),
+	}),
+	foreignReply: (random) => ({
+		kind: 'foreignReply',
+		gapMs: random.pick([0, 5]),
+	}),
 	wrongStation: () => ({ kind: 'wrongStation' }),
 	overLong: () => ({ kind: 'overLong' }),
-	errorDigit: (dice) => ({ kind: 'errorDigit', digit: dice.pick([...'24A']) }),
-	reset: (dice) => ({ kind: 'dropSocket', applied: dice.chance(0.5) }),
+	errorDigit: (random) => ({
+		kind: 'errorDigit',
+		digit: random.pick([...'24A']),
+	}),
+	reset: (random) => ({ kind: 'dropSocket', applied: random.chance(0.5) }),
 };

@@ -1,17 +1,14 @@
-import { build, type Plugin } from 'esbuild';
-import { readFile } from 'node:fs/promises';
-import { fileURLToPath } from 'node:url';
-import { runInThisContext } from 'node:vm';
-import type { simulate } from './simulate';
-import type { Breach, Tally } from './tally';
+import type { Violation } from './counters';
 
 /** A safeguard, and the edit to a file under packages/ that takes it out. */
-type Guard = {
+export type Guard = {
 	name: string;
-	prevents: Breach;
+	prevents: Violation;
 	file: string;
 	find: RegExp;
 	put: string;
+	/** It takes several faults at once to get this far, and so too long for a test. */
+	isSeldomNeeded?: true;
 };
 
 export const GUARDS: Guard[] = [
@@ -23,63 +20,164 @@ export const GUARDS: Guard[] = [
 		put: '',
 	},
 	{
-		name: 'the loop-back',
+		name: 'the nonce on a new socket',
 		prevents: 'wrongValue',
-		file: 'link/src/wire/connection.ts',
-		find: /this\.echo !== null/,
+		file: 'link/src/wire/line-sync.ts',
+		find: /synced = false/,
+		put: 'synced = true',
+	},
+	{
+		name: 'the check of new values',
+		prevents: 'wrongValue',
+		file: 'link/src/reading/read-values.ts',
+		find: /else if \(isNew\(reply\)\)/,
+		put: 'else if (false)',
+	},
+	{
+		name: 'the nonce as that check on a shared line',
+		prevents: 'wrongValue',
+		file: 'link/src/station.ts',
+		find: /!foreign\.haveBeenSeen/,
 		put: 'true',
+	},
+	{
+		name: "avoiding another client's reply lengths",
+		prevents: 'wrongValue',
+		file: 'link/src/wire/foreign-replies.ts',
+		find: /this\.haveBeenSeen &&/,
+		put: 'false &&',
+	},
+	{
+		name: 'reading a possible copy again',
+		prevents: 'wrongValue',
+		file: 'link/src/wire/channel.ts',
+		find: /line\.mayBeOneBehind &&/,
+		put: 'false &&',
+	},
+	{
+		name: 'the count of suspect frames',
+		prevents: 'wrongValue',
+		file: 'link/src/wire/line-sync.ts',
+		find: /this\.suspectFrames\+\+/,
+		put: '0',
+	},
+	{
+		name: 'the stale timer',
+		prevents: 'outdatedValue',
+		file: 'link/src/reading/readings.ts',
+		find: /leftMs <= 0/,
+		put: 'false',
 	},
 	{
 		name: 'send-once',
 		prevents: 'sentTwice',
-		file: 'link/src/changes/changer.ts',
+		file: 'link/src/changes/pending-change.ts',
 		find: /station\.attempt\(/,
 		put: 'station.read(',
 	},
 	{
-		name: 'the expiry',
+		name: 'the 3 s limit',
 		prevents: 'sentLate',
-		file: 'link/src/changes/changer.ts',
-		find: /2 \* target\.timeoutMs/,
-		put: 'Infinity',
+		file: 'link/src/timeouts.ts',
+		find: /CHANGE_MS = 3000/,
+		put: 'CHANGE_MS = 20_000',
 	},
 	{
-		name: 'the fixed target',
-		prevents: 'misdirected',
+		name: 'the TCP reset',
+		prevents: 'arrivedLate',
+		file: 'stand-in/src/network.ts',
+		find: /closesGracefully = false/,
+		put: 'closesGracefully = true',
+	},
+	{
+		name: 'the pinned target',
+		prevents: 'notWanted',
 		file: 'link/src/targets.ts',
-		find: /\tlapse\(.*\{/,
+		find: /\tinvalidReason\(.*\{/,
 		put: '$& return null;',
 	},
+	{
+		name: 'cancelling with the sheet',
+		prevents: 'notWanted',
+		file: 'link/src/changes/pending-change.ts',
+		find: /survivesItsSheet \?/,
+		put: '!options.isBatchStep ?',
+	},
+	{
+		name: 'cancelling on going offline',
+		prevents: 'notWanted',
+		file: 'link/src/changes/pending-change.ts',
+		find: /event\.type === 'offline'/,
+		put: 'false',
+	},
+	{
+		name: 'asking once more',
+		prevents: 'notAskedAgain',
+		file: 'link/src/changes/pending-change.ts',
+		find: /expected !== this\.before/,
+		put: 'false',
+	},
+	{
+		name: 'the check of a refusal',
+		prevents: 'wrongOutcome',
+		file: 'link/src/changes/pending-change.ts',
+		find: /check\.ok && check\.value\(command, reply\)/,
+		put: 'true',
+	},
+	{
+		name: "doubting an acknowledgement like another client's",
+		prevents: 'wrongOutcome',
+		file: 'link/src/changes/pending-change.ts',
+		find: /station\.channel\.foreign\.resemble\(/,
+		put: 'false && $&',
+	},
+	{
+		name: "a condition's second read",
+		prevents: 'falseCondition',
+		file: 'link/src/batch/waits.ts',
+		find: /READS_TO_PASS = 2/,
+		put: 'READS_TO_PASS = 1',
+	},
+	{
+		name: 'aborting on a stop',
+		prevents: 'notAborted',
+		file: 'link/src/batch/plc-monitor.ts',
+		find: /old\.running &&/,
+		put: 'false &&',
+	},
+	{
+		name: 'aborting on a new fault',
+		prevents: 'notAborted',
+		file: 'link/src/batch/plc-monitor.ts',
+		find: /!old\[fault\]/,
+		put: 'false',
+	},
+	{
+		name: 'aborting on another PLC',
+		prevents: 'notAborted',
+		file: 'link/src/batch/plc-monitor.ts',
+		find: /description !== this\.description/,
+		put: 'false',
+	},
+	{
+		name: 'failing a late wait',
+		prevents: 'notAborted',
+		file: 'link/src/batch/waits.ts',
+		find: /lateMs > millisecondsInMinute/,
+		put: 'false',
+	},
+	{
+		name: 'retries while offline',
+		prevents: 'notRecovered',
+		file: 'link/src/station.ts',
+		find: /now >= this\.nextRetryAt\) \{[^}]*/,
+		put: 'now >= this.nextRetryAt) { this.nextRetryAt = now + OFFLINE_RETRY_MS;',
+	},
+	{
+		name: 'the nonce for a PLC that ignores 4E',
+		prevents: 'notRecovered',
+		file: 'link/src/wire/nonces.ts',
+		find: /\(misses \+ 1\) %/,
+		put: 'false && $&',
+	},
 ];
-
-const pathTo = (file: string) => fileURLToPath(new URL(file, import.meta.url));
-
-/** Shows that the simulation can fail. The edit exists only in memory. */
-export async function simulateWithout(
-	{ name, file, find, put }: Guard,
-	operations: number,
-): Promise<Tally> {
-	const target = pathTo(`../../packages/${file}`);
-	const source = await readFile(target, 'utf8');
-	if (!find.test(source)) throw new Error(`Cannot find ${name} in ${file}`);
-	const cut: Plugin = {
-		name: 'cut',
-		setup: ({ onLoad }) =>
-			onLoad({ filter: /\.ts$/ }, ({ path }) =>
-				path === target
-					? { contents: source.replace(find, put), loader: 'ts' }
-					: null,
-			),
-	};
-	const { outputFiles } = await build({
-		entryPoints: [pathTo('simulate.ts')],
-		bundle: true,
-		write: false,
-		globalName: 'bundle',
-		plugins: [cut],
-	});
-	const simulateCut = runInThisContext(
-		`(() => { ${outputFiles[0]?.text}; return bundle.simulate; })()`,
-	) as typeof simulate;
-	return simulateCut(operations);
-}

@@ -1,95 +1,138 @@
+import type { StationAddress } from '@plc/fatek';
 import type { Clock, Dial } from '@plc/link';
 import { StandInNetwork } from '@plc/stand-in';
-import type { Dice } from './dice';
-import { LATENCY_MS, Site, type SitePlan } from './site';
-import type { Tally } from './tally';
+import type { Counters } from './counters';
+import { Exchange } from './exchange';
+import { FaultyModule, type PlcPlace } from './faulty-module';
+import type { Random } from './random';
 
 export const PORT = 500;
 export const HOSTS = ['10.0.0.1', '10.0.0.2', '10.0.0.3'];
+export const LATENCY_MS = 2;
 
-const PLANS: SitePlan[] = [
-	{ baud: 115_200, handsOverLateReplies: true, refusesLoopBack: false },
-	{ baud: 9600, handsOverLateReplies: true, refusesLoopBack: false },
-	{ baud: 115_200, handsOverLateReplies: false, refusesLoopBack: true },
-];
+const HOLD_RATE = 0.01;
+/** TCP doubles its wait at each retransmission. */
+const HOLDS_MS = [200, 600, 1400, 3000, 6200, 12_600];
+const LONGEST_OUTAGE_MS = 6000;
 
-/** Hears a frame leave, and may ask to hear what comes back before the next one. */
-export type Wiretap = (
-	site: Site,
-	socket: number,
-	frame: string,
-) => ((chunk: string) => void) | null;
+/** What the link does on its sockets, as it happens. */
+export type SocketObserver = {
+	onSent(module: FaultyModule, exchange: Exchange): void;
+	/** The first frame to fit an exchange has come. */
+	onReply(host: string, exchange: Exchange): void;
+	onClosed(module: FaultyModule, socket: number): void;
+};
 
-/** The modules, the network between them and the phone, and its outages. */
+/** The modules, the network between them and the phone, and all that goes wrong there. */
 export class Plant {
 	readonly network: StandInNetwork;
-	readonly sites: Site[];
-	private readonly refusing = new Set<Site>();
+	readonly modules: FaultyModule[];
+	private readonly refusing = new Set<FaultyModule>();
+	private readonly dialled = new Set<FaultyModule>();
 
 	constructor(
 		private readonly clock: Clock,
-		private readonly dice: Dice,
-		private readonly tally: Tally,
-		everySite: Partial<SitePlan>,
+		private readonly random: Random,
+		private readonly counters: Counters,
 	) {
 		this.network = new StandInNetwork(clock, LATENCY_MS);
-		this.sites = PLANS.map(
-			(plan) => new Site(clock, dice, tally, { ...plan, ...everySite }),
-		);
+		this.network.chooseHoldMs = () => {
+			if (!random.chance(HOLD_RATE)) return 0;
+			counters.countFault('heldFrame');
+			return random.pick(HOLDS_MS);
+		};
+		this.modules = HOSTS.map(() => new FaultyModule(clock, random, counters));
 		this.place();
 	}
 
-	siteAt(host: string): Site {
-		return this.sites[HOSTS.indexOf(host)] as Site;
+	moduleAt(host: string): FaultyModule {
+		return this.modules[HOSTS.indexOf(host)] as FaultyModule;
+	}
+
+	placeOf({ host, station }: StationAddress): PlcPlace {
+		return { module: this.moduleAt(host), station };
 	}
 
 	/** The phone joins another network, where each address is another module. */
 	roam(): void {
-		this.sites.push(...this.sites.splice(0, 1));
+		this.modules.push(...this.modules.splice(0, 1));
+		for (const { otherReplies } of this.modules) otherReplies.forgetShapes();
 		this.place();
 	}
 
-	upset(): void {
-		const site = this.dice.pick(this.sites);
-		const { module } = site;
-		const forAWhile = (set: (isOn: boolean) => void) => {
-			set(true);
-			this.clock.after(this.dice.below(6000), () => set(false));
+	/** An outage, a second client, or a PLC that someone else stops, faults or replaces. */
+	disturb(): void {
+		const { random } = this;
+		const faulty = random.pick(this.modules);
+		const { module } = faulty;
+		const plc = random.pick(faulty.plcs);
+		const forAWhile = (set: (isOn: boolean) => unknown) => {
+			const apply = (isOn: boolean) => {
+				set(isOn);
+				plc.logState();
+			};
+			apply(true);
+			this.clock.after(random.below(LONGEST_OUTAGE_MS), () => apply(false));
 		};
-		const [name, upset] = this.dice.pick(
+		const silence = () => forAWhile((isOn) => (module.silent = isOn));
+		const [name, disturb] = random.pick(
 			Object.entries({
 				halfOpen: () => module.forgetSockets(),
 				idleReset: () => module.dropSockets(),
-				silence: () => forAWhile((isOn) => (module.silent = isOn)),
+				silence,
 				refusal: () =>
 					forAWhile((isOn) => {
-						this.refusing[isOn ? 'add' : 'delete'](site);
+						this.refusing[isOn ? 'add' : 'delete'](faulty);
 						this.place();
 					}),
+				secondClient: () => faulty.changeHmi(),
+				plcStop: () => forAWhile((isOn) => (plc.running = !isOn)),
+				plcFault: () => forAWhile((isOn) => (plc.flags.watchdogError = isOn)),
+				plcReplaced: () => {
+					module.forgetSockets();
+					plc.model.osVersion = (plc.model.osVersion + 1) % 256;
+					silence();
+				},
 			}),
 		);
-		this.tally.noteFault(name);
-		upset();
+		this.counters.countFault(name);
+		disturb();
 	}
 
-	tappedDial(wiretap: Wiretap): Dial {
+	endFaults(): void {
+		this.network.chooseHoldMs = null;
+		for (const module of this.modules) module.endFaults();
+	}
+
+	/** The network's dial, with every frame logged and the socket rules checked. */
+	observedDial(observer: SocketObserver): Dial {
 		return (endpoint, timeoutMs, events) => {
-			const site = this.siteAt(endpoint.host);
+			const faulty = this.moduleAt(endpoint.host);
 			let number = 0;
-			let onData: ReturnType<Wiretap> = null;
-			let isHeld = true;
+			let last: Exchange | null = null;
+			let isAnswered = true;
+			let isOpen = true;
 			const release = () => {
-				if (isHeld) site.dialled--;
-				isHeld = false;
+				if (!isOpen) return;
+				isOpen = false;
+				if (last) faulty.otherReplies.learnFrom(last, this.clock.now());
+				this.dialled.delete(faulty);
+				observer.onClosed(faulty, number);
 			};
-			if (++site.dialled > 1) this.tally.noteBreach('secondSocket');
+			if (this.dialled.has(faulty))
+				faulty.countViolation('secondSocket', 'dialled');
+			this.dialled.add(faulty);
 			const socket = this.network.dial(endpoint, timeoutMs, {
 				onOpen() {
-					number = site.module.socketsOpened;
+					number = faulty.module.socketsOpened;
 					events.onOpen();
 				},
 				onData(chunk) {
-					onData?.(chunk);
+					if (last) last.received += chunk;
+					if (last && !isAnswered && last.fittingFrames.length > 0) {
+						isAnswered = true;
+						observer.onReply(endpoint.host, last);
+					}
 					events.onData(chunk);
 				},
 				onEnd(failure) {
@@ -98,10 +141,18 @@ export class Plant {
 				},
 			});
 			return {
-				write(frame) {
+				write: (frame) => {
+					const exchange = new Exchange(number, frame, this.clock.now());
 					socket.write(frame);
-					site.noteLeaving(number, frame.slice(3, 5));
-					onData = wiretap(site, number, frame);
+					faulty.logSent(exchange);
+					if (!isAnswered) faulty.countViolation('secondRequest', 'written');
+					if (last) {
+						last.next = exchange;
+						faulty.otherReplies.learnFrom(last, this.clock.now());
+					}
+					last = exchange;
+					isAnswered = false;
+					observer.onSent(faulty, exchange);
 				},
 				close() {
 					release();
@@ -113,11 +164,11 @@ export class Plant {
 
 	private place(): void {
 		for (const host of HOSTS) {
-			const site = this.siteAt(host);
+			const faulty = this.moduleAt(host);
 			this.network.place(
 				{ host, port: PORT },
-				this.refusing.has(site) ? 'connectionRefused' : site.module,
-				{ acceptMs: this.dice.pick([0, 5, 300]) },
+				this.refusing.has(faulty) ? 'connectionRefused' : faulty.module,
+				{ acceptMs: this.random.pick([0, 5, 300]) },
 			);
 		}
 	}

@@ -1,16 +1,19 @@
 import type { Link, TargetProfile } from '@plc/link';
-import type { Sheet } from './change-judge';
-import type { Dice } from './dice';
+import type { Sheet } from './change-checker';
+import type { Random } from './random';
 import { HOSTS, PORT, type Plant } from './plant';
 
 const PROFILE_COUNT = 5;
 const SHEETS_KEPT = 3;
 /** No PLC has station 9. */
-const STATIONS = [1, 1, 1, 1, 1, 2, 2, 2, 2, 2, 2, 9];
+const STATIONS = [
+	9,
+	...Array.from({ length: 24 }, (_, index) => 1 + (index % 2)),
+];
 
 type OpenSheet = Sheet & { profileId: string; asActive: boolean };
 
-/** The user's profiles, and the sheets opened on them, voided apart from the link's own rules. */
+/** The user's profiles and open sheets. It works out which sheets are invalid without asking the link. */
 export class Profiles {
 	private profiles: TargetProfile[];
 	/** Sheets on screen come last. Earlier ones may still have a change under way. */
@@ -20,46 +23,46 @@ export class Profiles {
 	constructor(
 		private readonly link: Link,
 		private readonly plant: Plant,
-		private readonly dice: Dice,
+		private readonly random: Random,
 	) {
 		this.profiles = Array.from({ length: PROFILE_COUNT }, (_, index) =>
-			this.invent(index === 0),
+			this.randomProfile(index === 0),
 		);
 		link.setProfiles(this.profiles);
 	}
 
 	pick(): TargetProfile {
-		return this.dice.pick(this.profiles);
+		return this.random.pick(this.profiles);
 	}
 
 	openSheet(): void {
-		const asActive = this.dice.chance(0.5);
+		const asActive = this.random.chance(0.5);
 		const profile =
 			(asActive && this.profiles.find(({ isActive }) => isActive)) ||
 			this.pick();
 		const target = this.link.pinTarget(asActive ? null : profile.id);
 		if (!target) throw new Error('A profile that exists gave no target');
 		this.sheets = this.sheets.filter(
-			({ isVoid }, index) =>
-				!isVoid || index >= this.sheets.length - SHEETS_KEPT,
+			({ isInvalid }, index) =>
+				!isInvalid || index >= this.sheets.length - SHEETS_KEPT,
 		);
 		this.sheets.push({
 			target,
-			site: this.plant.siteAt(profile.host),
-			isVoid: profile.readOnly || target.station !== profile.station,
+			...this.plant.placeOf(profile),
+			isInvalid: profile.readOnly || target.station !== profile.station,
 			profileId: profile.id,
 			asActive,
 		});
 	}
 
 	pickSheet(): Sheet {
-		if (this.sheets.length === 0 || this.dice.chance(0.5)) this.openSheet();
-		return this.dice.pick(this.sheets.slice(-SHEETS_KEPT));
+		if (this.sheets.length === 0 || this.random.chance(0.5)) this.openSheet();
+		return this.random.pick(this.sheets.slice(-SHEETS_KEPT));
 	}
 
 	activate(): void {
 		const chosen = this.pick();
-		if (!chosen.isActive) this.voidSheets(({ asActive }) => asActive);
+		if (!chosen.isActive) this.invalidateSheets(({ asActive }) => asActive);
 		this.save((profile) => ({ ...profile, isActive: profile === chosen }));
 		this.link.connect(chosen);
 	}
@@ -67,22 +70,22 @@ export class Profiles {
 	/** Gives a profile new settings, or deletes it for a new one. */
 	edit(): void {
 		const old = this.pick();
-		const fresh = this.invent(old.isActive);
-		if (this.dice.chance(0.8)) fresh.id = old.id;
+		const fresh = this.randomProfile(old.isActive);
+		if (this.random.chance(0.8)) fresh.id = old.id;
 		const guarded = ['id', 'host', 'station', 'readOnly'] as const;
 		if (guarded.some((field) => fresh[field] !== old[field]))
-			this.voidSheets(({ profileId }) => profileId === old.id);
+			this.invalidateSheets(({ profileId }) => profileId === old.id);
 		this.save((profile) => (profile === old ? fresh : profile));
 	}
 
 	roam(): void {
-		this.voidSheets(() => true);
+		this.invalidateSheets(() => true);
 		this.plant.roam();
 		this.link.noteNetworkChange();
 	}
 
-	private voidSheets(applies: (sheet: OpenSheet) => boolean): void {
-		for (const sheet of this.sheets) sheet.isVoid ||= applies(sheet);
+	private invalidateSheets(applies: (sheet: OpenSheet) => boolean): void {
+		for (const sheet of this.sheets) sheet.isInvalid ||= applies(sheet);
 	}
 
 	private save(edit: (profile: TargetProfile) => TargetProfile): void {
@@ -90,18 +93,20 @@ export class Profiles {
 		this.link.setProfiles(this.profiles);
 	}
 
-	private invent(isActive: boolean): TargetProfile {
-		const { dice } = this;
+	private randomProfile(isActive: boolean): TargetProfile {
+		const { random } = this;
 		const id = `profile-${++this.serial}`;
 		return {
 			id,
 			name: id,
-			host: dice.pick(HOSTS),
+			host: random.pick(HOSTS),
 			port: PORT,
-			station: dice.pick(STATIONS),
-			timeoutMs: dice.pick([500, 500, 1000, 2000]),
-			retries: dice.below(4),
-			readOnly: dice.chance(0.05),
+			station: random.pick(STATIONS),
+			timeoutMs: random.pick([
+				500, 500, 500, 500, 1000, 1000, 2000, 2000, 10_000,
+			]),
+			retries: random.below(4),
+			readOnly: random.chance(0.03),
 			isActive,
 		};
 	}

@@ -1,50 +1,84 @@
 import { VirtualClock } from '@plc/stand-in/testing';
-import { Dice } from './dice';
+import { Counters, type Violation } from './counters';
 import { Plant } from './plant';
-import type { SitePlan } from './site';
-import { Tally } from './tally';
+import { Random } from './random';
 import { User } from './user';
 
-/** Each episode has a fresh link and its own seed, so that a breach is quick to replay. */
-const EPISODE_OPERATIONS = 2000;
+/** Each episode has a fresh link, new modules and its own seed, so that a violation is quick to replay. */
+export const EPISODE_OPERATIONS = 500;
 const PAUSES_MS = [0, 3, 10, 30, 300, 1000, 1000];
-const WIND_DOWN_MS = 300_000;
+/** Long enough for every outage and held frame to end. */
+const CALM_DOWN_MS = 15_000;
+/** A user has only so many sheets and buttons, and then waits. */
+const MOST_UNSETTLED = 10;
+const SETTLING_MS = 600_000;
+const STEP_MS = 500;
+const RECOVERY_MS = 30_000;
+const WIND_DOWN_MS = 60_000;
 
-async function runEpisode(
-	seed: number,
-	operations: number,
-	tally: Tally,
-	everySite: Partial<SitePlan>,
+export type SimulationOptions = {
+	operations: number;
+	firstSeed?: number;
+	/** Ends the simulation at the first of these. */
+	until?: Violation;
+};
+
+async function advanceUntil(
+	clock: VirtualClock,
+	isDone: () => boolean,
+	limitMs: number,
 ) {
+	for (let ms = 0; ms < limitMs && !isDone(); ms += STEP_MS)
+		await clock.advance(STEP_MS);
+}
+
+async function runEpisode(counters: Counters, isDone: () => boolean) {
 	const clock = new VirtualClock();
-	const dice = new Dice(seed);
-	const plant = new Plant(clock, dice, tally, everySite);
-	const user = new User(clock, dice, plant, tally);
-	for (let done = 0; done < operations; done++) {
+	const random = new Random(counters.seed);
+	const plant = new Plant(clock, random, counters);
+	const user = new User(clock, random, plant, counters);
+	for (let done = 0; done < EPISODE_OPERATIONS && !isDone(); done++) {
+		await advanceUntil(
+			clock,
+			() => user.unsettled < MOST_UNSETTLED,
+			SETTLING_MS,
+		);
 		user.act();
-		tally.operations++;
-		await clock.advance(dice.fraction() * dice.pick(PAUSES_MS));
+		counters.operations++;
+		await clock.advance(random.fraction() * random.pick(PAUSES_MS));
+		user.screens.checkStillLive();
 	}
-	user.closeScreens();
+
+	plant.endFaults();
+	user.batches.stop();
+	user.screens.pauseAll();
+	await clock.advance(CALM_DOWN_MS);
+	await advanceUntil(clock, () => user.unsettled === 0, SETTLING_MS);
+	user.screens.resumeAll();
+	await advanceUntil(clock, () => user.screens.haveAllBeenLive, RECOVERY_MS);
+	user.screens.checkRecovered();
+
+	user.screens.closeAll();
+	for (const module of plant.modules) module.stopHmi();
 	await clock.advance(WIND_DOWN_MS);
-	tally.breaches.unsettled += user.unsettled;
-	tally.breaches.leftOver += clock.pendingTimers + plant.network.openSockets;
+	const leftOver = clock.pendingTimers + plant.network.openSockets;
+	if (user.unsettled > 0)
+		counters.countViolation('unsettled', () => `${user.unsettled} requests`);
+	if (leftOver > 0)
+		counters.countViolation('leftOver', () => `${leftOver} timers and sockets`);
 }
 
 /** Runs the real link against faulty modules, on a virtual clock. */
-export async function simulate(
-	operations: number,
+export async function simulate({
+	operations,
 	firstSeed = 1,
-	everySite: Partial<SitePlan> = {},
-): Promise<Tally> {
-	const tally = new Tally();
-	for (let seed = firstSeed; tally.operations < operations; seed++) {
-		await runEpisode(
-			seed,
-			Math.min(EPISODE_OPERATIONS, operations - tally.operations),
-			tally,
-			everySite,
-		);
-	}
-	return tally;
+	until,
+}: SimulationOptions): Promise<Counters> {
+	const counters = new Counters();
+	const isDone = () =>
+		counters.operations >= operations ||
+		(until !== undefined && counters.violations[until] > 0);
+	for (counters.seed = firstSeed; !isDone(); counters.seed++)
+		await runEpisode(counters, isDone);
+	return counters;
 }

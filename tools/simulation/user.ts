@@ -1,92 +1,108 @@
-import { widthOf } from '@plc/fatek';
-import {
-	Link,
-	plcKey,
-	STATUS_KEY,
-	statusSource,
-	ValueSource,
-	type Change,
-	type Clock,
-	type PollSnapshot,
-	type PollSource,
-	type Target,
-	type TimedStatus,
-} from '@plc/link';
-import { ChangeJudge } from './change-judge';
-import type { Dice } from './dice';
+import { plcKey, refKey } from '@plc/fatek';
+import { Cancellation, type Change, type LinkOptions } from '@plc/link';
+import type { VirtualClock } from '@plc/stand-in/testing';
+import { randomRefs, randomWrite } from './addresses';
+import { BatchRuns, ObservedLink } from './batch-runs';
+import { ChangeChecker, type Sheet } from './change-checker';
+import type { Counters } from './counters';
 import type { Plant } from './plant';
 import { Profiles } from './profiles';
-import { REFS } from './site';
-import type { Tally } from './tally';
+import type { Random } from './random';
+import { LISTENER_ERROR, Screens } from './screens';
+import { ValueChecker } from './value-checker';
 
-const SCREENS = 3;
+const HOUR_MS = 3_600_000;
 
-type Screen = {
-	resume(): void;
-	pause(): void;
-	close(): void;
-	refresh(): Promise<unknown>;
-};
-
-/** Works the real link at random, and passes all that it shows to the judges. */
+/** Works the real link at random, and passes all that it gives to the checkers. */
 export class User {
 	unsettled = 0;
-	private readonly link: Link;
-	private readonly judge: ChangeJudge;
+	readonly screens: Screens;
+	readonly batches: BatchRuns;
+	private readonly link: ObservedLink;
+	private readonly values: ValueChecker;
+	private readonly changes: ChangeChecker;
 	private readonly profiles: Profiles;
-	private readonly screens: Screen[] = [];
 	private readonly disconnected = new Set<string>();
+	private readonly actions: (() => void)[];
 	private isForeground = true;
-	private readonly habits: (() => void)[];
 
 	constructor(
-		private readonly clock: Clock,
-		private readonly dice: Dice,
+		private readonly clock: VirtualClock,
+		private readonly random: Random,
 		private readonly plant: Plant,
-		tally: Tally,
+		private readonly counters: Counters,
 	) {
-		this.judge = new ChangeJudge(clock, tally, plant.sites);
-		this.link = new Link({
+		this.values = new ValueChecker(clock, counters);
+		this.changes = new ChangeChecker(
 			clock,
-			dial: plant.tappedDial(this.judge.wiretap),
-			random: dice.fraction,
-			newId: () => String(dice.fraction()),
+			counters,
+			this.values,
+			() => this.screens,
+			plant.modules,
+		);
+		this.link = new ObservedLink(this.linkOptions());
+		this.screens = new Screens(this.link, plant, random, this.values);
+		this.profiles = new Profiles(this.link, plant, random);
+		this.batches = new BatchRuns(
+			this.link,
+			clock,
+			random,
+			this.changes,
+			counters,
+		);
+		const weighted: [number, () => void][] = [
+			[140, () => this.read()],
+			[140, () => this.change()],
+			[28, () => this.screens.openOne(this.profiles.pick())],
+			[20, () => this.screens.switchOne()],
+			[40, () => this.runBatch()],
+			[1, () => this.batches.stop()],
+			[12, () => this.test()],
+			[5, () => this.profiles.activate()],
+			[8, () => this.profiles.edit()],
+			[2, () => this.disconnect()],
+			[2, () => this.leaveForAWhile()],
+			[1, () => this.profiles.roam()],
+			[2, () => clock.setWallTime(clock.wallTime() + 9 * HOUR_MS)],
+			[18, () => plant.disturb()],
+		];
+		this.actions = weighted.flatMap(([weight, action]) =>
+			Array<() => void>(weight).fill(action),
+		);
+	}
+
+	act(): void {
+		this.random.pick(this.actions)();
+	}
+
+	private linkOptions(): LinkOptions {
+		const { clock, random, changes } = this;
+		return {
+			clock,
+			dial: this.plant.observedDial(changes),
+			random: random.fraction,
+			newId: () => String(random.fraction()),
 			logChange: (record) => {
-				this.judge.noteLogged(record);
+				changes.onLogged(record);
 				return new Promise((stored) =>
-					clock.after(dice.pick([1, 1, 20, 500]), () => stored(null)),
+					clock.after(random.pick([1, 1, 20, 500]), () => stored(null)),
 				);
 			},
 			onStatus: (key, { disconnected }) => {
 				if (!disconnected) this.disconnected.delete(key);
 			},
-			onReachability: () => undefined,
-		});
-		this.profiles = new Profiles(this.link, plant, dice);
-		const weighted: [number, () => void][] = [
-			[70, () => this.read()],
-			[70, () => this.change()],
-			[14, () => this.openScreen()],
-			[10, () => this.useScreen()],
-			[6, () => this.test()],
-			[6, () => this.profiles.activate()],
-			[6, () => this.profiles.edit()],
-			[2, () => this.disconnect()],
-			[2, () => this.leaveForAWhile()],
-			[1, () => this.profiles.roam()],
-			[6, () => plant.upset()],
-		];
-		this.habits = weighted.flatMap(([weight, habit]) =>
-			Array<() => void>(weight).fill(habit),
-		);
-	}
-
-	act(): void {
-		this.dice.pick(this.habits)();
-	}
-
-	closeScreens(): void {
-		for (const screen of this.screens.splice(0)) screen.close();
+			onReachability: (address, failure) => {
+				if (failure)
+					changes.withdraw(({ target }) => plcKey(target) === plcKey(address));
+			},
+			onError: (error) => {
+				if (error !== LISTENER_ERROR)
+					this.counters.countViolation(
+						'exception',
+						() => `${(error as Error).stack}`,
+					);
+			},
+		};
 	}
 
 	private track<T>(work: Promise<T>, onSettled?: (result: T) => void): void {
@@ -97,102 +113,95 @@ export class User {
 		});
 	}
 
-	private show(periodMs: number | null): Screen {
-		const { dice } = this;
-		const target = this.profiles.pick();
-		if (dice.chance(0.25)) return this.poller(target, statusSource, periodMs);
-		const length = dice.pick([1, 1, 1, 2, 8]);
-		return this.poller(
-			target,
-			new ValueSource(Array.from({ length }, () => dice.pick(REFS))),
-			periodMs,
-		);
-	}
-
-	private poller<T extends number | TimedStatus>(
-		target: Target,
-		source: PollSource<T>,
-		periodMs: number | null,
-	): Screen {
-		let last: PollSnapshot<T> = { readings: new Map(), readAt: new Map() };
-		const onUpdate = (snapshot: PollSnapshot<T>) => {
-			for (const [key, reading] of snapshot.readings) {
-				const isOld =
-					reading === last.readings.get(key) &&
-					snapshot.readAt.get(key) === last.readAt.get(key);
-				if (reading.state !== 'live' || isOld) continue;
-				const { value } = reading;
-				this.plant
-					.siteAt(target.host)
-					.judgeValue(
-						target.station,
-						key,
-						typeof value === 'number' ? value : Number(value.running),
-					);
-			}
-			last = snapshot;
-		};
-		return this.link.poller(target, { source, periodMs, onUpdate });
-	}
-
 	private read(): void {
-		const screen = this.show(null);
-		this.track(screen.refresh(), () => screen.close());
-	}
-
-	private openScreen(): void {
-		const screen = this.show(this.dice.pick([null, 500, 1000, 2000]));
-		screen.resume();
-		if (this.screens.push(screen) > SCREENS) this.screens.shift()?.close();
-	}
-
-	private useScreen(): void {
-		const screen = this.screens[this.dice.below(SCREENS)];
-		const use = this.dice.pick(['pause', 'resume', 'refresh'] as const);
-		const work = screen?.[use]();
-		if (work) this.track(work);
+		const target = this.profiles.pick();
+		const refs = randomRefs(this.random);
+		const since = this.clock.now();
+		this.track(this.link.read(target, refs), (result) => {
+			if (!result.ok) return;
+			refs
+				.map(refKey)
+				.forEach((key, index) =>
+					this.values.checkResult(
+						this.plant.placeOf(target),
+						key,
+						result.value[index] as number,
+						since,
+						this.screens.shown(target, key),
+					),
+				);
+		});
 	}
 
 	private test(): void {
-		const profile = this.profiles.pick();
-		this.track(this.link.test(profile), (result) => {
+		const target = this.profiles.pick();
+		this.track(this.link.test(target), (result) => {
 			if (result.ok)
-				this.plant
-					.siteAt(profile.host)
-					.judgeValue(
-						profile.station,
-						STATUS_KEY,
-						Number(result.value.running),
-					);
+				this.values.checkStatus(
+					this.plant.placeOf(target),
+					result.value.running,
+				);
 		});
 	}
 
 	private change(): void {
-		const { dice, judge } = this;
+		const { random } = this;
 		const sheet = this.profiles.pickSheet();
+		if (random.chance(0.15))
+			return this.confirm(sheet, {
+				kind: random.pick(['run', 'run', 'stop'] as const),
+			});
+		const write = randomWrite(random);
+		const onSheet = sheet.module.plcAt(sheet.station)?.get(refKey(write.ref));
+		this.confirm(sheet, write, random.chance(0.5) ? onSheet : undefined);
+	}
+
+	private confirm(sheet: Sheet, change: Change, expected?: number): void {
+		const { random, changes, link } = this;
 		const key = plcKey(sheet.target);
-		const ref = dice.pick(REFS);
-		const change: Change = dice.chance(0.7)
-			? { kind: 'write', ref, raw: dice.below(2 ** widthOf(ref)) }
-			: { kind: dice.pick(['run', 'stop'] as const) };
-		if (change.kind === 'stop' && !sheet.isVoid)
-			judge.withdraw(
+		if (change.kind === 'stop' && !sheet.isInvalid) {
+			changes.withdraw(
 				({ target }, { kind }) => kind === 'run' && plcKey(target) === key,
 			);
-		const isHalted = !this.isForeground || this.disconnected.has(key);
-		judge.noteAsked(sheet, change, isHalted);
-		this.track(this.link.change(sheet.target, change), (record) =>
-			judge.noteEnded(record),
+			this.batches.expectAbort(key);
+		}
+		const cancellation = new Cancellation();
+		changes.onConfirmed(sheet, change, this.isHalted(sheet), expected);
+		this.track(
+			link.change(sheet.target, change, { cancellation, expected }),
+			(record) => {
+				changes.onEnded(record);
+				if (record.failure?.code === 'valueChanged')
+					this.confirm(sheet, { ...change });
+			},
 		);
-		// The judge is not told of a second tap, so any frame for it is a breach.
-		if (dice.chance(0.1))
-			this.track(this.link.change(sheet.target, { ...change }));
+		// The checker is not told of a second tap, so any frame for it is a violation.
+		if (random.chance(0.1))
+			this.track(link.change(sheet.target, { ...change }));
+		if (random.chance(0.1))
+			this.clock.after(random.below(500), () => {
+				changes.withdraw(
+					(_, each) => each === change && change.kind !== 'stop',
+				);
+				cancellation.cancel({ code: 'cancelled' });
+			});
+	}
+
+	private isHalted({ target }: Sheet): boolean {
+		return !this.isForeground || this.disconnected.has(plcKey(target));
+	}
+
+	private runBatch(): void {
+		if (this.batches.isRunning) return;
+		const sheet = this.profiles.pickSheet();
+		this.track(this.batches.run(sheet, this.isHalted(sheet)));
 	}
 
 	private disconnect(): void {
 		const profile = this.profiles.pick();
 		const key = plcKey(profile);
-		this.judge.withdraw(({ target }) => plcKey(target) === key);
+		this.changes.withdraw(({ target }) => plcKey(target) === key);
+		this.batches.expectAbort(key);
 		this.link.disconnect(profile);
 		this.disconnected.add(key);
 	}
@@ -200,8 +209,9 @@ export class User {
 	private leaveForAWhile(): void {
 		const setForeground = (isForeground: boolean) =>
 			this.link.setForeground((this.isForeground = isForeground));
-		this.judge.withdraw(() => true);
+		this.changes.withdraw(() => true);
+		this.batches.expectAbort();
 		setForeground(false);
-		this.clock.after(this.dice.below(3000), () => setForeground(true));
+		this.clock.after(this.random.below(3000), () => setForeground(true));
 	}
 }

@@ -58,7 +58,7 @@ const assign = (request: RequestReader, location: Location): Assignment => [
 export class DataCommands {
 	constructor(
 		private readonly memory: Memory,
-		private readonly refused: ReadonlySet<string>,
+		private readonly refused: Pick<ReadonlySet<string>, 'size' | 'has'>,
 		private readonly forced: Set<string>,
 	) {}
 

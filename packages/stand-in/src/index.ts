@@ -3,6 +3,7 @@ export type { Fault } from './fault';
 export {
 	StandInModule,
 	type ModuleOptions,
+	type OtherClient,
 	type Routing,
 	type SeenRequest,
 } from './module';

@@ -1,5 +1,5 @@
-/** Seeded chance, by mulberry32. */
-export class Dice {
+/** Seeded random numbers (mulberry32). */
+export class Random {
 	constructor(private state: number) {}
 
 	readonly fraction = (): number => {
