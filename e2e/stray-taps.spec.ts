@@ -59,3 +59,32 @@ test('an actor’s switch takes no touch far from where it is drawn', async ({
 	const { width } = await app.toggle('Pump').boundingBox();
 	expect(width).toBeLessThan(100);
 });
+
+test('a double tap on a step’s trash deletes one step, and on Save opens nothing', async ({
+	app,
+	page,
+}) => {
+	await app.more('Batches');
+	await app.press('Edit Pulse D1');
+	const trash = app.button(/^Delete \d\./);
+	await doubleTap(page, trash.first(), () => expect(trash).toHaveCount(2));
+	await doubleTap(page, app.button('Save'), () =>
+		expect(app.button('New batch')).toBeVisible(),
+	);
+	await app.press('Edit Pulse D1');
+	await expect(trash).toHaveCount(2);
+});
+
+test('a double tap reaches neither the tabs under a sheet, nor the sheet that it opens', async ({
+	app,
+	page,
+}) => {
+	await app.tab('Watchlists');
+	const sheet = page.getByRole('dialog');
+	await doubleTap(page, app.button(/^Edit Filler/), () =>
+		expect(sheet).toBeVisible(),
+	);
+	await doubleTap(page, app.button('Save'), () => expect(sheet).toHaveCount(0));
+	await app.button('New watchlist').click({ trial: true });
+	await expect(page).toHaveURL(/watchlists$/);
+});

@@ -7,15 +7,14 @@ export const SchemeContext = createContext<keyof typeof palettes>('dark');
 
 export const usePalette = () => palettes[useContext(SchemeContext)];
 
-/** Builds a style sheet once for each scheme, and gives the hook that picks it. */
+/** Gives a hook for a style sheet, which is built once for each scheme that is used. */
 export function themedStyles<T extends StyleSheet.NamedStyles<T>>(
 	build: (palette: Palette) => T,
 ) {
-	const sheets = {
-		dark: StyleSheet.create(build(palettes.dark)),
-		light: StyleSheet.create(build(palettes.light)),
-	};
+	const sheets: { dark?: T; light?: T } = {};
+	const sheetFor = (scheme: keyof typeof palettes) =>
+		(sheets[scheme] ??= StyleSheet.create(build(palettes[scheme])));
 	return function useStyles() {
-		return sheets[useContext(SchemeContext)];
+		return sheetFor(useContext(SchemeContext));
 	};
 }

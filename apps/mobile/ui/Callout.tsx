@@ -20,8 +20,6 @@ export type CalloutProps = {
 	text?: string;
 	/** A screen reader speaks it as it appears. Errors always are, unless this is false. */
 	isAnnounced?: boolean;
-	/** Less padding, for a toast. */
-	isSlim?: boolean;
 	children?: ReactNode;
 };
 
@@ -31,17 +29,13 @@ export function Callout({
 	title,
 	text,
 	isAnnounced,
-	isSlim,
 	children,
 }: CalloutProps) {
 	const styles = useStyles();
 	const isAlert = isAnnounced ?? tone === 'danger';
 	useAnnouncement(isAlert && [title, text].filter(Boolean).join('. '));
 	return (
-		<View
-			role={isAlert ? 'alert' : 'none'}
-			style={[styles.callout, isSlim && styles.slim]}
-		>
+		<View role={isAlert ? 'alert' : 'none'} style={styles.callout}>
 			<Icon name={ICONS[tone]} tone={tone} size={20} />
 			<Column grow gap={2}>
 				{!!title && (
@@ -65,5 +59,4 @@ const useStyles = themedStyles((palette) => ({
 		borderRadius: measures.radius,
 		backgroundColor: palette.pressed,
 	},
-	slim: { paddingVertical: 4 },
 }));

@@ -8,7 +8,7 @@ import { CappedScroll } from './CappedScroll';
 import { ScreenFooter } from './ScreenFooter';
 import { TitleBar, type TitleBarProps } from './TitleBar';
 
-/** Goes between every screen's content and its footer, where it covers nothing and moves nothing. */
+/** Goes between every screen's content and its footer, where it moves no control. */
 export const NoticeSlotContext = createContext<ReactNode>(null);
 
 type Props = TitleBarProps & {

@@ -9,6 +9,7 @@ import { useRuntime } from '#/states/RuntimeProvider';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
 import { ConfirmDialog } from '#/ui/ConfirmDialog';
+import { afterModalCloses } from '#/ui/modal-sequence';
 import { Screen } from '#/ui/Screen';
 import { removalMessage, type Removal } from './removal';
 import type { EditorForm } from './useRecordForm';
@@ -36,16 +37,24 @@ export function EditorScreen({
 }: Props) {
 	const { saveRecords } = useRuntime();
 	const navigation = useNavigation();
-	const [held, setHeld] = useState<NavigationAction | null>(null);
+	const [blockedExit, setBlockedExit] = useState<NavigationAction | null>(null);
+	const [confirmedExit, setConfirmedExit] = useState<NavigationAction | null>(
+		null,
+	);
 	const [stage, setStage] = useState<'editing' | 'removing' | 'removed'>(
 		'editing',
 	);
-	const isOver = isSaved || stage === 'removed';
+	const isOver = isSaved || stage === 'removed' || confirmedExit !== null;
 
-	usePreventRemove(form.isDirty && !isOver, ({ data }) => setHeld(data.action));
+	usePreventRemove(form.isDirty && !isOver, ({ data }) =>
+		setBlockedExit(data.action),
+	);
 	useEffect(() => {
-		if (isOver) leave();
-	}, [isOver, leave]);
+		if (!isOver) return;
+		return afterModalCloses(() =>
+			confirmedExit ? navigation.dispatch(confirmedExit) : leave(),
+		);
+	}, [isOver, confirmedExit, navigation, leave]);
 
 	return (
 		<Screen
@@ -73,17 +82,17 @@ export function EditorScreen({
 			}
 		>
 			{children}
-			{held && (
+			{blockedExit && (
 				<ConfirmDialog
 					title={t('discard.title')}
 					text={t('discard.text')}
 					action={t('discard.action')}
 					keep={t('discard.keep')}
 					onConfirm={async () => {
-						navigation.dispatch(held);
+						setConfirmedExit(blockedExit);
 						return null;
 					}}
-					onClose={() => setHeld(null)}
+					onClose={() => setBlockedExit(null)}
 				/>
 			)}
 			{stage === 'removing' && removal && (

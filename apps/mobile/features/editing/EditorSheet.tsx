@@ -21,6 +21,7 @@ type Props = {
 	children: ReactNode;
 };
 
+/** A form in a sheet, with Save, Cancel and, for a stored record, Delete. */
 export function EditorSheet({
 	title,
 	form,

@@ -9,7 +9,7 @@ import { Screen } from '#/ui/Screen';
 import type { EditorProps } from './EditorSheet';
 
 type Props<T> = {
-	/** The part of the catalogue that words it. */
+	/** The part of the catalogue that holds its texts. */
 	kind: 'watchlists' | 'sites' | 'zones';
 	title: string;
 	isRoot?: boolean;

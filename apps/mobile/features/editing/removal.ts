@@ -5,6 +5,7 @@ import { t } from '#/i18n';
 type Kind =
 	'watchlists' | 'watchItems' | 'batches' | 'sites' | 'zones' | 'devices';
 
+/** The deletion that an editor offers for its record. */
 export type Removal = {
 	kind: Kind;
 	name: string;

@@ -4,6 +4,7 @@ import { Button } from '#/ui/Button';
 import { EmptyState } from '#/ui/EmptyState';
 import { Screen } from '#/ui/Screen';
 
+/** Stands in for a record that was deleted, or a route that does not exist. */
 export default function GoneScreen() {
 	return (
 		<Screen title={t('common.goneTitle')}>

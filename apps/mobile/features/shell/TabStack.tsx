@@ -15,6 +15,7 @@ const screenLayout = ({ children }: { children: ReactNode }) => (
 	<InViewWhileFocused>{children}</InViewWhileFocused>
 );
 
+/** One tab's stack of screens. */
 export default function TabStack() {
 	const isOpen = useIsFocused();
 	const { page } = usePalette();

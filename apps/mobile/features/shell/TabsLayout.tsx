@@ -5,14 +5,16 @@ import { RunBar } from '#/features/batches/RunBar';
 import { DoubleTapShield } from '#/ui/DoubleTapShield';
 import { NoticeSlotContext } from '#/ui/Screen';
 import { TabBarHeightContext } from '#/ui/ScreenFooter';
-import { ErrorNotices, SuccessToast } from './Notices';
+import { Notices } from './Notices';
+import { RememberedTab } from './RememberedTab';
 import { TabBar, TABS } from './TabBar';
 
+/** The tabs, and what every one of them shares. */
 export default function TabsLayout() {
 	const [tabBarHeight, setTabBarHeight] = useState(0);
 	return (
 		<TabBarHeightContext value={tabBarHeight}>
-			<NoticeSlotContext value={<ErrorNotices />}>
+			<NoticeSlotContext value={<Notices />}>
 				<Tabs
 					screenOptions={{ headerShown: false }}
 					tabBar={(props) => (
@@ -31,7 +33,7 @@ export default function TabsLayout() {
 					))}
 				</Tabs>
 			</NoticeSlotContext>
-			<SuccessToast />
+			<RememberedTab />
 			<DoubleTapShield />
 		</TabBarHeightContext>
 	);
