@@ -8,3 +8,6 @@ export const APP_DIR = join(ROOT, 'apps/mobile');
 export const WEB_DIR = resolve(
 	process.env.PLC_WEB_DIR || join(APP_DIR, 'dist/web'),
 );
+
+/** What the checks remember between runs. A new install empties it. */
+export const CACHE_DIR = join(ROOT, 'node_modules/.cache');

@@ -5,7 +5,18 @@ const [untransformed, ...rest] = expoPreset.transformIgnorePatterns;
 /** Shipped as ES modules, or resolved to them under the `react-native` condition. */
 const ALSO_TRANSFORMED = 'react-redux|@reduxjs|immer|@legendapp';
 
-function project(platform) {
+/** Already plain CommonJS, and so large that Babel would spend seconds on it. */
+const NOT_TRANSFORMED =
+	'/node_modules/react-native/Libraries/Renderer/implementations/';
+
+/** Every test runs as iOS. These meet code that differs by platform, so they also run as Android. */
+const ALSO_ON_ANDROID = [
+	'<rootDir>/{services,ui}/**/*.test.ts?(x)',
+	'<rootDir>/features/core-flow.test.tsx',
+	'<rootDir>/**/*.platforms.test.ts?(x)',
+];
+
+function project(platform, testMatch) {
 	const caller = {
 		name: 'metro',
 		bundler: 'jest',
@@ -19,8 +30,10 @@ function project(platform) {
 		},
 		preset: `jest-expo/${platform}`,
 		displayName: platform,
+		testMatch,
 		transformIgnorePatterns: [
 			untransformed.replace('(?!(', `(?!(${ALSO_TRANSFORMED}|`),
+			NOT_TRANSFORMED,
 			...rest,
 		],
 		moduleNameMapper: { '^#/(.*)$': '<rootDir>/$1' },
@@ -30,7 +43,10 @@ function project(platform) {
 }
 
 module.exports = {
-	projects: ['ios', 'android'].map(project),
+	projects: [
+		project('ios', ['<rootDir>/**/*.test.ts?(x)']),
+		project('android', ALSO_ON_ANDROID),
+	],
 	// A second worker would load and warm up Babel again, on a core that the bundler needs.
 	maxWorkers: 1,
 	// Generous, because a busy machine must not fail a correct test.

@@ -2,7 +2,7 @@ import * as fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
-import { hashInputs } from './inputs';
+import { APP_INPUTS, hashInputs } from './inputs';
 import { refreshFolder } from './output-folder';
 
 let root: string;
@@ -18,6 +18,10 @@ it.each([
 	['apps/mobile/ui/button.tsx', true],
 	['packages/link/src/queue.ts', true],
 	['package-lock.json', true],
+	['patches/socket.patch', true],
+	['apps/mobile/features/android/Help.tsx', true],
+	['apps/mobile/android/build.gradle', false],
+	['apps/mobile/.tsbuildinfo', false],
 	['apps/mobile/ui/button.test.tsx', false],
 	['apps/mobile/testing/setup.ts', false],
 	['apps/mobile/dist/web/index.html', false],
@@ -27,10 +31,11 @@ it.each([
 		write(join(root, 'packages', name, 'package.json'), '{}');
 	write(join(root, 'apps/mobile/package.json'), '{}');
 	write(join(root, 'package-lock.json'), '{}');
+	write(join(root, 'patches/socket.patch'), '');
 	write(join(root, path), 'before');
-	const before = hashInputs(root);
+	const before = hashInputs(root, APP_INPUTS);
 	write(join(root, path), 'after');
-	expect(hashInputs(root) !== before).toBe(matters);
+	expect(hashInputs(root, APP_INPUTS) !== before).toBe(matters);
 });
 
 describe('the output folder', () => {

@@ -1,8 +1,11 @@
 import { createHash } from 'node:crypto';
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
-const SOURCE_FOLDERS = [
+/** What goes into a bundle, for any platform. */
+export const APP_INPUTS = [
+	'package-lock.json',
+	'patches',
 	'apps/mobile',
 	'packages/fatek',
 	'packages/link',
@@ -11,21 +14,20 @@ const SOURCE_FOLDERS = [
 
 /** Hidden files, tests, and what builds and installs leave behind. */
 const NOT_AN_INPUT =
-	/^\.|\.test\.tsx?$|^(testing|node_modules|dist|coverage|android|ios|expo-env\.d\.ts)$/;
+	/(^|\/)(\.[^/]*|node_modules)$|\.test\.tsx?$|^(apps|packages)\/[^/]+\/(testing|dist|coverage|android|ios|expo-env\.d\.ts)$/;
 
-const filesUnder = (root: string, folder: string): string[] =>
-	readdirSync(join(root, folder), { withFileTypes: true })
-		.filter(({ name }) => !NOT_AN_INPUT.test(name))
-		.flatMap((entry) => {
-			const path = `${folder}/${entry.name}`;
-			return entry.isDirectory() ? filesUnder(root, path) : [path];
-		});
+function filesAt(root: string, path: string): string[] {
+	if (NOT_AN_INPUT.test(path)) return [];
+	if (!statSync(join(root, path)).isDirectory()) return [path];
+	return readdirSync(join(root, path)).flatMap((name) =>
+		filesAt(root, `${path}/${name}`),
+	);
+}
 
-/** Changes whenever the web build might. */
-export function hashInputs(root: string): string {
-	const sources = SOURCE_FOLDERS.flatMap((folder) => filesUnder(root, folder));
+/** Changes whenever a source file at or under `paths` does. */
+export function hashInputs(root: string, paths: readonly string[]): string {
 	const hash = createHash('sha256');
-	for (const path of ['package-lock.json', ...sources.sort()])
-		hash.update(`\0${path}\0`).update(readFileSync(join(root, path)));
+	for (const file of paths.flatMap((path) => filesAt(root, path)).sort())
+		hash.update(`\0${file}\0`).update(readFileSync(join(root, file)));
 	return hash.digest('hex');
 }

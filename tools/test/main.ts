@@ -1,10 +1,15 @@
 import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { runCommand, UserError } from '../command-line';
-import { STAGES, type Counts, type Step } from './steps';
+import type { Counts, Step } from './step';
+import { STEPS } from './steps';
 
-const STEPS_AT_ONCE = 2;
+/** Each step can take a gigabyte or two. */
+const STEPS_AT_ONCE = Math.min(availableParallelism(), 3);
+
+// Babel and the compiler make much short-lived garbage, and Node's default young heap is small.
+process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
 
 const total: Counts = { passed: 0, failed: 0 };
 const failedSteps: string[] = [];
@@ -12,7 +17,7 @@ const failedSteps: string[] = [];
 async function runStep(name: string, step: Step) {
 	const scratch = mkdtempSync(join(tmpdir(), `plc-${name}-`));
 	const startedAt = performance.now();
-	const { ok, output, counts } = await step(scratch);
+	const { ok, output, counts, isUnchanged } = await step(scratch);
 	const seconds = Math.round((performance.now() - startedAt) / 1000);
 	rmSync(scratch, { recursive: true, force: true });
 
@@ -22,26 +27,25 @@ async function runStep(name: string, step: Step) {
 	if (!ok) failedSteps.push(name);
 
 	const tests = counts ? `${counts.passed + counts.failed} tests, ` : '';
-	console.log(`${ok ? 'ok  ' : 'FAIL'} ${name} (${tests}${seconds} s)`);
+	const time = isUnchanged ? 'unchanged since it passed' : `${seconds} s`;
+	console.log(`${ok ? 'ok  ' : 'FAIL'} ${name} (${tests}${time})`);
 	if (!ok) console.log(output);
 }
 
 await runCommand(async () => {
-	const names = STAGES.flatMap(Object.keys);
+	const names = Object.keys(STEPS);
 	const chosen = process.argv.length > 2 ? process.argv.slice(2) : names;
 	if (!chosen.every((name) => names.includes(name)))
 		throw new UserError(`The steps are: ${names.join(', ')}.`);
 
 	console.log(`Running ${chosen.join(', ')}.`);
-	for (const stage of STAGES) {
-		// The lanes share one iterator, so each takes the next step that is left.
-		const waiting = Object.entries(stage).values();
-		const lane = async () => {
-			for (const [name, step] of waiting)
-				if (chosen.includes(name)) await runStep(name, step);
-		};
-		await Promise.all(Array.from({ length: STEPS_AT_ONCE }, lane));
-	}
+	// The lanes share one iterator, so each takes the next step that is left.
+	const waiting = Object.entries(STEPS).values();
+	const lane = async () => {
+		for (const [name, step] of waiting)
+			if (chosen.includes(name)) await runStep(name, step);
+	};
+	await Promise.all(Array.from({ length: STEPS_AT_ONCE }, lane));
 
 	if (failedSteps.length > 0) {
 		console.log(`To repeat what failed: npm test -- ${failedSteps.join(' ')}`);

@@ -1,13 +1,15 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { APP_DIR } from '../paths';
+import { APP_INPUTS, hashInputs } from '../build/inputs';
+import { APP_DIR, CACHE_DIR, ROOT } from '../paths';
 import { runExpo, runTool, type ToolRun } from '../run-tool';
 import { ensureChromium } from './chromium';
-
-export type Counts = { passed: number; failed: number };
-type StepResult = ToolRun & { counts?: Counts };
-/** `scratch` is an empty folder of the step's own. */
-export type Step = (scratch: string) => Promise<StepResult>;
+import {
+	skipIfUnchanged,
+	type Counts,
+	type Step,
+	type StepResult,
+} from './step';
 
 /** A runner that could not start leaves no report. */
 function withCounts<Report>(
@@ -52,9 +54,15 @@ async function checkTypes(): Promise<ToolRun> {
 	};
 }
 
+let webBuild: Promise<ToolRun> | undefined;
+const buildWebOnce = () =>
+	(webBuild ??= runTool('tsx', ['tools/build/main.ts']));
+
 async function browserTests(scratch: string): Promise<StepResult> {
 	const browser = await ensureChromium();
 	if (!browser.ok) return browser;
+	const build = await buildWebOnce();
+	if (!build.ok) return build;
 	const file = join(scratch, 'report.json');
 	return withCounts(
 		await runTool('@playwright/test', ['test', '--reporter=list,json'], {
@@ -68,32 +76,48 @@ async function browserTests(scratch: string): Promise<StepResult> {
 	);
 }
 
-/** The steps of a stage overlap. After the quick checks the longest go first, so that no core idles at the end. */
-export const STAGES: Record<string, Step>[] = [
-	{
-		format: () => runTool('prettier', ['--check', '.']),
-		lint: () => runTool('eslint', ['--max-warnings=0', '.']),
-		unused: () => runTool('knip', ['--no-progress']),
-		jest: unitTests('jest', ['--ci', '--json'], APP_DIR),
-		// This finds imports that only the web accepts. Bytecode would nearly double its time.
-		bundles: (scratch) =>
-			runExpo([
-				'export',
-				'--platform=android',
-				'--platform=ios',
-				'--no-bytecode',
-				'--no-minify',
-				`--output-dir=${scratch}`,
-			]),
-		web: () => runTool('tsx', ['tools/build/main.ts']),
-		vitest: unitTests('vitest', [
-			'run',
-			'--coverage',
-			'--reporter=default',
-			'--reporter=json',
+/** This finds imports that only the web accepts. */
+const exportPhoneBundles: Step = (scratch) =>
+	runExpo([
+		'export',
+		'--platform=android',
+		'--platform=ios',
+		'--no-bytecode',
+		'--no-minify',
+		// Each further worker would spend seconds warming up Babel, on cores that are already busy.
+		'--max-workers=1',
+		`--output-dir=${scratch}`,
+	]);
+
+const CACHE_BY_CONTENT = ['--cache', '--cache-strategy=content'];
+
+/**
+ * In the order in which they start. After the quick checks the longest go first, so that
+ * no core idles. The browser tests wait in real time, so they come when little else is left.
+ */
+export const STEPS: Record<string, Step> = {
+	format: () => runTool('prettier', ['--check', ...CACHE_BY_CONTENT, '.']),
+	lint: () =>
+		runTool('eslint', [
+			'--max-warnings=0',
+			...CACHE_BY_CONTENT,
+			`--cache-location=${join(CACHE_DIR, 'eslint')}`,
+			'.',
 		]),
-		types: checkTypes,
-	},
-	// Alone, because these tests hold buttons and wait out timeouts in real time.
-	{ browser: browserTests },
-];
+	bundles: skipIfUnchanged(
+		join(CACHE_DIR, 'bundles.json'),
+		() => hashInputs(ROOT, [...APP_INPUTS, 'tools/test']),
+		exportPhoneBundles,
+	),
+	jest: unitTests('jest', ['--ci', '--json'], APP_DIR),
+	web: buildWebOnce,
+	vitest: unitTests('vitest', [
+		'run',
+		'--coverage',
+		'--reporter=default',
+		'--reporter=json',
+	]),
+	types: checkTypes,
+	unused: () => runTool('knip', ['--no-progress']),
+	browser: browserTests,
+};
