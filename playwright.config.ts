@@ -1,12 +1,13 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import { chromiumOptions } from './tools/test/chromium';
 
 export default defineConfig({
 	testDir: 'e2e',
 	globalSetup: './tools/test/browser-setup.ts',
 	fullyParallel: true,
-	// More than two cores' worth, because tests wait out holds and timeouts.
-	workers: 3,
+	// More than the cores, because tests wait out holds and timeouts.
+	workers: Math.min(availableParallelism() + 2, 6),
 	forbidOnly: true,
 	// Generous, because a busy machine must not fail a correct test.
 	timeout: 90_000,

@@ -1,6 +1,8 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { APP_INPUTS, hashInputs } from '../build/inputs';
+import { compileAndroidBundle } from '../native/hermes';
+import { testSocketLibrary } from '../native/java-tests';
 import { APP_DIR, CACHE_DIR, ROOT } from '../paths';
 import { runExpo, runTool, type ToolRun } from '../run-tool';
 import { ensureChromium } from './chromium';
@@ -76,9 +78,9 @@ async function browserTests(scratch: string): Promise<StepResult> {
 	);
 }
 
-/** This finds imports that only the web accepts. */
-const exportPhoneBundles: Step = (scratch) =>
-	runExpo([
+/** This finds imports that only the web accepts, and syntax that Hermes refuses. */
+async function checkPhoneBundles(scratch: string): Promise<ToolRun> {
+	const exported = await runExpo([
 		'export',
 		'--platform=android',
 		'--platform=ios',
@@ -88,6 +90,15 @@ const exportPhoneBundles: Step = (scratch) =>
 		'--max-workers=1',
 		`--output-dir=${scratch}`,
 	]);
+	return exported.ok ? compileAndroidBundle(scratch) : exported;
+}
+
+const cached = (name: string, inputs: string[], step: Step) =>
+	skipIfUnchanged(
+		join(CACHE_DIR, `${name}.json`),
+		() => hashInputs(ROOT, [...inputs, 'tools/native', 'tools/test']),
+		step,
+	);
 
 const CACHE_BY_CONTENT = ['--cache', '--cache-strategy=content'];
 
@@ -104,11 +115,8 @@ export const STEPS: Record<string, Step> = {
 			`--cache-location=${join(CACHE_DIR, 'eslint')}`,
 			'.',
 		]),
-	bundles: skipIfUnchanged(
-		join(CACHE_DIR, 'bundles.json'),
-		() => hashInputs(ROOT, [...APP_INPUTS, 'tools/test']),
-		exportPhoneBundles,
-	),
+	java: cached('java', ['package-lock.json', 'patches'], testSocketLibrary),
+	bundles: cached('bundles', APP_INPUTS, checkPhoneBundles),
 	jest: unitTests('jest', ['--ci', '--json'], APP_DIR),
 	web: buildWebOnce,
 	vitest: unitTests('vitest', [
