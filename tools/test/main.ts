@@ -8,9 +8,6 @@ import { STEPS } from './steps';
 /** Each step can take a gigabyte or two. */
 const STEPS_AT_ONCE = Math.min(availableParallelism(), 3);
 
-// Babel and the compiler make much short-lived garbage, and Node's default young heap is small.
-process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
-
 const total: Counts = { passed: 0, failed: 0 };
 const failedSteps: string[] = [];
 
