@@ -5,18 +5,14 @@ const [untransformed, ...rest] = expoPreset.transformIgnorePatterns;
 /** Shipped as ES modules, or resolved to them under the `react-native` condition. */
 const ALSO_TRANSFORMED = 'react-redux|@reduxjs|immer|@legendapp';
 
-/** Already plain CommonJS, and so large that Babel would spend seconds on it. */
-const NOT_TRANSFORMED =
-	'/node_modules/react-native/Libraries/Renderer/implementations/';
-
 /** Every test runs as iOS. These meet code that differs by platform, so they also run as Android. */
 const ALSO_ON_ANDROID = [
-	'<rootDir>/{services,ui}/**/*.test.ts?(x)',
+	'<rootDir>/{services,ui,features/phone}/**/*.test.ts?(x)',
 	'<rootDir>/features/core-flow.test.tsx',
 	'<rootDir>/**/*.platforms.test.ts?(x)',
 ];
 
-function project(platform, testMatch) {
+function project(platform) {
 	const caller = {
 		name: 'metro',
 		bundler: 'jest',
@@ -30,10 +26,8 @@ function project(platform, testMatch) {
 		},
 		preset: `jest-expo/${platform}`,
 		displayName: platform,
-		testMatch,
 		transformIgnorePatterns: [
 			untransformed.replace('(?!(', `(?!(${ALSO_TRANSFORMED}|`),
-			NOT_TRANSFORMED,
 			...rest,
 		],
 		moduleNameMapper: { '^#/(.*)$': '<rootDir>/$1' },
@@ -44,8 +38,8 @@ function project(platform, testMatch) {
 
 module.exports = {
 	projects: [
-		project('ios', ['<rootDir>/**/*.test.ts?(x)']),
-		project('android', ALSO_ON_ANDROID),
+		project('ios'),
+		{ ...project('android'), testMatch: ALSO_ON_ANDROID },
 	],
 	// A second worker would load and warm up Babel again, on a core that the bundler needs.
 	maxWorkers: 1,
