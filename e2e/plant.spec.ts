@@ -47,7 +47,7 @@ test('a batch writes, waits and writes, and needs the hold once it has a Stop', 
 	await app.restore(sampleBackup(plant.port));
 	await app.more('Batches');
 	await app.press('Run Pulse D1', 'Start batch');
-	await expect(app.text('Changes made: steps 1, 3.')).toBeVisible();
+	await expect(app.text('Changes made: steps 1 and 3.')).toBeVisible();
 	const [on, off] = plant.module.seen('47');
 	expect([on.data, off.data]).toEqual(['01D000010001', '01D000010000']);
 	expect(off.at - on.at).toBeGreaterThanOrEqual(2000);

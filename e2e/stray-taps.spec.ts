@@ -49,7 +49,7 @@ test('a double tap on "Start batch" does not stop it', async ({
 	await doubleTap(page, app.button('Start batch'), () =>
 		expect.poll(() => plant.plc.get('D1')).toBe(1),
 	);
-	await expect(app.text('Changes made: steps 1, 3.')).toBeVisible();
+	await expect(app.text('Changes made: steps 1 and 3.')).toBeVisible();
 });
 
 test('an actor’s switch takes no touch far from where it is drawn', async ({

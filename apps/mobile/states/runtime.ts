@@ -70,6 +70,6 @@ export function createRuntime({ storage, ...services }: PlatformServices) {
 		...notifier,
 		...records,
 		...log,
-		...createBatchControl({ store, link, clock }, log, notifier),
+		...createBatchControl({ store, link, clock, records }, log, notifier),
 	};
 }

@@ -1,5 +1,10 @@
 import { makeRef } from '@plc/fatek';
-import { activateProfile, type Profile, type Records } from '@plc/records';
+import {
+	activateProfile,
+	type KeyValueStore,
+	type Profile,
+	type Records,
+} from '@plc/records';
 import { first, SAMPLE, storeHolding } from '@plc/records/testing';
 import {
 	StandInModule,
@@ -40,13 +45,22 @@ const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 /** React draws only as `act` ends, so time passes in steps. */
 const STEP_MS = 50;
 
-type Options = { records?: Partial<Records>; module?: ModuleOptions };
+type Options = {
+	records?: Partial<Records>;
+	module?: ModuleOptions;
+	/** An earlier harness's, for a restart. */
+	storage?: KeyValueStore;
+};
 
 /**
  * The real runtime on a virtual clock, with the sample records and two stand-in
  * PLCs, for testing a hook or a component without the router or real sockets.
  */
-export async function startHarness({ records, module: options }: Options = {}) {
+export async function startHarness({
+	records,
+	module: options,
+	storage: oldStorage,
+}: Options = {}) {
 	const clock = new VirtualClock();
 	// The controls time their double-tap guards by the device's clock.
 	jest
@@ -57,14 +71,17 @@ export async function startHarness({ records, module: options }: Options = {}) {
 	const network = new StandInNetwork(clock);
 	network.place(LINE_1, module);
 
+	const storage =
+		oldStorage ??
+		(await storeHolding({
+			records: { ...SAMPLE.records, profiles: [LINE_1, LINE_2], ...records },
+			history: [],
+		}));
 	let serial = 0;
 	const runtime = createRuntime({
 		clock,
 		dial: network.dial,
-		storage: await storeHolding({
-			records: { ...SAMPLE.records, profiles: [LINE_1, LINE_2], ...records },
-			history: [],
-		}),
+		storage,
 		random: () => (++serial * Math.SQRT2) % 1,
 		onError: (error) => expect(error).toBeUndefined(),
 	});
@@ -89,6 +106,7 @@ export async function startHarness({ records, module: options }: Options = {}) {
 
 	return {
 		runtime,
+		storage,
 		clock,
 		network,
 		module,

@@ -15,6 +15,8 @@ type Props = {
 	/** The verb and its target, never "OK". */
 	action: string;
 	keep?: string;
+	/** `main` where nothing is lost. */
+	look?: 'danger' | 'main';
 	/** Gives the reason if it failed, and the dialog then stays open. */
 	onConfirm(): Promise<string | null>;
 	onClose(): void;
@@ -26,6 +28,7 @@ export function ConfirmDialog({
 	text,
 	action,
 	keep = t('common.cancel'),
+	look = 'danger',
 	onConfirm,
 	onClose,
 }: Props) {
@@ -56,7 +59,7 @@ export function ConfirmDialog({
 				</ThemedText>
 				<ThemedText style={styles.centred}>{text}</ThemedText>
 				{error && <Callout tone="danger" text={error} />}
-				<Button look="danger" label={action} busy={isBusy} onPress={confirm} />
+				<Button look={look} label={action} busy={isBusy} onPress={confirm} />
 				<Button label={keep} onPress={onClose} />
 			</ScrollView>
 		</Overlay>

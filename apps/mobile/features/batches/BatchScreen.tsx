@@ -1,9 +1,12 @@
 import {
+	actionsToMove,
 	checkRecord,
 	deletePreset,
 	findById,
+	moveBatch,
 	presetSchema,
 	savePreset,
+	type BatchPreset,
 	type BatchStep,
 } from '@plc/records';
 import { useLocalSearchParams } from 'expo-router';
@@ -11,7 +14,7 @@ import { useState } from 'react';
 import { EditorScreen } from '#/features/editing/EditorScreen';
 import { removalOf } from '#/features/editing/removal';
 import { useRecordForm, useRecordId } from '#/features/editing/useRecordForm';
-import { profileOptions } from '#/features/plc/profile-text';
+import { profileName, profileOptions } from '#/features/plc/profile-text';
 import { t } from '#/i18n';
 import { stepText } from '#/i18n/run-text';
 import { useCollection, useProfileFor } from '#/states/selectors';
@@ -19,12 +22,13 @@ import { useRuntime } from '#/states/RuntimeProvider';
 import { Button } from '#/ui/Button';
 import { FormSelect, FormText } from '#/ui/FormControls';
 import { ReorderList } from '#/ui/ReorderList';
+import { MoveDialog } from './MoveDialog';
 import { stepsOf, toRunStep } from './run-plan';
 import { StepEditor } from './StepEditor';
 import { StepList } from './StepList';
 
 export default function BatchScreen() {
-	const { saveRecords } = useRuntime();
+	const { store, saveRecords } = useRuntime();
 	const old = findById(
 		useCollection('presets'),
 		useLocalSearchParams<{ id?: string }>().id ?? null,
@@ -38,6 +42,24 @@ export default function BatchScreen() {
 	const [editing, setEditing] = useState<{ old?: BatchStep } | null>(null);
 	const [isReordering, setIsReordering] = useState(false);
 	const [isSaved, setIsSaved] = useState(false);
+	const [addedIndex, setAddedIndex] = useState<number>();
+	const [move, setMove] = useState<{
+		preset: BatchPreset;
+		actionNames: string[];
+	} | null>(null);
+
+	async function save(preset: BatchPreset) {
+		const { profileId } = preset;
+		const reason = await saveRecords((records) =>
+			savePreset(
+				profileId ? moveBatch(records, id, profileId) : records,
+				preset,
+				steps,
+			),
+		);
+		if (!reason) setIsSaved(true);
+		return reason;
+	}
 
 	const profileId = (old ? old.profileId : active?.id) ?? '';
 	const form = useRecordForm({
@@ -52,23 +74,30 @@ export default function BatchScreen() {
 				updatedAt: new Date().toISOString(),
 			});
 		},
-		save: (preset) =>
-			saveRecords((records) => savePreset(records, preset, steps)),
-		onSaved: () => setIsSaved(true),
+		save(preset) {
+			const actions = actionsToMove(
+				store.getState().records,
+				id,
+				preset.profileId,
+			);
+			if (actions.length === 0) return save(preset);
+			setMove({ preset, actionNames: actions.map(({ name }) => name) });
+			return null;
+		},
 	});
-	const putStep = (step: BatchStep) =>
-		setSteps((all) =>
-			findById(all, step.id)
-				? all.map((each) => (each.id === step.id ? step : each))
-				: [...all, step],
-		);
+	function putStep(step: BatchStep) {
+		if (findById(steps, step.id))
+			return setSteps(steps.map((each) => (each.id === step.id ? step : each)));
+		setSteps([...steps, step]);
+		setAddedIndex(steps.length);
+	}
 
 	return (
 		<EditorScreen
 			title={t(old ? 'batches.editTitle' : 'batches.create')}
 			form={{ ...form, isDirty: form.isDirty || steps !== firstSteps }}
 			isSaved={isSaved}
-			ownScroll={isReordering}
+			ownScroll
 			removal={removalOf('batches', old, deletePreset)}
 		>
 			{isReordering ? (
@@ -89,7 +118,13 @@ export default function BatchScreen() {
 					/>
 				</>
 			) : (
-				<>
+				<StepList
+					steps={steps}
+					addedIndex={addedIndex}
+					onEdit={(step) => setEditing({ old: step })}
+					onDelete={(step) => setSteps(steps.filter((other) => other !== step))}
+					onReorder={() => setIsReordering(true)}
+				>
 					<FormText
 						control={form.control}
 						name="name"
@@ -101,15 +136,7 @@ export default function BatchScreen() {
 						label={t('link.profile')}
 						options={profileOptions(profiles, profileId)}
 					/>
-					<StepList
-						steps={steps}
-						onEdit={(step) => setEditing({ old: step })}
-						onDelete={(step) =>
-							setSteps(steps.filter((other) => other !== step))
-						}
-						onReorder={() => setIsReordering(true)}
-					/>
-				</>
+				</StepList>
 			)}
 			{editing && (
 				<StepEditor
@@ -117,6 +144,15 @@ export default function BatchScreen() {
 					presetId={id}
 					onSave={putStep}
 					onClose={() => setEditing(null)}
+				/>
+			)}
+			{move && (
+				<MoveDialog
+					batchName={move.preset.name}
+					actionNames={move.actionNames}
+					profileName={profileName(profiles, move.preset.profileId)}
+					onConfirm={() => save(move.preset)}
+					onClose={() => setMove(null)}
 				/>
 			)}
 		</EditorScreen>

@@ -7,6 +7,7 @@ import { useRuntime } from '#/states/RuntimeProvider';
 import { useCountOf } from '#/states/counts';
 import { resolveProfile, useCollection } from '#/states/selectors';
 import type { RunPlan } from '#/states/slices/run';
+import { Badge } from '#/ui/Badge';
 import { Button } from '#/ui/Button';
 import { Card } from '#/ui/Card';
 import { EmptyState } from '#/ui/EmptyState';
@@ -16,6 +17,7 @@ import { Screen } from '#/ui/Screen';
 import { ThemedText } from '#/ui/ThemedText';
 import { planRun } from './run-plan';
 import { StartSheet } from './StartSheet';
+import { useRunBlock } from './useRunBlock';
 
 function BatchCard({
 	preset,
@@ -28,23 +30,27 @@ function BatchCard({
 	const { id, name, profileId } = preset;
 	const profiles = useCollection('profiles');
 	const count = useCountOf('steps')(id);
+	const block = useRunBlock(id, profileId);
 	return (
 		<Card>
 			<ThemedText kind="rowTitle" tone="strong">
 				{name}
 			</ThemedText>
 			<ThemedText tone="soft">
-				{t('batches.detail', {
-					count,
-					profile: profileName(profiles, profileId),
-				})}
+				{[
+					t('batches.stepCount', { count }),
+					...(resolveProfile(profiles, profileId)
+						? [profileName(profiles, profileId)]
+						: []),
+				].join(' · ')}
 			</ThemedText>
+			{block && <Badge icon="alert-circle" tone="warning" text={block} />}
 			<Row wrap style={{ marginTop: 6 }}>
 				<Button
 					icon="play"
 					label={t('batches.run')}
 					name={t('common.runNamed', { name })}
-					disabled={count === 0 || !resolveProfile(profiles, profileId)}
+					disabled={block !== null}
 					onPress={() => onPlan(planRun(runtime, preset))}
 				/>
 				<Button

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '#/i18n';
 import { useRuntime } from '#/states/RuntimeProvider';
@@ -9,9 +10,10 @@ import { Card } from '#/ui/Card';
 import { Column, Row } from '#/ui/Layout';
 import { BarText, ThemedText } from '#/ui/ThemedText';
 
-/** Above the tabs, and so on every screen, for as long as a batch runs. */
+/** Above the tabs, and so on every screen, for as long as a batch runs. At launch it reports a run that was cut off. */
 export function RunBar() {
-	const { stopBatch } = useRuntime();
+	const { stopBatch, reportInterruptedRun } = useRuntime();
+	useEffect(() => void reportInterruptedRun(), [reportInterruptedRun]);
 	const run = useConsoleState((state) =>
 		isBatchRunning(state) ? state.run : null,
 	);

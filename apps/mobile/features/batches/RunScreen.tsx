@@ -1,6 +1,5 @@
 import { isUnderWay, type RunStep, type StepReport } from '@plc/link';
 import { format } from 'date-fns/format';
-import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { PlcHeader } from '#/features/plc/PlcHeader';
 import { t } from '#/i18n';
@@ -9,15 +8,16 @@ import {
 	changesMadeText,
 	haltMessage,
 	numberedStepText,
+	sawText,
 } from '#/i18n/run-text';
-import { valueText } from '#/i18n/value-text';
+import { useIsInView } from '#/states/in-view';
 import { useRuntime } from '#/states/RuntimeProvider';
 import { useConsoleState } from '#/states/selectors';
 import { Badge } from '#/ui/Badge';
 import { Callout } from '#/ui/Callout';
 import { Card } from '#/ui/Card';
 import { EmptyState } from '#/ui/EmptyState';
-import { Heading } from '#/ui/Heading';
+import { Column } from '#/ui/Layout';
 import { LongList } from '#/ui/LongList';
 import { ProgressBar } from '#/ui/ProgressBar';
 import { Screen } from '#/ui/Screen';
@@ -39,7 +39,7 @@ type StepProps = {
 };
 
 function StepCard({ step, index, report, isOver }: StepProps) {
-	const { raw, until, record } = report;
+	const { raw, until, record, wasAlreadyRunning } = report;
 	const state = isOver && report.state === 'pending' ? 'skipped' : report.state;
 	return (
 		<Card selected={state === 'active'}>
@@ -54,16 +54,11 @@ function StepCard({ step, index, report, isOver }: StepProps) {
 			)}
 			{raw !== undefined && 'ref' in step && (
 				<ThemedText>
-					{t('run.saw', {
-						value: valueText(
-							raw,
-							step.ref,
-							step.kind === 'waitFor' && step.signed ? 'SDEC' : 'DEC',
-						),
-					})}
+					{sawText(step.ref, raw, step.kind === 'waitFor' && step.signed)}
 				</ThemedText>
 			)}
 			{record && <ThemedText>{outcomeMessage(record).title}</ThemedText>}
+			{wasAlreadyRunning && <ThemedText>{t('run.alreadyRunning')}</ThemedText>}
 		</Card>
 	);
 }
@@ -73,12 +68,12 @@ const renderStep = (props: StepProps) => <StepCard {...props} />;
 export default function RunScreen() {
 	const { dismissNotice } = useRuntime();
 	const run = useConsoleState((state) => state.run);
-	const isFocused = useIsFocused();
+	const isInView = useIsInView();
 	const noticeId = run?.noticeId;
 	// This screen says all that the notice does.
 	useEffect(() => {
-		if (isFocused && noticeId) dismissNotice(noticeId);
-	}, [isFocused, noticeId, dismissNotice]);
+		if (isInView && noticeId) dismissNotice(noticeId);
+	}, [isInView, noticeId, dismissNotice]);
 	if (!run)
 		return (
 			<Screen title={t('run.title')}>
@@ -92,19 +87,20 @@ export default function RunScreen() {
 	const { name, target, steps, progress } = run;
 	const isOver = !isUnderWay(progress);
 	const halt = haltMessage(progress);
-	const header = (
-		<>
-			<Heading text={t(`run.states.${progress.state}`)} />
+	const summary = (
+		<Column gap={6}>
+			<ThemedText role="heading" aria-level={2} kind="title" tone="strong">
+				{t(`run.states.${progress.state}`)}
+			</ThemedText>
 			<ProgressBar
 				name={t('batches.steps')}
 				done={progress.reports.filter(({ state }) => state === 'done').length}
 				total={steps.length}
 			/>
-			{halt && <Callout tone="danger" {...halt} />}
 			<ThemedText tone={isOver ? 'strong' : 'muted'}>
 				{isOver ? changesMadeText(steps, progress) : t('run.keepOpen')}
 			</ThemedText>
-		</>
+		</Column>
 	);
 	return (
 		<Screen
@@ -112,6 +108,8 @@ export default function RunScreen() {
 			ownScroll
 			title={name}
 			pinned={<PlcHeader target={target} />}
+			feedback={halt && <Callout tone="danger" {...halt} />}
+			footer={summary}
 		>
 			<LongList
 				items={steps.map((step, index) => ({
@@ -124,7 +122,7 @@ export default function RunScreen() {
 				render={renderStep}
 				rowHeight={64}
 				leastColumn={Infinity}
-				header={header}
+				followedIndex={progress.stepIndex}
 			/>
 		</Screen>
 	);

@@ -1,29 +1,17 @@
-import { cautionFor, refKey } from '@plc/fatek';
 import { isChange, switchesPlc } from '@plc/link';
-import { CautionCallout } from '#/features/plc/CautionCallout';
 import { useLinkBlock, useWithdrawal } from '#/features/plc/change-guards';
 import { PlcHeader } from '#/features/plc/PlcHeader';
 import { t } from '#/i18n';
-import { numberedStepText } from '#/i18n/run-text';
 import { useRuntime } from '#/states/RuntimeProvider';
 import { isBatchRunning, useConsoleState } from '#/states/selectors';
 import type { RunPlan } from '#/states/slices/run';
-import { Button, GuardedButton } from '#/ui/Button';
+import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
 import { HoldButton } from '#/ui/HoldButton';
 import { afterModalCloses } from '#/ui/modal-sequence';
 import { Sheet } from '#/ui/Sheet';
 import { ThemedText } from '#/ui/ThemedText';
-
-/** The system addresses that the steps write, each once. */
-function cautioned(steps: RunPlan['steps']) {
-	const written = steps.flatMap((step) =>
-		step.kind === 'write' ? step.ref : [],
-	);
-	return [...new Map(written.map((ref) => [refKey(ref), ref])).values()].filter(
-		cautionFor,
-	);
-}
+import { RunSteps, RunSummary } from './RunOutline';
 
 /** A run's one confirmation. */
 export function StartSheet({
@@ -60,6 +48,7 @@ export function StartSheet({
 			}
 			footer={
 				<>
+					<RunSummary steps={steps} />
 					{withdrawn ? (
 						<Button
 							label={t('confirmation.renew')}
@@ -68,13 +57,15 @@ export function StartSheet({
 						/>
 					) : switchesPlc(steps) ? (
 						<HoldButton
+							look="machine"
+							icon="play"
 							label={t('run.hold')}
 							action={t('run.start')}
 							disabled={!!block}
 							onHeld={start}
 						/>
 					) : (
-						<GuardedButton
+						<Button
 							look="main"
 							label={t('run.start')}
 							disabled={!!block}
@@ -85,31 +76,7 @@ export function StartSheet({
 				</>
 			}
 		>
-			{(['run', 'stop'] as const).map(
-				(kind) =>
-					steps.some((step) => step.kind === kind) && (
-						<Callout
-							key={kind}
-							tone="warning"
-							text={t(`dashboard.${kind}.warning`)}
-						/>
-					),
-			)}
-			{cautioned(steps).map((register) => (
-				<CautionCallout key={refKey(register)} register={register} />
-			))}
-			<ThemedText tone="muted">
-				{t(hasChanges ? 'run.changes' : 'run.noChanges')}
-			</ThemedText>
-			{hasChanges && (
-				<ThemedText kind="action" tone="strong" style={{ lineHeight: 26 }}>
-					{steps
-						.flatMap((step, index) =>
-							isChange(step) ? numberedStepText(step, index) : [],
-						)
-						.join('\n')}
-				</ThemedText>
-			)}
+			<RunSteps steps={steps} />
 			<ThemedText kind="caption" tone="muted">
 				{t('run.keepOpen')}
 			</ThemedText>

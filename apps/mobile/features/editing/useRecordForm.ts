@@ -31,7 +31,8 @@ type Options<Form, T> = {
 	check(form: Form): Result<T, Record<string, FieldProblem>>;
 	/** Gives the reason if it could not be saved. */
 	save(record: T): Promise<string | null> | null;
-	onSaved(): void;
+	/** Left out where `save` may only open a question. */
+	onSaved?(): void;
 };
 
 export type EditorForm = {
@@ -67,7 +68,7 @@ export function useRecordForm<Form extends FieldValues, T extends FieldValues>({
 		form.handleSubmit(async (record) => {
 			const reason = await save(record);
 			setError(reason);
-			if (!reason) onSaved();
+			if (!reason) onSaved?.();
 		})(),
 	);
 	// Fields deal only in what is typed, whatever record it becomes.
