@@ -18,7 +18,7 @@ function stampOf(folder: string): string | null {
 	return existsSync(file) ? readFileSync(file, 'utf8') : null;
 }
 
-function moveUnlessBeaten(from: string, to: string) {
+function renameUnlessRaced(from: string, to: string) {
 	try {
 		renameSync(from, to);
 	} catch (error) {
@@ -45,15 +45,15 @@ export async function refreshFolder(
 		);
 
 	mkdirSync(dirname(folder), { recursive: true });
-	const workshop = mkdtempSync(`${folder}-draft-`);
+	const scratch = mkdtempSync(`${folder}-draft-`);
 	try {
-		const draft = join(workshop, 'new');
+		const draft = join(scratch, 'new');
 		await build(draft);
 		writeFileSync(join(draft, STAMP), inputsHash);
 		if (stampOf(folder) === inputsHash) return;
-		moveUnlessBeaten(folder, join(workshop, 'old'));
-		moveUnlessBeaten(draft, folder);
+		renameUnlessRaced(folder, join(scratch, 'old'));
+		renameUnlessRaced(draft, folder);
 	} finally {
-		rmSync(workshop, { recursive: true, force: true });
+		rmSync(scratch, { recursive: true, force: true });
 	}
 }

@@ -47,7 +47,7 @@ export const previewSettings = (flags: {
 export const readPreviewFlags = (args: string[]) =>
 	previewSettings(parseFlags(args, PREVIEW_FLAGS, USAGE));
 
-/** Both servers live in this one process, so whatever ends it ends everything. */
+/** The stand-in and the preview run in this one process, so they always stop together. */
 export async function runPreview(
 	{ port, opensBrowser, allowedHosts }: ReturnType<typeof previewSettings>,
 	source: PageSource,

@@ -8,22 +8,22 @@ let lastHandshake: Promise<unknown> = Promise.resolve();
 export const dial: Dial = ({ host, port }, timeoutMs, events) => {
 	let relay: WebSocket | null = null;
 	let opened = false;
-	let over = false;
+	let isClosed = false;
 
 	function close() {
-		over = true;
+		isClosed = true;
 		// Closing during the handshake counts as a failure, which also delays later ones.
 		if (relay?.readyState === WebSocket.OPEN) relay.close();
 	}
 
 	function end(failure: SocketFailure) {
-		if (over) return;
+		if (isClosed) return;
 		close();
 		events.onEnd(failure);
 	}
 
 	function receive({ data }: MessageEvent<string>) {
-		if (over) return;
+		if (isClosed) return;
 		const message: RelayMessage = JSON.parse(data);
 		if (message.kind === 'end') return end(message.failure);
 		if (message.kind === 'data') return events.onData(message.chunk);
@@ -31,8 +31,8 @@ export const dial: Dial = ({ host, port }, timeoutMs, events) => {
 		events.onOpen();
 	}
 
-	function shakeHands(done: () => void) {
-		if (over) return done();
+	function openRelay(done: () => void) {
+		if (isClosed) return done();
 		const query = new URLSearchParams({
 			host,
 			port: String(port),
@@ -42,7 +42,7 @@ export const dial: Dial = ({ host, port }, timeoutMs, events) => {
 		relay.onmessage = receive;
 		relay.onopen = () => {
 			done();
-			if (over) close();
+			if (isClosed) close();
 		};
 		relay.onclose = () => {
 			done();
@@ -50,7 +50,7 @@ export const dial: Dial = ({ host, port }, timeoutMs, events) => {
 		};
 	}
 
-	lastHandshake = lastHandshake.then(() => new Promise<void>(shakeHands));
+	lastHandshake = lastHandshake.then(() => new Promise<void>(openRelay));
 
 	return {
 		write(text) {
