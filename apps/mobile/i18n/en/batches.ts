@@ -63,9 +63,9 @@ export const batches = {
 		open: 'Show progress of {{name}}',
 		changeCount_one: '1 change in {{steps}}',
 		changeCount_other: '{{count}} changes in {{steps}}',
-		stops: 'Stops the PLC in {{steps}}. It is not an emergency stop',
+		stops: 'Stops the PLC in {{steps}}. Not an emergency stop',
 		runs: 'Runs the PLC in {{steps}}. Machinery can start',
-		cautions: 'Writes an address with a warning in {{steps}}',
+		cautions: 'See the warning on {{steps}}',
 		noChanges: 'It changes nothing.',
 		keepOpen:
 			'Keep the app open. Leaving it aborts the run, and nothing is undone.',
