@@ -24,6 +24,8 @@ type Props<T> = {
 	/** How far beyond the screen rows are drawn. */
 	drawDistance?: number;
 	onPull?: () => Promise<unknown>;
+	/** The last rows are near, so it is time to add more. */
+	onEndReached?: () => void;
 };
 
 const { cardColumn, rowGap } = measures;
@@ -61,6 +63,7 @@ export function LongList<T>({
 	empty,
 	drawDistance,
 	onPull,
+	onEndReached,
 }: Props<T>) {
 	const columns = useColumns(leastColumn);
 	const rows = inRows(items, columns);
@@ -118,6 +121,7 @@ export function LongList<T>({
 			drawDistance={drawDistance}
 			refreshing={isPulled}
 			onRefresh={onPull && pull}
+			onEndReached={onEndReached}
 			{...(Platform.OS !== 'web' && KEYBOARD_PROPS)}
 			ListHeaderComponent={
 				header && (

@@ -1,59 +1,63 @@
 import type { HistoryEntry } from '@plc/records';
-import { format } from 'date-fns/format';
-import { t } from '#/i18n';
-import { addressText, runStateText } from '#/i18n/value-text';
+import { putBackOf } from '#/features/plc/put-back';
 import { Badge } from '#/ui/Badge';
 import { Card } from '#/ui/Card';
 import { Row } from '#/ui/Layout';
 import { ThemedText } from '#/ui/ThemedText';
+import { describeEntry } from './entry-text';
+import { PutBackAction, type PutBackRequest } from './PutBackAction';
 
-export function HistoryCard({ entry }: { entry: HistoryEntry }) {
-	const { kind, outcome, ok } = entry;
-	const value = (raw: number | null) =>
-		raw === null
-			? t('value.none')
-			: kind === 'write'
-				? raw
-				: runStateText(raw === 1);
-	const result = outcome
-		? t(`outcome.${outcome}`)
-		: t(ok ? 'history.ok' : 'history.failed');
+const ICONS = {
+	ok: 'checkmark-circle',
+	warning: 'warning',
+	danger: 'alert-circle',
+} as const;
+
+type Props = {
+	entry: HistoryEntry;
+	onPutBack(request: PutBackRequest): void;
+};
+
+export function HistoryCard({ entry, onPutBack }: Props) {
+	const words = describeEntry(entry);
+	const putBack = putBackOf(entry);
 	return (
 		<Card>
 			<Row wrap spread>
 				<ThemedText kind="label" tone="accent">
-					{t(`history.kinds.${kind}`)}
+					{words.kind}
 				</ThemedText>
 				<ThemedText kind="caption" tone="muted">
-					{format(entry.at, 'yyyy-MM-dd HH:mm:ss')}
+					{words.time}
 				</ThemedText>
 			</Row>
+			{!!entry.label && (
+				<ThemedText kind="rowTitle" tone="strong">
+					{entry.label}
+				</ThemedText>
+			)}
 			<ThemedText kind="action" tone="strong">
 				{entry.summary}
 			</ThemedText>
 			<Row wrap spread>
-				<Badge
-					icon={ok ? 'checkmark-circle' : 'alert-circle'}
-					tone={ok ? 'ok' : outcome === 'unknown' ? 'warning' : 'danger'}
-					text={result}
-				/>
+				<Badge icon={ICONS[words.tone]} tone={words.tone} text={words.result} />
 				<ThemedText kind="caption" tone="soft">
-					{t('common.ms', { ms: entry.durationMs })}
+					{words.duration}
 				</ThemedText>
 			</Row>
 			{!!entry.error && <ThemedText>{entry.error}</ThemedText>}
-			{outcome && (
-				<ThemedText>
-					{t('history.values', {
-						before: value(entry.before),
-						after: value(entry.after),
-					})}
+			{words.explanation && (
+				<ThemedText kind="caption" tone="soft">
+					{words.explanation}
 				</ThemedText>
 			)}
-			<ThemedText
-				kind="caption"
-				tone="address"
-			>{`${entry.profileName} · ${addressText(entry)}`}</ThemedText>
+			{words.values && <ThemedText>{words.values}</ThemedText>}
+			<ThemedText kind="caption" tone="address">
+				{words.source}
+			</ThemedText>
+			{putBack && (
+				<PutBackAction entry={entry} putBack={putBack} onPutBack={onPutBack} />
+			)}
 		</Card>
 	);
 }

@@ -1,126 +1,95 @@
-import { HISTORY_KINDS, type History, type HistoryEntry } from '@plc/records';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useMemo, useState } from 'react';
+import type { HistoryEntry } from '@plc/records';
+import { useState } from 'react';
+import { ValueSheet } from '#/features/value-sheet/ValueSheet';
+import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
 import { reasonFor } from '#/states/record-store';
 import { useRuntime } from '#/states/RuntimeProvider';
+import { useCollection } from '#/states/selectors';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
-import { Select } from '#/ui/Select';
 import { ConfirmDialog } from '#/ui/ConfirmDialog';
 import { EmptyState } from '#/ui/EmptyState';
-import { EqualColumns } from '#/ui/Layout';
+import { Row } from '#/ui/Layout';
 import { LongList } from '#/ui/LongList';
 import { Screen } from '#/ui/Screen';
-import { Toggle } from '#/ui/Toggle';
 import { ThemedText } from '#/ui/ThemedText';
+import { Toggle } from '#/ui/Toggle';
+import {
+	filterEntries,
+	isFiltering,
+	NO_FILTER,
+	profileChoices,
+	type HistoryFilter,
+} from './history-filter';
 import { HistoryCard } from './HistoryCard';
+import { HistoryFilters } from './HistoryFilters';
+import type { PutBackRequest } from './PutBackAction';
+import { shareHistory } from './share-history';
+import { ENTRIES_PER_PAGE, useHistory } from './useHistory';
 
-const renderEntry = (entry: HistoryEntry) => <HistoryCard entry={entry} />;
+const NO_ENTRIES: HistoryEntry[] = [];
+const idOf = ({ id }: HistoryEntry) => id;
 
-/** Loaded only while on screen: 10,000 entries are too many for the store. */
-function useHistory(): History | null {
-	const { getRecordStore } = useRuntime();
-	const [history, setHistory] = useState<History | null>(null);
-	useFocusEffect(
-		useCallback(() => {
-			const load = () => void getRecordStore().loadHistory().then(setHistory);
-			load();
-			return getRecordStore().subscribe((change) => change.history && load());
-		}, [getRecordStore]),
+export default function HistoryScreen() {
+	const runtime = useRuntime();
+	const profiles = useCollection('profiles');
+	const [filter, setFilter] = useState(NO_FILTER);
+	const [listed, setListed] = useState(ENTRIES_PER_PAGE);
+	const [isClearing, setIsClearing] = useState(false);
+	const [request, setRequest] = useState<PutBackRequest | null>(null);
+	const [share, isSharing] = useSingleFlight(() =>
+		shareHistory(runtime, filter),
 	);
-	return history;
-}
 
-function Entries({ history: { entries, unreadable } }: { history: History }) {
-	const [profile, setProfile] = useState('');
-	const [kind, setKind] = useState('');
-	const [failuresOnly, setFailuresOnly] = useState(false);
-	const names = useMemo(
-		() =>
-			[...new Set([profile, ...entries.map((entry) => entry.profileName)])]
-				.filter(Boolean)
-				.sort(),
-		[entries, profile],
-	);
-	const shown = useMemo(
-		() =>
-			entries.filter(
-				(entry) =>
-					(!profile || entry.profileName === profile) &&
-					(!kind || entry.kind === kind) &&
-					!(failuresOnly && entry.ok),
-			),
-		[entries, profile, kind, failuresOnly],
-	);
-	const all = { value: '', label: t('common.all') };
+	const isFiltered = isFiltering(filter);
+	const history = useHistory(isFiltered || listed > ENTRIES_PER_PAGE);
+	const { entries = NO_ENTRIES, older = 0, unreadable = 0 } = history ?? {};
+	const total = entries.length + older;
+	const hasEntries = total + unreadable > 0;
+	const isSearching = isFiltered && older > 0;
+	const matches = filterEntries(entries, filter, profiles);
+	const shown = isFiltered ? matches.length : total;
+	const choices = profileChoices(entries, profiles);
+	// The chosen profile was deleted, or its entries were.
+	if (filter.profile && !choices.some(({ value }) => value === filter.profile))
+		setFilter({ ...filter, profile: '' });
+
+	function changeFilter(change: Partial<HistoryFilter>) {
+		setFilter({ ...filter, ...change });
+		setListed(ENTRIES_PER_PAGE);
+	}
+
 	const header = (
 		<>
 			{unreadable > 0 && (
 				<Callout tone="danger" text={t('history.unreadable', { unreadable })} />
 			)}
-			<EqualColumns>
-				<Select
-					label={t('link.profile')}
-					options={[
-						all,
-						...names.map((name) => ({ value: name, label: name })),
-					]}
-					value={profile}
-					onChange={setProfile}
-				/>
-				<Select
-					label={t('common.kind')}
-					options={[
-						all,
-						...HISTORY_KINDS.map((value) => ({
-							value,
-							label: t(`history.kinds.${value}`),
-						})),
-					]}
-					value={kind}
-					onChange={setKind}
-				/>
-			</EqualColumns>
-			<Toggle
-				label={t('history.failuresOnly')}
-				value={failuresOnly}
-				onChange={setFailuresOnly}
+			<HistoryFilters
+				profileOptions={choices}
+				filter={filter}
+				onChange={changeFilter}
 			/>
-			<ThemedText kind="caption" tone="muted">
-				{t('history.shown', { shown: shown.length, total: entries.length })}
-			</ThemedText>
+			<Row wrap spread>
+				<Toggle
+					compact
+					label={t('history.failuresOnly')}
+					value={filter.failuresOnly}
+					onChange={(failuresOnly) => changeFilter({ failuresOnly })}
+				/>
+				<ThemedText kind="caption" tone="muted">
+					{isSearching
+						? t('history.searching')
+						: t('history.shown', { shown, total })}
+				</ThemedText>
+			</Row>
 		</>
 	);
-	return (
-		<LongList
-			items={shown}
-			keyOf={({ id }) => id}
-			render={renderEntry}
-			rowHeight={110}
-			leastColumn={Infinity}
-			header={header}
-			empty={
-				<EmptyState
-					icon="options-outline"
-					title={t('history.noMatchTitle')}
-					text={t('history.noMatchText')}
-				/>
-			}
-		/>
-	);
-}
 
-export default function HistoryScreen() {
-	const { getRecordStore } = useRuntime();
-	const history = useHistory();
-	const [isClearing, setIsClearing] = useState(false);
-	const hasEntries =
-		!!history && history.entries.length + history.unreadable > 0;
 	return (
 		<Screen
 			isForm
-			ownScroll={hasEntries}
+			ownScroll={!history || hasEntries}
 			title={t('history.title')}
 			actions={
 				hasEntries && (
@@ -131,24 +100,65 @@ export default function HistoryScreen() {
 					/>
 				)
 			}
-		>
-			{hasEntries ? (
-				<Entries history={history} />
-			) : (
-				history && (
-					<EmptyState
-						icon="time-outline"
-						title={t('history.emptyTitle')}
-						text={t('history.emptyText')}
+			footer={
+				hasEntries && (
+					<Button
+						icon="share-outline"
+						label={t('history.share')}
+						disabled={shown === 0}
+						busy={isSharing}
+						onPress={share}
 					/>
 				)
+			}
+		>
+			{hasEntries && (
+				<LongList
+					items={matches.slice(0, listed)}
+					keyOf={idOf}
+					render={(entry) => (
+						<HistoryCard entry={entry} onPutBack={setRequest} />
+					)}
+					rowHeight={110}
+					leastColumn={Infinity}
+					header={header}
+					onEndReached={() =>
+						listed < shown && setListed(listed + ENTRIES_PER_PAGE)
+					}
+					empty={
+						isSearching ? undefined : (
+							<EmptyState
+								icon="options-outline"
+								title={t('history.noMatchTitle')}
+								text={t('history.noMatchText')}
+							/>
+						)
+					}
+				/>
+			)}
+			{history && !hasEntries && (
+				<EmptyState
+					icon="time-outline"
+					title={t('history.emptyTitle')}
+					text={t('history.emptyText')}
+				/>
+			)}
+			{request && (
+				<ValueSheet
+					{...request}
+					register={request.putBack.ref}
+					format={request.putBack.format}
+					onClose={() => setRequest(null)}
+				/>
 			)}
 			{isClearing && (
 				<ConfirmDialog
 					title={t('history.clearTitle')}
 					text={t('history.clearText')}
 					action={t('history.clearAction')}
-					onConfirm={() => getRecordStore().clearHistory().then(reasonFor)}
+					onConfirm={() =>
+						runtime.getRecordStore().clearHistory().then(reasonFor)
+					}
 					onClose={() => setIsClearing(false)}
 				/>
 			)}

@@ -28,7 +28,7 @@ test('a write is pending until it ends, is sent once, and its outcome names the 
 	expect(sheet.current).toMatchObject({
 		isSending: false,
 		warning: null,
-		outcome: { tone: 'ok', text: 'Line 1: D0 now reads 101.' },
+		outcome: { tone: 'ok', text: 'Line 1: D0 now reads 101. It was 100.' },
 	});
 	expect(plc.get('D0')).toBe(101);
 	expect(changesSent()).toHaveLength(1);

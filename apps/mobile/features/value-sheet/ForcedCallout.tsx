@@ -19,7 +19,7 @@ export function ForcedCallout({ target, point, isWritable }: Props) {
 		return (
 			!isCommsFailure(forced.failure) && (
 				<ThemedText kind="caption" tone="muted">
-					{t('valueSheet.forcingUnseen')}
+					{t('value.forcingUnseen')}
 				</ThemedText>
 			)
 		);
@@ -28,7 +28,7 @@ export function ForcedCallout({ target, point, isWritable }: Props) {
 			<Callout
 				isAnnounced
 				tone="warning"
-				title={t('valueSheet.forced')}
+				title={t('value.forced')}
 				text={sentences(
 					t('valueSheet.forcedText', { address: refLabel(point) }),
 					isWritable && t('valueSheet.forcedHolds'),

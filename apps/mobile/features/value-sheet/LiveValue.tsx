@@ -39,7 +39,7 @@ function DoneMark({ target, register }: Pick<Props, 'target' | 'register'>) {
 	return (
 		contact?.state === 'live' &&
 		contact.value === 1 && (
-			<Badge icon="checkmark-done" tone="ok" text={t('valueSheet.done')} />
+			<Badge icon="checkmark-done" tone="ok" text={t('value.done')} />
 		)
 	);
 }
@@ -67,7 +67,7 @@ function OtherFormats({
 				))}
 			</Row>
 			<ThemedText kind="caption" tone="muted">
-				{t('valueSheet.signedHint')}
+				{t('value.signedHint')}
 			</ThemedText>
 			{upper && (
 				<ThemedText kind="caption" tone="muted">

@@ -5,6 +5,11 @@ export const history = {
 		emptyText: 'Reads, writes, tests and batches are recorded here.',
 		noMatchTitle: 'Nothing matches',
 		noMatchText: 'Change the filters to see more entries.',
+		searching: 'Searching older entries…',
+		changes: 'Changes',
+		share: 'Share',
+		shareFailed: 'History could not be shared',
+		shareTitle: 'PLC Console history, {{time}}',
 		failuresOnly: 'Failures only',
 		shown: '{{shown}} of {{total}} entries',
 		kinds: {
@@ -19,6 +24,8 @@ export const history = {
 		ok: 'OK',
 		failed: 'Failed',
 		values: 'Old value {{before}} · new value {{after}}',
+		unknownText:
+			'It was sent once, and no valid reply came. It may have taken effect.',
 		clear: 'Clear all',
 		clearTitle: 'Clear all history?',
 		clearText: 'Every entry is deleted, and cannot be brought back.',

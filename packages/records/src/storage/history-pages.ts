@@ -12,6 +12,8 @@ export type History = {
 	entries: HistoryEntry[];
 	/** How many more are on pages that could not be read. */
 	unreadable: number;
+	/** How many more are on older pages, which were not asked for. */
+	older: number;
 };
 
 /** Drops the oldest entries beyond `max`, without reading a page. */
@@ -40,11 +42,13 @@ export class HistoryPages {
 		return this.store.manifest.pages.history;
 	}
 
-	async load(): Promise<History> {
-		const pages = await Promise.all(this.pages.map((page) => this.read(page)));
+	async load(newest = Infinity): Promise<History> {
+		const wanted = prunePages(this.pages, newest);
+		const pages = await Promise.all(wanted.map((page) => this.read(page)));
 		return {
 			entries: pages.flatMap((entries) => entries ?? []).reverse(),
-			unreadable: countRecords(this.unreadPages()),
+			unreadable: countRecords(wanted.filter((_, index) => !pages[index])),
+			older: countRecords(this.pages) - countRecords(wanted),
 		};
 	}
 

@@ -174,3 +174,17 @@ it("finds a profile's entries from before a rename, and no namesake's", () => {
 	expect(isOwn({ profileId: null, port: 9 })).toBe(false);
 	expect(isOwn({ profileId: 'other', profileName: 'Renamed' })).toBe(false);
 });
+
+it('gives the newest of 10,000 entries from the newest pages alone', async () => {
+	const history = makeHistory(10_000);
+	const store = (await storeHolding(sampleWithHistory(history))).restart();
+	const recordStore = unwrap(await openRecordStore(store));
+	const reads = store.keysRead.length;
+	expect(await recordStore.loadHistory(50)).toEqual({
+		entries: history.slice(0, 50),
+		unreadable: 0,
+		older: 9950,
+	});
+	expect(store.keysRead.length - reads).toBeLessThanOrEqual(2);
+	expect((await recordStore.loadHistory()).entries).toEqual(history);
+});

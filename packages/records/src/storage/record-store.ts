@@ -36,8 +36,8 @@ export type RecordStore = {
 	log(entry: LogEntry, options?: { isRunning: boolean }): Promise<EditResult>;
 	/** The entry of a batch that was running when the app last ended, until it is logged again. */
 	findInterruptedRun(): Promise<HistoryEntry | null>;
-	/** Reads the store the first time, and memory after that. */
-	loadHistory(): Promise<History>;
+	/** Reads the store the first time, and memory after that. With `newest`, it reads only that many entries. */
+	loadHistory(newest?: number): Promise<History>;
 	clearHistory(): Promise<EditResult>;
 	importBackup(backup: Backup, mode: ImportMode): Promise<EditResult>;
 	/** Takes effect at once, writes one short value, and tells no listener. */
@@ -135,7 +135,7 @@ export function createRecordStore(opened: Opened): RecordStore {
 		log: (entry, options) => inTurn(() => log(entry, options?.isRunning)),
 		findInterruptedRun: () =>
 			inTurn(() => (interruptedId ? history.find(interruptedId) : null)),
-		loadHistory: () => inTurn(() => history.load()),
+		loadHistory: (newest) => inTurn(() => history.load(newest)),
 		clearHistory: () => inTurn(() => save(records, [], null)),
 		importBackup: (backup, mode) => inTurn(() => importBackup(backup, mode)),
 		saveViewState(changes) {
