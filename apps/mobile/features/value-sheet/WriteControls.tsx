@@ -49,11 +49,11 @@ function Confirmation({
 	asked: WriteChange;
 	canEdit: boolean;
 }) {
+	// The second question comes with no tap, so a touch may have been meant for the first.
+	const Confirm = write.isAskingAgain ? GuardedButton : Button;
 	return (
 		<>
-			<GuardedButton
-				// The second question comes with no tap, so it gets a new button.
-				key={String(write.isAskingAgain)}
+			<Confirm
 				look="main"
 				label={changeText(asked)}
 				disabled={!write.canConfirm}
