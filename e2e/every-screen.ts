@@ -129,7 +129,7 @@ export async function visitEveryScreen(
 	await app.press(/^Write 1+ to D0/);
 	await expect(app.text('Outcome unknown')).toBeVisible();
 	await look('write-unknown');
-	await visit('add-to-watchlist', 'Change value', 'Add to watchlist');
+	await visit('add-to-watchlist', 'Add to watchlist');
 
 	await visitTab('Watchlists', 'watchlists', 'Cancel');
 	await visit('watchlist-editor', /^Edit Filler/);

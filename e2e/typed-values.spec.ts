@@ -5,25 +5,31 @@ test.beforeEach(async ({ app }) => {
 	await app.activate();
 });
 
-test('an address may carry its letter, Back asks about a typed value, and History keeps its notation', async ({
+test('the sheet opens ready to type, Back asks about a typed value, and History puts the old one back', async ({
 	app,
 	plant,
 	page,
 }) => {
+	plant.plc.set('D5', 65486);
 	await app.tab('Registers');
-	await app.read('R5');
-	await expect(app.text('Enter a whole number')).toBeVisible();
-	await app.read(' d5');
-	await app.press('D5, 0');
-	await app.fill({ 'New value': -5 });
+	await app.read(5);
+	await app.press('D5, 65486');
+	await expect(app.field('New value')).toBeFocused();
+	await page.keyboard.type('-5');
 	await expect(app.text('choose SDEC')).toBeVisible();
 
 	await page.keyboard.press('Escape');
 	await app.press('Keep editing', 'SDEC', 'Save', 'Write -5 to D5');
-	await expect(app.value('D5, 65531')).toBeVisible();
+	await expect(app.button('Put back -50')).toBeVisible();
 	expect(plant.plc.get('D5')).toBe(65531);
+	await app.press('Close');
+
 	await app.more('History');
-	await expect(app.text('Write -5 to D5 · SDEC for 65531')).toBeVisible();
+	await app.picker('Kind').selectOption('changes');
+	await expect(app.text('Old value -50 · new value -5')).toBeVisible();
+	await app.press(/^Put back/, 'Write -50 to D5');
+	await expect(app.text('D5 now reads -50.')).toBeVisible();
+	expect(plant.plc.get('D5')).toBe(65486);
 });
 
 test('with confirmations off, the keyboard’s Done key sends nothing', async ({

@@ -42,6 +42,7 @@ test('with confirmations off, system addresses still warn and ask', async ({
 	}
 	await save('D', 3999);
 	await expect(app.value('D3999, 7')).toBeVisible();
+	await app.press('Close');
 
 	for (const [type, address] of [
 		['T', 5],

@@ -13,10 +13,13 @@ type PastWrite = { [Key in keyof PutBack]: PutBack[Key] | null } & {
 	outcome: Outcome | null;
 };
 
+export const mayHaveChanged = (outcome: Outcome | null) =>
+	outcome !== 'notSent' && outcome !== 'refused';
+
 /** Null if the write cannot have changed anything, or too little is known about it. */
 export function putBackOf(write: PastWrite): PutBack | null {
 	const { ref, format, before, written, outcome } = write;
-	if (outcome === 'notSent' || outcome === 'refused') return null;
+	if (!mayHaveChanged(outcome)) return null;
 	if (!ref || !format || before === null || written === null) return null;
 	return before === written ? null : { ref, format, before, written };
 }

@@ -7,6 +7,7 @@ import {
 	type ValueFormat,
 } from '@plc/fatek';
 import type { Reading, Target } from '@plc/link';
+import { StyleSheet } from 'react-native';
 import { VALUE_PERIOD_MS } from '#/features/plc/useRegisterChange';
 import { ValueAge } from '#/features/plc/ValueAge';
 import { t } from '#/i18n';
@@ -56,9 +57,13 @@ function OtherFormats({
 		.reverse();
 	return (
 		<Column gap={2}>
-			<Row wrap gap={16} style={{ rowGap: 0 }}>
+			<Row wrap gap={0} style={styles.formats}>
 				{formats.map((other) => (
-					<ThemedText key={other} kind="code">
+					<ThemedText
+						key={other}
+						kind="code"
+						style={other === 'BIN' ? styles.whole : styles.half}
+					>
 						<ThemedText kind="caption" tone="muted">{`${other} `}</ThemedText>
 						{raw === undefined
 							? t('value.none')
@@ -93,7 +98,7 @@ export function LiveValue({
 	const isWord = widthOf(register) !== 1;
 	return (
 		<Card>
-			<Row wrap spread>
+			<Row wrap spread style={styles.largeRow}>
 				<ThemedText
 					kind={text.length > LONGEST_LARGE_VALUE ? 'value' : 'largeValue'}
 					tone="strong"
@@ -132,3 +137,11 @@ export function LiveValue({
 		</Card>
 	);
 }
+
+// Sizes do not follow the value's length, or the bits below would move under the finger.
+const styles = StyleSheet.create({
+	largeRow: { minHeight: 58 },
+	formats: { rowGap: 0 },
+	half: { minWidth: '50%' },
+	whole: { width: '100%' },
+});

@@ -12,7 +12,11 @@ const expectText = (text: string | RegExp) =>
 	expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
 
 /** `values` are set on the PLC before the sheet opens. */
-async function openSheet(props, values = {}, { confirmWrites = true, ...records } = {}) {
+async function openSheet(
+	props,
+	values = {},
+	{ confirmWrites = true, ...records } = {},
+) {
 	const harness = await startHarness({ records });
 	await harness.runtime.savePreferences({ confirmWrites });
 	for (const [label, value] of Object.entries(values))
@@ -26,7 +30,7 @@ async function openSheet(props, values = {}, { confirmWrites = true, ...records 
 			{...props}
 		/>,
 	);
-	await harness.pass(600);
+	await harness.pass(1100);
 	async function tap(...names: (string | RegExp)[]) {
 		for (const name of names) {
 			fireEvent.press(screen.getByRole('button', { name, disabled: false }));

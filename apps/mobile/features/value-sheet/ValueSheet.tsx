@@ -39,6 +39,7 @@ export function ValueSheet(props: Props) {
 	const isPoint = widthOf(register) === 1;
 	const isWritable = !sensor && !isInput(register);
 	const isChoosing = !asked && !isSending;
+	const hasFeedback = !!asked || (!write.isTyping && !!(outcome ?? warning));
 	const format = asked?.format ?? typed.format;
 
 	const bits = !isPoint && !asked && (
@@ -52,7 +53,7 @@ export function ValueSheet(props: Props) {
 	);
 	const details = (
 		<>
-			{block && !sensor && <Callout tone="soft" {...block} />}
+			{block && !(sensor && validTarget) && <Callout tone="soft" {...block} />}
 			{isWritable && <CautionCallout register={register} />}
 			{isPoint && (
 				<ForcedCallout
@@ -96,10 +97,7 @@ export function ValueSheet(props: Props) {
 			isDirty={typed.text !== '' && !isSending}
 			onClose={onClose}
 			pinned={<PlcHeader target={target} />}
-			feedback={
-				!isAdding &&
-				(asked ?? outcome ?? warning) && <WriteFeedback write={write} />
-			}
+			feedback={!isAdding && hasFeedback && <WriteFeedback write={write} />}
 			footer={
 				isWritable && !isAdding ? (
 					<WriteControls

@@ -151,7 +151,7 @@ export function WriteControls(props: Props) {
 				/>
 			) : (
 				<>
-					{putBack && (
+					{putBack && !write.isTyping && (
 						<Button
 							icon="arrow-undo"
 							label={t('putBack.action', {

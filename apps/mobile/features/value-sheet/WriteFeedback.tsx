@@ -6,7 +6,7 @@ import { upperRegisterLabel } from '#/i18n/change-text';
 import { Callout } from '#/ui/Callout';
 import { Card } from '#/ui/Card';
 import { Column, EqualColumns } from '#/ui/Layout';
-import { ThemedText } from '#/ui/ThemedText';
+import { BarText, ThemedText } from '#/ui/ThemedText';
 import type { Write } from './useWrite';
 import { groupedText } from './value-display';
 
@@ -62,7 +62,7 @@ function OldAndNew({ write, old }: { write: WriteChange; old?: number }) {
 export function WriteFeedback({ write }: { write: Write }) {
 	const { asked, outcome, warning, reading } = write;
 	return (
-		<>
+		<BarText>
 			{warning && <WarningCallout {...warning} />}
 			{outcome && <Callout isAnnounced {...outcome} />}
 			{asked && (
@@ -71,6 +71,6 @@ export function WriteFeedback({ write }: { write: Write }) {
 					old={reading?.state === 'live' ? reading.value : undefined}
 				/>
 			)}
-		</>
+		</BarText>
 	);
 }

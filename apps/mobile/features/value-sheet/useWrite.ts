@@ -2,7 +2,12 @@ import { refLabel, type RegisterRef, type ValueFormat } from '@plc/fatek';
 import type { ChangeRecord, PinnedTarget } from '@plc/link';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { putBackOf, type PutBack } from '#/features/plc/put-back';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import {
+	mayHaveChanged,
+	putBackOf,
+	type PutBack,
+} from '#/features/plc/put-back';
 import {
 	useRegisterChange,
 	type WriteChange,
@@ -31,6 +36,7 @@ export function useWrite(options: WriteOptions) {
 	const names = useAddressNames(target);
 	const label = options.label || names.get(refLabel(register));
 	const typed = useTypedValue(register.is32 ? 32 : 16, options.format);
+	const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
 	const [putBack, setPutBack] = useState(options.putBack ?? null);
 
 	const writeOf = (raw: number, format = typed.format): WriteChange => ({
@@ -49,10 +55,9 @@ export function useWrite(options: WriteOptions) {
 		if (change.kind !== 'write') return;
 		const { ref, raw: written, format = 'DEC' } = change;
 		if (ok && written === typed.raw) typed.clear();
+		if (mayHaveChanged(outcome)) onWritten?.(format);
 		const next = putBackOf({ ref, format, written, before, outcome });
-		if (!next) return;
-		setPutBack(next);
-		onWritten?.(format);
+		if (next) setPutBack(next);
 	}
 
 	const isProposed = proposed !== undefined;
@@ -74,6 +79,8 @@ export function useWrite(options: WriteOptions) {
 		...change,
 		label,
 		typed,
+		/** The keyboard needs the room of the last result and its Put back. */
+		isTyping,
 		/** The way back from the last write that may have changed the value. */
 		putBack,
 		askToPutBack: () => putBack && ask(undoOf(putBack)),

@@ -14,14 +14,17 @@ export type ValueDisplay = {
 	number(raw: number): number;
 };
 
-/** Binary digits come in groups of four. */
+/** Binary digits come in groups of four, and a line breaks only between words. */
 export function groupedText(
 	raw: number,
 	ref: RegisterRef,
 	format: ValueFormat,
 ): string {
 	const text = valueText(raw, ref, format);
-	return format === 'BIN' ? text.replace(/\d{4}(?=\d)/g, '$& ') : text;
+	if (format !== 'BIN') return text;
+	return text
+		.replace(/\d{16}(?=\d)/, '$& ')
+		.replace(/\d{4}(?=\d)/g, '$&\u00a0');
 }
 
 export function displayOf(
