@@ -32,6 +32,10 @@ export const typeScale = {
 	caption: { fontFamily: regular, fontSize: 13 },
 	fieldLabel: { fontFamily: regular, fontSize: 11 },
 	tab: { fontFamily: semiBold, fontSize: 10.5 },
+	/** On a lamp's or a row's corner. */
+	tag: { fontFamily: semiBold, fontSize: 10 },
+	smallCode: { fontFamily: mono, fontSize: 13 },
+	cellValue: { fontFamily: mono, fontSize: 20 },
 	largeValue: { fontFamily: mono, fontSize: 44 },
 	value: { fontFamily: mono, fontSize: 22 },
 	/** Small enough for 32 binary digits on a 360 wide phone. */

@@ -20,6 +20,7 @@ const dark = {
 	accent: '#e7cf8e',
 	address: '#97b0f6',
 	ok: '#7fd39b',
+	onOk: '#121212',
 	warning: '#ffab5e',
 	danger: '#ff8a80',
 };
@@ -46,6 +47,7 @@ const light: Palette = {
 	accent: '#755a00',
 	address: '#2f4fb3',
 	ok: '#17693a',
+	onOk: '#fffdf8',
 	warning: '#934500',
 	danger: '#b3261e',
 };
@@ -63,5 +65,6 @@ export type Tone =
 	| 'onMachine'
 	| 'address'
 	| 'ok'
+	| 'onOk'
 	| 'warning'
 	| 'danger';

@@ -1,128 +1,44 @@
-import {
-	hasWidthChoice,
-	refKey,
-	widthOf,
-	type RegisterRef,
-	type ValueFormat,
-} from '@plc/fatek';
-import { isCommsFailure, type PinnedTarget } from '@plc/link';
+import { plcKey, refKey, type RegisterRef, type ValueFormat } from '@plc/fatek';
+import type { PinnedTarget } from '@plc/link';
 import type { Profile } from '@plc/records';
 import { useState } from 'react';
-import { FORMAT_OPTIONS, TYPE_OPTIONS } from '#/features/plc/select-options';
+import { ScrollView, StyleSheet } from 'react-native';
 import { NoProfile } from '#/features/plc/NoProfile';
 import { PlcHeader } from '#/features/plc/PlcHeader';
-import { ValueCard } from '#/features/plc/ValueCard';
-import { t } from '#/i18n';
-import { failureMessage } from '#/i18n/failure-text';
-import { valueText } from '#/i18n/value-text';
-import { useRuntime } from '#/states/RuntimeProvider';
-import { usePreference, useProfileFor } from '#/states/selectors';
-import { measures } from '#/styles/measures';
-import { Button } from '#/ui/Button';
-import { Callout } from '#/ui/Callout';
-import { Select } from '#/ui/Select';
-import { Grid, EqualColumns } from '#/ui/Layout';
-import { LongList } from '#/ui/LongList';
-import { Screen } from '#/ui/Screen';
-import { TextField } from '#/ui/TextField';
-import { Toggle } from '#/ui/Toggle';
-import { ThemedText } from '#/ui/ThemedText';
-import { useRegisterRead, type ReadQuery } from './useRegisterRead';
 import { ValueSheet } from '#/features/value-sheet/ValueSheet';
+import { t } from '#/i18n';
+import { useRuntime } from '#/states/RuntimeProvider';
+import { useProfileFor } from '#/states/selectors';
+import { EmptyState } from '#/ui/EmptyState';
+import { Screen } from '#/ui/Screen';
+import { LiveTable } from './LiveTable';
+import { QueryForm } from './QueryForm';
+import { useRegisterQuery } from './useRegisterQuery';
+import { useSavedView } from './useSavedView';
+
+type Opened = { target: PinnedTarget; register: RegisterRef; bit?: number };
+/** For each PLC, the format in which each of its addresses was last written. */
+type WriteFormats = Record<string, Record<string, ValueFormat>>;
 
 function Registers({ profile }: { profile: Profile }) {
 	const { link } = useRuntime();
-	const [query, setQuery] = useState<ReadQuery>({
-		type: 'D',
-		start: '0',
-		count: '8',
-		is32: false,
-	});
-	const defaultFormat = usePreference('defaultFormat');
-	const [chosenFormat, setFormat] = useState<ValueFormat | null>(null);
-	const format = chosenFormat ?? defaultFormat;
-	const { read, isReading, errors, startField, countField, refs, failure } =
-		useRegisterRead(profile);
-	const [opened, setOpened] = useState<{
-		register: RegisterRef;
-		target: PinnedTarget;
-	} | null>(null);
+	const { query, recent, readCount, read, jumpTo, setFormat } =
+		useRegisterQuery(profile);
+	const [isLive, setIsLive] = useSavedView('isLive');
+	const [opened, setOpened] = useState<Opened | null>(null);
+	const [writeFormats, setWriteFormats] = useState<WriteFormats>({});
 
-	const edit =
-		<Key extends keyof ReadQuery>(key: Key) =>
-		(value: ReadQuery[Key]) =>
-			setQuery((old) => ({ ...old, [key]: value }));
-	const submit = () => read(query);
-	const render = (register: RegisterRef) => (
-		<ValueCard
-			target={profile}
-			register={register}
-			show={(raw) => valueText(raw, register, format)}
-			onPress={() => {
-				const target = link.pinTarget(null);
-				if (target) setOpened({ register, target });
-			}}
-		/>
-	);
-
-	const header = (
-		<>
-			<EqualColumns least={260}>
-				<EqualColumns>
-					<Select
-						label={t('value.type')}
-						options={TYPE_OPTIONS}
-						value={query.type}
-						onChange={edit('type')}
-					/>
-					<Select
-						label={t('value.format')}
-						options={FORMAT_OPTIONS}
-						value={format}
-						onChange={setFormat}
-					/>
-				</EqualColumns>
-				<EqualColumns>
-					<TextField
-						ref={startField}
-						label={t('registers.start')}
-						keypad="digits"
-						value={query.start}
-						error={errors.start}
-						onChange={edit('start')}
-						onSubmit={submit}
-					/>
-					<TextField
-						ref={countField}
-						label={t('registers.count')}
-						keypad="digits"
-						value={query.count}
-						error={errors.count}
-						onChange={edit('count')}
-						onSubmit={submit}
-					/>
-				</EqualColumns>
-			</EqualColumns>
-			{hasWidthChoice(query.type) && (
-				<Grid least={measures.cardColumn} gap={measures.tileGap}>
-					<Toggle
-						label={t('value.wide')}
-						value={query.is32}
-						onChange={edit('is32')}
-					/>
-				</Grid>
-			)}
-			{failure && !isCommsFailure(failure) && (
-				<Callout tone="danger" {...failureMessage(failure)} />
-			)}
-			{refs.length === 0 && (
-				<ThemedText tone="muted">{t('registers.hint')}</ThemedText>
-			)}
-			{format === 'FLOAT' && refs.some((ref) => widthOf(ref) === 16) && (
-				<ThemedText tone="muted">{t('registers.floatHint')}</ThemedText>
-			)}
-		</>
-	);
+	function open(register: RegisterRef, bit?: number) {
+		const target = link.pinTarget(null);
+		if (target) setOpened({ target, register, bit });
+	}
+	function noteWrite({ target, register }: Opened, format: ValueFormat) {
+		const [plc, key] = [plcKey(target), refKey(register)];
+		setWriteFormats((all) => ({
+			...all,
+			[plc]: { ...all[plc], [key]: format },
+		}));
+	}
 
 	return (
 		<Screen
@@ -131,29 +47,45 @@ function Registers({ profile }: { profile: Profile }) {
 			title={t('tabs.registers')}
 			pinned={<PlcHeader target={profile} />}
 			footer={
-				<Button
-					look="main"
-					icon="download-outline"
-					label={t('registers.read')}
-					busy={isReading}
-					onPress={submit}
+				<QueryForm
+					shown={query}
+					recent={recent}
+					isLive={isLive}
+					onLive={setIsLive}
+					onRead={(next, bit) => {
+						read(next);
+						if (bit !== undefined) open(next.start, bit);
+					}}
+					onJump={jumpTo}
+					onFormat={setFormat}
 				/>
 			}
 		>
-			<LongList
-				revealsItems
-				items={refs}
-				keyOf={refKey}
-				render={render}
-				rowHeight={52}
-				gap={4}
-				header={header}
-			/>
-			{opened && (
+			{query ? (
+				<LiveTable
+					key={plcKey(profile)}
+					target={profile}
+					query={query}
+					isLive={isLive}
+					readCount={readCount}
+					writeFormats={writeFormats[plcKey(profile)]}
+					onOpen={open}
+				/>
+			) : (
+				<ScrollView tabIndex={0} contentContainerStyle={styles.empty}>
+					<EmptyState
+						icon="pulse"
+						title={t('registers.emptyTitle')}
+						text={t('registers.emptyText')}
+					/>
+				</ScrollView>
+			)}
+			{opened && query && (
 				<ValueSheet
 					canWatch
 					{...opened}
-					format={format}
+					format={query.format}
+					onWritten={(format) => noteWrite(opened, format)}
 					onClose={() => setOpened(null)}
 				/>
 			)}
@@ -169,3 +101,5 @@ export default function RegistersScreen() {
 		<NoProfile title={t('tabs.registers')} />
 	);
 }
+
+const styles = StyleSheet.create({ empty: { flexGrow: 1 } });

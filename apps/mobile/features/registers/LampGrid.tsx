@@ -1,0 +1,93 @@
+import { refKey, refLabel } from '@plc/fatek';
+import {
+	ScrollView,
+	StyleSheet,
+	useWindowDimensions,
+	View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { measures } from '#/styles/measures';
+import { Grid, Row } from '#/ui/Layout';
+import { ThemedText } from '#/ui/ThemedText';
+import { Lamp } from './Lamp';
+import type { TableProps } from './table-props';
+
+const LEAST_WIDTH = 44;
+/** What four digits need at the usual text size. */
+const NUMBER_WIDTH = 38;
+const LARGEST_CELL = 64;
+const LEAST_MARGIN = 4;
+const LAMP_GAP = 6;
+
+/** Sixteen lamps to a row on a tablet, eight on a phone, and four where large text needs the room. */
+function useLampLayout() {
+	const { width, fontScale } = useWindowDimensions();
+	const { left, right } = useSafeAreaInsets();
+	const page = Math.min(width - left - right, measures.pageWidth);
+	const least = Math.max(LEAST_WIDTH, NUMBER_WIDTH * fontScale);
+	const columns =
+		[16, 8].find((count) => count * least <= page - 2 * LEAST_MARGIN) ?? 4;
+	const cellWidth = Math.max(
+		least,
+		(page - 2 * measures.gutter + LAMP_GAP) / columns,
+	);
+	const side = Math.min(cellWidth, Math.max(least, LARGEST_CELL));
+	return {
+		columns,
+		cellWidth,
+		cellHeight: Math.max(measures.touch, side),
+		lampSize: Math.round(side - LAMP_GAP),
+	};
+}
+
+/** A table of points. A lamp has no room for the user's name, so the names follow the grid. */
+export function LampGrid({ refs, names, ...shared }: TableProps) {
+	const { columns, cellWidth, cellHeight, lampSize } = useLampLayout();
+	const cell = { width: `${100 / columns}%`, height: cellHeight } as const;
+	const named = refs.map(refLabel).filter((address) => names.has(address));
+	return (
+		<ScrollView
+			tabIndex={0}
+			keyboardShouldPersistTaps="handled"
+			keyboardDismissMode="on-drag"
+		>
+			<View style={[styles.grid, { width: columns * cellWidth }]}>
+				{refs.map((ref) => (
+					<View key={refKey(ref)} style={cell}>
+						<Lamp
+							{...shared}
+							register={ref}
+							label={names.get(refLabel(ref))}
+							size={lampSize}
+						/>
+					</View>
+				))}
+			</View>
+			{named.length > 0 && (
+				<View aria-hidden style={styles.legend}>
+					<Grid least={measures.tileColumn} gap={measures.rowGap}>
+						{named.map((address) => (
+							<Row key={address} style={styles.entry}>
+								<ThemedText
+									kind="smallCode"
+									tone="address"
+									style={styles.address}
+								>
+									{address}
+								</ThemedText>
+								<ThemedText kind="caption">{names.get(address)}</ThemedText>
+							</Row>
+						))}
+					</Grid>
+				</View>
+			)}
+		</ScrollView>
+	);
+}
+
+const styles = StyleSheet.create({
+	grid: { alignSelf: 'center', flexDirection: 'row', flexWrap: 'wrap' },
+	legend: { padding: measures.gutter },
+	entry: { alignItems: 'baseline' },
+	address: { flexShrink: 0 },
+});

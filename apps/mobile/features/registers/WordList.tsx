@@ -1,0 +1,60 @@
+import { refKey, refLabel, type ValueFormat } from '@plc/fatek';
+import { useWindowDimensions } from 'react-native';
+import { measures } from '#/styles/measures';
+import { LongList } from '#/ui/LongList';
+import type { TableProps } from './table-props';
+import { WordRow } from './WordRow';
+
+const GAP = 4;
+/** What 32 binary digits need at the usual text size. */
+const BINARY_32_WIDTH = 310;
+
+/** The width of a column in which the format's longest value fits, with its signed form. */
+function leastColumn(format: ValueFormat, is32: boolean): number {
+	if (format === 'BIN') return is32 ? BINARY_32_WIDTH : 240;
+	return is32 ? 250 : measures.tileColumn;
+}
+
+type Props = TableProps & {
+	format: ValueFormat;
+	/** The format of the user's last write, by `refKey`. */
+	writeFormats?: Record<string, ValueFormat>;
+};
+
+/** A table of words, in as many columns as their format allows. */
+export function WordList({
+	refs,
+	names,
+	format,
+	writeFormats,
+	...shared
+}: Props) {
+	const { width, fontScale } = useWindowDimensions();
+	const least = leastColumn(
+		format,
+		refs.some((ref) => ref.is32),
+	);
+	// With large text a long value takes a second line, so every row has room for one.
+	const wraps = least * fontScale > width - 2 * measures.gutter;
+	const height = Math.ceil(
+		Math.max(measures.touch, (wraps ? 68 : 44) * fontScale),
+	);
+	return (
+		<LongList
+			items={refs}
+			keyOf={refKey}
+			leastColumn={least}
+			rowHeight={height}
+			gap={GAP}
+			render={(ref) => (
+				<WordRow
+					{...shared}
+					{...{ format, height }}
+					register={ref}
+					label={names.get(refLabel(ref))}
+					writtenAs={writeFormats?.[refKey(ref)]}
+				/>
+			)}
+		/>
+	);
+}

@@ -1,0 +1,141 @@
+import {
+	formatFor,
+	readingKey,
+	refLabel,
+	type RegisterRef,
+	type ValueFormat,
+} from '@plc/fatek';
+import { View } from 'react-native';
+import { t } from '#/i18n';
+import { describeValue, valueText } from '#/i18n/value-text';
+import { useReading } from '#/states/readings';
+import { measures } from '#/styles/measures';
+import { themedStyles } from '#/styles/theme';
+import { Icon } from '#/ui/Icon';
+import { Tappable } from '#/ui/Tappable';
+import { ThemedText } from '#/ui/ThemedText';
+import type { CellProps } from './table-props';
+import { useIsFlagOn } from './useIsFlagOn';
+import { useMark } from './useMarks';
+import { useSpokenName } from './useSpokenName';
+
+const LONGEST_LARGE_VALUE = 16;
+
+type Props = CellProps & {
+	format: ValueFormat;
+	/** The format of the user's last write to this address. */
+	writtenAs: ValueFormat | undefined;
+	height: number;
+};
+
+/** The value as the user wrote it, or signed, where the table's format would hide that: −75 beside 65461. */
+function otherReading(
+	raw: number,
+	ref: RegisterRef,
+	format: ValueFormat,
+	writtenAs: ValueFormat | undefined,
+): { format: ValueFormat; text: string } | null {
+	const shown = formatFor(ref.is32 ? 32 : 16, format);
+	if (writtenAs === 'FLOAT' && shown !== 'FLOAT')
+		return { format: 'FLOAT', text: valueText(raw, ref, 'FLOAT') };
+	if (shown === 'SDEC' || (shown !== 'DEC' && writtenAs !== 'SDEC'))
+		return null;
+	const text = valueText(raw, ref, 'SDEC');
+	return text.startsWith('-') ? { format: 'SDEC', text } : null;
+}
+
+/** One word or double word, at the same height whatever its state. */
+export function WordRow(props: Props) {
+	const { target, register, label, marks, format, height, onOpen } = props;
+	const styles = useStyles();
+	const key = readingKey(register);
+	const reading = useReading(target, register);
+	const isDone = useIsFlagOn(target, register, 'done');
+	const hasChanged = useMark(marks, key, () => marks.hasJustChanged(key));
+	const other =
+		reading &&
+		reading.state !== 'failed' &&
+		otherReading(reading.value, register, format, props.writtenAs);
+	const { name, text, error, isStale } = describeValue(
+		register,
+		reading,
+		(raw) => valueText(raw, register, format),
+		{
+			label,
+			marks: [
+				isDone && t('value.done'),
+				other && `${other.format} ${other.text}`,
+			],
+		},
+	);
+
+	return (
+		<Tappable
+			aria-label={useSpokenName(name, props.hasScreenReader)}
+			onPress={() => onOpen(register)}
+			style={({ pressed }) => [
+				styles.row,
+				{ height },
+				hasChanged && styles.changed,
+				pressed && styles.pressed,
+			]}
+		>
+			<View style={styles.line}>
+				<ThemedText kind="smallCode" tone="address" style={styles.whole}>
+					{refLabel(register)}
+				</ThemedText>
+				{!!label && (
+					<ThemedText kind="caption" numberOfLines={1}>
+						{label}
+					</ThemedText>
+				)}
+			</View>
+			<View style={styles.line}>
+				{isStale && <Icon name="time" tone="warning" size={14} />}
+				{!!error && <Icon name="alert-circle" tone="danger" size={14} />}
+				{isDone && (
+					<View style={styles.done}>
+						<ThemedText kind="tag" tone="onOk">
+							{t('value.done')}
+						</ThemedText>
+					</View>
+				)}
+				{!!other && (
+					<ThemedText kind="smallCode" tone="soft" style={styles.whole}>
+						{`(${other.text})`}
+					</ThemedText>
+				)}
+				<ThemedText
+					kind={text.length > LONGEST_LARGE_VALUE ? 'code' : 'cellValue'}
+					tone={hasChanged ? 'accent' : isStale ? 'muted' : 'strong'}
+					style={styles.value}
+				>
+					{text}
+				</ThemedText>
+			</View>
+		</Tappable>
+	);
+}
+
+const useStyles = themedStyles((palette) => ({
+	row: {
+		justifyContent: 'center',
+		paddingLeft: 7,
+		paddingRight: 10,
+		borderRadius: measures.radius,
+		borderLeftWidth: 3,
+		borderLeftColor: palette.card,
+		backgroundColor: palette.card,
+	},
+	changed: { borderLeftColor: palette.accent },
+	pressed: { backgroundColor: palette.divider },
+	line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+	whole: { flexShrink: 0 },
+	value: { flexGrow: 1, textAlign: 'right' },
+	done: {
+		paddingHorizontal: 6,
+		paddingVertical: 1,
+		borderRadius: 99,
+		backgroundColor: palette.ok,
+	},
+}));

@@ -1,0 +1,42 @@
+import type { RegisterRef, StationAddress } from '@plc/fatek';
+import { useCallback, useEffect, useState } from 'react';
+import { useLatest } from '#/hooks/useLatest';
+import { haptics } from '#/services/haptics';
+import { useIsInView, useWhileInView } from '#/states/in-view';
+import { useRuntime } from '#/states/RuntimeProvider';
+import { Marks } from './marks';
+
+/** Points that turn on in one refresh give one tick. */
+const TICK_GAP_MS = 40;
+
+/** Marks last as long as the caller, so it must be mounted anew for another PLC. */
+export function useMarks(
+	address: StationAddress,
+	refs: readonly RegisterRef[],
+	ticksOnPulse: boolean,
+): Marks {
+	const { link, clock } = useRuntime();
+	const [marks] = useState(() => new Marks(clock));
+	const readings = link.readings(address);
+	const isInView = useIsInView();
+	const ticks = useLatest(ticksOnPulse);
+	useEffect(() => {
+		if (!isInView) return;
+		let quietUntil = 0;
+		return marks.watch(readings, refs, () => {
+			if (!ticks.current || clock.now() < quietUntil) return;
+			quietUntil = clock.now() + TICK_GAP_MS;
+			haptics.tick();
+		});
+	}, [marks, readings, refs, isInView, ticks, clock]);
+	return marks;
+}
+
+/** One address's mark. */
+export function useMark<T>(marks: Marks, key: string, get: () => T): T {
+	const subscribe = useCallback(
+		(onChange: () => void) => marks.subscribe(key, onChange),
+		[marks, key],
+	);
+	return useWhileInView(subscribe, get);
+}
