@@ -119,7 +119,9 @@ export async function visitEveryScreen(
 	await visit('traffic', 'Cancel', 'Traffic');
 
 	await visitTab('Registers', 'registers-empty', 'Back');
-	await app.toggle('32-bit').click();
+	plant.plc.forcedPoints.add('Y3');
+	await visit('lamps', 'Outputs');
+	await app.fill({ 'Start address': 'DD0', Count: 8 });
 	await app.picker('Format').selectOption('BIN');
 	await visit('registers', 'Read');
 	await visit('write', /^D0, 0/);

@@ -1,4 +1,4 @@
-import { readingKey } from '@plc/fatek';
+import { readingKey, refLabel } from '@plc/fatek';
 import { View } from 'react-native';
 import { t } from '#/i18n';
 import { describeValue, valueText } from '#/i18n/value-text';
@@ -34,6 +34,7 @@ export function Lamp(props: CellProps & { size: number }) {
 			],
 		},
 	);
+	const address = refLabel(register);
 	const isKnown = !!reading && reading.state !== 'failed';
 	const isOn = isKnown && reading.value === 1;
 	const isLit = isOn && !isStale;
@@ -58,9 +59,9 @@ export function Lamp(props: CellProps & { size: number }) {
 					kind="smallCode"
 					tone={isLit ? 'onOk' : isOn ? 'strong' : 'soft'}
 					numberOfLines={1}
-					style={!!label && styles.named}
+					style={[address.length > 4 && styles.long, !!label && styles.named]}
 				>
-					{register.address}
+					{address}
 				</ThemedText>
 				{!isKnown && (
 					<ThemedText kind="tag" tone={error ? 'danger' : 'muted'}>
@@ -107,6 +108,7 @@ const useStyles = themedStyles((palette) => ({
 		backgroundColor: palette.divider,
 	},
 	forced: { borderWidth: 2, borderColor: palette.warning },
+	long: { fontSize: 11, letterSpacing: -0.3 },
 	named: { textDecorationLine: 'underline' },
 	staleIcon: {
 		position: 'absolute',

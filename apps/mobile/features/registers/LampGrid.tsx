@@ -13,7 +13,7 @@ import { Lamp } from './Lamp';
 import type { TableProps } from './table-props';
 
 const LEAST_WIDTH = 44;
-/** What four digits need at the usual text size. */
+/** What an address needs at the usual text size. */
 const NUMBER_WIDTH = 38;
 const LARGEST_CELL = 64;
 const LEAST_MARGIN = 4;

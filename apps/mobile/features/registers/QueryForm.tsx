@@ -7,7 +7,7 @@ import {
 } from '@plc/fatek';
 import type { RegisterQuery } from '@plc/records';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { FORMAT_OPTIONS, TYPE_OPTIONS } from '#/features/plc/select-options';
 import { t } from '#/i18n';
 import { usePreference } from '#/states/selectors';
@@ -17,7 +17,7 @@ import { Column } from '#/ui/Layout';
 import { SearchPill } from '#/ui/SearchPill';
 import { Select } from '#/ui/Select';
 import { TextField } from '#/ui/TextField';
-import { BarText } from '#/ui/ThemedText';
+import { BarText, ThemedText } from '#/ui/ThemedText';
 import { Toggle } from '#/ui/Toggle';
 import {
 	checkDraft,
@@ -38,8 +38,6 @@ const HEIGHT_FOR_SHORTCUTS = 520;
 type Props = {
 	shown: RegisterQuery | null;
 	recent: RegisterQuery[];
-	isLive: boolean;
-	onLive(isLive: boolean): void;
 	onRead(query: RegisterQuery, bit?: number): void;
 	onJump(query: RegisterQuery): void;
 	onFormat(format: ValueFormat): void;
@@ -47,7 +45,7 @@ type Props = {
 
 /** What to read. It holds the typed text, so that typing draws nothing of the table. */
 export function QueryForm(props: Props) {
-	const { shown, recent, isLive, onLive, onRead, onJump, onFormat } = props;
+	const { shown, recent, onRead, onJump, onFormat } = props;
 	const { height } = useWindowDimensions();
 	const defaultFormat = usePreference('defaultFormat');
 	const [draft, setDraft] = useState(() =>
@@ -145,12 +143,6 @@ export function QueryForm(props: Props) {
 						disabled={!canChooseWidth}
 						onChange={(is32) => edit(with32Bit(draft, is32))}
 					/>
-					<Toggle
-						compact
-						label={t('registers.live')}
-						value={isLive}
-						onChange={onLive}
-					/>
 				</FieldRow>
 				<FieldRow error={errorOf('start')}>
 					<SearchPill
@@ -163,7 +155,14 @@ export function QueryForm(props: Props) {
 						onChange={(start) => edit(withStart(draft, start))}
 						onSubmit={read}
 					>
-						<></>
+						<ThemedText
+							aria-hidden
+							kind="fieldLabel"
+							tone="muted"
+							style={styles.pillLabel}
+						>
+							{t('registers.startShort')}
+						</ThemedText>
 					</SearchPill>
 					<Button look="main" label={t('registers.read')} onPress={read} />
 					<Button
@@ -187,3 +186,7 @@ export function QueryForm(props: Props) {
 		</BarText>
 	);
 }
+
+const styles = StyleSheet.create({
+	pillLabel: { flexShrink: 0, marginRight: 14 },
+});

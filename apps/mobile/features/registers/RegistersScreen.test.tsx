@@ -45,11 +45,13 @@ async function openRegisters(records = {}) {
 			await press('Read');
 		},
 		async pulse(label: string) {
-			for (const value of [1, 0]) {
-				harness.plc.set(label, value);
-				// In one act, React draws neither of the two states.
-				await act(() => harness.clock.advance(100));
-			}
+			// Within one act, React never draws the point as on.
+			await act(async () => {
+				for (const value of [1, 0]) {
+					harness.plc.set(label, value);
+					await harness.clock.advance(100);
+				}
+			});
 		},
 		async restart() {
 			screen.unmount();
@@ -203,9 +205,7 @@ test('R100.3 opens the bits, and a word below zero also shows its sign', async (
 });
 
 test('a screen reader hears a fast value every few seconds, and the last one', async () => {
-	jest
-		.spyOn(AccessibilityInfo, 'isScreenReaderEnabled')
-		.mockResolvedValueOnce(true);
+	jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(true);
 	const { plc, read, pass } = await openRegisters();
 	await read('D0', 1);
 	const heard = new Set();

@@ -2,15 +2,18 @@ import { plcKey, refKey, type RegisterRef, type ValueFormat } from '@plc/fatek';
 import type { PinnedTarget } from '@plc/link';
 import type { Profile } from '@plc/records';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { NoProfile } from '#/features/plc/NoProfile';
 import { PlcHeader } from '#/features/plc/PlcHeader';
+import { SwitchPlc } from '#/features/plc/SwitchPlc';
 import { ValueSheet } from '#/features/value-sheet/ValueSheet';
 import { t } from '#/i18n';
 import { useRuntime } from '#/states/RuntimeProvider';
 import { useProfileFor } from '#/states/selectors';
+import { measures } from '#/styles/measures';
 import { EmptyState } from '#/ui/EmptyState';
 import { Screen } from '#/ui/Screen';
+import { Toggle } from '#/ui/Toggle';
 import { LiveTable } from './LiveTable';
 import { QueryForm } from './QueryForm';
 import { useRegisterQuery } from './useRegisterQuery';
@@ -45,13 +48,22 @@ function Registers({ profile }: { profile: Profile }) {
 			isRoot
 			ownScroll
 			title={t('tabs.registers')}
-			pinned={<PlcHeader target={profile} />}
+			actions={
+				<View style={styles.actions}>
+					<Toggle
+						compact
+						label={t('registers.live')}
+						value={isLive}
+						onChange={setIsLive}
+					/>
+				</View>
+			}
+			pinned={<PlcHeader target={profile} action={<SwitchPlc />} />}
 			footer={
 				<QueryForm
 					shown={query}
 					recent={recent}
-					isLive={isLive}
-					onLive={setIsLive}
+
 					onRead={(next, bit) => {
 						read(next);
 						if (bit !== undefined) open(next.start, bit);
@@ -102,4 +114,7 @@ export default function RegistersScreen() {
 	);
 }
 
-const styles = StyleSheet.create({ empty: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+	actions: { flexDirection: 'row', paddingRight: measures.gutter },
+	empty: { flexGrow: 1 },
+});

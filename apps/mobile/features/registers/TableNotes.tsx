@@ -24,7 +24,7 @@ export function TableNotes({ target, refs, failure }: Props) {
 	return (
 		<CappedScroll share={0.2}>
 			{refusal ? (
-				<Callout isSlim tone="danger" {...failureMessage(refusal)} />
+				<Callout tone="danger" {...failureMessage(refusal)} />
 			) : (
 				<ThemedText kind="caption" tone="soft">
 					{t('value.forcingUnseen')}

@@ -9,12 +9,6 @@ const GAP = 4;
 /** What 32 binary digits need at the usual text size. */
 const BINARY_32_WIDTH = 310;
 
-/** The width of a column in which the format's longest value fits, with its signed form. */
-function leastColumn(format: ValueFormat, is32: boolean): number {
-	if (format === 'BIN') return is32 ? BINARY_32_WIDTH : 240;
-	return is32 ? 250 : measures.tileColumn;
-}
-
 type Props = TableProps & {
 	format: ValueFormat;
 	/** The format of the user's last write, by `refKey`. */
@@ -30,14 +24,12 @@ export function WordList({
 	...shared
 }: Props) {
 	const { width, fontScale } = useWindowDimensions();
-	const least = leastColumn(
-		format,
-		refs.some((ref) => ref.is32),
-	);
+	const isWide = format === 'BIN' && refs.some((ref) => ref.is32);
+	const least = isWide ? BINARY_32_WIDTH : measures.tileColumn;
 	// With large text a long value takes a second line, so every row has room for one.
 	const wraps = least * fontScale > width - 2 * measures.gutter;
 	const height = Math.ceil(
-		Math.max(measures.touch, (wraps ? 68 : 44) * fontScale),
+		Math.max(measures.touch, (wraps ? 68 : 47) * fontScale),
 	);
 	return (
 		<LongList

@@ -19,7 +19,8 @@ import { useIsFlagOn } from './useIsFlagOn';
 import { useMark } from './useMarks';
 import { useSpokenName } from './useSpokenName';
 
-const LONGEST_LARGE_VALUE = 16;
+const LONGEST_LARGE_VALUE = 11;
+const LONGEST_SHORT_VALUE = 5;
 
 type Props = CellProps & {
 	format: ValueFormat;
@@ -68,6 +69,12 @@ export function WordRow(props: Props) {
 			],
 		},
 	);
+	const isShort = !register.is32 && text.length <= LONGEST_SHORT_VALUE;
+	const otherText = !!other && (
+		<ThemedText kind="smallCode" tone="soft" style={styles.whole}>
+			{`(${other.text})`}
+		</ThemedText>
+	);
 
 	return (
 		<Tappable
@@ -84,15 +91,10 @@ export function WordRow(props: Props) {
 				<ThemedText kind="smallCode" tone="address" style={styles.whole}>
 					{refLabel(register)}
 				</ThemedText>
-				{!!label && (
-					<ThemedText kind="caption" numberOfLines={1}>
-						{label}
-					</ThemedText>
-				)}
-			</View>
-			<View style={styles.line}>
-				{isStale && <Icon name="time" tone="warning" size={14} />}
-				{!!error && <Icon name="alert-circle" tone="danger" size={14} />}
+				<ThemedText kind="caption" numberOfLines={1} style={styles.label}>
+					{label}
+				</ThemedText>
+				{!isShort && otherText}
 				{isDone && (
 					<View style={styles.done}>
 						<ThemedText kind="tag" tone="onOk">
@@ -100,11 +102,11 @@ export function WordRow(props: Props) {
 						</ThemedText>
 					</View>
 				)}
-				{!!other && (
-					<ThemedText kind="smallCode" tone="soft" style={styles.whole}>
-						{`(${other.text})`}
-					</ThemedText>
-				)}
+				{isStale && <Icon name="time" tone="warning" size={13} />}
+				{!!error && <Icon name="alert-circle" tone="danger" size={13} />}
+			</View>
+			<View style={styles.line}>
+				{isShort && otherText}
 				<ThemedText
 					kind={text.length > LONGEST_LARGE_VALUE ? 'code' : 'cellValue'}
 					tone={hasChanged ? 'accent' : isStale ? 'muted' : 'strong'}
@@ -119,9 +121,11 @@ export function WordRow(props: Props) {
 
 const useStyles = themedStyles((palette) => ({
 	row: {
-		justifyContent: 'center',
-		paddingLeft: 7,
-		paddingRight: 10,
+		justifyContent: 'space-between',
+		paddingTop: 3,
+		paddingBottom: 2,
+		paddingLeft: 5,
+		paddingRight: 8,
 		borderRadius: measures.radius,
 		borderLeftWidth: 3,
 		borderLeftColor: palette.card,
@@ -130,11 +134,11 @@ const useStyles = themedStyles((palette) => ({
 	changed: { borderLeftColor: palette.accent },
 	pressed: { backgroundColor: palette.divider },
 	line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+	label: { flex: 1 },
 	whole: { flexShrink: 0 },
 	value: { flexGrow: 1, textAlign: 'right' },
 	done: {
 		paddingHorizontal: 6,
-		paddingVertical: 1,
 		borderRadius: 99,
 		backgroundColor: palette.ok,
 	},

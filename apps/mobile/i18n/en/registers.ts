@@ -1,7 +1,8 @@
 export const registers = {
 	registers: {
 		start: 'Start address',
-		startExample: 'M50, D100…',
+		startShort: 'Start',
+		startExample: 'M50',
 		count: 'Count',
 		read: 'Read',
 		live: 'Live',
@@ -27,8 +28,8 @@ export const registers = {
 			reading: 'Reading…',
 		},
 		refreshTime: 'Live · every {{ms}} ms',
-		shortPulses: 'Shorter pulses can be missed',
-		notCounting: 'Pulses are not being counted',
+		shortPulses: 'Can miss shorter pulses',
+		notCounting: 'Not counting pulses',
 		signed: 'Signed decimal: 65535 shows as -1',
 		floatNeeds32: 'In DEC: FLOAT needs a 32-bit Read',
 		pulses_one: '{{count}} pulse',
