@@ -1,10 +1,8 @@
-import { createContext, useContext, useRef, useSyncExternalStore } from 'react';
+import { useRef, useSyncExternalStore } from 'react';
 import { shallowEqual } from 'react-redux';
+import { InViewContext, useIsInView } from '#/hooks/useIsInView';
 
-/** False on a screen that is in another tab, or under another screen. */
-export const InViewContext = createContext(true);
-
-export const useIsInView = () => useContext(InViewContext);
+export { InViewContext, useIsInView };
 
 const subscribeToNothing = () => () => undefined;
 

@@ -1,8 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { StyleProp, TextStyle } from 'react-native';
+import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
 import type { Tone } from '#/styles/palette';
-import { usePalette } from '#/styles/theme';
-import { useMaxGrowth } from './ThemedText';
+import { useMaxGrowth, useTones } from './ThemedText';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -23,15 +22,19 @@ export function Icon({
 	isFixed,
 	style,
 }: Props) {
+	// The font is loaded at launch, so one Text does the work of the library's three components.
 	return (
-		<Ionicons
+		<Text
 			aria-hidden
-			name={name}
-			size={size}
 			allowFontScaling={!isFixed}
 			maxFontSizeMultiplier={useMaxGrowth(size)}
-			color={usePalette()[tone]}
-			style={style}
-		/>
+			style={[styles.icon, useTones()[tone], { fontSize: size }, style]}
+		>
+			{String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+		</Text>
 	);
 }
+
+const styles = StyleSheet.create({
+	icon: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
+});

@@ -1,7 +1,8 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useIsInView } from '#/hooks/useIsInView';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { measures } from '#/styles/measures';
 import { Column, useColumns } from './Layout';
@@ -48,8 +49,7 @@ const inRows = <T,>(items: readonly T[], columns: number) =>
 		items.slice(row * columns, (row + 1) * columns),
 	);
 
-/** Draws only what is near the screen. Goes in a `Screen` with `ownScroll`. */
-export function LongList<T>({
+function Rows<T>({
 	items,
 	keyOf,
 	render,
@@ -64,7 +64,7 @@ export function LongList<T>({
 	drawDistance,
 	onPull,
 	onEndReached,
-}: Props<T>) {
+}: Props<T> & { isInView: boolean }) {
 	const columns = useColumns(leastColumn);
 	const rows = inRows(items, columns);
 	const list = useRef<LegendListRef>(null);
@@ -152,6 +152,14 @@ export function LongList<T>({
 			}}
 		/>
 	);
+}
+
+// Hidden rows can measure as zero high, and the list would then mount all of them to fill itself.
+const RowsInView = memo(Rows, (_, next) => !next.isInView) as typeof Rows;
+
+/** Draws only what is near the screen. Goes in a `Screen` with `ownScroll`. */
+export function LongList<T>(props: Props<T>) {
+	return <RowsInView {...props} isInView={useIsInView()} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import {
 	ScrollView,
@@ -6,6 +5,7 @@ import {
 	useWindowDimensions,
 	View,
 } from 'react-native';
+import { useIsInView } from '#/hooks/useIsInView';
 import { t } from '#/i18n';
 import { measures } from '#/styles/measures';
 import { ReorderRow } from './ReorderRow';
@@ -25,7 +25,7 @@ const CARD_FRAME = 22;
 
 /** Rows put in order by their handles or their arrows. It draws only those in view, and goes in a `Screen` with `ownScroll`. */
 export function ReorderList({ items, onReorder }: Props) {
-	const isFocused = useIsFocused();
+	const isInView = useIsInView();
 	const { height, fontScale } = useWindowDimensions();
 	const cardHeight =
 		Math.max(measures.touch, TEXT_HEIGHT * fontScale) + CARD_FRAME;
@@ -68,7 +68,7 @@ export function ReorderList({ items, onReorder }: Props) {
 			>
 				<View
 					// On iOS gestures can be lost while another tab is open.
-					key={String(isFocused)}
+					key={String(isInView)}
 					style={{ height: items.length * rowHeight }}
 				>
 					{items.map(

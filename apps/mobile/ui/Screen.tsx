@@ -72,7 +72,10 @@ export function Screen({
 			)}
 			<View style={width}>{notices}</View>
 			{(feedback || footer) && (
-				<ScreenFooter feedback={feedback} onHeight={setFooterHeight}>
+				<ScreenFooter
+					feedback={feedback}
+					onHeight={ownScroll ? undefined : setFooterHeight}
+				>
 					{footer}
 				</ScreenFooter>
 			)}

@@ -11,7 +11,7 @@ export const TabBarHeightContext = createContext(0);
 
 type Props = {
 	feedback: ReactNode;
-	onHeight(height: number): void;
+	onHeight?: (height: number) => void;
 	children: ReactNode;
 };
 
@@ -27,7 +27,9 @@ export function ScreenFooter({ feedback, onHeight, children }: Props) {
 	return (
 		<Animated.View
 			style={[styles.footer, lifted]}
-			onLayout={(event) => onHeight(event.nativeEvent.layout.height)}
+			onLayout={
+				onHeight && ((event) => onHeight(event.nativeEvent.layout.height))
+			}
 		>
 			{feedback && <CappedScroll share={0.25}>{feedback}</CappedScroll>}
 			{children && <View style={styles.actions}>{children}</View>}

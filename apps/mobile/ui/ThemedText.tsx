@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
 	wraps: { flexShrink: 1, maxWidth: '100%', minWidth: 0 },
 });
 
-const useTones = themedStyles(
+export const useTones = themedStyles(
 	(palette) =>
 		Object.fromEntries(
 			Object.entries(palette).map(([tone, color]) => [tone, { color }]),

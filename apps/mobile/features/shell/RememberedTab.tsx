@@ -8,7 +8,8 @@ const [FIRST_TAB] = TABS;
 /** Stores which tab is open, and returns to it after a launch that named no screen. */
 export function RememberedTab() {
 	const { getRecordStore } = useRuntime();
-	const [, route, screen]: (string | undefined)[] = useSegments();
+	const segments: string[] = useSegments();
+	const [, route, screen] = segments;
 	const isLaunch = useRef(true);
 	useEffect(() => {
 		const store = getRecordStore();
