@@ -43,6 +43,10 @@ export function warningLines(preview: ImportPreview): string[] {
 				to: addressText(to),
 			}),
 		),
+		...(deactivated
+			? [t('backup.deactivated', { name: deactivated.name })]
+			: []),
+		...(hasActiveProfile ? [] : [t('backup.noneActive')]),
 		...changed.map((name) =>
 			t('backup.settingChange', {
 				name: t(`backup.settingNames.${name}`),
@@ -50,9 +54,5 @@ export function warningLines(preview: ImportPreview): string[] {
 				to: settingText(settings.to, name),
 			}),
 		),
-		...(deactivated
-			? [t('backup.deactivated', { name: deactivated.name })]
-			: []),
-		...(hasActiveProfile ? [] : [t('backup.noneActive')]),
 	];
 }

@@ -4,7 +4,7 @@ export const settings = {
 		values: 'Values',
 		defaultFormat: 'Default format',
 		formatHint:
-			'DEC is decimal, 0 to 65535. SDEC is signed decimal, −32768 to 32767, for values that can be negative.',
+			'SDEC is signed decimal, for values that can be negative. A word that reads 65535 in DEC reads −1 in SDEC.',
 		confirm: 'Confirm before write',
 		confirmHint: 'Run, Stop, batches and system addresses always ask',
 		data: 'Data',
@@ -82,7 +82,7 @@ export const settings = {
 		noRecords: 'No record changes.',
 		unknownTitle: 'The file has fields that this app does not know',
 		unknown: 'Check their spelling. They will be left out: {{fields}}',
-		settingChange: 'The setting “{{name}}” changes from {{from}} to {{to}}.',
+		settingChange: '“{{name}}” changes from {{from}} to {{to}}.',
 		settingNames: {
 			defaultFormat: 'Default format',
 			confirmWrites: 'Confirm before write',

@@ -63,7 +63,7 @@ export const isEntryOf = (entry: HistoryEntry, profile: Profile) =>
 		? entry.profileName === profile.name || isSameAddress(entry, profile)
 		: entry.profileId === profile.id;
 
-/** A command must not go unrecorded because its words are long. */
+/** A command must not go unrecorded because its text is long. */
 export const fitToLimits = (entry: LogEntry): LogEntry => ({
 	...entry,
 	profileName: shorten(entry.profileName, LIMITS.nameLength),

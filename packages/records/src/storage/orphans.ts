@@ -14,7 +14,7 @@ function missingFrom(parents: { id: string }[], wanted: (string | null)[]) {
 /**
  * Gives a new parent, under the old id, to the records whose parent was lost,
  * so that they stay within reach and a merged backup brings the real one back.
- * None follows the active profile, since that may not be the PLC it was for.
+ * None is newly tied to the active profile, which may not be the PLC it was for.
  */
 export function adoptOrphans(
 	records: Records,
