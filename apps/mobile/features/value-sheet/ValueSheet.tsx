@@ -116,7 +116,7 @@ export function ValueSheet(props: Props) {
 		>
 			{isAdding ? (
 				<AddToWatchlist
-					register={register}
+					registers={[register]}
 					format={format}
 					profileId={target.profileId}
 					onAdded={onClose}

@@ -4,14 +4,22 @@ import {
 	type RegisterRef,
 	type ValueFormat,
 } from '@plc/fatek';
-import { saveWatchItem, saveWatchlist, type Watchlist } from '@plc/records';
+import {
+	addWatchItems,
+	findRepeats,
+	LIMITS,
+	saveWatchlist,
+	type Records,
+	type Watchlist,
+} from '@plc/records';
 import { useState } from 'react';
 import { profileName } from '#/features/plc/profile-text';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
 import { newId } from '#/services/ids';
+import { useCountOf } from '#/states/counts';
 import { useRuntime } from '#/states/RuntimeProvider';
-import { useCollection } from '#/states/selectors';
+import { useConsoleState } from '#/states/selectors';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
 import { OpenRow } from '#/ui/OpenRow';
@@ -19,22 +27,34 @@ import { TextField } from '#/ui/TextField';
 import { newWatchlist } from './new-watchlist';
 
 type Props = {
-	register: RegisterRef;
+	registers: readonly RegisterRef[];
 	format: ValueFormat;
 	profileId: string;
 	onAdded(): void;
 };
 
+const missingFrom = (
+	records: Records,
+	list: Watchlist,
+	registers: readonly RegisterRef[],
+) => registers.filter((ref) => !findRepeats(records, list.id, [ref]).length);
+
+const namesOf = (refs: readonly RegisterRef[]) => ({
+	count: refs.length,
+	address: refs[0] ? refLabel(refs[0]) : '',
+});
+
 /** Offers only the lists that read this PLC: elsewhere the address means something else. */
 export function AddToWatchlist({
-	register,
+	registers,
 	format,
 	profileId,
 	onAdded,
 }: Props) {
 	const { saveRecords, notify } = useRuntime();
-	const profiles = useCollection('profiles');
-	const lists = useCollection('watchlists').filter(
+	const records = useConsoleState((state) => state.records);
+	const countItems = useCountOf('watchItems');
+	const lists = records.watchlists.filter(
 		(list) => (list.profileId ?? profileId) === profileId,
 	);
 	const [name, setName] = useState('');
@@ -42,42 +62,63 @@ export function AddToWatchlist({
 		null,
 	);
 
+	function repeatsText(added: readonly RegisterRef[]) {
+		const repeats = registers.filter((ref) => !added.includes(ref));
+		return repeats.length > 0
+			? t('watchlists.repeats', namesOf(repeats))
+			: undefined;
+	}
+
 	const [add, isAdding] = useSingleFlight(async (list: Watchlist) => {
-		const item = {
+		const added = missingFrom(records, list, registers);
+		const items = added.map((ref) => ({
 			id: newId(),
 			watchlistId: list.id,
-			ref: register,
+			ref,
 			label: '',
-			format: formatFor(register.is32 ? 32 : 16, format),
-		};
-		const text = await saveRecords((records) => {
-			const withList = saveWatchlist(records, list);
-			return withList.ok ? saveWatchItem(withList.value, item) : withList;
+			format: formatFor(ref.is32 ? 32 : 16, format),
+		}));
+		const text = await saveRecords((old) => {
+			const withList = saveWatchlist(old, list);
+			return withList.ok ? addWatchItems(withList.value, items) : withList;
 		});
 		if (text) return setError({ text, isName: !lists.includes(list) });
 		notify({
 			tone: 'ok',
-			title: t('watchlists.added', {
-				address: refLabel(register),
-				name: list.name,
-			}),
+			title: t('watchlists.added', { ...namesOf(added), name: list.name }),
+			text: repeatsText(added),
 		});
 		onAdded();
 	});
 
+	function renderList(list: Watchlist) {
+		const added = missingFrom(records, list, registers);
+		const max = LIMITS.itemsPerWatchlist;
+		const room = max - countItems(list.id);
+		const fits = added.length <= room;
+		return (
+			<OpenRow
+				key={list.id}
+				icon="eye-outline"
+				endIcon={added.length ? 'add-circle-outline' : 'checkmark'}
+				title={list.name}
+				detail={[
+					profileName(records.profiles, list.profileId),
+					repeatsText(added),
+					!fits && t(`watchlists.${room ? 'noRoom' : 'full'}`, { room, max }),
+				]
+					.filter(Boolean)
+					.join(' · ')}
+				disabled={!fits || added.length === 0}
+				onPress={() => add(list)}
+			/>
+		);
+	}
+
 	return (
 		<>
 			{error && !error.isName && <Callout tone="danger" text={error.text} />}
-			{lists.map((list) => (
-				<OpenRow
-					key={list.id}
-					icon="eye-outline"
-					endIcon="add-circle-outline"
-					title={list.name}
-					detail={profileName(profiles, list.profileId)}
-					onPress={() => add(list)}
-				/>
-			))}
+			{lists.map(renderList)}
 			<TextField
 				label={t('watchlists.newName')}
 				value={name}
