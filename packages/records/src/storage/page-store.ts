@@ -65,10 +65,7 @@ export class PageStore {
 		this.staged.clear();
 		try {
 			await this.prepare();
-			for (const [id, text] of fresh) {
-				this.stored?.add(id);
-				await this.storage.setItem(pageKey(id), text);
-			}
+			await this.writePages(fresh);
 			await this.switchTo(encodeManifest(next));
 		} catch {
 			await this.rollBack().catch(ignore);
@@ -88,6 +85,16 @@ export class PageStore {
 		this.stored = new Set((await listPages(this.storage)).ids);
 		// A killed save leaves pages behind, and this one may need their room.
 		await this.removeDeadPages().catch(ignore);
+	}
+
+	/** All at once, since an import has a hundred. None may still be under way at a roll-back. */
+	private async writePages(pages: [id: number, text: string][]) {
+		const writes = pages.map(([id, text]) => {
+			this.stored?.add(id);
+			return this.storage.setItem(pageKey(id), text);
+		});
+		await Promise.allSettled(writes);
+		await Promise.all(writes);
 	}
 
 	private async switchTo(text: string) {
