@@ -7,8 +7,8 @@ const ALSO_TRANSFORMED = 'react-redux|@reduxjs|immer|@legendapp';
 
 /** Every test runs as iOS. These meet code that differs by platform, so they also run as Android. */
 const ALSO_ON_ANDROID = [
-	'<rootDir>/{services,ui,features/phone}/**/*.test.ts?(x)',
-	'<rootDir>/features/core-flow.test.tsx',
+	'<rootDir>/{services,ui}/**/*.test.ts?(x)',
+	'<rootDir>/features/phone.test.tsx',
 	'<rootDir>/**/*.platforms.test.ts?(x)',
 ];
 

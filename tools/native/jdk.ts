@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { runProgram, type ToolRun } from '../run-tool';
 
 /** The oldest that Android's Gradle plugin accepts. */
-export const JDK_VERSION = 17;
+const JDK_VERSION = 17;
 
 /** Like `runProgram`, but a program that is not installed is a failed run. */
 export const tryProgram: typeof runProgram = (...args) =>

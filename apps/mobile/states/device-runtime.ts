@@ -7,17 +7,20 @@ import { storage } from '#/services/storage';
 import { createRuntime, type Runtime } from './runtime';
 import { networkSlice } from './slices/network';
 
+export const createDeviceRuntime = () =>
+	createRuntime({
+		dial,
+		clock,
+		storage,
+		random: Math.random,
+		onError: console.error,
+	});
+
 /**
  * Made outside React, because Android can rebuild the screens while sockets and
  * a batch live on. Only the root layout imports it; the rest use `useRuntime`.
  */
-export const deviceRuntime = createRuntime({
-	dial,
-	clock,
-	storage,
-	random: Math.random,
-	onError: console.error,
-});
+export const deviceRuntime = createDeviceRuntime();
 
 /** Passes on changes of network and app state. Returns the way to stop. */
 export function followDevice({ link, store }: Runtime): () => void {

@@ -75,7 +75,7 @@ export function ownAddressNear(host: string): string | undefined {
 		return wifiAddress;
 }
 
-export const currentWifiAddress = () => network.wifiAddress;
+export const hasWifi = () => network.wifiAddress !== undefined;
 
 /** Like the platforms, it announces only a change of the default network. */
 export function setPhoneNetwork(next: PhoneNetwork): void {

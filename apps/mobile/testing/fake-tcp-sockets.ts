@@ -1,6 +1,6 @@
 import { connect, isIPv4, type Socket } from 'node:net';
 import { DeviceEventEmitter, Platform } from 'react-native';
-import { currentWifiAddress, ownAddressNear } from './fake-netinfo';
+import { hasWifi, ownAddressNear } from './fake-netinfo';
 
 type ConnectOptions = {
 	host: string;
@@ -60,6 +60,9 @@ class FakeTcpSockets {
 	/** Fails the next connect with this message, and sends no `close`. */
 	nextConnectError: string | null | undefined;
 
+	/** Called with each frame as JavaScript hands it over. */
+	onWrite: ((text: string) => void) | null = null;
+
 	readonly addListener = jest.fn();
 	readonly removeListeners = jest.fn();
 	readonly setNoDelay = jest.fn((id: number, noDelay: boolean) => {
@@ -87,6 +90,7 @@ class FakeTcpSockets {
 	}
 
 	write(id: number, base64: string, msgId: number) {
+		this.onWrite?.(atob(base64));
 		this.find(id)?.socket?.write(base64, 'base64', (error) => {
 			if (!error) emit('written', id, { msgId });
 			else if (isAndroid) {
@@ -109,6 +113,7 @@ class FakeTcpSockets {
 	reset() {
 		for (const id of this.clients.keys()) this.forget(id);
 		this.connects.length = 0;
+		this.onWrite = null;
 		this.nextConnectError = undefined;
 		this.setNoDelay.mockClear();
 	}
@@ -119,7 +124,7 @@ class FakeTcpSockets {
 		const lacksWifi =
 			isAndroid &&
 			options.interface === 'wifi' &&
-			!currentWifiAddress() &&
+			!hasWifi() &&
 			!ownAddressNear(options.host);
 		return lacksWifi ? 'Interface wifi unreachable' : scripted;
 	}
@@ -129,8 +134,7 @@ class FakeTcpSockets {
 		client.timer = undefined;
 		client.isOpen = true;
 		const { host, port } = client.options;
-		const localAddress =
-			ownAddressNear(host) ?? currentWifiAddress() ?? '127.0.0.1';
+		const localAddress = ownAddressNear(host) ?? '127.0.0.1';
 		emit('connect', id, {
 			connection: { localAddress, remoteAddress: host, remotePort: port },
 		});

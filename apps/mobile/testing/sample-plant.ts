@@ -1,5 +1,5 @@
-import { openRecordStore, setPreferences } from '@plc/records';
-import { SAMPLE, unwrap } from '@plc/records/testing';
+import { activateProfile, openRecordStore, setPreferences } from '@plc/records';
+import { first, SAMPLE, unwrap } from '@plc/records/testing';
 import { storage } from '#/services/storage';
 import { startStandIn } from './stand-in';
 
@@ -27,5 +27,7 @@ export async function installSamplePlant() {
 	unwrap(
 		await recordStore.update((old) => setPreferences(old, { safetyAck: true })),
 	);
+	const { id } = first(profiles);
+	unwrap(await recordStore.update((old) => activateProfile(old, id)));
 	return standIn;
 }
