@@ -1,5 +1,6 @@
 import {
 	faultsOf,
+	formatFor,
 	formatValue,
 	refLabel,
 	widthOf,
@@ -20,6 +21,22 @@ export function valueText(
 	const width = widthOf(ref);
 	if (width === 1) return t(raw ? 'value.on' : 'value.off');
 	return formatValue(raw, width, format);
+}
+
+/** The value as the user wrote it, or signed, where the row's format would hide that: −75 beside 65461. */
+export function otherReading(
+	raw: number,
+	ref: RegisterRef,
+	format: ValueFormat,
+	writtenAs: ValueFormat | undefined,
+): { format: ValueFormat; text: string } | null {
+	const shown = formatFor(ref.is32 ? 32 : 16, format);
+	if (writtenAs === 'FLOAT' && shown !== 'FLOAT')
+		return { format: 'FLOAT', text: valueText(raw, ref, 'FLOAT') };
+	if (shown === 'SDEC' || (shown !== 'DEC' && writtenAs !== 'SDEC'))
+		return null;
+	const text = valueText(raw, ref, 'SDEC');
+	return text.startsWith('-') ? { format: 'SDEC', text } : null;
 }
 
 type ValueContext = {

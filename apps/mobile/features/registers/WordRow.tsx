@@ -1,13 +1,7 @@
-import {
-	formatFor,
-	readingKey,
-	refLabel,
-	type RegisterRef,
-	type ValueFormat,
-} from '@plc/fatek';
+import { readingKey, refLabel, type ValueFormat } from '@plc/fatek';
 import { View } from 'react-native';
 import { t } from '#/i18n';
-import { describeValue, valueText } from '#/i18n/value-text';
+import { describeValue, otherReading, valueText } from '#/i18n/value-text';
 import { useReading } from '#/states/readings';
 import { measures } from '#/styles/measures';
 import { themedStyles } from '#/styles/theme';
@@ -28,22 +22,6 @@ type Props = CellProps & {
 	writtenAs: ValueFormat | undefined;
 	height: number;
 };
-
-/** The value as the user wrote it, or signed, where the table's format would hide that: −75 beside 65461. */
-function otherReading(
-	raw: number,
-	ref: RegisterRef,
-	format: ValueFormat,
-	writtenAs: ValueFormat | undefined,
-): { format: ValueFormat; text: string } | null {
-	const shown = formatFor(ref.is32 ? 32 : 16, format);
-	if (writtenAs === 'FLOAT' && shown !== 'FLOAT')
-		return { format: 'FLOAT', text: valueText(raw, ref, 'FLOAT') };
-	if (shown === 'SDEC' || (shown !== 'DEC' && writtenAs !== 'SDEC'))
-		return null;
-	const text = valueText(raw, ref, 'SDEC');
-	return text.startsWith('-') ? { format: 'SDEC', text } : null;
-}
 
 /** One word or double word, at the same height whatever its state. */
 export function WordRow(props: Props) {
