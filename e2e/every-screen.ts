@@ -115,7 +115,8 @@ export async function visitEveryScreen(
 	await look('discover');
 
 	await visit('dashboard', 'Back', /^Activate Line 1/);
-	await visit('stop', 'Stop');
+	await visit('switch-plc', 'Switch PLC');
+	await visit('stop', 'Cancel', 'Stop');
 	await visit('traffic', 'Cancel', 'Traffic');
 
 	await visitTab('Registers', 'registers-empty', 'Back');

@@ -82,6 +82,12 @@ export const faultsText = (status: PlcStatus) =>
 		.map((fault) => t(`fault.${fault}`))
 		.join(' · ');
 
+/** RUN or STOP, then each fault. */
+export const statusText = (status: PlcStatus) =>
+	[runStateText(status.running), faultsText(status)]
+		.filter(Boolean)
+		.join(' · ');
+
 export const withWidth = (text: string, ref: RegisterRef) =>
 	ref.is32 ? t('change.wide', { text }) : text;
 

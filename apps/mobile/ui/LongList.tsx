@@ -24,6 +24,8 @@ type Props<T> = {
 	empty?: ReactElement;
 	/** How far beyond the screen rows are drawn. */
 	drawDistance?: number;
+	/** Gets the distance from the top. */
+	onScroll?: (offset: number) => void;
 	onPull?: () => Promise<unknown>;
 	/** The last rows are near, so it is time to add more. */
 	onEndReached?: () => void;
@@ -62,6 +64,7 @@ function Rows<T>({
 	followedIndex,
 	empty,
 	drawDistance,
+	onScroll,
 	onPull,
 	onEndReached,
 }: Props<T> & { isInView: boolean }) {
@@ -119,6 +122,9 @@ function Rows<T>({
 			estimatedItemSize={rowHeight + gap}
 			initialScrollIndex={firstRow && firstRow > 0 ? firstRow : undefined}
 			drawDistance={drawDistance}
+			onScroll={
+				onScroll && ((event) => onScroll(event.nativeEvent.contentOffset.y))
+			}
 			refreshing={isPulled}
 			onRefresh={onPull && pull}
 			onEndReached={onEndReached}

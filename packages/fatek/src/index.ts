@@ -2,6 +2,7 @@ export * from './address';
 export * from './change-commands';
 export * from './command';
 export * from './frame';
+export * from './frame-meaning';
 export * from './nonce';
 export * from './paging';
 export * from './read-plan';

@@ -7,40 +7,60 @@ import { PlcHeader } from '#/features/plc/PlcHeader';
 import { SwitchPlc } from '#/features/plc/SwitchPlc';
 import { useLinkBlock } from '#/features/plc/change-guards';
 import { t } from '#/i18n';
-import { useDetail, useStatus } from '#/states/readings';
+import { usePlcState } from '#/states/readings';
 import { useRuntime } from '#/states/RuntimeProvider';
-import { useProfileFor, useStation } from '#/states/selectors';
-import { usePolling } from '#/states/usePolling';
+import { useProfileFor } from '#/states/selectors';
+import { measures } from '#/styles/measures';
 import { Button } from '#/ui/Button';
-import { Heading } from '#/ui/Heading';
-import { EqualColumns } from '#/ui/Layout';
+import { Column, EqualColumns, Row, useColumns } from '#/ui/Layout';
 import { Screen } from '#/ui/Screen';
 import { ThemedText } from '#/ui/ThemedText';
 import { Diagnostics } from './Diagnostics';
 import { RunStopSheet } from './RunStopSheet';
 import { StateTile } from './StateTile';
+import { RoundTripTile, ScanTimeTile } from './Timings';
 
-const DETAIL_PERIOD_MS = 10_000;
+/** The state and the timings. On a tablet they take up the height that the tiles leave. */
+function Overview({ target }: { target: Profile }) {
+	const isWide = useColumns(measures.cardColumn) > 1;
+	if (!isWide)
+		return (
+			<Column gap={measures.tileGap}>
+				<StateTile target={target} />
+				<EqualColumns least={measures.tileColumn}>
+					<ScanTimeTile target={target} />
+					<RoundTripTile target={target} />
+				</EqualColumns>
+			</Column>
+		);
+	return (
+		<Row gap={measures.tileGap} style={{ flexGrow: 1, alignItems: 'stretch' }}>
+			<Column style={{ flex: 2 }}>
+				<StateTile isLarge target={target} />
+			</Column>
+			<Column grow gap={measures.tileGap}>
+				<ScanTimeTile target={target} />
+				<RoundTripTile target={target} />
+			</Column>
+		</Row>
+	);
+}
 
 function Dashboard({ profile }: { profile: Profile }) {
 	const { link } = useRuntime();
 	// The header polls the status.
-	usePolling([{ target: profile, reads: 'detail' }], DETAIL_PERIOD_MS);
-	const detail = useDetail(profile);
-	const status = useStatus(profile);
-	const isDisconnected = useStation(profile, 'disconnected');
+	const plc = usePlcState(profile);
 	const block = useLinkBlock(profile);
 	const [asked, setAsked] = useState<{
 		kind: 'run' | 'stop';
 		target: PinnedTarget;
 	} | null>(null);
-	const running =
-		status?.state === 'live' && !block ? status.value.running : null;
+	const running = plc && !plc.isStale && !block ? plc.running : null;
 
 	const button = (kind: 'run' | 'stop') => (
 		<Button
 			tall
-			look="main"
+			look="machine"
 			icon={kind === 'run' ? 'play' : 'stop'}
 			label={t(`dashboard.${kind}.button`)}
 			disabled={running !== (kind === 'stop')}
@@ -78,18 +98,8 @@ function Dashboard({ profile }: { profile: Profile }) {
 				</>
 			}
 		>
-			<StateTile target={profile} status={status} />
-			<Heading text={t('dashboard.diagnostics')}>
-				{!isDisconnected && (
-					<Button
-						look="quiet"
-						icon="unlink"
-						label={t('link.disconnect')}
-						onPress={() => link.disconnect(profile)}
-					/>
-				)}
-			</Heading>
-			<Diagnostics status={status} detail={detail} />
+			<Overview target={profile} />
+			<Diagnostics target={profile} />
 			{asked && <RunStopSheet {...asked} onClose={() => setAsked(null)} />}
 		</Screen>
 	);

@@ -1,3 +1,4 @@
+import { faultsOf, hasFault } from '@plc/fatek';
 import type { PinnedTarget } from '@plc/link';
 import { useLinkBlock, useWithdrawal } from '#/features/plc/change-guards';
 import { PlcHeader } from '#/features/plc/PlcHeader';
@@ -6,6 +7,7 @@ import { t } from '#/i18n';
 import { outcomeMessage } from '#/i18n/change-text';
 import { runStateText } from '#/i18n/value-text';
 import { usePlcState } from '#/states/readings';
+import { useValidTarget } from '#/states/targets';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
 import { HoldButton } from '#/ui/HoldButton';
@@ -18,11 +20,12 @@ type Props = {
 	onClose(): void;
 };
 
+/** The confirmation of Run or Stop: the warning, the PLC's faults, the hold and the outcome. */
 export function RunStopSheet({ kind, target, onClose }: Props) {
 	const { name } = target;
 	const block = useLinkBlock(target);
 	const { withdrawn, renew } = useWithdrawal(target);
-	const plc = usePlcState(target);
+	const plc = usePlcState(useValidTarget(target));
 	const { send, isSending, record } = useChange(target, onClose);
 	const outcome = record && outcomeMessage(record);
 	const stateProblem =
@@ -44,8 +47,14 @@ export function RunStopSheet({ kind, target, onClose }: Props) {
 			feedback={
 				outcome ? (
 					<Callout isAnnounced {...outcome} />
+				) : isSending ? (
+					<Callout
+						isAnnounced
+						tone="soft"
+						title={t('dashboard.pending')}
+						text={t(`dashboard.${kind}.pending`)}
+					/>
 				) : (
-					!isSending &&
 					objection && <Callout isAnnounced tone="warning" {...objection} />
 				)
 			}
@@ -69,6 +78,8 @@ export function RunStopSheet({ kind, target, onClose }: Props) {
 					)}
 					{!isOver && !withdrawn && (
 						<HoldButton
+							look="machine"
+							icon={kind === 'run' ? 'play' : 'stop'}
 							label={t(`dashboard.${kind}.hold`, { name })}
 							action={action}
 							disabled={!!objection}
@@ -83,6 +94,15 @@ export function RunStopSheet({ kind, target, onClose }: Props) {
 			}
 		>
 			<Callout tone="warning" text={t(`dashboard.${kind}.warning`)} />
+			{plc && hasFault(plc) && (
+				<Callout
+					tone="danger"
+					title={t('dashboard.hasFault', { name })}
+					text={faultsOf(plc)
+						.map((fault) => t(`dashboard.faultMeaning.${fault}`))
+						.join('\n')}
+				/>
+			)}
 			{!isOver && !withdrawn && (
 				<ThemedText tone="muted">{t('dashboard.holdHint')}</ThemedText>
 			)}

@@ -1,64 +1,66 @@
-import type { StationAddress } from '@plc/fatek';
-import { STATUS_KEY, type Reading, type TimedStatus } from '@plc/link';
+import { hasFault, type StationAddress } from '@plc/fatek';
+import { STATUS_KEY } from '@plc/link';
+import { StyleSheet } from 'react-native';
 import { ValueAge } from '#/features/plc/ValueAge';
 import { t } from '#/i18n';
 import { failureTitle } from '#/i18n/failure-text';
 import { runStateText } from '#/i18n/value-text';
+import { usePlcState, useReadings } from '#/states/readings';
 import { Badge } from '#/ui/Badge';
 import { Card } from '#/ui/Card';
 import { Icon } from '#/ui/Icon';
-import { Column, Row } from '#/ui/Layout';
+import { Row } from '#/ui/Layout';
 import { ThemedText } from '#/ui/ThemedText';
 
-export function StateTile({
-	target,
-	status,
-}: {
+type Props = {
 	target: StationAddress;
-	status: Reading<TimedStatus> | undefined;
-}) {
-	const running =
-		status && status.state !== 'failed' ? status.value.running : null;
-	const isStale = status?.state === 'stale';
-	const text =
-		running === null
-			? t(status ? 'value.none' : 'value.waiting')
-			: runStateText(running);
-	const tone = running && !isStale ? 'ok' : 'strong';
+	/** For a tablet, to be read from across the machine. */
+	isLarge?: boolean;
+};
+
+/** RUN or STOP in large type. Green only for a PLC that is known to be running, with no fault. */
+export function StateTile({ target, isLarge }: Props) {
+	const plc = usePlcState(target);
+	const failure = useReadings(target, STATUS_KEY, (readings) => {
+		const status = readings.status();
+		return status?.state === 'failed' ? status.failure : null;
+	});
+	const isStale = plc?.isStale;
+	const text = plc
+		? runStateText(plc.running)
+		: t(failure ? 'value.none' : 'value.waiting');
+	const tone = plc?.running && !isStale && !hasFault(plc) ? 'ok' : 'strong';
 	return (
-		<Column>
-			<Card
-				name={[isStale && t('value.stale'), t('dashboard.state'), text]
-					.filter(Boolean)
-					.join(', ')}
-				cornerIcon="speedometer"
-			>
-				<ThemedText kind="label" tone="muted">
-					{t('dashboard.state')}
-				</ThemedText>
-				<Row wrap>
-					{running !== null && (
-						<Icon
-							name={running ? 'play-circle' : 'stop-circle'}
-							tone={tone}
-							size={44}
-						/>
-					)}
-					<ThemedText kind="display" tone={tone}>
-						{text}
-					</ThemedText>
-					{isStale && (
-						<ValueAge isStale target={target} valueKey={STATUS_KEY} />
-					)}
-				</Row>
-				{status?.state === 'failed' && status.failure.code === 'plcError' && (
-					<Badge
-						icon="alert-circle"
-						tone="danger"
-						text={failureTitle(status.failure)}
+		<Card
+			name={[isStale && t('value.stale'), t('dashboard.state'), text]
+				.filter(Boolean)
+				.join(', ')}
+			cornerIcon="speedometer"
+		>
+			<ThemedText kind="label" tone="muted">
+				{t('dashboard.state')}
+			</ThemedText>
+			<Row wrap style={isLarge && styles.centred}>
+				{plc && (
+					<Icon
+						name={plc.running ? 'play-circle' : 'stop-circle'}
+						tone={tone}
+						size={isLarge ? 88 : 44}
 					/>
 				)}
-			</Card>
-		</Column>
+				<ThemedText kind="display" tone={tone} style={isLarge && styles.large}>
+					{text}
+				</ThemedText>
+				{isStale && <ValueAge isStale target={target} valueKey={STATUS_KEY} />}
+			</Row>
+			{failure?.code === 'plcError' && (
+				<Badge icon="alert-circle" tone="danger" text={failureTitle(failure)} />
+			)}
+		</Card>
 	);
 }
+
+const styles = StyleSheet.create({
+	centred: { flexGrow: 1, justifyContent: 'center', alignContent: 'center' },
+	large: { fontSize: 120 },
+});

@@ -1,60 +1,48 @@
-import { ETX, STX } from '@plc/fatek';
-import type { TrafficFrame } from '@plc/link';
+import { plcKey } from '@plc/fatek';
+import type { TrafficFrame, TrafficReport } from '@plc/link';
 import type { Profile } from '@plc/records';
-import { format } from 'date-fns/format';
+import { useState } from 'react';
 import { PlcHeader } from '#/features/plc/PlcHeader';
 import GoneScreen from '#/features/shell/GoneScreen';
 import { t } from '#/i18n';
+import { frameLine } from '#/i18n/traffic-text';
 import { addressText } from '#/i18n/value-text';
 import { shareTextFile } from '#/services/files';
-import { useWhileInView } from '#/states/in-view';
+import { useSampled } from '#/states/readings';
 import { useRuntime } from '#/states/RuntimeProvider';
 import { useProfileFor, useStation } from '#/states/selectors';
 import { Button } from '#/ui/Button';
-import { Card } from '#/ui/Card';
 import { EmptyState } from '#/ui/EmptyState';
+import { EqualColumns } from '#/ui/Layout';
 import { LongList } from '#/ui/LongList';
 import { Screen } from '#/ui/Screen';
 import { ThemedText } from '#/ui/ThemedText';
+import { FrameRow } from './FrameRow';
 
-const readable = (text: string) =>
-	text
-		.replaceAll(STX, '<STX>')
-		.replaceAll(ETX, '<ETX>')
-		.replace(/[^ -~]/g, (byte) => `<${byte.charCodeAt(0).toString(16)}>`);
+const ROW_HEIGHT = 80;
 
-const caption = ({ at, direction }: TrafficFrame) =>
-	`${format(at, 'HH:mm:ss.SSS')} ${t(`traffic.${direction}`)}`;
-
-const renderFrame = (frame: TrafficFrame) => (
-	<Card>
-		<ThemedText kind="caption" tone="muted">
-			{caption(frame)}
-		</ThemedText>
-		<ThemedText
-			selectable
-			kind="code"
-			tone={frame.direction === 'sent' ? 'address' : 'strong'}
-		>
-			{readable(frame.text)}
-		</ThemedText>
-	</Card>
-);
+const keyOf = ({ id }: TrafficFrame) => String(id);
 
 function Traffic({ profile }: { profile: Profile }) {
 	const { link, notify } = useRuntime();
 	const queued = useStation(profile, 'queued');
-	const traffic = link.traffic(profile);
-	const { frames, counts } = useWhileInView(traffic.subscribe, () =>
-		traffic.report(),
-	);
+	const [paused, setPaused] = useState<TrafficReport | null>(null);
+	const [resumeCount, setResumeCount] = useState(0);
+	// Once a second, because a shared module can bring frames faster than anyone reads.
+	const report = useSampled(() => paused ?? link.traffic(profile).report());
+	const { frames, counts } = report;
 	const totals = t('traffic.counts', counts);
+
+	function resume() {
+		setPaused(null);
+		setResumeCount(resumeCount + 1);
+	}
 
 	function share() {
 		const lines = [
 			`${profile.name} ${addressText(profile)}`,
 			totals,
-			...frames.map((frame) => `${caption(frame)} ${readable(frame.text)}`),
+			...frames.map((frame) => frameLine(frame, profile.station)),
 		];
 		shareTextFile(
 			'plc-traffic.txt',
@@ -72,22 +60,38 @@ function Traffic({ profile }: { profile: Profile }) {
 	return (
 		<Screen
 			ownScroll
-			title={t('dashboard.traffic')}
+			title={t(paused ? 'traffic.pausedTitle' : 'dashboard.traffic')}
 			pinned={<PlcHeader target={profile} />}
 			footer={
-				<Button
-					icon="share-outline"
-					label={t('traffic.share')}
-					onPress={share}
-				/>
+				<EqualColumns>
+					<Button
+						look={paused ? 'main' : 'plain'}
+						icon={paused ? 'arrow-up' : 'pause'}
+						label={t(paused ? 'traffic.resume' : 'traffic.pause')}
+						onPress={paused ? resume : () => setPaused(report)}
+					/>
+					<Button
+						icon="share-outline"
+						label={t('traffic.share')}
+						onPress={share}
+					/>
+				</EqualColumns>
 			}
 		>
 			<LongList
+				// A new list starts at the top, where the newest frames are.
+				key={resumeCount}
 				items={[...frames].reverse()}
-				keyOf={({ id }) => String(id)}
-				render={renderFrame}
-				rowHeight={60}
+				keyOf={keyOf}
+				render={(frame) => (
+					<FrameRow frame={frame} ownStation={profile.station} />
+				)}
+				rowHeight={ROW_HEIGHT}
 				leastColumn={Infinity}
+				gap={4}
+				drawDistance={ROW_HEIGHT}
+				// New frames would push away the one that is being read.
+				onScroll={(offset) => offset > ROW_HEIGHT && setPaused(report)}
 				header={
 					<>
 						<ThemedText>{totals}</ThemedText>
@@ -110,5 +114,10 @@ function Traffic({ profile }: { profile: Profile }) {
 
 export default function TrafficScreen() {
 	const profile = useProfileFor(null);
-	return profile ? <Traffic profile={profile} /> : <GoneScreen />;
+	return profile ? (
+		// A paused list belongs to one PLC.
+		<Traffic key={plcKey(profile)} profile={profile} />
+	) : (
+		<GoneScreen />
+	);
 }

@@ -32,8 +32,6 @@ const LINK_LOOKS = {
 
 const STATUS_PERIOD_MS = 1000;
 const QUIET_MS = 3000;
-/** With less room than this beside them, the states go under the name. */
-const LEAST_NAME_WIDTH = 80;
 
 const markedIfStale = (text: string, { isStale }: PlcState) =>
 	isStale ? t('link.staleState', { text }) : text;
@@ -110,11 +108,11 @@ export function PlcHeader({ target, action }: Props) {
 	const linkState = isDisconnected ? 'disconnected' : state;
 	return (
 		<Column gap={2}>
-			<Row>
+			<Row style={{ alignItems: 'flex-start' }}>
 				<BarText>
-					<Column grow gap={0}>
+					<Column grow gap={0} style={{ alignSelf: 'center' }}>
 						<Row wrap style={{ rowGap: 0 }}>
-							<Column style={{ flexGrow: 1, flexBasis: LEAST_NAME_WIDTH }}>
+							<Column style={{ flexGrow: 1, flexShrink: 1 }}>
 								<ThemedText kind="action" tone="strong">
 									{target.name}
 								</ThemedText>

@@ -12,6 +12,7 @@ import type { Traffic } from './traffic';
 export type Platform = { dial: Dial; clock: Clock };
 
 type Waiter = {
+	request: string;
 	isReply(frame: string): boolean;
 	resolve(frame: string): void;
 	reject(failure: Failure): void;
@@ -84,6 +85,7 @@ export class Connection implements PlcTransport {
 				this.waiter = null;
 			};
 			const waiter: Waiter = {
+				request: frame,
 				isReply,
 				resolve: (reply) => {
 					finish();
@@ -128,13 +130,15 @@ export class Connection implements PlcTransport {
 
 	private receive(chunk: string): void {
 		for (const piece of this.splitter.push(chunk)) {
-			this.observers.traffic?.record('received', piece);
 			const start = Math.max(0, piece.lastIndexOf(STX));
 			if (start > 0) this.passOver(piece.slice(0, start));
 			const frame = piece.slice(start);
 			const mayBeReply = start > 0 || !this.beganEarly;
 			this.beganEarly = false;
-			if (mayBeReply && this.waiter?.isReply(frame)) this.waiter.resolve(frame);
+			const asker =
+				mayBeReply && this.waiter?.isReply(frame) ? this.waiter : null;
+			this.observers.traffic?.record('received', piece, asker?.request);
+			if (asker) asker.resolve(frame);
 			else this.passOver(frame);
 		}
 		const { unfinished } = this.splitter;

@@ -9,6 +9,8 @@ export type TrafficFrame = {
 	at: number;
 	direction: 'sent' | 'received';
 	text: string;
+	/** The request that took this frame as its reply, if one did. */
+	request?: string;
 };
 
 export type TrafficCounts = {
@@ -40,13 +42,18 @@ export class Traffic {
 		this.listeners = new Listeners(onError);
 	}
 
-	record(direction: TrafficFrame['direction'], text: string): void {
+	record(
+		direction: TrafficFrame['direction'],
+		text: string,
+		request?: string,
+	): void {
 		if (direction === 'sent') this.counts.requests++;
 		this.frames.push({
 			id: this.nextId++,
 			at: this.clock.wallTime(),
 			direction,
 			text: text.slice(0, MAX_FRAME_LENGTH),
+			request,
 		});
 		if (this.frames.length > FRAMES_KEPT) this.frames.shift();
 		this.onChange();
