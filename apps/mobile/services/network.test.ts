@@ -4,6 +4,7 @@ import { discoveryPort, readNetwork, watchNetwork } from './network';
 const WIFI = '192.0.2.20';
 const on = (address: string | null) => ({
 	wifiAddress: address,
+	wifiMask: address && '255.255.255.0',
 	ownAddress: address,
 });
 const request = jest.fn(() => new Promise<Response>(() => undefined));
@@ -44,7 +45,7 @@ it('takes its own address from Ethernet where there is no Wi-Fi', async () => {
 	await jest.advanceTimersByTimeAsync(10_000);
 	stop();
 	expect(listener.mock.calls).toEqual([
-		[{ wifiAddress: null, ownAddress: '192.0.2.30' }],
+		[{ wifiAddress: null, wifiMask: null, ownAddress: '192.0.2.30' }],
 	]);
 });
 

@@ -5,6 +5,7 @@ import { isInSubnet } from './subnet';
 
 export type LocalNetwork = {
 	wifiAddress: string | null;
+	wifiMask: string | null;
 	/** The phone's address on Wi-Fi, else on Ethernet if that is its default network. */
 	ownAddress: string | null;
 };
@@ -32,11 +33,20 @@ async function readInterface(name: 'wifi' | 'ethernet') {
 
 export async function readNetwork(): Promise<LocalNetwork> {
 	const wifi = await readInterface('wifi');
-	if (wifi) return { wifiAddress: wifi.address, ownAddress: wifi.address };
+	if (wifi)
+		return {
+			wifiAddress: wifi.address,
+			wifiMask: wifi.mask,
+			ownAddress: wifi.address,
+		};
 	// Asked for Ethernet where there is none, Android gives the mobile address.
 	const { type } = await NetInfo.fetch();
 	const wired = type === 'ethernet' ? await readInterface('ethernet') : null;
-	return { wifiAddress: null, ownAddress: wired?.address ?? null };
+	return {
+		wifiAddress: null,
+		wifiMask: null,
+		ownAddress: wired?.address ?? null,
+	};
 }
 
 /** Calls `listener` with the first value, and then on real changes only. */

@@ -2,6 +2,7 @@ import type * as Phone from './network';
 
 export const readNetwork: typeof Phone.readNetwork = async () => ({
 	wifiAddress: '127.0.0.1',
+	wifiMask: '255.255.255.0',
 	ownAddress: '127.0.0.1',
 });
 

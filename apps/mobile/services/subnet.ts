@@ -14,3 +14,6 @@ export function isInSubnet(host: string, member: string, mask: string) {
 		return false;
 	return ((hostBits ^ memberBits) & maskBits) === 0;
 }
+
+/** 24 for 255.255.255.0. */
+export const prefixLength = (mask: string) => Math.clz32(~(toBits(mask) ?? -1));

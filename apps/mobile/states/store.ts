@@ -1,4 +1,5 @@
 import { configureStore } from '@reduxjs/toolkit';
+import { discoverySlice } from './slices/discovery';
 import { networkSlice } from './slices/network';
 import { noticesSlice } from './slices/notices';
 import { recordsSlice } from './slices/records';
@@ -13,6 +14,7 @@ export const createStore = () =>
 			stations: stationsSlice.reducer,
 			run: runSlice.reducer,
 			notices: noticesSlice.reducer,
+			discovery: discoverySlice.reducer,
 			network: networkSlice.reducer,
 		},
 		// The development checks walk every record on every action.

@@ -4,60 +4,53 @@ import {
 	scanSubnet,
 	type ScanResult,
 } from '@plc/link';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { useSingleFlight } from '#/hooks/useSingleFlight';
+import { useIsInView } from '#/states/in-view';
 import { useRuntime } from '#/states/RuntimeProvider';
+import { discoverySlice } from '#/states/slices/discovery';
 
-/** One scan or one station sweep at a time, ended by leaving the screen. */
+const { started, probed, stationFound } = discoverySlice.actions;
+
+/** The station that is being asked, or null once none has answered. */
+export type Sweep = { host: string; station: number | null };
+
+/** One scan or one station sweep at a time, ended by leaving the screen. The results go to the store. */
 export function useScan() {
-	const { link } = useRuntime();
-	const [scanResults, setScanResults] = useState<ScanResult[]>([]);
-	const [checked, setChecked] = useState<number | null>(null);
-	const [sweep, setSweep] = useState<{
-		host: string;
-		station: number | null;
-	} | null>(null);
-	const [isBusy, setIsBusy] = useState(false);
-	const current = useRef<Cancellation | null>(null);
+	const { link, store, clock } = useRuntime();
+	const [sweep, setSweep] = useState<Sweep | null>(null);
+	const current = useRef<Cancellation>(undefined);
+	const cancel = () => current.current?.cancel({ code: 'cancelled' });
+	const isInView = useIsInView();
+	useEffect(() => (isInView ? cancel : undefined), [isInView]);
 
-	const cancel = useCallback(
-		() => current.current?.cancel({ code: 'cancelled' }),
-		[],
+	const [runAlone, isBusy] = useSingleFlight(
+		(work: (cancellation: Cancellation) => Promise<void>) => {
+			const cancellation = new Cancellation();
+			current.current = cancellation;
+			return work(cancellation);
+		},
 	);
-	useFocusEffect(useCallback(() => cancel, [cancel]));
-
-	async function alone(work: (cancellation: Cancellation) => Promise<void>) {
-		if (current.current) return;
-		setIsBusy(true);
-		await work((current.current = new Cancellation()));
-		current.current = null;
-		setIsBusy(false);
-	}
 
 	const scan = (subnet: string, port: number) =>
-		alone((cancellation) => {
-			setScanResults([]);
+		runAlone((cancellation) => {
 			setSweep(null);
-			setChecked(0);
-			return scanSubnet(link, { subnet, port }, cancellation, (scanResult) => {
-				setChecked((done) => (done ?? 0) + 1);
-				if (scanResult) setScanResults((found) => [...found, scanResult]);
-			});
+			store.dispatch(started({ subnet, port, startedAt: clock.wallTime() }));
+			return scanSubnet(link, { subnet, port }, cancellation, (result) =>
+				store.dispatch(probed(result)),
+			);
 		});
 
-	const find = (where: ScanResult) =>
-		alone(async (cancellation) => {
-			const { host } = where;
-			const found = await findStation(link, where, cancellation, (station) =>
+	const find = (silent: ScanResult) =>
+		runAlone(async (cancellation) => {
+			const { host } = silent;
+			const found = await findStation(link, silent, cancellation, (station) =>
 				setSweep({ host, station }),
 			);
 			const isPlc = found?.kind === 'plc';
-			if (isPlc)
-				setScanResults((all) =>
-					all.map((old) => (old === where ? found : old)),
-				);
+			if (isPlc) store.dispatch(stationFound(found));
 			setSweep(isPlc || cancellation.reason ? null : { host, station: null });
 		});
 
-	return { scanResults, checked, sweep, isBusy, scan, find, cancel };
+	return { sweep, isBusy, scan, find, cancel };
 }

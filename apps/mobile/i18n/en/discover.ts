@@ -10,6 +10,11 @@ export const discover = {
 		progressName: 'Addresses checked',
 		progress: '{{done}} of {{total}} addresses checked',
 		cancelled: 'Cancelled, with {{done}} of {{total}} addresses checked',
+		widerTitle: 'This network is wider than one scan',
+		widerText:
+			'It is a /{{prefix}}, and a scan covers one /24. If your PLC is not found, change the third number of Subnet and scan again.',
+		scannedAt: '{{subnet}}, port {{port}}, at {{time}}',
+		saved: 'Saved as {{names}}',
 		found: 'Found',
 		silent: 'Open but silent',
 		silentText:
