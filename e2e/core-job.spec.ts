@@ -42,7 +42,8 @@ test('Discover finds the one PLC, and prefills the form', async ({
 	plant,
 	page,
 }) => {
-	await app.press('Discover', 'Scan');
+	await app.press('Discover');
+	await app.button('Scan').dblclick();
 	await expect(app.text('254 of 254')).toBeVisible({ timeout: 60_000 });
 	await expect(page.getByRole('button', { name: /^127\./ })).toHaveCount(1);
 	await app.press('127.0.0.1, Station 1 · RUN');
@@ -50,6 +51,35 @@ test('Discover finds the one PLC, and prefills the form', async ({
 	await expect(app.field('Port')).toHaveValue(String(plant.port));
 	await app.press('Save');
 	await expect(app.button('Activate PLC 127.0.0.1')).toBeVisible();
+	await app.press('Discover');
+	await expect(app.button(/^127\.0\.0\.1, .*Saved as PLC/)).toBeVisible();
+});
+
+test('the form saves the port that it shows, and refuses a name that is taken', async ({
+	app,
+}) => {
+	const [host, port] = [app.field('Host'), app.field('Port')];
+	await app.press('Add');
+	await app.fill({ Name: 'Line 1', Host: '127.0.0.1:5611' });
+	await expect(host).toHaveValue('127.0.0.1');
+	await expect(port).toHaveValue('5611');
+	await host.press('End');
+	await host.pressSequentially(':5612');
+	await expect(port).toHaveValue('5612');
+	await port.fill('5610');
+	await expect(host).toHaveValue('127.0.0.1');
+	await app.press('Save');
+	await expect(app.text('127.0.0.1:5610 · station 1')).toBeVisible();
+
+	await app.press('Add');
+	await app.fill({ Name: 'Line 1', Port: 5610 });
+	await host.pressSequentially('127.0.0.1:5612');
+	await expect(port).toHaveValue('5612');
+	await app.press('Save');
+	await expect(app.field('Name')).toHaveAttribute('aria-invalid', 'true');
+	await app.fill({ Name: 'Line 2' });
+	await app.press('Save');
+	await expect(app.text('127.0.0.1:5612 · station 1')).toBeVisible();
 });
 
 test('a hold cut short by link loss sends nothing, though the link returns', async ({

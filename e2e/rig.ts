@@ -47,7 +47,7 @@ function drive(page, port) {
 		},
 		async activate() {
 			await app.tab('Connections');
-			await app.press('Activate Line 1');
+			await app.press(/^(Activate|Open) Line 1$/);
 			await expect(app.value('PLC state, RUN')).toBeVisible();
 		},
 		async pickBackup(content) {

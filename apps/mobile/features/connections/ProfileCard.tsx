@@ -1,37 +1,24 @@
 import type { Failure } from '@plc/link';
-import { activateProfile, recordTestResult, type Profile } from '@plc/records';
+import { recordTestResult, type Profile } from '@plc/records';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { useActivate } from '#/features/plc/useActivate';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
 import { failureMessage } from '#/i18n/failure-text';
-import { addressText } from '#/i18n/value-text';
+import { addressText, statusText } from '#/i18n/value-text';
 import { haptics } from '#/services/haptics';
 import { useRuntime } from '#/states/RuntimeProvider';
 import { useStation } from '#/states/selectors';
-import { Badge, type BadgeProps } from '#/ui/Badge';
+import { Badge } from '#/ui/Badge';
 import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
 import { Card } from '#/ui/Card';
 import { Column, Row } from '#/ui/Layout';
 import { ThemedText } from '#/ui/ThemedText';
+import { TestResult } from './TestResult';
 
-function lastTest({ lastTestOk, lastTestMs }: Profile): BadgeProps {
-	if (lastTestOk === null)
-		return {
-			icon: 'ellipse-outline',
-			tone: 'muted',
-			text: t('connections.untested'),
-		};
-	return lastTestOk
-		? {
-				icon: 'checkmark-circle',
-				tone: 'ok',
-				text: t('connections.passed', { ms: lastTestMs ?? t('value.none') }),
-			}
-		: { icon: 'alert-circle', tone: 'danger', text: t('connections.failed') };
-}
-
+/** A profile, its last test, and what can be done with it. */
 export function ProfileCard({
 	profile,
 	onDelete,
@@ -49,29 +36,28 @@ export function ProfileCard({
 		const startedAt = clock.now();
 		const result = await link.test(profile);
 		const error = result.ok ? null : result.error;
+		const status = result.ok ? result.value : null;
 		logRequest(
 			profile,
 			'test',
-			t('connections.testSummary'),
+			status
+				? t('connections.testSummaryWith', { status: statusText(status) })
+				: t('connections.testSummary'),
 			error,
 			clock.now() - startedAt,
 		);
 		setFailure(error);
 		if (error) haptics.failure();
 		await saveOrNotify((records) =>
-			recordTestResult(
-				records,
-				profile,
-				result.ok ? result.value.roundTripMs : null,
-			),
+			recordTestResult(records, profile, status && status.roundTripMs, status),
 		);
 	});
-	const [activate, isActivating] = useSingleFlight(async () => {
-		if (!(await saveOrNotify((records) => activateProfile(records, id))))
-			return;
-		link.connect(profile);
-		router.navigate('/dashboard');
-	});
+	const [activate, isActivating] = useActivate(() =>
+		router.navigate('/dashboard'),
+	);
+	const isDisconnected = useStation(profile, 'disconnected');
+	const activeAction = isDisconnected ? 'connect' : 'open';
+	const action = profile.isActive ? activeAction : 'activate';
 
 	return (
 		<Card selected={profile.isActive}>
@@ -89,7 +75,7 @@ export function ProfileCard({
 			</Row>
 			<ThemedText tone="address">{addressText(profile)}</ThemedText>
 			<Row wrap>
-				<Badge {...lastTest(profile)} />
+				<TestResult profile={profile} />
 				{profile.readOnly && (
 					<Badge icon="lock-closed" tone="soft" text={t('link.readOnly')} />
 				)}
@@ -104,10 +90,10 @@ export function ProfileCard({
 				<Row wrap spread>
 					<Row wrap style={{ flexShrink: 1 }}>
 						<Button
-							label={t('connections.activate')}
-							name={t('connections.activateNamed', { name })}
+							label={t(`connections.${action}`)}
+							name={t(`connections.${action}Named`, { name })}
 							busy={isActivating}
-							onPress={activate}
+							onPress={() => activate(profile)}
 						/>
 						<Button
 							icon="pulse"

@@ -1,14 +1,14 @@
 import {
-	checkRecord,
+	checkProfile,
 	findById,
 	LIMITS,
 	PROFILE_DEFAULTS,
-	profileSchema,
 	saveProfile,
 	splitHostPort,
 } from '@plc/records';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { EditorScreen } from '#/features/editing/EditorScreen';
 import {
 	useSaveWith,
@@ -30,7 +30,8 @@ export default function ProfileScreen() {
 		port?: string;
 		station?: string;
 	}>();
-	const old = findById(useCollection('profiles'), found.id ?? null);
+	const profiles = useCollection('profiles');
+	const old = findById(profiles, found.id ?? null);
 	const id = useRecordId(old);
 	const [isSaved, setIsSaved] = useState(false);
 	const base = old ?? PROFILE_DEFAULTS;
@@ -50,26 +51,35 @@ export default function ProfileScreen() {
 		},
 		check(typed) {
 			const now = new Date().toISOString();
-			return checkRecord(profileSchema, {
+			const draft = {
 				...typed,
-				...splitHostPort(typed.host),
+				// A port that is still in Host has already been copied to Port.
+				host: splitHostPort(typed.host)?.host ?? typed.host,
 				id,
 				createdAt: now,
 				updatedAt: now,
-			});
+			};
+			return checkProfile(profiles, draft);
 		},
 		save: useSaveWith(saveProfile),
 		onSaved: () => setIsSaved(true),
 	});
 	const { control } = form;
 
-	function splitPasted(text: string, before: string) {
-		// Splitting while someone types would send the rest of the port into the host.
-		const pasted =
-			Math.abs(text.length - before.length) > 1 && splitHostPort(text);
-		if (!pasted) return;
-		form.setValue('host', pasted.host, { shouldDirty: true });
-		form.setValue('port', pasted.port, { shouldDirty: true });
+	const hostText = useWatch({ control, name: 'host' });
+	const fill = (name: 'host' | 'port', text: string) =>
+		form.setValue(name, text, { shouldDirty: true, shouldValidate: true });
+
+	function dropPortFromHost(text: string) {
+		const split = splitHostPort(text);
+		if (split) fill('host', split.host);
+	}
+	function onHostTyped(text: string, before: string) {
+		const split = splitHostPort(text);
+		if (!split) return;
+		fill('port', split.port);
+		// Only a paste brings the colon and the port at once. A typed port may have more digits to come.
+		if (!/[:：]/.test(before)) dropPortFromHost(text);
 	}
 	const numberField = (
 		name: 'port' | 'station' | 'timeoutMs' | 'retries',
@@ -98,7 +108,8 @@ export default function ProfileScreen() {
 				label={t('profile.host')}
 				hint={t('profile.hostHint')}
 				keypad="host"
-				onTyped={splitPasted}
+				onTyped={onHostTyped}
+				onBlur={() => dropPortFromHost(hostText)}
 			/>
 			<EqualColumns>
 				{numberField('port', t('profile.port'))}

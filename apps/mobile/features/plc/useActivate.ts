@@ -6,9 +6,9 @@ import { useRuntime } from '#/states/RuntimeProvider';
 export function useActivate(onActivated?: () => void) {
 	const { link, saveOrNotify } = useRuntime();
 	return useSingleFlight(async (profile: Profile) => {
-		const isSaved = await saveOrNotify((records) =>
-			activateProfile(records, profile.id),
-		);
+		const isSaved =
+			profile.isActive ||
+			(await saveOrNotify((records) => activateProfile(records, profile.id)));
 		if (!isSaved) return;
 		link.connect(profile);
 		onActivated?.();
