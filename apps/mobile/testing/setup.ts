@@ -9,7 +9,7 @@ import { nativeSockets } from './fake-tcp-sockets';
 jest.mock('react-native-worklets', () =>
 	require('react-native-worklets/lib/module/mock'),
 );
-// expo-router's testing library forces this partial mock, which crashes Sortables.
+// expo-router's testing library forces this partial mock, in place of the library's own code.
 jest.mock('react-native-reanimated/mock', () =>
 	jest.requireActual('react-native-reanimated'),
 );

@@ -1,8 +1,8 @@
 import { ActivityIndicator } from 'react-native';
-import { useIsSettled } from '#/hooks/double-tap';
 import { measures } from '#/styles/measures';
 import type { Tone } from '#/styles/palette';
 import { themedStyles, usePalette } from '#/styles/theme';
+import { useIsSettled } from './double-tap';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { ThemedText } from './ThemedText';
@@ -36,6 +36,7 @@ const TONES: Record<Look, Tone> = {
 	danger: 'danger',
 };
 
+/** A button with a label, an icon or both. */
 export function Button({
 	label,
 	name,

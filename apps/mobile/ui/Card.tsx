@@ -16,6 +16,7 @@ type Props = {
 	children: ReactNode;
 };
 
+/** A flat surface for one record or value, which can be pressed as a whole. */
 export function Card({
 	name,
 	selected,

@@ -11,6 +11,7 @@ type Props = {
 	children?: ReactNode;
 };
 
+/** Says why there is nothing to show, and offers the next step. */
 export function EmptyState({ icon, title, text, children }: Props) {
 	return (
 		<Column gap={12} style={styles.state}>

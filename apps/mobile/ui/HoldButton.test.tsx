@@ -3,6 +3,7 @@ import { AccessibilityInfo, Dimensions, View } from 'react-native';
 import type { LongPressGesture } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { setAppState } from '#/testing/fake-app-state';
+import { doubleTapGuard } from './double-tap';
 import { HoldButton } from './HoldButton';
 
 const onHeld = jest.fn();
@@ -130,4 +131,18 @@ it('drops a hold that was interrupted, or that a second finger cut short', async
 	recognise('onBegin');
 	recognise('onStart', 1500);
 	expect(onHeld).toHaveBeenCalledTimes(1);
+});
+
+it('can be held at once where the last tap was, and leaves any other spot guarded', async () => {
+	await show({ hasScreenReader: false });
+	jest
+		.spyOn(View.prototype, 'measure')
+		.mockImplementation((report) => report(0, 0, 366, 96, 12, 600));
+	const guardAfterLayout = (spot) => {
+		doubleTapGuard.guard(spot);
+		fireEvent(screen.getByLabelText('Hold to stop Line 1'), 'layout');
+		return doubleTapGuard.spot();
+	};
+	expect(guardAfterLayout({ x: 200, y: 720 })).toEqual({ x: 200, y: 720 });
+	expect(guardAfterLayout({ x: 200, y: 650 })).toBeNull();
 });

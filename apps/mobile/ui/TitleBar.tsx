@@ -13,6 +13,7 @@ export type TitleBarProps = {
 	actions?: ReactNode;
 };
 
+/** A screen's title, with Back before it and its actions after it. */
 export function TitleBar({ title, isRoot, actions }: TitleBarProps) {
 	return (
 		<BarText>

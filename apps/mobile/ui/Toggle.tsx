@@ -1,9 +1,9 @@
 import { ActivityIndicator, View } from 'react-native';
-import { useIsSettled } from '#/hooks/double-tap';
 import { haptics } from '#/services/haptics';
 import { measures } from '#/styles/measures';
 import { themedStyles, usePalette } from '#/styles/theme';
 import { Chip } from './Chip';
+import { useIsSettled } from './double-tap';
 import { Column } from './Layout';
 import { Tappable } from './Tappable';
 import { ThemedText } from './ThemedText';

@@ -1,11 +1,12 @@
-import { DOUBLE_TAP_MS } from '#/hooks/double-tap';
+import { useEffect, useState } from 'react';
 import { clock } from '#/services/clock';
 
+const DOUBLE_TAP_MS = 500;
 /** Half of the smallest control, so the middle of a neighbour is always free. */
 export const TAP_RADIUS = 22;
 
 /** A place in the window. */
-export type Spot = { x: number; y: number };
+type Spot = { x: number; y: number };
 
 let guarded: Spot | null = null;
 let cancelTimer: (() => void) | undefined;
@@ -32,3 +33,10 @@ export const doubleTapGuard = {
 		return () => void listeners.delete(listener);
 	},
 };
+
+/** False at first, while a touch may still be meant for whatever was here before this component. */
+export function useIsSettled(): boolean {
+	const [isSettled, setIsSettled] = useState(false);
+	useEffect(() => clock.after(DOUBLE_TAP_MS, () => setIsSettled(true)), []);
+	return isSettled;
+}
