@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { formatValue, parseValue, VALUE_FORMATS } from './value';
+import {
+	bitOf,
+	flipBit,
+	formatValue,
+	parseValue,
+	VALUE_FORMATS,
+} from './value';
 
 const WIDTHS = [16, 32] as const;
 const isFiniteFloat = (raw: number) => (raw & 0x7f800000) !== 0x7f800000;
@@ -105,4 +111,12 @@ describe('parseValue', () => {
 			);
 		},
 	);
+});
+
+it('flips any one bit, the top one too, and stays unsigned', () => {
+	for (let bit = 0; bit < 32; bit++) {
+		expect(flipBit(0, bit)).toBe(2 ** bit);
+		expect(flipBit(0xffffffff, bit)).toBe(0xffffffff - 2 ** bit);
+		expect([bitOf(2 ** bit, bit), bitOf(2 ** bit - 1, bit)]).toEqual([1, 0]);
+	}
 });

@@ -120,7 +120,14 @@ test('Share gives the filtered entries as text, with values as they were typed',
 test('the filters find a profile across a rename, a deleted one by name, and every change', async () => {
 	const { runtime, editLine1, history } = await afterAWrite();
 	const scrapped = { ...LINE_2, id: 'gone', name: 'Scrapped' };
-	for (const kind of ['status', 'read', 'test', 'run', 'stop', 'batch'])
+	for (const kind of [
+		'status',
+		'read',
+		'test',
+		'run',
+		'stop',
+		'batch',
+	] as const)
 		await runtime.logCommand(scrapped, {
 			kind,
 			summary: kind,

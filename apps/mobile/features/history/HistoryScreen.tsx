@@ -120,6 +120,7 @@ export default function HistoryScreen() {
 						<HistoryCard entry={entry} onPutBack={setRequest} />
 					)}
 					rowHeight={110}
+					drawDistance={50}
 					leastColumn={Infinity}
 					header={header}
 					onEndReached={() =>

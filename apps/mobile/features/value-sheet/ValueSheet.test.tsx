@@ -1,6 +1,7 @@
 import { makeRef } from '@plc/fatek';
 import { SAMPLE } from '@plc/records/testing';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { D, LINE_1, startHarness } from '#/testing/harness';
 import { ValueSheet } from './ValueSheet';
 
@@ -144,6 +145,19 @@ test('an unknown outcome says what is there now, and that the write may still ar
 	expectText(/may still arrive\. D7 now reads 12\. It was 4\./);
 	expect(field()).toHaveDisplayValue('12');
 	expect(button('Put back 4')).toBeEnabled();
+});
+
+test('the keyboard takes the room of the last result, and gives it back', async () => {
+	const { tap } = await openSheet({ register: D(7) });
+	type('12');
+	await tap('Save', 'Write 12 to D7');
+	function typeWithKeyboard(text: string, isVisible: boolean) {
+		jest.mocked(useKeyboardState).mockReturnValue(isVisible);
+		type(text);
+		return [screen.queryByText('Confirmed'), button('Put back 0')].map(Boolean);
+	}
+	expect(typeWithKeyboard('1', true)).toEqual([false, false]);
+	expect(typeWithKeyboard('13', false)).toEqual([true, true]);
 });
 
 test('a forced point warns that a write will hold, and a PLC that hides forcing says so', async () => {
