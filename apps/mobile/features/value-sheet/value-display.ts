@@ -14,7 +14,7 @@ export type ValueDisplay = {
 	number(raw: number): number;
 };
 
-/** Binary digits come in groups of four, and a line breaks only between words. */
+/** Binary digits come in groups of four, with a line for each word. */
 export function groupedText(
 	raw: number,
 	ref: RegisterRef,
@@ -23,8 +23,8 @@ export function groupedText(
 	const text = valueText(raw, ref, format);
 	if (format !== 'BIN') return text;
 	return text
-		.replace(/\d{16}(?=\d)/, '$& ')
-		.replace(/\d{4}(?=\d)/g, '$&\u00a0');
+		.replace(/\d{16}(?=\d)/, '$&\n')
+		.replace(/\d{4}(?=\d)/g, '$& ');
 }
 
 export function displayOf(

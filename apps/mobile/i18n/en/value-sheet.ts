@@ -16,7 +16,7 @@ export const valueSheet = {
 			'The programming software has disabled {{address}}, so it does not follow its wiring or ladder.',
 		forcedHolds: 'What you write will hold until it is enabled again.',
 		bits: 'Bits',
-		bitsHint: 'Bits. A tap changes the new value, and sends nothing.',
+		bitsHint: 'Tap a bit to edit the new value. Nothing is sent.',
 		bitBecomes: '{{value}} in the new value',
 	},
 	plot: {
