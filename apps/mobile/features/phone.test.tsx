@@ -127,8 +127,10 @@ test('a first launch connects to a PLC, stops it, reads and writes', async () =>
 	expect(module.seen('41')).toHaveLength(1);
 
 	await openTab('Registers');
+	await expectScreenKeptOn(false);
 	await press('Read');
 	await findRow('D0, 4321');
+	await expectScreenKeptOn(true);
 
 	fireEvent.press(await findRow('D5, 0'));
 	// Android keeps part of a mounted field's old keypad, so each keypad needs a new field.
@@ -150,6 +152,7 @@ test('a first launch connects to a PLC, stops it, reads and writes', async () =>
 
 	await openTab('Dashboard');
 	await findButton('Run');
+	await expectScreenKeptOn(false);
 	expect(module.openSockets).toBe(1);
 	await moveApp('background');
 	await waitFor(() => expect(module.openSockets).toBe(0));
