@@ -125,7 +125,7 @@ export async function visitEveryScreen(
 	await app.fill({ 'Start address': 'DD0', Count: 8 });
 	await app.picker('Format').selectOption('BIN');
 	await visit('registers', 'Read');
-	await visit('write', /^D0, 0/);
+	await visit('write', /\bD0, [01]/);
 	await app.fill({ 'New value': '1'.repeat(32) });
 	await visit('write-confirm', 'Save');
 	plant.module.queueFault('47', { kind: 'loseReply' });
