@@ -52,7 +52,13 @@ test('a watch item, a batch, a device and a zone are each deleted after a questi
 	await app.restore(backup);
 
 	await app.tab('Watchlists');
-	await app.press(/^Filler/, 'Bottles, D0, 0', 'Delete', 'Remove item');
+	await app.press(
+		/^Filler/,
+		'Bottles, D0, 0',
+		'Edit item',
+		'Delete',
+		'Remove item',
+	);
 	await expect(app.value(/Bottles, D0/)).toHaveCount(0);
 	await expect(app.value('Total, R100, 0')).toBeVisible();
 

@@ -127,8 +127,8 @@ test('an action runs on its own PLC, and a read-only profile blocks actors and b
 	await expect(app.button('Edit Line 1')).toBeVisible();
 	await app.tab('Sites');
 	await expect(app.toggle('Pump')).toBeDisabled();
-	await app.press('Run Flush');
-	await expect(app.button('Start batch')).toBeDisabled();
+	await expect(app.button('Run Flush')).toBeDisabled();
+	await expect(app.text('Line 1 is read-only')).toBeVisible();
 });
 
 test('History prunes its oldest entry, and a bad file changes nothing', async ({

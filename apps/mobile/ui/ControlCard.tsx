@@ -43,5 +43,6 @@ const styles = StyleSheet.create({
 	content: { gap: 2 },
 	rowContent: { flex: 1 },
 	controls: { alignItems: 'flex-start' },
-	rowControls: { alignItems: 'flex-end', maxWidth: '45%' },
+	// Fixed, so that the content keeps its line breaks when the controls change.
+	rowControls: { alignItems: 'flex-end', width: 124 },
 });

@@ -1,7 +1,9 @@
+import type { ReactNode } from 'react';
 import { t } from '#/i18n';
 import { Button } from '#/ui/Button';
+import { FieldRow } from '#/ui/FieldFrame';
+import { Column } from '#/ui/Layout';
 import { Select } from '#/ui/Select';
-import { Column, Row } from '#/ui/Layout';
 import { BarText } from '#/ui/ThemedText';
 
 type Props<Seconds> = {
@@ -10,14 +12,20 @@ type Props<Seconds> = {
 	onPeriod(period: Seconds): void;
 	isRefreshing: boolean;
 	onRefresh(): void;
+	/** A control that goes first in the row. */
+	children?: ReactNode;
 };
 
+const FIELD_WIDTH = 88;
+
+/** The footer of a screen of values: how often they are read, and Refresh. */
 export function RefreshBar<Seconds extends number>({
 	periods,
 	period,
 	onPeriod,
 	isRefreshing,
 	onRefresh,
+	children,
 }: Props<Seconds>) {
 	const options = periods.map((n) => ({
 		value: n,
@@ -27,16 +35,16 @@ export function RefreshBar<Seconds extends number>({
 	}));
 	return (
 		<BarText>
-			<Row gap={12} style={{ alignItems: 'flex-end' }}>
-				<Column grow>
-					<Select
-						label={t('value.autoRefresh')}
-						options={options}
-						value={period}
-						onChange={onPeriod}
-					/>
-				</Column>
-				<Column grow>
+			<FieldRow>
+				{children}
+				<Select
+					compactWidth={FIELD_WIDTH}
+					label={t('value.autoRefresh')}
+					options={options}
+					value={period}
+					onChange={onPeriod}
+				/>
+				<Column style={{ flexGrow: FIELD_WIDTH }}>
 					<Button
 						look="main"
 						label={t('value.refresh')}
@@ -44,7 +52,7 @@ export function RefreshBar<Seconds extends number>({
 						onPress={onRefresh}
 					/>
 				</Column>
-			</Row>
+			</FieldRow>
 		</BarText>
 	);
 }

@@ -1,58 +1,33 @@
 import {
 	readingKey,
-	refLabel,
 	type RegisterRef,
 	type StationAddress,
+	type ValueFormat,
 } from '@plc/fatek';
 import type { ReactNode } from 'react';
-import { t } from '#/i18n';
-import { failureTitle } from '#/i18n/failure-text';
-import { refText } from '#/i18n/value-text';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { describeValue, refText } from '#/i18n/value-text';
 import { useReading } from '#/states/readings';
-import { Badge } from '#/ui/Badge';
 import { Card } from '#/ui/Card';
 import { ControlCard } from '#/ui/ControlCard';
-import type { IconName } from '#/ui/Icon';
-import { Column, Row } from '#/ui/Layout';
+import { Icon, type IconName } from '#/ui/Icon';
 import { ThemedText } from '#/ui/ThemedText';
 import { ValueAge } from './ValueAge';
 
-const LONGEST_LARGE_VALUE = 12;
+const LONGEST_LARGE_VALUE = { row: 12, tile: 9 };
 
-type Parts = Record<'label' | 'address' | 'value', ReactNode>;
-
-const InTile = ({ label, address, value }: Parts) => (
-	<Column gap={0}>
-		{label}
-		{address}
-		{value}
-	</Column>
-);
-const InRow = ({ label, address, value }: Parts) => (
-	<>
-		{label}
-		<Row wrap spread>
-			{address}
-			{value}
-		</Row>
-	</>
-);
-const LevelWithControls = ({ label, address, value }: Parts) => (
-	<Row>
-		<Column grow gap={2}>
-			{label}
-			{address}
-		</Column>
-		{value}
-	</Row>
-);
+/** The room that a value and its state always get, so that marking it moves no row. */
+const LEVEL = { height: 34, errorLines: 2 };
+const STACKED = { height: 57, errorLines: 3 };
 
 type Props = {
 	target: StationAddress | undefined;
 	/** Why there is no target. */
-	missing?: string;
+	missing: string;
 	register: RegisterRef;
 	show(raw: number): string;
+	/** The same value in a second format, where the first would mislead. */
+	showOther?(raw: number): { format: ValueFormat; text: string } | null;
 	label?: string;
 	note?: string;
 	showsAge?: boolean;
@@ -67,6 +42,7 @@ export function ValueCard({
 	missing,
 	register,
 	show,
+	showOther,
 	label,
 	note,
 	showsAge,
@@ -74,80 +50,111 @@ export function ValueCard({
 	onPress,
 	controls,
 }: Props) {
+	const { fontScale } = useWindowDimensions();
 	const reading = useReading(target, register);
-	const error = target
-		? reading?.state === 'failed' && failureTitle(reading.failure)
-		: missing;
-	const known =
-		reading && reading.state !== 'failed' ? show(reading.value) : null;
-	const value = error ? t('value.none') : known;
-	const isStale = reading?.state === 'stale';
-	const name = [
-		error,
-		isStale && t('value.stale'),
-		label,
-		refLabel(register),
-		value ?? t('value.unread'),
-	]
-		.filter(Boolean)
-		.join(', ');
+	const isKnown = !!reading && reading.state !== 'failed';
+	const other = isKnown && showOther?.(reading.value);
+	const { name, text, error, isStale } = describeValue(
+		register,
+		reading,
+		show,
+		{
+			label,
+			marks: [other && `${other.format} ${other.text}`],
+			missing: !target && missing,
+		},
+	);
 
-	const Layout = cornerIcon ? InTile : controls ? LevelWithControls : InRow;
+	const longest = LONGEST_LARGE_VALUE[cornerIcon ? 'tile' : 'row'];
+	const isStacked =
+		!!cornerIcon || fontScale >= 1.3 || show(0).length > longest;
+	const { height, errorLines } = isStacked ? STACKED : LEVEL;
+	const otherText = other ? ` (${other.text})` : '';
+	const isLong = text.length + otherText.length > longest;
+
 	const content = (
 		<>
-			<Layout
-				label={
-					!!label && (
-						<ThemedText kind="action" tone="strong">
-							{label}
+			<View style={!cornerIcon && styles.names}>
+				{!!label && (
+					<ThemedText kind="action" tone="strong">
+						{label}
+					</ThemedText>
+				)}
+				<ThemedText kind="code" tone="address">
+					{refText(register)}
+				</ThemedText>
+			</View>
+			<View
+				style={[
+					isStacked && !error ? styles.stacked : styles.level,
+					{ minHeight: height * fontScale },
+				]}
+			>
+				<ThemedText
+					kind={isLong ? 'code' : 'value'}
+					tone="strong"
+					style={styles.value}
+				>
+					{text}
+					{!!other && (
+						<ThemedText kind="code" tone="soft">
+							{otherText}
 						</ThemedText>
+					)}
+				</ThemedText>
+				{error ? (
+					<View style={styles.error}>
+						{!cornerIcon && (
+							<Icon name="alert-circle" tone="danger" size={16} />
+						)}
+						<ThemedText kind="caption" tone="danger" numberOfLines={errorLines}>
+							{error}
+						</ThemedText>
+					</View>
+				) : (
+					target &&
+					isKnown &&
+					(showsAge || isStale) && (
+						<ValueAge
+							target={target}
+							valueKey={readingKey(register)}
+							isStale={isStale}
+						/>
 					)
-				}
-				address={
-					<ThemedText kind="code" tone="address">
-						{refText(register)}
-					</ThemedText>
-				}
-				value={
-					<ThemedText
-						kind={
-							value && value.length > LONGEST_LARGE_VALUE ? 'code' : 'value'
-						}
-						tone="strong"
-					>
-						{value ?? t('value.waiting')}
-					</ThemedText>
-				}
-			/>
+				)}
+			</View>
 			{!!note && (
 				<ThemedText kind="caption" tone="muted">
 					{note}
 				</ThemedText>
 			)}
-			{error ? (
-				<Badge icon="alert-circle" tone="danger" text={error} />
-			) : (
-				target &&
-				known !== null &&
-				(showsAge || isStale) && (
-					<ValueAge
-						target={target}
-						valueKey={readingKey(register)}
-						isStale={isStale}
-					/>
-				)
-			)}
 		</>
 	);
-	if (!controls)
-		return (
-			<Card name={name} cornerIcon={cornerIcon} onPress={onPress}>
-				{content}
-			</Card>
-		);
-	return (
+	return controls ? (
 		<ControlCard name={name} cornerIcon={cornerIcon} controls={controls}>
 			{content}
 		</ControlCard>
+	) : (
+		<Card name={name} cornerIcon={cornerIcon} onPress={onPress}>
+			{content}
+		</Card>
 	);
 }
+
+const styles = StyleSheet.create({
+	names: {
+		flexDirection: 'row',
+		flexWrap: 'wrap',
+		alignItems: 'baseline',
+		columnGap: 8,
+	},
+	level: {
+		flexDirection: 'row',
+		alignItems: 'center',
+		justifyContent: 'space-between',
+		gap: 8,
+	},
+	stacked: { justifyContent: 'center' },
+	value: { flexShrink: 0 },
+	error: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 4 },
+});

@@ -1,5 +1,6 @@
 import { findById, type Device, type Profile } from '@plc/records';
 import { planRun } from '#/features/batches/run-plan';
+import { useRunBlock } from '#/features/batches/useRunBlock';
 import { t } from '#/i18n';
 import { useRuntime } from '#/states/RuntimeProvider';
 import { stationOf, useCollection, useConsoleState } from '#/states/selectors';
@@ -19,7 +20,7 @@ type Props = {
 };
 
 export function ActionCard({
-	device: { name, presetId },
+	device: { name, presetId, profileId },
 	profile,
 	plcName,
 	cornerIcon,
@@ -30,10 +31,8 @@ export function ActionCard({
 	const isOffline = useConsoleState(
 		(state) => !!profile && stationOf(state, profile).state === 'offline',
 	);
-	const problem =
-		(!profile && t('link.noConnection')) ||
-		(!preset && t('devices.noBatch')) ||
-		(isOffline && t('link.isOffline'));
+	const block = useRunBlock(presetId, profileId);
+	const problem = block ?? (isOffline && t('link.isOffline'));
 	return (
 		<ControlCard
 			cornerIcon={cornerIcon}
@@ -52,12 +51,13 @@ export function ActionCard({
 			<ThemedText kind="action" tone="strong">
 				{name}
 			</ThemedText>
-			{preset && (
+			{/* An outage takes this line's place, so that the card keeps its height. */}
+			{preset && (!problem || !!block) && (
 				<ThemedText kind="caption" tone="muted">
 					{[preset.name, plcName].filter(Boolean).join(' · ')}
 				</ThemedText>
 			)}
-			{problem && <Badge icon="alert-circle" tone="danger" text={problem} />}
+			{!!problem && <Badge icon="alert-circle" tone="danger" text={problem} />}
 		</ControlCard>
 	);
 }

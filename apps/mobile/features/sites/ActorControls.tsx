@@ -10,20 +10,14 @@ import { useRuntime } from '#/states/RuntimeProvider';
 import { GuardedButton } from '#/ui/Button';
 import { Row } from '#/ui/Layout';
 import { GuardedToggle } from '#/ui/Toggle';
-import { ThemedText } from '#/ui/ThemedText';
-
-export type ActorRequest = {
-	target: PinnedTarget;
-	register: RegisterRef;
-	label: string;
-	proposed: number;
-};
+import { BarText } from '#/ui/ThemedText';
 
 type Props = {
 	name: string;
 	register: RegisterRef;
 	profile: Profile;
-	onConfirm(request: ActorRequest): void;
+	/** Asks the user before this raw value is sent. */
+	onConfirm(target: PinnedTarget, raw: number): void;
 };
 
 /** For an actor whose state is not known, which a switch would have to guess. */
@@ -37,23 +31,26 @@ export function OnOffButtons({
 	onTurn?: (raw: number) => void;
 }) {
 	return (
-		<Row wrap>
-			<GuardedButton
-				label={t('devices.on')}
-				name={t('devices.turnOn', { name })}
-				disabled={disabled}
-				onPress={() => onTurn?.(1)}
-			/>
-			<GuardedButton
-				label={t('devices.off')}
-				name={t('devices.turnOff', { name })}
-				disabled={disabled}
-				onPress={() => onTurn?.(0)}
-			/>
-		</Row>
+		<BarText>
+			<Row gap={4}>
+				<GuardedButton
+					label={t('devices.on')}
+					name={t('devices.turnOn', { name })}
+					disabled={disabled}
+					onPress={() => onTurn?.(1)}
+				/>
+				<GuardedButton
+					label={t('devices.off')}
+					name={t('devices.turnOff', { name })}
+					disabled={disabled}
+					onPress={() => onTurn?.(0)}
+				/>
+			</Row>
+		</BarText>
 	);
 }
 
+/** A switch that moves only when the PLC's read-back does. */
 export function ActorControls({ name, register, profile, onConfirm }: Props) {
 	const { link, notify } = useRuntime();
 	const reading = useReading(profile, register);
@@ -63,34 +60,29 @@ export function ActorControls({ name, register, profile, onConfirm }: Props) {
 	const [turn, isBusy] = useSingleFlight(async (raw: number) => {
 		const target = link.pinTarget(profile.id);
 		if (!target) return;
-		if (mustConfirm)
-			return onConfirm({ target, register, label: name, proposed: raw });
+		if (mustConfirm) return onConfirm(target, raw);
 		notify(
 			outcomeMessage(
-				await link.change(target, { kind: 'write', ref: register, raw }),
+				await link.change(target, {
+					kind: 'write',
+					ref: register,
+					raw,
+					label: name,
+				}),
 			),
 		);
 	});
 
-	return (
-		<>
-			{reading?.state === 'live' ? (
-				<GuardedToggle
-					bare
-					label={name}
-					value={reading.value === 1}
-					disabled={!!block}
-					busy={isBusy}
-					onChange={(isOn) => turn(Number(isOn))}
-				/>
-			) : (
-				<OnOffButtons name={name} disabled={!!block || isBusy} onTurn={turn} />
-			)}
-			{block && (
-				<ThemedText kind="caption" tone="muted">
-					{block.title}
-				</ThemedText>
-			)}
-		</>
+	return reading?.state === 'live' ? (
+		<GuardedToggle
+			bare
+			label={name}
+			value={reading.value === 1}
+			disabled={!!block}
+			busy={isBusy}
+			onChange={(isOn) => turn(Number(isOn))}
+		/>
+	) : (
+		<OnOffButtons name={name} disabled={!!block || isBusy} onTurn={turn} />
 	);
 }

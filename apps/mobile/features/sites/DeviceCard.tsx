@@ -1,24 +1,30 @@
-import { scaleSensorValue, type Device } from '@plc/records';
+import type { RegisterRef, ValueFormat } from '@plc/fatek';
+import type { PinnedTarget } from '@plc/link';
+import type { Device, Sensor } from '@plc/records';
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { ValueCard } from '#/features/plc/ValueCard';
+import { displayOf } from '#/features/value-sheet/value-display';
 import { t } from '#/i18n';
-import { valueText } from '#/i18n/value-text';
+import { useRuntime } from '#/states/RuntimeProvider';
 import { useProfileFor } from '#/states/selectors';
 import type { RunPlan } from '#/states/slices/run';
 import { Card } from '#/ui/Card';
 import { ThemedText } from '#/ui/ThemedText';
 import { ActionCard } from './ActionCard';
-import {
-	ActorControls,
-	OnOffButtons,
-	type ActorRequest,
-} from './ActorControls';
+import { ActorControls, OnOffButtons } from './ActorControls';
 
-const ICONS = {
-	actor: 'power',
-	action: 'layers',
-	sensor: 'thermometer',
-} as const;
+const ICONS = { actor: 'power', action: 'layers', sensor: 'pulse' } as const;
+
+/** What the value sheet opens with: a sensor to show, or an actor's change to confirm. */
+export type DeviceSheet = {
+	target: PinnedTarget;
+	register: RegisterRef;
+	format: ValueFormat;
+	label: string;
+	sensor?: Sensor;
+	proposed?: number;
+};
 
 type Props = {
 	device: Device;
@@ -26,41 +32,40 @@ type Props = {
 	/** In a zone with several PLCs, each card says which is its own. */
 	namesPlc: boolean;
 	isEditing: boolean;
-	onConfirm(request: ActorRequest): void;
+	onOpen(sheet: DeviceSheet): void;
 	onPlan(plan: RunPlan | null): void;
 };
 
-export function DeviceCard({
+function EditCard({ device: { id, zoneId, name, kind } }: { device: Device }) {
+	return (
+		<Card
+			cornerIcon="create"
+			name={t('common.editNamed', { name })}
+			onPress={() =>
+				router.navigate({ pathname: '/sites/device', params: { id, zoneId } })
+			}
+		>
+			<ThemedText kind="action" tone="accent">
+				{name}
+			</ThemedText>
+			<ThemedText tone="soft">{t(`devices.kinds.${kind}`)}</ThemedText>
+		</Card>
+	);
+}
+
+export const DeviceCard = memo(function DeviceCard({
 	device,
 	isTile,
 	namesPlc,
 	isEditing,
-	onConfirm,
+	onOpen,
 	onPlan,
 }: Props) {
-	const { id, name } = device;
+	const { link } = useRuntime();
 	const profile = useProfileFor(device.profileId);
 	const cornerIcon = isTile ? ICONS[device.kind] : undefined;
 	const plcName = namesPlc ? profile?.name : undefined;
-	if (isEditing) {
-		return (
-			<Card
-				cornerIcon="create"
-				name={t('common.editNamed', { name })}
-				onPress={() =>
-					router.navigate({
-						pathname: '/sites/device',
-						params: { id, zoneId: device.zoneId },
-					})
-				}
-			>
-				<ThemedText kind="action" tone="accent">
-					{name}
-				</ThemedText>
-				<ThemedText tone="soft">{t(`devices.kinds.${device.kind}`)}</ThemedText>
-			</Card>
-		);
-	}
+	if (isEditing) return <EditCard device={device} />;
 	if (device.kind === 'action')
 		return (
 			<ActionCard
@@ -71,32 +76,48 @@ export function DeviceCard({
 				onPlan={onPlan}
 			/>
 		);
+
+	const { name: label, ref: register } = device;
+	const sensor = device.kind === 'sensor' ? device : undefined;
+	const format = sensor?.signed ? 'SDEC' : 'DEC';
+	const card = {
+		target: profile,
+		missing: t('link.noConnection'),
+		register,
+		label,
+		cornerIcon,
+		show: displayOf(register, format, sensor).text,
+	};
+	function openSensor() {
+		const target = link.pinTarget(device.profileId);
+		if (target) onOpen({ target, register, format, label, sensor });
+	}
+	if (sensor)
+		return (
+			<ValueCard {...card} note={plcName} onPress={profile && openSensor} />
+		);
 	return (
 		<ValueCard
-			target={profile}
-			missing={t('link.noConnection')}
-			register={device.ref}
-			label={name}
-			note={plcName}
-			cornerIcon={cornerIcon}
-			show={(raw) =>
-				device.kind === 'sensor'
-					? `${scaleSensorValue(raw, device)} ${device.unit}`.trim()
-					: valueText(raw, device.ref, 'DEC')
+			{...card}
+			note={
+				profile?.readOnly
+					? t('batches.isReadOnly', { name: profile.name })
+					: plcName
 			}
 			controls={
-				device.kind === 'actor' &&
-				(profile ? (
+				profile ? (
 					<ActorControls
-						name={name}
-						register={device.ref}
+						name={label}
+						register={register}
 						profile={profile}
-						onConfirm={onConfirm}
+						onConfirm={(target, proposed) =>
+							onOpen({ target, register, format, label, proposed })
+						}
 					/>
 				) : (
-					<OnOffButtons disabled name={name} />
-				))
+					<OnOffButtons disabled name={label} />
+				)
 			}
 		/>
 	);
-}
+});

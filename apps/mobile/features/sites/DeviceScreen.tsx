@@ -1,32 +1,39 @@
+import { isBitType } from '@plc/fatek';
 import {
+	batchToMove,
 	checkRecord,
 	deleteDevice,
 	DEVICE_KINDS,
 	deviceSchema,
 	findById,
+	moveBatch,
 	saveDevice,
+	type BatchPreset,
+	type Device,
 } from '@plc/records';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { MoveDialog } from '#/features/batches/MoveDialog';
 import { EditorScreen } from '#/features/editing/EditorScreen';
 import { RefFields, refForm, typedRef } from '#/features/editing/RefFields';
 import { removalOf } from '#/features/editing/removal';
-import {
-	useSaveWith,
-	useRecordForm,
-	useRecordId,
-} from '#/features/editing/useRecordForm';
-import { profileOptions } from '#/features/plc/profile-text';
+import { useRecordForm, useRecordId } from '#/features/editing/useRecordForm';
+import { profileName, profileOptions } from '#/features/plc/profile-text';
 import { t } from '#/i18n';
+import { useRuntime } from '#/states/RuntimeProvider';
 import { useCollection, useProfileFor } from '#/states/selectors';
-import { FormSelect, FormText, FormToggle } from '#/ui/FormControls';
+import { FormSelect, FormText } from '#/ui/FormControls';
 import { EqualColumns } from '#/ui/Layout';
-import { ThemedText } from '#/ui/ThemedText';
+import { ScaleFields, scaleForm } from './ScaleFields';
 
 const ACTOR_TYPES = ['Y', 'M'] as const;
 
+/** An action that is saved only if its batch, and the batch's other actions, move with it. */
+type Move = { action: Device; preset: BatchPreset; otherActions: Device[] };
+
 export default function DeviceScreen() {
+	const { store, saveRecords } = useRuntime();
 	const params = useLocalSearchParams<{ id?: string; zoneId: string }>();
 	const old = findById(useCollection('devices'), params.id ?? null);
 	const profiles = useCollection('profiles');
@@ -35,6 +42,21 @@ export default function DeviceScreen() {
 	const id = useRecordId(old);
 	const [isSaved, setIsSaved] = useState(false);
 	const profileId = old?.profileId ?? active?.id ?? '';
+	const [move, setMove] = useState<Move | null>(null);
+	const isUnlinked = old?.kind === 'action' && old.presetId === null;
+
+	async function save(device: Device, movedBatch?: BatchPreset) {
+		const reason = await saveRecords((records) =>
+			saveDevice(
+				movedBatch
+					? moveBatch(records, movedBatch.id, device.profileId)
+					: records,
+				device,
+			),
+		);
+		if (!reason) setIsSaved(true);
+		return reason;
+	}
 
 	const form = useRecordForm({
 		initial: {
@@ -43,21 +65,25 @@ export default function DeviceScreen() {
 			kind: old?.kind ?? 'sensor',
 			profileId,
 			presetId: old?.presetId ?? '',
-			scale: String(old?.scale ?? 1),
-			offset: String(old?.offset ?? 0),
-			unit: old?.unit ?? '',
-			decimals: String(old?.decimals ?? 0),
-			signed: old?.signed ?? true,
+			...scaleForm(old),
 		},
 		check: (typed) =>
 			checkRecord(deviceSchema, {
 				...typed,
+				// A point's scale is not on screen, so it must not be able to fail.
+				...(isBitType(typed.type) && scaleForm(old)),
+				presetId: isUnlinked ? typed.presetId || null : typed.presetId,
 				id,
 				zoneId: params.zoneId,
 				ref: typedRef(typed),
 			}),
-		save: useSaveWith(saveDevice),
-		onSaved: () => setIsSaved(true),
+		save(device) {
+			const needed = batchToMove(store.getState().records, device);
+			// A batch is never moved to a deleted profile: the save refuses the pair.
+			if (!needed || !findById(profiles, device.profileId)) return save(device);
+			setMove({ action: device, ...needed });
+			return null;
+		},
 	});
 	const { control } = form;
 	const kind = useWatch({ control, name: 'kind' });
@@ -101,7 +127,10 @@ export default function DeviceScreen() {
 					name="presetId"
 					label={t('devices.batch')}
 					options={[
-						{ value: '', label: t('devices.choose') },
+						{
+							value: '',
+							label: t(isUnlinked ? 'devices.noBatch' : 'devices.choose'),
+						},
 						...presets.map((preset) => ({
 							value: preset.id,
 							label: preset.name,
@@ -114,44 +143,19 @@ export default function DeviceScreen() {
 					types={kind === 'actor' ? ACTOR_TYPES : undefined}
 				/>
 			)}
-			{kind === 'sensor' && (
-				<>
-					<ThemedText tone="muted">{t('devices.formula')}</ThemedText>
-					<EqualColumns>
-						<FormText
-							control={control}
-							name="scale"
-							label={t('devices.scale')}
-							keypad="signed"
-						/>
-						<FormText
-							control={control}
-							name="offset"
-							label={t('devices.offset')}
-							keypad="signed"
-						/>
-					</EqualColumns>
-					<EqualColumns>
-						<FormText
-							control={control}
-							name="unit"
-							label={t('devices.unit')}
-							keypad="literal"
-						/>
-						<FormText
-							control={control}
-							name="decimals"
-							label={t('devices.decimals')}
-							keypad="digits"
-						/>
-					</EqualColumns>
-					<FormToggle
-						control={control}
-						name="signed"
-						label={t('step.signed')}
-						hint={t('step.signedHint')}
-					/>
-				</>
+			{kind === 'sensor' && !isBitType(type) && (
+				<ScaleFields control={control} />
+			)}
+			{move && (
+				<MoveDialog
+					batchName={move.preset.name}
+					actionNames={[move.action, ...move.otherActions].map(
+						({ name }) => name,
+					)}
+					profileName={profileName(profiles, move.action.profileId)}
+					onConfirm={() => save(move.action, move.preset)}
+					onClose={() => setMove(null)}
+				/>
 			)}
 		</EditorScreen>
 	);

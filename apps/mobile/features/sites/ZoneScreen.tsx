@@ -21,25 +21,22 @@ import { Button } from '#/ui/Button';
 import { EmptyState } from '#/ui/EmptyState';
 import { LongList } from '#/ui/LongList';
 import { Screen } from '#/ui/Screen';
-import type { ActorRequest } from './ActorControls';
-import { DeviceCard } from './DeviceCard';
-import { useZoneDevices, type ZoneFilter } from './useZoneDevices';
+import { Segments } from '#/ui/Segments';
+import { DeviceCard, type DeviceSheet } from './DeviceCard';
+import { useZoneDevices } from './useZoneDevices';
 import { ZoneFilters } from './ZoneFilters';
+
+const VIEWS = (['list', 'grid'] as const).map((value) => ({
+	value,
+	label: t(`zones.${value}`),
+}));
 
 function ZoneView({ zone }: { zone: Zone }) {
 	const { readAndLog, savePreferences } = useRuntime();
 	const view = usePreference('zoneView');
 	const period = usePreference('zoneRefreshSec');
-	const [filter, setFilter] = useState<ZoneFilter>({
-		kind: '',
-		search: '',
-		onlyErrors: false,
-	});
-	const { isEmpty, shown, targets, polls } = useZoneDevices(
-		zone.id,
-		filter,
-		period,
-	);
+	const devices = useZoneDevices(zone.id, period);
+	const { isEmpty, targets, polls } = devices;
 	const [refresh, isRefreshing] = useSingleFlight(() =>
 		Promise.all(
 			polls.map(({ target, reads }) =>
@@ -48,7 +45,8 @@ function ZoneView({ zone }: { zone: Zone }) {
 		),
 	);
 	const [isEditing, setIsEditing] = useState(false);
-	const [request, setRequest] = useState<ActorRequest | null>(null);
+	if (isEmpty && isEditing) setIsEditing(false);
+	const [sheet, setSheet] = useState<DeviceSheet | null>(null);
 	const [plan, setPlan] = useState<RunPlan | null>(null);
 	const isTile = view === 'grid';
 	const hasManyPlcs = targets.length > 1;
@@ -61,7 +59,7 @@ function ZoneView({ zone }: { zone: Zone }) {
 			isTile={isTile}
 			namesPlc={hasManyPlcs}
 			isEditing={isEditing}
-			onConfirm={setRequest}
+			onOpen={setSheet}
 			onPlan={setPlan}
 		/>
 	);
@@ -107,7 +105,14 @@ function ZoneView({ zone }: { zone: Zone }) {
 						onPeriod={(zoneRefreshSec) => savePreferences({ zoneRefreshSec })}
 						isRefreshing={isRefreshing}
 						onRefresh={refresh}
-					/>
+					>
+						<Segments
+							label={t('zones.view')}
+							options={VIEWS}
+							value={view}
+							onChange={(zoneView) => savePreferences({ zoneView })}
+						/>
+					</RefreshBar>
 				)
 			}
 		>
@@ -119,13 +124,17 @@ function ZoneView({ zone }: { zone: Zone }) {
 				/>
 			) : (
 				<LongList
-					items={shown}
+					items={devices.shown}
 					keyOf={({ id }) => id}
 					render={render}
-					rowHeight={100}
+					rowHeight={isTile ? 120 : 78}
+					followedIndex={devices.addedIndex}
+					onEndReached={devices.showMore}
 					leastColumn={isTile ? measures.tileColumn : measures.cardColumn}
 					gap={isTile ? measures.tileGap : measures.rowGap}
-					header={<ZoneFilters filter={filter} onChange={setFilter} />}
+					header={
+						<ZoneFilters filter={devices.filter} onChange={devices.setFilter} />
+					}
 					empty={
 						<EmptyState
 							icon="options-outline"
@@ -136,13 +145,7 @@ function ZoneView({ zone }: { zone: Zone }) {
 					onPull={refresh}
 				/>
 			)}
-			{request && (
-				<ValueSheet
-					{...request}
-					format="DEC"
-					onClose={() => setRequest(null)}
-				/>
-			)}
+			{sheet && <ValueSheet {...sheet} onClose={() => setSheet(null)} />}
 			{plan && <StartSheet plan={plan} onClose={() => setPlan(null)} />}
 		</Screen>
 	);

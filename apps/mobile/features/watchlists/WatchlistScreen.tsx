@@ -1,3 +1,5 @@
+import { refKey, type RegisterType, type ValueFormat } from '@plc/fatek';
+import type { PinnedTarget } from '@plc/link';
 import {
 	findById,
 	inOrder,
@@ -9,29 +11,36 @@ import {
 	type Watchlist,
 } from '@plc/records';
 import { useLocalSearchParams } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
+import { profileName } from '#/features/plc/profile-text';
 import { RefreshBar } from '#/features/plc/RefreshBar';
-import { PlcHeader } from '#/features/plc/PlcHeader';
-import { ValueCard } from '#/features/plc/ValueCard';
 import GoneScreen from '#/features/shell/GoneScreen';
+import { ValueSheet } from '#/features/value-sheet/ValueSheet';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
-import { refText, valueText } from '#/i18n/value-text';
-import { useCollection, useProfileFor } from '#/states/selectors';
+import { refText } from '#/i18n/value-text';
 import { useRuntime } from '#/states/RuntimeProvider';
+import { useCollection, useProfileFor } from '#/states/selectors';
 import { usePolling } from '#/states/usePolling';
 import { Button } from '#/ui/Button';
-import { Callout } from '#/ui/Callout';
 import { EmptyState } from '#/ui/EmptyState';
 import { LongList } from '#/ui/LongList';
 import { ReorderList } from '#/ui/ReorderList';
 import { Screen } from '#/ui/Screen';
 import { WatchItemEditor } from './WatchItemEditor';
+import { WatchlistEditor } from './WatchlistEditor';
+import { WatchlistHeader } from './WatchlistHeader';
+import { WatchRow } from './WatchRow';
 
-const ROW_HEIGHT = 90;
+const ROW_HEIGHT = 78;
 
-function Watched({ list }: { list: Watchlist }) {
-	const { readAndLog, saveOrNotify } = useRuntime();
+type OpenSheet =
+	| { kind: 'value'; item: WatchItem; target: PinnedTarget }
+	| { kind: 'item'; item?: WatchItem }
+	| { kind: 'list' };
+
+function WatchlistView({ list }: { list: Watchlist }) {
+	const { link, readAndLog, saveOrNotify } = useRuntime();
 	const allItems = useCollection('watchItems');
 	const items = useMemo(
 		() =>
@@ -39,6 +48,7 @@ function Watched({ list }: { list: Watchlist }) {
 		[allItems, list.id],
 	);
 	const profile = useProfileFor(list.profileId);
+	const missing = profileName(useCollection('profiles'), list.profileId);
 	const refs = items.map(({ ref }) => ref);
 	usePolling(
 		[{ target: profile, reads: refs }],
@@ -49,40 +59,70 @@ function Watched({ list }: { list: Watchlist }) {
 			profile &&
 			readAndLog(profile, refs, t('value.refreshed', { name: list.name })),
 	);
-	const [editing, setEditing] = useState<{ old?: WatchItem } | null>(null);
+	const [sheet, setSheet] = useState<OpenSheet | null>(null);
 	const [isReordering, setIsReordering] = useState(false);
+	const [lastType, setLastType] = useState<RegisterType>('D');
+	const [writtenAs, setWrittenAs] = useState<Record<string, ValueFormat>>({});
 
-	const isEmpty = items.length === 0;
-	const followsActive = list.profileId === null;
-	const missing = t(followsActive ? 'link.noActive' : 'link.noConnection');
-	const render = (item: WatchItem) => (
-		<ValueCard
-			showsAge
-			target={profile}
-			missing={missing}
-			register={item.ref}
-			label={item.label}
-			show={(raw) => valueText(raw, item.ref, item.format)}
-			onPress={() => setEditing({ old: item })}
-		/>
+	// With no PLC there is no value to show, but the item can still be edited.
+	const openItem = useCallback(
+		(item: WatchItem) => {
+			const target = link.pinTarget(list.profileId);
+			setSheet(
+				target ? { kind: 'value', item, target } : { kind: 'item', item },
+			);
+		},
+		[link, list.profileId],
 	);
+	const closeSheet = () => setSheet(null);
+	const isEmpty = items.length === 0;
+	const addItem = {
+		icon: 'add',
+		label: t('watchlists.addItem'),
+		onPress: () => setSheet({ kind: 'item' }),
+	} as const;
+
+	function renderFooter() {
+		if (isReordering)
+			return (
+				<Button
+					look="main"
+					label={t('common.done')}
+					onPress={() => setIsReordering(false)}
+				/>
+			);
+		if (!profile && list.profileId !== null)
+			return (
+				<Button
+					look="main"
+					icon="create-outline"
+					label={t('watchlists.edit')}
+					name={t('common.editNamed', { name: list.name })}
+					onPress={() => setSheet({ kind: 'list' })}
+				/>
+			);
+		if (isEmpty) return <Button look="main" {...addItem} />;
+		return (
+			<RefreshBar
+				periods={WATCHLIST_REFRESH_SECONDS}
+				period={list.refreshSec}
+				onPeriod={(refreshSec) =>
+					saveOrNotify((records) =>
+						saveWatchlist(records, { ...list, refreshSec }),
+					)
+				}
+				isRefreshing={isRefreshing}
+				onRefresh={refresh}
+			/>
+		);
+	}
 
 	return (
 		<>
 			<Screen
 				ownScroll={!isEmpty}
 				title={list.name}
-				pinned={
-					profile ? (
-						<PlcHeader target={profile} />
-					) : (
-						<Callout
-							tone="warning"
-							title={missing}
-							text={t(followsActive ? 'link.pickText' : 'link.profileGone')}
-						/>
-					)
-				}
+				pinned={<WatchlistHeader list={list} profile={profile} />}
 				actions={
 					!isReordering &&
 					!isEmpty && (
@@ -95,43 +135,11 @@ function Watched({ list }: { list: Watchlist }) {
 									onPress={() => setIsReordering(true)}
 								/>
 							)}
-							<Button
-								iconOnly
-								icon="add"
-								label={t('watchlists.addItem')}
-								onPress={() => setEditing({})}
-							/>
+							<Button iconOnly {...addItem} />
 						</>
 					)
 				}
-				footer={
-					isReordering ? (
-						<Button
-							look="main"
-							label={t('common.done')}
-							onPress={() => setIsReordering(false)}
-						/>
-					) : isEmpty ? (
-						<Button
-							look="main"
-							icon="add"
-							label={t('watchlists.addItem')}
-							onPress={() => setEditing({})}
-						/>
-					) : (
-						<RefreshBar
-							periods={WATCHLIST_REFRESH_SECONDS}
-							period={list.refreshSec}
-							onPeriod={(refreshSec) =>
-								saveOrNotify((records) =>
-									saveWatchlist(records, { ...list, refreshSec }),
-								)
-							}
-							isRefreshing={isRefreshing}
-							onRefresh={refresh}
-						/>
-					)
-				}
+				footer={renderFooter()}
 			>
 				{isReordering ? (
 					<ReorderList
@@ -155,18 +163,47 @@ function Watched({ list }: { list: Watchlist }) {
 					<LongList
 						items={items}
 						keyOf={({ id }) => id}
-						render={render}
+						render={(item) => (
+							<WatchRow
+								item={item}
+								profile={profile}
+								missing={missing}
+								writtenAs={writtenAs[refKey(item.ref)]}
+								onOpen={openItem}
+							/>
+						)}
 						rowHeight={ROW_HEIGHT}
 						drawDistance={LIMITS.itemsPerWatchlist * ROW_HEIGHT * 2}
 					/>
 				)}
 			</Screen>
-			{editing && (
-				<WatchItemEditor
-					{...editing}
-					watchlistId={list.id}
-					onClose={() => setEditing(null)}
+			{sheet?.kind === 'value' && (
+				<ValueSheet
+					target={sheet.target}
+					register={sheet.item.ref}
+					format={sheet.item.format}
+					label={sheet.item.label}
+					onWritten={(format) =>
+						setWrittenAs((all) => ({
+							...all,
+							[refKey(sheet.item.ref)]: format,
+						}))
+					}
+					onEditItem={() => setSheet({ kind: 'item', item: sheet.item })}
+					onClose={closeSheet}
 				/>
+			)}
+			{sheet?.kind === 'item' && (
+				<WatchItemEditor
+					old={sheet.item}
+					watchlistId={list.id}
+					firstType={lastType}
+					onSaved={({ ref }) => setLastType(ref.type)}
+					onClose={closeSheet}
+				/>
+			)}
+			{sheet?.kind === 'list' && (
+				<WatchlistEditor old={list} onClose={closeSheet} />
 			)}
 		</>
 	);
@@ -177,5 +214,5 @@ export default function WatchlistScreen() {
 		useCollection('watchlists'),
 		useLocalSearchParams<{ id: string }>().id,
 	);
-	return list ? <Watched list={list} /> : <GoneScreen />;
+	return list ? <WatchlistView list={list} /> : <GoneScreen />;
 }

@@ -4,6 +4,7 @@ export const watchlists = {
 		emptyText:
 			'A watchlist keeps the values that you check often on one screen.',
 		create: 'New watchlist',
+		edit: 'Edit',
 		editTitle: 'Edit watchlist',
 		detail_one: '1 item · {{profile}}',
 		detail_other: '{{count}} items · {{profile}}',
@@ -19,6 +20,8 @@ export const watchlists = {
 		added_other: 'Added {{count}} addresses to {{name}}',
 		repeats_one: '{{address}} is already there',
 		repeats_other: '{{count}} are already there',
+		inList: '{{address}} is already in this list.',
+		inListAs: '{{address}} is already in this list, as “{{label}}”.',
 		noRoom: 'Room for only {{room}} more: a list holds {{max}}',
 		full: 'Full: a list holds {{max}}',
 		newName: 'New watchlist’s name',

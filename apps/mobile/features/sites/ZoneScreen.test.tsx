@@ -1,0 +1,190 @@
+import { makeRef } from '@plc/fatek';
+import { deleteDevice, saveDevice } from '@plc/records';
+import { SAMPLE } from '@plc/records/testing';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { D, LINE_1, LINE_2, startHarness } from '#/testing/harness';
+import { layOutLists } from '#/testing/lay-out-lists';
+import DeviceScreen from './DeviceScreen';
+import { useZoneDevices } from './useZoneDevices';
+import { filterDevices, NO_FILTER } from './zone-filter';
+import ZoneScreen from './ZoneScreen';
+
+let mockParams = {};
+jest.mock('expo-router', () => ({
+	router: { back: jest.fn() },
+	useLocalSearchParams: () => mockParams,
+	useNavigation: () => null,
+}));
+jest.mock('expo-router/react-navigation', () => ({
+	usePreventRemove: () => undefined,
+}));
+
+const [CHILLER, , PUMP, FLUSH] = SAMPLE.records.devices;
+const { zoneId } = CHILLER;
+const button = (name) => screen.queryByRole('button', { name });
+const type = (label, text) =>
+	fireEvent.changeText(screen.getByLabelText(label), text);
+const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
+const expectRow = (name) =>
+	expect(screen.getByLabelText(name)).toBeOnTheScreen();
+
+async function open(element, records, values = {}) {
+	const harness = await startHarness({ records });
+	for (const [label, value] of Object.entries(values))
+		harness.plc.set(label, value);
+	harness.render(element);
+	layOutLists();
+	await harness.pass(600);
+	async function tap(...names) {
+		for (const name of names) {
+			fireEvent.press(screen.getByRole('button', { name, disabled: false }));
+			await harness.pass(600);
+		}
+	}
+	async function save(edit) {
+		expect(await act(() => harness.runtime.saveRecords(edit))).toBeNull();
+		layOutLists();
+		await harness.pass(600);
+	}
+	const stored = () => harness.runtime.store.getState().records;
+	return { ...harness, tap, save, stored };
+}
+function openZone(records = {}, values = {}) {
+	mockParams = { id: zoneId };
+	return open(<ZoneScreen />, records, values);
+}
+function editFlush(records) {
+	mockParams = { id: FLUSH.id, zoneId };
+	return open(<DeviceScreen />, records);
+}
+
+test('a sensor on a point shows ON, and a sensor’s sheet cannot write', async () => {
+	const step = { ...CHILLER, id: 's', name: 'Fill', ref: makeRef('S', 21) };
+	const { tap } = await openZone(
+		{ devices: [CHILLER, step] },
+		{ S21: 1, D10: 65486 },
+	);
+	expectRow('Fill, S21, ON');
+	await tap('Chiller, D10, −5.0 °C');
+	expectText('Chiller · D10');
+	expect(screen.queryByLabelText('New value')).toBeNull();
+});
+
+test.each([
+	['d1', ['Chiller', 'Pressure']],
+	[' D00011', ['Pressure']],
+	['y', ['Pump']],
+	['LUS', ['Flush']],
+	['r1', []],
+])('the search "%s" finds %j', (search, names) => {
+	const found = filterDevices(SAMPLE.records.devices, { ...NO_FILTER, search });
+	expect(found.map(({ name }) => name)).toEqual(names);
+});
+
+test('a new device is shown whatever the search, and edit mode ends with the last device', async () => {
+	const { tap, save } = await openZone({ devices: [CHILLER] });
+	type('Search', 'boiler');
+	expectText('Nothing matches');
+	await save((records) => saveDevice(records, PUMP));
+	expectRow('Pump, Y3, OFF');
+
+	await tap('Edit devices');
+	for (const { id } of [CHILLER, PUMP])
+		await save((records) => deleteDevice(records, id));
+	await save((records) => saveDevice(records, CHILLER));
+	expectRow('Chiller, D10, 0.0 °C');
+	expect(button('Done')).toBeNull();
+});
+
+test('a large zone reads what it lists, and "Only errors" looks at all of it', async () => {
+	const devices = Array.from({ length: 200 }, (_, address) => ({
+		...CHILLER,
+		id: `d${address}`,
+		ref: D(address),
+	}));
+	const { renderHook, pass, plc } = await startHarness({
+		records: { devices },
+	});
+	plc.refusedAddresses.add('D199');
+	const { result } = renderHook(() => useZoneDevices(zoneId, 0));
+	const counts = () => [
+		result.current.shown.length,
+		result.current.polls[0].reads.length,
+	];
+	expect(counts()).toEqual([48, 48]);
+	for (let part = 0; part < 4; part++) act(() => result.current.showMore());
+	expect(counts()).toEqual([200, 200]);
+	act(() => result.current.setFilter({ ...NO_FILTER, onlyErrors: true }));
+	await pass(3000);
+	expect(result.current.shown.map(({ id }) => id)).toEqual(['d199']);
+});
+
+test.each([
+	['The batch has no steps', { steps: [] }],
+	['Line 1 is read-only', { profiles: [{ ...LINE_1, readOnly: true }] }],
+])('an action is disabled because "%s"', async (reason, records) => {
+	await openZone({ devices: [FLUSH], ...records });
+	expect(button('Run Flush')).toBeDisabled();
+	expectText(reason);
+});
+
+test('a zone of actions alone comes back from Offline within 5 s', async () => {
+	const { pass, module } = await openZone({ devices: [FLUSH] });
+	module.silent = true;
+	await pass(8000);
+	expectText('The PLC is offline');
+	expect(button('Run Flush')).toBeDisabled();
+	module.silent = false;
+	await pass(5000);
+	expect(button('Run Flush')).toBeEnabled();
+});
+
+test('an actor moves on read-back, offers On and Off once stale, and its message names the PLC', async () => {
+	const { runtime, pass, tap, plc2, changesSent, notices } = await openZone({
+		devices: [{ ...PUMP, profileId: LINE_2.id }],
+	});
+	await act(() => runtime.savePreferences({ confirmWrites: false }));
+	await pass(600);
+	const toggle = () => screen.queryByRole('switch', { name: 'Pump' });
+	fireEvent.press(toggle());
+	expect(toggle()).not.toBeChecked();
+	await pass(600);
+	expect(toggle()).toBeChecked();
+	expect(notices()).toMatchObject([{ text: expect.stringMatching(/Line 2/) }]);
+
+	await pass(11_000);
+	expectRow('Stale, Pump, Y3, ON');
+	expect(toggle()).toBeNull();
+	await tap('Turn Pump off');
+	expect(plc2.get('Y3')).toBe(0);
+	expect(changesSent().map(({ data }) => data)).toEqual(['3Y0003', '4Y0003']);
+});
+
+test('an action, its batch and the batch’s other actions move in one save, after a question', async () => {
+	const { tap, stored } = await editFlush({
+		devices: [FLUSH, { ...FLUSH, id: 'rinse', name: 'Rinse' }],
+	});
+	const profileIds = () =>
+		[...stored().devices, ...stored().presets].map((each) => each.profileId);
+	await tap('Profile');
+	fireEvent(
+		screen.UNSAFE_getByProps({ mode: 'dropdown' }),
+		'valueChange',
+		LINE_2.id,
+		2,
+	);
+	await tap('Save');
+	expectText(/Flush and Rinse/);
+	expect(profileIds()).toEqual(Array(3).fill(LINE_1.id));
+	await tap(/^Move/);
+	expect(profileIds()).toEqual(Array(3).fill(LINE_2.id));
+});
+
+test('an action whose batch was deleted is renamed, and stays unlinked', async () => {
+	const { tap, stored } = await editFlush({
+		devices: [{ ...FLUSH, presetId: null }],
+	});
+	type('Name', 'Rinse');
+	await tap('Save');
+	expect(stored().devices).toMatchObject([{ name: 'Rinse', presetId: null }]);
+});
