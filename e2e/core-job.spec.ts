@@ -118,6 +118,12 @@ test('a hold cut short by link loss sends nothing, though the link returns', asy
 	await expect.poll(() => plant.module.seen('41')).toHaveLength(1);
 });
 
+/** Closing any sooner would drop a write that has not left. */
+async function closeResult(app) {
+	await expect(app.button(/^Put back/)).toBeVisible();
+	await app.press('Close');
+}
+
 test.describe('with an active profile', () => {
 	test.beforeEach(async ({ app }) => {
 		await app.addProfile();
@@ -145,7 +151,9 @@ test.describe('with an active profile', () => {
 		await app.fill({ 'New value': 1234 });
 		await app.press('Save');
 		expect(plant.plc.get('D5')).toBe(0);
-		await app.press('Write 1234 to D5', 'Read');
+		await app.press('Write 1234 to D5');
+		await closeResult(app);
+		await app.press('Read');
 		await expect(app.value('D5, 1234')).toBeVisible();
 
 		await app.toggle('32-bit').click();
@@ -154,13 +162,15 @@ test.describe('with an active profile', () => {
 		await app.press('D20, 0');
 		await app.fill({ 'New value': '1,5' });
 		await app.press('Save', 'Write 1.5 to D20');
+		await closeResult(app);
 		await expect(app.value('D20, 1.5')).toBeVisible();
 		expect([plant.plc.get('D20'), plant.plc.get('D21')]).toEqual([0, 0x3fc0]);
 
 		await app.picker('Type').selectOption('Y');
 		await app.read(3);
 		await app.press('Y3, OFF', 'Set', 'Set Y3');
-		await expect(app.value('Y3, ON')).toBeVisible();
+		await closeResult(app);
+		await expect(app.value(/Y3, ON$/)).toBeVisible();
 		await app.read(300);
 		await expect(app.text('Y0–255')).toBeVisible();
 
@@ -224,7 +234,6 @@ test.describe('with an active profile', () => {
 
 		// The app is killed before this one's reply.
 		plant.module.queueFault('47', { kind: 'loseReply' });
-		await app.press('Change value');
 		await app.fill({ 'New value': 8 });
 		await app.press('Save', 'Write 8 to D100');
 		await expect.poll(() => plant.plc.get('D100'), { intervals: [50] }).toBe(8);

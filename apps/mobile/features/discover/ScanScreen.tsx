@@ -37,7 +37,8 @@ function ScanProgress({ isScanning }: { isScanning: boolean }) {
 					isScanning || isComplete ? 'discover.progress' : 'discover.cancelled',
 					progress,
 				)}
-				{'\n'}
+			</ThemedText>
+			<ThemedText kind="caption" tone="muted">
 				{t('discover.scannedAt', {
 					subnet: formatSubnet(scan.subnet),
 					port: scan.port,
