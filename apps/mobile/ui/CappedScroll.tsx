@@ -6,15 +6,17 @@ import { HintedScroll } from './HintedScroll';
 type Props = {
 	/** The most of the window's height that it may take. */
 	share: number;
+	/** How readily it gives up height when the room runs out, as `flexShrink`. */
+	shrink?: number;
 	children: ReactNode;
 };
 
 /** Text that stays in view beside a scrolling area, and scrolls itself before it would crowd that out. */
-export function CappedScroll({ share, children }: Props) {
+export function CappedScroll({ share, shrink = 0, children }: Props) {
 	const maxHeight = share * useWindowDimensions().height;
 	return (
 		<HintedScroll
-			style={[styles.area, { maxHeight }]}
+			style={{ maxHeight, flexShrink: shrink }}
 			contentContainerStyle={styles.content}
 		>
 			{children}
@@ -23,7 +25,6 @@ export function CappedScroll({ share, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-	area: { flexGrow: 0, flexShrink: 0 },
 	content: {
 		gap: measures.rowGap,
 		paddingHorizontal: measures.gutter,

@@ -54,9 +54,17 @@ export function Sheet({
 			onTapOutside={isSticky ? undefined : leave}
 		>
 			<SheetPanel title={title} onLeave={leave}>
-				{pinned && <CappedScroll share={0.25}>{pinned}</CappedScroll>}
-				<SheetScroll>{children}</SheetScroll>
-				{feedback && <CappedScroll share={0.3}>{feedback}</CappedScroll>}
+				{pinned && (
+					<CappedScroll share={0.25} shrink={1}>
+						{pinned}
+					</CappedScroll>
+				)}
+				{children && <SheetScroll>{children}</SheetScroll>}
+				{feedback && (
+					<CappedScroll share={0.3} shrink={100}>
+						{feedback}
+					</CappedScroll>
+				)}
 				<View style={styles.footer}>{footer}</View>
 			</SheetPanel>
 		</Overlay>

@@ -46,7 +46,8 @@ export function SheetScroll({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-	scroll: { flexGrow: 0, flexShrink: 1 },
+	// It gives up height before the sheet's other parts do, but keeps room for one control.
+	scroll: { flexShrink: 10_000, minHeight: measures.touch + measures.rowGap },
 	content: {
 		gap: measures.tileGap,
 		paddingHorizontal: measures.gutter,
