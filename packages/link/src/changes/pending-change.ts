@@ -147,6 +147,7 @@ export class PendingChange {
 		const reply = await station.attempt(target, command, {
 			priority,
 			cancellation,
+			isChange: true,
 			// A timer can fire late, so the clock itself decides.
 			beforeSend: () =>
 				clock.now() > this.expiresAt ? { code: 'expired' } : null,

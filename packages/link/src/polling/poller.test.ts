@@ -285,3 +285,16 @@ describe('the detailed status', () => {
 		);
 	});
 });
+
+describe('a fast poll after one slow reply', () => {
+	it('still turns stale within 10 s of the last', async () => {
+		const rig = new Rig({ profile: { timeoutMs: 10_000 } });
+		const view = rig.poll(new ValueSource([D(0)]), 250);
+		await rig.clock.advance(100);
+		rig.module.queueFault('48', { kind: 'delay', ms: 5000 });
+		await rig.clock.advance(5500);
+		rig.module.silent = true;
+		await rig.clock.advance(10_000);
+		expect(view.reading('D0')?.state).toBe('stale');
+	});
+});

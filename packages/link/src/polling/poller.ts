@@ -15,6 +15,8 @@ import type { PollSource } from './poll-source';
 const STALE_AFTER_PERIODS = 3;
 /** Polls with a shorter period rest as long as they kept the line. */
 const FAST_PERIOD_MS = 1000;
+/** A few slow replies must not keep a fast poll's values live for longer than unpolled ones. */
+const SLOWEST_FAST_CYCLE_MS = 3300;
 
 /** Refreshes one source's readings on one PLC. It starts paused. A null period reads once on `resume`. */
 export class Poller {
@@ -76,7 +78,11 @@ export class Poller {
 	private updateLife(): void {
 		const { periodMs, lineMs } = this;
 		const cycleMs =
-			periodMs && Math.max(periodMs, this.isFast ? 2 * lineMs : 0);
+			periodMs &&
+			Math.max(
+				periodMs,
+				this.isFast ? Math.min(2 * lineMs, SLOWEST_FAST_CYCLE_MS) : 0,
+			);
 		this.hold.setLife(
 			this.isActive && cycleMs
 				? Math.max(cycleMs * STALE_AFTER_PERIODS, SHORTEST_LIFE_MS)

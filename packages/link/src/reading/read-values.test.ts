@@ -1,6 +1,7 @@
 import { encodeFrame, makeRef, planRead, requestFrame } from '@plc/fatek';
 import { describe, expect, it } from 'vitest';
 import { statusSource, ValueSource } from '..';
+import { sleep } from '../cancellation';
 import { startBatch } from '../../testing/batch';
 import { D, live, OVEN, Rig, write } from '../../testing/rig';
 
@@ -226,6 +227,37 @@ describe("another client's answer to a write", () => {
 			outcome: 'unknown',
 			after: 1,
 		});
+	});
+
+	it('is not checked by a status read, if that client reads the status too', async () => {
+		const rig = new Rig({ module: { scanMs: 10 } });
+		const status = reply('40', '0010000');
+		rig.module.queueFault('40', { kind: 'duplicate', gapMs: 5 });
+		rig.module.queueFault('47', {
+			kind: 'sequence',
+			frames: (own) => [reply('47', 'A'), status, own],
+			gapMs: 30,
+		});
+		expect(await rig.change(write(D(0), 1))).toMatchObject({
+			outcome: 'unknown',
+			after: 1,
+		});
+	});
+
+	it('is not a copy of the answer to the write before, when the second was lost', async () => {
+		const rig = new Rig({
+			module: { scanMs: 10 },
+			logChange: () => sleep(rig.clock, 100),
+		});
+		rig.module.queueFault('47', { kind: 'duplicate', gapMs: 5 });
+		rig.module.queueFault('47', { kind: 'loseRequest' });
+		const changes = [0, 1].map((address) =>
+			rig.link.change(rig.pin(), write(D(address), 1)),
+		);
+		expect(await rig.clock.until(Promise.all(changes))).toMatchObject([
+			{ outcome: 'confirmed' },
+			{ outcome: 'unknown' },
+		]);
 	});
 
 	it('is not reported as accepted when the write was lost', async () => {

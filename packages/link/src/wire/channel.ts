@@ -177,7 +177,11 @@ export class Channel {
 		const { line } = this;
 		const objection = job.cancellation?.reason ?? job.beforeSend?.();
 		if (objection) return this.drop(job, objection);
-		if (line) return line.isSynced ? this.ask(line, job) : this.sync(line, job);
+		if (line) {
+			const needsNonce =
+				!line.isSynced || (job.isChange && line.lastReplyFits(job));
+			return needsNonce ? this.sync(line, job) : this.ask(line, job);
+		}
 		const failure = await this.dial(job).connection.opening;
 		if (failure) this.drop(job, failure);
 	}

@@ -1,6 +1,7 @@
 import {
 	decodeFrame,
 	readReply,
+	readStatus,
 	type Command,
 	type Endpoint,
 } from '@plc/fatek';
@@ -86,6 +87,10 @@ export class LineSync {
 		return this.last?.suspectFrames;
 	}
 
+	lastReplyFits(question: Question): boolean {
+		return this.last !== null && !damageIn(this.last.reply, question);
+	}
+
 	/** Until the socket is synced, `command` must be a nonce. Anything but an answer ends the socket. */
 	async ask<T>(
 		station: number,
@@ -144,8 +149,13 @@ export class LineSync {
 		const frame = decodeFrame(piece);
 		if (!frame.ok || (last && !damageIn(piece, last))) this.suspectFrames++;
 		// A copy of the last reply bears that reply out, but the ones before it may have been one behind.
-		if (piece === last?.reply)
-			return void (last.suspectFrames = this.suspectFrames);
+		if (piece === last?.reply) {
+			last.suspectFrames = this.suspectFrames;
+			// Another client's status reply is the same bytes, and could pass for a check.
+			if (frame.ok && frame.value.code === readStatus.code)
+				foreign.noteShape(frame.value);
+			return;
+		}
 		// A late echo is the app's own, and can pass for nothing.
 		if (frame.ok && frame.value.code !== '4E') foreign.noteShape(frame.value);
 		if (foreign.isShared) return;

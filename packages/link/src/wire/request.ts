@@ -11,6 +11,8 @@ export type RequestOptions = {
 	beforeSend?: () => Failure | null;
 	/** A limit on queueing, connecting and asking together. */
 	withinMs?: number;
+	/** It is sent once, so a copy of the reply before must not be able to pass for its own. */
+	isChange?: boolean;
 	/** Told how long each answered exchange kept the line. */
 	onLineTime?(ms: number): void;
 };
