@@ -58,14 +58,14 @@ function fitsTheWire(
 			return exchange.request?.fault?.kind === 'errorDigit';
 		case 'notSent':
 			return false;
-		case 'unknown':
+		case 'unknown': {
+			const { request, received } = exchange;
+			const wasClean = request?.fault === null && received === request.reply;
 			// Once stray acknowledgements have come, only the read-back can vouch for a clean one.
-			if (record.failure?.code === 'outOfStep')
-				return after !== wanted || !exchange.wasExecuted;
 			return (
-				exchange.request?.fault !== null ||
-				exchange.received !== exchange.request.reply
+				!wasClean || (record.failure?.code === 'outOfStep' && after !== wanted)
 			);
+		}
 	}
 }
 
@@ -144,7 +144,8 @@ export class ChangeChecker implements SocketObserver {
 			sheet.module.countViolation(
 				'wrongOutcome',
 				`${outcome} ${record.failure?.code} for ${confirmation.frame}`,
-				sheet.module.causeIn(sent),
+				// An acknowledgement has only one shape, so nothing shows a lost write whose value is there anyway.
+				sheet.module.causeIn(sent, outcome === 'confirmed'),
 			);
 	}
 

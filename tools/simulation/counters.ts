@@ -12,7 +12,7 @@ export const VIOLATIONS = {
 	wrongOutcome: 'Outcomes that contradict the wire',
 	falseCondition: 'Conditions passed without being met',
 	notAborted: 'Batch changes after a stop, a fault, a new PLC or a late wait',
-	notRecovered: 'Screens still not live 30 s after the faults end',
+	notRecovered: 'Screens still not live a minute after an outage',
 	exception: 'Exceptions inside the link',
 	unsettled: 'Requests left unsettled',
 	secondSocket: 'Second sockets to one module',
@@ -25,8 +25,7 @@ export type Violation = keyof typeof VIOLATIONS;
 /** Faults that leave the same bytes as a true reply would. */
 export const UNDETECTABLE = {
 	keptLrc: 'corruption that keeps the LRC',
-	replacedReply:
-		"a reply lost, and a new client's of the same shape in its place",
+	replacedReply: "a reply lost, and another client's taken in its place",
 } as const;
 
 export type Undetectable = keyof typeof UNDETECTABLE;

@@ -22,7 +22,9 @@ export class Exchange {
 		readonly socket: number,
 		readonly frame: string,
 		readonly sentAt: number,
+		readonly previous: Exchange | null,
 	) {
+		if (previous) previous.next = this;
 		this.station = parseInt(frame.slice(1, 3), 16);
 		this.code = frame.slice(3, 5);
 		this.data = frame.slice(5, -3);
@@ -52,10 +54,30 @@ export class Exchange {
 		return this.frames.filter((frame) => frame.startsWith(start));
 	}
 
+	/** Whether nothing of its true reply has reached the link, or still can. */
+	get wasReplyLost(): boolean {
+		const reply = this.request?.reply;
+		if (reply && this.receivedSince().includes(reply.slice(0, -3)))
+			return false;
+		return (
+			!reply || this.request?.fault?.kind === 'loseReply' || this.wasOvertaken
+		);
+	}
+
+	/** Whether it got the true reply of the exchange before. */
+	get isOneBehind(): boolean {
+		return this.fittingFrames.includes(this.previous?.request?.reply ?? '');
+	}
+
 	/** Whether the PLC's answer to it has reached the link whole, however late. */
 	get wasReplyReceived(): boolean {
 		const reply = this.request?.reply;
 		return !!reply && this.receivedSince().includes(reply);
+	}
+
+	private get wasOvertaken(): boolean {
+		const { next } = this;
+		return next !== null && (next.wasReplyReceived || next.wasOvertaken);
 	}
 
 	private receivedSince(): string {

@@ -1,26 +1,14 @@
+import { readStatus, requestFrame } from '@plc/fatek';
 import type { Clock } from '@plc/link';
-import {
-	StandInModule,
-	type Fault,
-	type Routing,
-	type SeenRequest,
-} from '@plc/stand-in';
+import { StandInModule, type Routing, type SeenRequest } from '@plc/stand-in';
 import type { Counters, Undetectable, Violation } from './counters';
 import type { Exchange } from './exchange';
-import { FAULTS } from './faults';
+import { FaultChooser } from './fault-chooser';
 import { LoggedPlc } from './logged-plc';
 import { randomHmi } from './other-client';
 import { OtherReplies } from './other-replies';
 import type { Random } from './random';
 
-const EVERY_FAULT = { rate: 0.06, choices: Object.entries(FAULTS) };
-/** A false reply gets furthest when the true one is lost, so some modules do little else. */
-const COPIES_AND_LOSSES = {
-	rate: 0.15,
-	choices: EVERY_FAULT.choices.filter(([name]) =>
-		['duplicate', 'lostRequest', 'flippedBit', 'errorDigit'].includes(name),
-	),
-};
 const ROUTINGS: Routing[] = ['sender', 'everyone', 'lastWriter'];
 const SLOW_HMI_MS = 499;
 const EXCHANGES_REPORTED = 10;
@@ -32,7 +20,7 @@ export type PlcPlace = { module: FaultyModule; station: number };
 export class FaultyModule {
 	readonly module: StandInModule;
 	readonly plcs: LoggedPlc[];
-	private faults: typeof EVERY_FAULT | null;
+	private readonly faults: FaultChooser;
 	readonly otherReplies = new OtherReplies();
 	private readonly kind: string;
 	private readonly onTheWay = new Map<number, Exchange[]>();
@@ -46,7 +34,13 @@ export class FaultyModule {
 		private readonly random: Random,
 		private readonly counters: Counters,
 	) {
-		this.faults = random.chance(0.25) ? COPIES_AND_LOSSES : EVERY_FAULT;
+		this.faults = new FaultChooser(
+			random,
+			counters,
+			this.otherReplies,
+			(station) =>
+				this.plcAt(station)?.answer(requestFrame(station, readStatus)) ?? '',
+		);
 		const baud = random.pick([9600, 115_200, 115_200]);
 		const loopBack = random.pick(['echoes', 'echoes', 'refuses', 'ignores']);
 		const routing = random.pick(ROUTINGS);
@@ -63,7 +57,10 @@ export class FaultyModule {
 		});
 		this.module.routing = routing;
 		this.module.handsOverLateReplies = random.chance(0.7);
-		this.module.chooseFault = () => this.chooseFault();
+		this.module.chooseFault = (request) =>
+			request.code === '4E' && loopBack === 'ignores'
+				? null
+				: this.faults.choose(request);
 		this.module.onRequest = (request) => this.receive(request);
 		this.module.onExecuted = (request) => {
 			const exchange = this.exchangeOf.get(request) as Exchange;
@@ -89,7 +86,7 @@ export class FaultyModule {
 
 	/** A second client carries on, but slowly: a fast one can take every reply on a slow line. */
 	endFaults(): void {
-		this.faults = null;
+		this.faults.stop();
 		if (this.hmi) this.startHmi({ everyMs: SLOW_HMI_MS });
 	}
 
@@ -106,9 +103,14 @@ export class FaultyModule {
 	}
 
 	/** The undetectable fault that struck one of these exchanges, if any did. */
-	causeIn(exchanges: readonly Exchange[]): Undetectable | null {
+	causeIn(
+		exchanges: readonly Exchange[],
+		isAnyShapeEnough = false,
+	): Undetectable | null {
 		if (exchanges.some(({ wasCorrupted }) => wasCorrupted)) return 'keptLrc';
-		return exchanges.some((each) => this.otherReplies.tookThePlaceOf(each))
+		return exchanges.some((each) =>
+			this.otherReplies.tookThePlaceOf(each, isAnyShapeEnough),
+		)
 			? 'replacedReply'
 			: null;
 	}
@@ -143,13 +145,6 @@ export class FaultyModule {
 		for (const frame of hmi.frames)
 			for (const plc of this.plcs)
 				this.otherReplies.add(plc.answer(frame) ?? '');
-	}
-
-	private chooseFault(): Fault | null {
-		if (!this.faults || !this.random.chance(this.faults.rate)) return null;
-		const [name, make] = this.random.pick(this.faults.choices);
-		this.counters.countFault(name);
-		return make(this.random);
 	}
 
 	private receive(request: SeenRequest): void {

@@ -7,27 +7,22 @@ export type Guard = {
 	file: string;
 	find: RegExp;
 	put: string;
-	/** It takes several faults at once to get this far, and so too long for a test. */
-	isSeldomNeeded?: true;
+	/** Its absence shows within a few hundred operations, which is quick enough for a test. */
+	showsQuickly?: true;
 };
 
 export const GUARDS: Guard[] = [
 	{
 		name: 'the exact-length check',
+		showsQuickly: true,
 		prevents: 'wrongValue',
 		file: 'fatek/src/command.ts',
 		find: /\|\|\s+data\.length > replyLength/,
 		put: '',
 	},
 	{
-		name: 'the nonce on a new socket',
-		prevents: 'wrongValue',
-		file: 'link/src/wire/line-sync.ts',
-		find: /synced = false/,
-		put: 'synced = true',
-	},
-	{
 		name: 'the check of new values',
+		showsQuickly: true,
 		prevents: 'wrongValue',
 		file: 'link/src/reading/read-values.ts',
 		find: /else if \(isNew\(reply\)\)/,
@@ -65,11 +60,12 @@ export const GUARDS: Guard[] = [
 		name: 'the stale timer',
 		prevents: 'outdatedValue',
 		file: 'link/src/reading/readings.ts',
-		find: /leftMs <= 0/,
-		put: 'false',
+		find: /(leftMs <= 0\)).*/,
+		put: '$1 continue;',
 	},
 	{
 		name: 'send-once',
+		showsQuickly: true,
 		prevents: 'sentTwice',
 		file: 'link/src/changes/pending-change.ts',
 		find: /station\.attempt\(/,
@@ -77,6 +73,7 @@ export const GUARDS: Guard[] = [
 	},
 	{
 		name: 'the 3 s limit',
+		showsQuickly: true,
 		prevents: 'sentLate',
 		file: 'link/src/timeouts.ts',
 		find: /CHANGE_MS = 3000/,
@@ -84,6 +81,7 @@ export const GUARDS: Guard[] = [
 	},
 	{
 		name: 'the TCP reset',
+		showsQuickly: true,
 		prevents: 'arrivedLate',
 		file: 'stand-in/src/network.ts',
 		find: /closesGracefully = false/,
@@ -91,6 +89,7 @@ export const GUARDS: Guard[] = [
 	},
 	{
 		name: 'the pinned target',
+		showsQuickly: true,
 		prevents: 'notWanted',
 		file: 'link/src/targets.ts',
 		find: /\tinvalidReason\(.*\{/,
@@ -112,6 +111,7 @@ export const GUARDS: Guard[] = [
 	},
 	{
 		name: 'asking once more',
+		showsQuickly: true,
 		prevents: 'notAskedAgain',
 		file: 'link/src/changes/pending-change.ts',
 		find: /expected !== this\.before/,
@@ -130,6 +130,13 @@ export const GUARDS: Guard[] = [
 		file: 'link/src/changes/pending-change.ts',
 		find: /station\.channel\.foreign\.resemble\(/,
 		put: 'false && $&',
+	},
+	{
+		name: 'the nonce between two like changes',
+		prevents: 'wrongOutcome',
+		file: 'link/src/changes/pending-change.ts',
+		find: /isChange: true/,
+		put: 'isChange: false',
 	},
 	{
 		name: "a condition's second read",

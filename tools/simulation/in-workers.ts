@@ -40,6 +40,8 @@ async function simulateInWorker(
 		bundle: true,
 		platform: 'node',
 		write: false,
+		// Removing a guard leaves dead code.
+		logLevel: 'error',
 		plugins,
 	});
 	const worker = new Worker(`${outputFiles[0]?.text}`, {

@@ -8,6 +8,10 @@ export class OtherReplies {
 	private readonly replies = new Set<string>();
 	private readonly knownSince = new Map<string, number>();
 
+	get haveBeenSeen(): boolean {
+		return this.knownSince.size > 0;
+	}
+
 	add(reply: string): void {
 		this.replies.add(reply);
 	}
@@ -35,14 +39,22 @@ export class OtherReplies {
 		this.knownSince.clear();
 	}
 
-	/** Whether the link got one of these, of a shape that it had never seen, and nothing of its own reply. */
-	tookThePlaceOf(exchange: Exchange): boolean {
-		const isNew = (frame: string) =>
-			(this.knownSince.get(shapeOf(frame)) ?? Infinity) > exchange.sentAt;
+	/**
+	 * Whether one of these came and one true reply was lost, with every reply between
+	 * them one behind. It must be a refusal, which fits any read, or of a shape that the link had never seen.
+	 */
+	tookThePlaceOf(exchange: Exchange, isAnyShapeEnough: boolean): boolean {
+		let [first, last] = [exchange, exchange];
+		while (first.isOneBehind && first.previous) first = first.previous;
+		while (last.next?.isOneBehind) last = last.next;
+		const couldPass = (frame: string) =>
+			isAnyShapeEnough ||
+			frame.charAt(5) !== '0' ||
+			(this.knownSince.get(shapeOf(frame)) ?? Infinity) > first.sentAt;
 		return (
-			!exchange.wasReplyReceived &&
-			exchange.fittingFrames.some(
-				(frame) => this.replies.has(frame) && isNew(frame),
+			last.wasReplyLost &&
+			first.fittingFrames.some(
+				(frame) => this.replies.has(frame) && couldPass(frame),
 			)
 		);
 	}

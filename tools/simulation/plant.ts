@@ -60,12 +60,12 @@ export class Plant {
 		this.place();
 	}
 
-	/** An outage, a second client, or a PLC that someone else stops, faults or replaces. */
-	disturb(): void {
+	/** An outage, a second client, or a PLC that someone else stops, faults or replaces. With `place`, one of the last three. */
+	disturb(place?: PlcPlace): void {
 		const { random } = this;
-		const faulty = random.pick(this.modules);
+		const faulty = place?.module ?? random.pick(this.modules);
 		const { module } = faulty;
-		const plc = random.pick(faulty.plcs);
+		const plc = faulty.plcAt(place?.station ?? 0) ?? random.pick(faulty.plcs);
 		const forAWhile = (set: (isOn: boolean) => unknown) => {
 			const apply = (isOn: boolean) => {
 				set(isOn);
@@ -93,10 +93,14 @@ export class Plant {
 					plc.model.osVersion = (plc.model.osVersion + 1) % 256;
 					silence();
 				},
-			}),
+			}).filter(([each]) => !place || each.startsWith('plc')),
 		);
 		this.counters.countFault(name);
 		disturb();
+	}
+
+	setSilent(isSilent: boolean): void {
+		for (const { module } of this.modules) module.silent = isSilent;
 	}
 
 	endFaults(): void {
@@ -142,14 +146,11 @@ export class Plant {
 			});
 			return {
 				write: (frame) => {
-					const exchange = new Exchange(number, frame, this.clock.now());
+					const exchange = new Exchange(number, frame, this.clock.now(), last);
 					socket.write(frame);
 					faulty.logSent(exchange);
 					if (!isAnswered) faulty.countViolation('secondRequest', 'written');
-					if (last) {
-						last.next = exchange;
-						faulty.otherReplies.learnFrom(last, this.clock.now());
-					}
+					if (last) faulty.otherReplies.learnFrom(last, this.clock.now());
 					last = exchange;
 					isAnswered = false;
 					observer.onSent(faulty, exchange);

@@ -13,7 +13,9 @@ const CALM_DOWN_MS = 15_000;
 const MOST_UNSETTLED = 10;
 const SETTLING_MS = 600_000;
 const STEP_MS = 500;
-const RECOVERY_MS = 30_000;
+const LAST_OUTAGE_MS = 10_000;
+/** A silent neighbour with a long timeout can keep the line for 10 s at a time. */
+const RECOVERY_MS = 60_000;
 const WIND_DOWN_MS = 60_000;
 
 export type SimulationOptions = {
@@ -54,7 +56,10 @@ async function runEpisode(counters: Counters, isDone: () => boolean) {
 	user.screens.pauseAll();
 	await clock.advance(CALM_DOWN_MS);
 	await advanceUntil(clock, () => user.unsettled === 0, SETTLING_MS);
+	plant.setSilent(true);
 	user.screens.resumeAll();
+	await clock.advance(LAST_OUTAGE_MS);
+	plant.setSilent(false);
 	await advanceUntil(clock, () => user.screens.haveAllBeenLive, RECOVERY_MS);
 	user.screens.checkRecovered();
 

@@ -63,7 +63,6 @@ export class User {
 			[2, () => this.disconnect()],
 			[2, () => this.leaveForAWhile()],
 			[1, () => this.profiles.roam()],
-			[2, () => clock.setWallTime(clock.wallTime() + 9 * HOUR_MS)],
 			[18, () => plant.disturb()],
 		];
 		this.actions = weighted.flatMap(([weight, action]) =>
@@ -195,6 +194,14 @@ export class User {
 		if (this.batches.isRunning) return;
 		const sheet = this.profiles.pickSheet();
 		this.track(this.batches.run(sheet, this.isHalted(sheet)));
+		// Left to chance alone, few waits would meet what must abort them.
+		const { clock, random } = this;
+		if (random.chance(0.3))
+			clock.after(random.below(1500), () => this.plant.disturb(sheet));
+		if (random.chance(0.5))
+			clock.after(random.below(1500), () =>
+				clock.setWallTime(clock.wallTime() + 9 * HOUR_MS),
+			);
 	}
 
 	private disconnect(): void {

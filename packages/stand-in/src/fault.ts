@@ -20,6 +20,8 @@ export type Fault =
 	| { kind: 'loseRequest' }
 	/** Ends the socket in place of the reply. Executed only if `applied`. */
 	| { kind: 'dropSocket'; applied?: boolean }
+	/** Sends these in place of the reply, one after another. */
+	| { kind: 'sequence'; frames: (reply: string) => string[]; gapMs: number }
 	| { kind: 'rewrite'; rewrite: (reply: string) => string };
 
 /** Bytes, and how long after the piece before them they leave. */
@@ -80,6 +82,13 @@ export function piecesOf(reply: string, fault: Fault | null): Piece[] {
 			];
 		case 'loseReply':
 			return [];
+		case 'sequence':
+			return fault
+				.frames(reply)
+				.map((text, index) => ({
+					afterMs: index === 0 ? 0 : fault.gapMs,
+					text,
+				}));
 		case 'rewrite':
 			return [now(fault.rewrite(reply))];
 		default:

@@ -62,6 +62,13 @@ describe('a fault', () => {
 			],
 		],
 		[{ kind: 'foreignReply' }, [[0, FOREIGN + TEN]]],
+		[
+			{ kind: 'sequence', frames: (reply) => [RUNNING, reply], gapMs: 30 },
+			[
+				[0, RUNNING],
+				[30, TEN],
+			],
+		],
 		[{ kind: 'overLong' }, [[0, frame('46', '00101000A')]]],
 		[{ kind: 'rewrite', rewrite: (reply) => `?${reply}` }, [[0, `?${TEN}`]]],
 	])('%j spoils the reply', async (fault, expected) => {
