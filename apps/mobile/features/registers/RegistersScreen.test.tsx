@@ -1,4 +1,4 @@
-import { makeRef } from '@plc/fatek';
+import { makeRef, refLabel } from '@plc/fatek';
 import { activateProfile } from '@plc/records';
 import { first, SAMPLE } from '@plc/records/testing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -202,6 +202,19 @@ test('R100.3 opens the bits, and a word below zero also shows its sign', async (
 	expect(screen.getByLabelText('R100.3, OFF')).toBeOnTheScreen();
 	await press(/^(Cancel|Close)$/);
 	shows('SDEC -75, R100, 65461');
+});
+
+test('the whole range goes to a watchlist', async () => {
+	const { read, press, runtime } = await openRegisters();
+	await read('X0', 3);
+	await press('Add range to a watchlist');
+	await press(/^Filler/);
+	const { watchItems } = runtime.getRecordStore().records;
+	expect(watchItems.map(({ ref }) => refLabel(ref))).toEqual([
+		'X0',
+		'X1',
+		'X2',
+	]);
 });
 
 test('a screen reader hears a fast value every few seconds, and the last one', async () => {

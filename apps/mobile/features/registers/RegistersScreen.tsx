@@ -11,6 +11,7 @@ import { t } from '#/i18n';
 import { useRuntime } from '#/states/RuntimeProvider';
 import { useProfileFor } from '#/states/selectors';
 import { measures } from '#/styles/measures';
+import { Button } from '#/ui/Button';
 import { EmptyState } from '#/ui/EmptyState';
 import { Screen } from '#/ui/Screen';
 import { Toggle } from '#/ui/Toggle';
@@ -18,6 +19,7 @@ import { LiveTable } from './LiveTable';
 import { QueryForm } from './QueryForm';
 import { useRegisterQuery } from './useRegisterQuery';
 import { useSavedView } from './useSavedView';
+import { WatchRangeSheet } from './WatchRangeSheet';
 
 type Opened = { target: PinnedTarget; register: RegisterRef; bit?: number };
 /** For each PLC, the format in which each of its addresses was last written. */
@@ -29,6 +31,7 @@ function Registers({ profile }: { profile: Profile }) {
 		useRegisterQuery(profile);
 	const [isLive, setIsLive] = useSavedView('isLive');
 	const [opened, setOpened] = useState<Opened | null>(null);
+	const [isAdding, setIsAdding] = useState(false);
 	const [writeFormats, setWriteFormats] = useState<WriteFormats>({});
 
 	function open(register: RegisterRef, bit?: number) {
@@ -50,6 +53,14 @@ function Registers({ profile }: { profile: Profile }) {
 			title={t('tabs.registers')}
 			actions={
 				<View style={styles.actions}>
+					{query && (
+						<Button
+							iconOnly
+							icon="eye-outline"
+							label={t('registers.watchAll')}
+							onPress={() => setIsAdding(true)}
+						/>
+					)}
 					<Toggle
 						compact
 						label={t('registers.live')}
@@ -99,6 +110,13 @@ function Registers({ profile }: { profile: Profile }) {
 					format={query.format}
 					onWritten={(format) => noteWrite(opened, format)}
 					onClose={() => setOpened(null)}
+				/>
+			)}
+			{isAdding && query && (
+				<WatchRangeSheet
+					query={query}
+					profileId={profile.id}
+					onClose={() => setIsAdding(false)}
 				/>
 			)}
 		</Screen>

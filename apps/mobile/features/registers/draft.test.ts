@@ -12,7 +12,7 @@ import { rangeLabel, withRecent } from './query';
 const queryAt = (address) => ({
 	start: makeRef('D', address),
 	count: 2,
-	format: 'DEC',
+	format: 'DEC' as const,
 });
 const EDITS = {
 	start: withStart,
@@ -36,10 +36,13 @@ test.each([
 	['start:DR2 type:T', 'T2–T3 DEC'],
 ])('the edits %s ask for %s', (edits, asked) => {
 	let draft = draftOf(queryAt(0));
-	for (const [field, value] of edits.split(' ').map((edit) => edit.split(':')))
+	for (const [field = '', value] of edits
+		.split(' ')
+		.map((edit) => edit.split(':')))
 		draft = EDITS[field](draft, value);
-	const { query } = checkDraft(draft).value;
-	expect(`${rangeLabel(query)} ${query.format}`).toBe(asked);
+	const checked = checkDraft(draft);
+	const query = checked.ok && checked.value.query;
+	expect(query && `${rangeLabel(query)} ${query.format}`).toBe(asked);
 });
 
 test('the last eight queries are kept, newest first and each once', () => {

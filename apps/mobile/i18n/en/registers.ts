@@ -36,6 +36,7 @@ export const registers = {
 		pulses_other: '{{count}} pulses',
 		tick: 'Tick',
 		clearMarks: 'Clear marks',
+		watchAll: 'Add range to a watchlist',
 		watchRange: 'Watch {{range}}',
 	},
 };
