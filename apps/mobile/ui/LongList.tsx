@@ -15,8 +15,6 @@ type Props<T> = {
 	leastColumn?: number;
 	gap?: number;
 	header?: ReactElement;
-	/** Scrolls to new items if the header leaves them out of view, as it does with large text. */
-	revealsItems?: boolean;
 	/** Comes after the last row, and scrolls with it. */
 	footer?: ReactElement;
 	/** The item at this index is scrolled into view whenever the index changes. */
@@ -59,7 +57,6 @@ function Rows<T>({
 	leastColumn = cardColumn,
 	gap = rowGap,
 	header,
-	revealsItems,
 	footer,
 	followedIndex,
 	empty,
@@ -71,13 +68,6 @@ function Rows<T>({
 	const columns = useColumns(leastColumn);
 	const rows = inRows(items, columns);
 	const list = useRef<LegendListRef>(null);
-	const headerHeight = useRef(0);
-	useEffect(() => {
-		if (!revealsItems || !list.current || items.length === 0) return;
-		const { scroll, scrollLength } = list.current.getState();
-		if (scroll + scrollLength < headerHeight.current + 2 * rowHeight)
-			void list.current.scrollToIndex({ index: 0 });
-	}, [revealsItems, items, rowHeight]);
 	const followedRow =
 		followedIndex === undefined
 			? undefined
@@ -134,9 +124,6 @@ function Rows<T>({
 					<Column
 						gap={measures.tileGap}
 						style={{ ...padding, paddingTop: rowGap }}
-						onLayout={({ nativeEvent }) => {
-							headerHeight.current = nativeEvent.layout.height;
-						}}
 					>
 						{header}
 					</Column>

@@ -196,11 +196,12 @@ test('a faulty query is refused with its reason, and nothing is read', async () 
 });
 
 test('R100.3 opens the bits, and a word below zero also shows its sign', async () => {
-	const { plc, read, press } = await openRegisters();
+	const { plc, read, press, pass } = await openRegisters();
 	plc.set('R100', 65461);
 	await read('R100.3');
 	expect(screen.getByLabelText('R100.3, OFF')).toBeOnTheScreen();
 	await press(/^(Cancel|Close)$/);
+	await pass(1000);
 	shows('SDEC -75, R100, 65461');
 });
 

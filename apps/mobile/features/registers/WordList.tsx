@@ -38,6 +38,8 @@ export function WordList({
 			leastColumn={least}
 			rowHeight={height}
 			gap={GAP}
+			// Every drawn row costs time at each refresh.
+			drawDistance={height}
 			render={(ref) => (
 				<WordRow
 					{...shared}

@@ -49,7 +49,11 @@ export function WordRow(props: Props) {
 	);
 	const isShort = !register.is32 && text.length <= LONGEST_SHORT_VALUE;
 	const otherText = !!other && (
-		<ThemedText kind="smallCode" tone="soft" style={styles.whole}>
+		<ThemedText
+			kind="smallCode"
+			tone="soft"
+			style={isShort ? styles.beside : styles.whole}
+		>
 			{`(${other.text})`}
 		</ThemedText>
 	);
@@ -83,16 +87,14 @@ export function WordRow(props: Props) {
 				{isStale && <Icon name="time" tone="warning" size={13} />}
 				{!!error && <Icon name="alert-circle" tone="danger" size={13} />}
 			</View>
-			<View style={styles.line}>
-				{isShort && otherText}
-				<ThemedText
-					kind={text.length > LONGEST_LARGE_VALUE ? 'code' : 'cellValue'}
-					tone={hasChanged ? 'accent' : isStale ? 'muted' : 'strong'}
-					style={styles.value}
-				>
-					{text}
-				</ThemedText>
-			</View>
+			{isShort && otherText}
+			<ThemedText
+				kind={text.length > LONGEST_LARGE_VALUE ? 'code' : 'cellValue'}
+				tone={hasChanged ? 'accent' : isStale ? 'muted' : 'strong'}
+				style={styles.value}
+			>
+				{text}
+			</ThemedText>
 		</Tappable>
 	);
 }
@@ -114,7 +116,8 @@ const useStyles = themedStyles((palette) => ({
 	line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 	label: { flex: 1 },
 	whole: { flexShrink: 0 },
-	value: { flexGrow: 1, textAlign: 'right' },
+	beside: { position: 'absolute', left: 5, bottom: 6 },
+	value: { textAlign: 'right' },
 	done: {
 		paddingHorizontal: 6,
 		borderRadius: 99,

@@ -1,7 +1,7 @@
 import { readingKey, widthOf, type RegisterRef } from '@plc/fatek';
 import type { Clock, ReadingsView } from '@plc/link';
 
-export const CHANGE_MARK_MS = 1000;
+const CHANGE_MARK_MS = 1000;
 
 /**
  * What has happened to one PLC's values: each point's pulses, and the words that
@@ -9,8 +9,8 @@ export const CHANGE_MARK_MS = 1000;
  */
 export class Marks {
 	private readonly pulses = new Map<string, number>();
-	/** For each marked word, what cancels the end of its mark. */
-	private readonly changes = new Map<string, () => void>();
+	/** When each marked word's mark ends, soonest first. */
+	private readonly changes = new Map<string, number>();
 	private readonly listeners = new Map<string, () => void>();
 
 	constructor(private readonly clock: Clock) {}
@@ -65,12 +65,21 @@ export class Marks {
 	}
 
 	private markChange(key: string): void {
-		this.changes.get(key)?.();
-		const cancel = this.clock.after(CHANGE_MARK_MS, () => {
+		if (this.changes.size === 0)
+			this.clock.after(CHANGE_MARK_MS, () => this.endMarks());
+		const wasMarked = this.changes.delete(key);
+		this.changes.set(key, this.clock.now() + CHANGE_MARK_MS);
+		if (!wasMarked) this.listeners.get(key)?.();
+	}
+
+	/** One timer serves every word, and runs only while some word is marked. */
+	private endMarks(): void {
+		const now = this.clock.now();
+		for (const [key, endsAt] of this.changes) {
+			if (endsAt > now)
+				return void this.clock.after(endsAt - now, () => this.endMarks());
 			this.changes.delete(key);
 			this.listeners.get(key)?.();
-		});
-		this.changes.set(key, cancel);
-		this.listeners.get(key)?.();
+		}
 	}
 }
