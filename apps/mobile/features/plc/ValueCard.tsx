@@ -23,7 +23,7 @@ const STACKED = { height: 57, errorLines: 3 };
 type Props = {
 	target: StationAddress | undefined;
 	/** Why there is no target. */
-	missing: string;
+	missing?: string;
 	register: RegisterRef;
 	show(raw: number): string;
 	/** The same value in a second format, where the first would mislead. */
@@ -31,6 +31,8 @@ type Props = {
 	label?: string;
 	note?: string;
 	showsAge?: boolean;
+	/** The value needs a line to itself. */
+	isWide?: boolean;
 	cornerIcon?: IconName;
 	onPress?: () => void;
 	controls?: ReactNode;
@@ -46,6 +48,7 @@ export function ValueCard({
 	label,
 	note,
 	showsAge,
+	isWide,
 	cornerIcon,
 	onPress,
 	controls,
@@ -66,8 +69,7 @@ export function ValueCard({
 	);
 
 	const longest = LONGEST_LARGE_VALUE[cornerIcon ? 'tile' : 'row'];
-	const isStacked =
-		!!cornerIcon || fontScale >= 1.3 || show(0).length > longest;
+	const isStacked = !!cornerIcon || fontScale >= 1.3 || isWide;
 	const { height, errorLines } = isStacked ? STACKED : LEVEL;
 	const otherText = other ? ` (${other.text})` : '';
 	const isLong = text.length + otherText.length > longest;
@@ -119,6 +121,7 @@ export function ValueCard({
 							target={target}
 							valueKey={readingKey(register)}
 							isStale={isStale}
+							isCompact={!!cornerIcon}
 						/>
 					)
 				)}
@@ -154,7 +157,7 @@ const styles = StyleSheet.create({
 		justifyContent: 'space-between',
 		gap: 8,
 	},
-	stacked: { justifyContent: 'center' },
+	stacked: { justifyContent: 'flex-start' },
 	value: { flexShrink: 0 },
 	error: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

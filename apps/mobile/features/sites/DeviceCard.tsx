@@ -82,7 +82,7 @@ export const DeviceCard = memo(function DeviceCard({
 	const format = sensor?.signed ? 'SDEC' : 'DEC';
 	const card = {
 		target: profile,
-		missing: t('link.noConnection'),
+		missing: profile ? undefined : t('link.noConnection'),
 		register,
 		label,
 		cornerIcon,

@@ -1,9 +1,9 @@
 import { DEVICE_KINDS } from '@plc/records';
 import { t } from '#/i18n';
+import { Chip } from '#/ui/Chip';
 import { FieldRow } from '#/ui/FieldFrame';
 import { SearchPill } from '#/ui/SearchPill';
 import { Select } from '#/ui/Select';
-import { Toggle } from '#/ui/Toggle';
 import type { ZoneFilter } from './zone-filter';
 
 const KINDS = [
@@ -31,11 +31,12 @@ export function ZoneFilters({ filter, onChange }: Props) {
 				value={filter.kind}
 				onChange={(kind) => onChange({ ...filter, kind })}
 			/>
-			<Toggle
-				compact
-				label={t('zones.onlyErrors')}
-				value={filter.onlyErrors}
-				onChange={(onlyErrors) => onChange({ ...filter, onlyErrors })}
+			<Chip
+				role="switch"
+				label={t('zones.errors')}
+				name={t('zones.onlyErrors')}
+				selected={filter.onlyErrors}
+				onPress={() => onChange({ ...filter, onlyErrors: !filter.onlyErrors })}
 			/>
 		</FieldRow>
 	);

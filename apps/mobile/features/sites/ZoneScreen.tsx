@@ -26,6 +26,7 @@ import { DeviceCard, type DeviceSheet } from './DeviceCard';
 import { useZoneDevices } from './useZoneDevices';
 import { ZoneFilters } from './ZoneFilters';
 
+const ROW_HEIGHTS = { list: 79, grid: 121 };
 const VIEWS = (['list', 'grid'] as const).map((value) => ({
 	value,
 	label: t(`zones.${value}`),
@@ -127,7 +128,8 @@ function ZoneView({ zone }: { zone: Zone }) {
 					items={devices.shown}
 					keyOf={({ id }) => id}
 					render={render}
-					rowHeight={isTile ? 120 : 78}
+					rowHeight={ROW_HEIGHTS[view]}
+					drawDistance={ROW_HEIGHTS[view]}
 					followedIndex={devices.addedIndex}
 					onEndReached={devices.showMore}
 					leastColumn={isTile ? measures.tileColumn : measures.cardColumn}

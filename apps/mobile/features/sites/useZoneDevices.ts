@@ -8,7 +8,7 @@ import { usePolling } from '#/states/usePolling';
 import { filterDevices, NO_FILTER, type ZoneFilter } from './zone-filter';
 
 /** A large zone is listed and read in parts of this size, as it is scrolled. */
-const PAGE_SIZE = 48;
+const PAGE_SIZE = 32;
 
 type Listing = { filter: ZoneFilter; limit: number; addedIndex?: number };
 

@@ -1,4 +1,4 @@
-import type { ValueFormat } from '@plc/fatek';
+import { isBitType, type ValueFormat } from '@plc/fatek';
 import type { Profile, WatchItem } from '@plc/records';
 import { memo } from 'react';
 import { ValueCard } from '#/features/plc/ValueCard';
@@ -25,6 +25,7 @@ export const WatchRow = memo(function WatchRow({
 	return (
 		<ValueCard
 			showsAge
+			isWide={format === 'BIN' && !isBitType(ref.type)}
 			target={profile}
 			missing={missing}
 			register={ref}

@@ -3,7 +3,6 @@ import type { PinnedTarget } from '@plc/link';
 import {
 	findById,
 	inOrder,
-	LIMITS,
 	reorderWatchItems,
 	saveWatchlist,
 	WATCHLIST_REFRESH_SECONDS,
@@ -32,7 +31,7 @@ import { WatchlistEditor } from './WatchlistEditor';
 import { WatchlistHeader } from './WatchlistHeader';
 import { WatchRow } from './WatchRow';
 
-const ROW_HEIGHT = 78;
+const ROW_HEIGHT = 79;
 
 type OpenSheet =
 	| { kind: 'value'; item: WatchItem; target: PinnedTarget }
@@ -173,7 +172,7 @@ function WatchlistView({ list }: { list: Watchlist }) {
 							/>
 						)}
 						rowHeight={ROW_HEIGHT}
-						drawDistance={LIMITS.itemsPerWatchlist * ROW_HEIGHT * 2}
+						drawDistance={ROW_HEIGHT}
 					/>
 				)}
 			</Screen>

@@ -22,6 +22,7 @@ export const sites = {
 		deleteText: 'Its devices are deleted with it.',
 		deleteAction: 'Delete zone',
 		search: 'Search',
+		errors: 'Errors',
 		onlyErrors: 'Only errors',
 		view: 'View',
 		list: 'List',
