@@ -117,13 +117,15 @@ export function PlcHeader({ target, action }: Props) {
 									{target.name}
 								</ThemedText>
 							</Column>
-							{plc && <RunBadge plc={plc} />}
-							{validTarget && (
-								<Badge
-									{...LINK_LOOKS[linkState]}
-									text={t(`link.${linkState}`)}
-								/>
-							)}
+							<Row wrap style={{ flexShrink: 1 }}>
+								{plc && <RunBadge plc={plc} />}
+								{validTarget && (
+									<Badge
+										{...LINK_LOOKS[linkState]}
+										text={t(`link.${linkState}`)}
+									/>
+								)}
+							</Row>
 						</Row>
 						<Row wrap spread style={{ rowGap: 0 }}>
 							<ThemedText kind="caption" tone="address">
