@@ -17,7 +17,7 @@ export type FieldProps = {
 
 type FrameProps = FieldProps & { children: ReactNode };
 
-export const FieldError = ({ text }: { text: string }) => (
+const FieldError = ({ text }: { text: string }) => (
 	<ThemedText role="alert" kind="label" tone="danger">
 		{text}
 	</ThemedText>

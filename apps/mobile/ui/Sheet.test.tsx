@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Modal, Platform, ScrollView, TextInput } from 'react-native';
+import { Modal, Platform, ScrollView, TextInput, View } from 'react-native';
 import {
 	fireGestureHandler,
 	getByGestureTestId,
@@ -47,7 +47,7 @@ it('closes on a long drag of its handle, but asks first if it holds typed text',
 });
 
 it('says that its content goes on until the end is in view', () => {
-	render(sheet('Run'), { wrapper });
+	render(sheet('Run', { children: <View /> }), { wrapper });
 	const scroller = screen.UNSAFE_getByType(ScrollView);
 	const hint = () =>
 		screen.queryByText('Scroll for more', { includeHiddenElements: true });
