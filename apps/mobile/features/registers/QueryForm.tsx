@@ -13,11 +13,11 @@ import { t } from '#/i18n';
 import { usePreference } from '#/states/selectors';
 import { Button } from '#/ui/Button';
 import { FieldRow } from '#/ui/FieldFrame';
-import { Column } from '#/ui/Layout';
+import { Column, Row } from '#/ui/Layout';
 import { SearchPill } from '#/ui/SearchPill';
 import { Select } from '#/ui/Select';
 import { TextField } from '#/ui/TextField';
-import { BarText, ThemedText } from '#/ui/ThemedText';
+import { BAR_GROWTH, BarText, ThemedText } from '#/ui/ThemedText';
 import { Toggle } from '#/ui/Toggle';
 import {
 	checkDraft,
@@ -32,6 +32,8 @@ import {
 import { QueryShortcuts } from './QueryShortcuts';
 
 const FIRST_COUNT = 16;
+/** The fields and the address share a line where both have this much. */
+const HALF_WIDTH = 300;
 /** In a lower window, such as a phone on its side, the table needs the shortcuts' room. */
 const HEIGHT_FOR_SHORTCUTS = 520;
 
@@ -46,7 +48,7 @@ type Props = {
 /** What to read. It holds the typed text, so that typing draws nothing of the table. */
 export function QueryForm(props: Props) {
 	const { shown, recent, onRead, onJump, onFormat } = props;
-	const { height } = useWindowDimensions();
+	const { height, fontScale } = useWindowDimensions();
 	const defaultFormat = usePreference('defaultFormat');
 	const [draft, setDraft] = useState(() =>
 		draftOf(
@@ -98,12 +100,13 @@ export function QueryForm(props: Props) {
 
 	const errorOf = (field: DraftError['field']) =>
 		error?.field === field ? error.text : undefined;
+	const half = { flexBasis: HALF_WIDTH * Math.min(fontScale, BAR_GROWTH) };
 	const canChooseWidth = hasWidthChoice(draft.type);
 	const isAlways32 = checked.ok && widthOf(checked.value.query.start) === 32;
 
 	return (
 		<BarText>
-			<Column gap={6}>
+			<Column gap={0} style={styles.form}>
 				{height >= HEIGHT_FOR_SHORTCUTS && (
 					<QueryShortcuts
 						{...{ recent, shown }}
@@ -111,76 +114,78 @@ export function QueryForm(props: Props) {
 						onChoose={jumpTo}
 					/>
 				)}
-				<FieldRow error={errorOf('count')}>
-					<Select
-						compactWidth={52}
-						label={t('value.type')}
-						options={TYPE_OPTIONS}
-						value={draft.type}
-						onChange={(type) => edit(withType(draft, type))}
-					/>
-					<Select
-						compactWidth={84}
-						label={t('value.format')}
-						options={FORMAT_OPTIONS}
-						value={draft.format}
-						onChange={chooseFormat}
-					/>
-					<TextField
-						selectTextOnFocus
-						compactWidth={52}
-						label={t('registers.count')}
-						keypad="digits"
-						value={draft.count}
-						error={errorOf('count')}
-						onChange={(count) => edit({ ...draft, count })}
-						onSubmit={read}
-					/>
-					<Toggle
-						compact
-						label={t('value.wide')}
-						value={canChooseWidth ? draft.is32 : isAlways32}
-						disabled={!canChooseWidth}
-						onChange={(is32) => edit(with32Bit(draft, is32))}
-					/>
-				</FieldRow>
-				<FieldRow error={errorOf('start')}>
-					<SearchPill
-						selectTextOnFocus
-						label={t('registers.start')}
-						placeholder={t('registers.startExample')}
-						keypad="address"
-						value={draft.start}
-						error={errorOf('start')}
-						onChange={(start) => edit(withStart(draft, start))}
-						onSubmit={read}
-					>
-						<ThemedText
-							aria-hidden
-							kind="fieldLabel"
-							tone="muted"
-							style={styles.pillLabel}
+				<FieldRow error={error?.text}>
+					<Row wrap gap={6} style={[styles.half, half]}>
+						<Select
+							compactWidth={52}
+							label={t('value.type')}
+							options={TYPE_OPTIONS}
+							value={draft.type}
+							onChange={(type) => edit(withType(draft, type))}
+						/>
+						<Select
+							compactWidth={84}
+							label={t('value.format')}
+							options={FORMAT_OPTIONS}
+							value={draft.format}
+							onChange={chooseFormat}
+						/>
+						<TextField
+							selectTextOnFocus
+							compactWidth={52}
+							label={t('registers.count')}
+							keypad="digits"
+							value={draft.count}
+							error={errorOf('count')}
+							onChange={(count) => edit({ ...draft, count })}
+							onSubmit={read}
+						/>
+						<Toggle
+							compact
+							label={t('value.wide')}
+							value={canChooseWidth ? draft.is32 : isAlways32}
+							disabled={!canChooseWidth}
+							onChange={(is32) => edit(with32Bit(draft, is32))}
+						/>
+					</Row>
+					<Row gap={6} style={[styles.half, half]}>
+						<SearchPill
+							selectTextOnFocus
+							label={t('registers.start')}
+							placeholder={t('registers.startExample')}
+							keypad="address"
+							value={draft.start}
+							error={errorOf('start')}
+							onChange={(start) => edit(withStart(draft, start))}
+							onSubmit={read}
 						>
-							{t('registers.startShort')}
-						</ThemedText>
-					</SearchPill>
-					<Button look="main" label={t('registers.read')} onPress={read} />
-					<Button
-						iconOnly
-						repeatable
-						look="plain"
-						icon="chevron-back"
-						label={t('registers.previous')}
-						{...pager(-1)}
-					/>
-					<Button
-						iconOnly
-						repeatable
-						look="plain"
-						icon="chevron-forward"
-						label={t('registers.next')}
-						{...pager(1)}
-					/>
+							<ThemedText
+								aria-hidden
+								kind="fieldLabel"
+								tone="muted"
+								style={styles.pillLabel}
+							>
+								{t('registers.startShort')}
+							</ThemedText>
+						</SearchPill>
+						<Button look="main" label={t('registers.read')} onPress={read} />
+						<Button
+							iconOnly
+							repeatable
+							look="plain"
+							icon="chevron-back"
+							label={t('registers.previous')}
+							{...pager(-1)}
+						/>
+						<Button
+							iconOnly
+							repeatable
+							look="plain"
+							icon="chevron-forward"
+							label={t('registers.next')}
+							{...pager(1)}
+						/>
+					</Row>
 				</FieldRow>
 			</Column>
 		</BarText>
@@ -188,5 +193,8 @@ export function QueryForm(props: Props) {
 }
 
 const styles = StyleSheet.create({
+	// With this, 64 lamps fit between a phone's notch and its home bar.
+	form: { marginTop: -4 },
+	half: { flexGrow: 1, flexShrink: 1 },
 	pillLabel: { flexShrink: 0, marginRight: 14 },
 });
