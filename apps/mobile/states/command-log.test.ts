@@ -1,6 +1,6 @@
 import { makeRef } from '@plc/fatek';
 import { activateProfile } from '@plc/records';
-import { SAMPLE } from '@plc/records/testing';
+import { first, SAMPLE } from '@plc/records/testing';
 import { D, LINE_1, LINE_2, startHarness } from '#/testing/harness';
 
 test('a flapping link logs one counted pair in ten minutes, for each PLC', async () => {
@@ -29,14 +29,19 @@ test('a flapping link logs one counted pair in ten minutes, for each PLC', async
 
 test('an entry takes the name that its own PLC has for the address', async () => {
 	const { watchlists, watchItems, devices } = SAMPLE.records;
-	const list = { ...watchlists[0], profileId: null };
-	const actor = devices.find(({ kind }) => kind === 'actor');
+	const list = { ...first(watchlists), profileId: null };
+	const actor = first(devices.filter((one) => one.kind === 'actor'));
 	const Y9 = makeRef('Y', 9);
 	const { runtime, history } = await startHarness({
 		records: {
 			watchlists: [list],
 			watchItems: [
-				{ ...watchItems[0], watchlistId: list.id, ref: D(9), label: 'Level' },
+				{
+					...first(watchItems),
+					watchlistId: list.id,
+					ref: D(9),
+					label: 'Level',
+				},
 			],
 			devices: [{ ...actor, profileId: LINE_1.id, ref: Y9, name: 'Pump' }],
 		},

@@ -119,7 +119,7 @@ export default function HistoryScreen() {
 					render={(entry) => (
 						<HistoryCard entry={entry} onPutBack={setRequest} />
 					)}
-					rowHeight={110}
+					rowHeight={140}
 					drawDistance={50}
 					leastColumn={Infinity}
 					header={header}

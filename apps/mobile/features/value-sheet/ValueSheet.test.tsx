@@ -1,5 +1,5 @@
 import { makeRef } from '@plc/fatek';
-import { SAMPLE } from '@plc/records/testing';
+import { first, SAMPLE } from '@plc/records/testing';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { D, LINE_1, startHarness } from '#/testing/harness';
@@ -15,10 +15,10 @@ const expectText = (text: string | RegExp) =>
 /** `values` are set on the PLC before the sheet opens. */
 async function openSheet(
 	props,
-	values = {},
-	{ confirmWrites = true, ...records } = {},
+	values: Record<string, number> = {},
+	{ confirmWrites = true, devices = SAMPLE.records.devices } = {},
 ) {
-	const harness = await startHarness({ records });
+	const harness = await startHarness({ records: { devices } });
 	await harness.runtime.savePreferences({ confirmWrites });
 	for (const [label, value] of Object.entries(values))
 		harness.plc.set(label, value);
@@ -194,7 +194,7 @@ test.each([
 
 test('a sensor shows its name and scaled value, and cannot be written', async () => {
 	const sensor = {
-		...SAMPLE.records.devices.find(({ kind }) => kind === 'sensor'),
+		...first(SAMPLE.records.devices.filter((one) => one.kind === 'sensor')),
 		name: 'Chiller',
 		ref: D(7),
 		scale: 0.1,

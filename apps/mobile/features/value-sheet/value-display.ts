@@ -22,9 +22,7 @@ export function groupedText(
 ): string {
 	const text = valueText(raw, ref, format);
 	if (format !== 'BIN') return text;
-	return text
-		.replace(/\d{16}(?=\d)/, '$&\n')
-		.replace(/\d{4}(?=\d)/g, '$& ');
+	return text.replace(/\d{16}(?=\d)/, '$&\n').replace(/\d{4}(?=\d)/g, '$& ');
 }
 
 export function displayOf(
