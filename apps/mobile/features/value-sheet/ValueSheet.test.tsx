@@ -135,6 +135,31 @@ test('an outage withdraws the confirmation, keeps the typed value, and leaves a 
 	expect(changesSent()).toEqual([]);
 });
 
+test('the first change under an open confirmation pauses its button, and a running counter can still be written', async () => {
+	const { tap, pass, plc, changesSent } = await openSheet(
+		{ register: D(7) },
+		{ D7: 100 },
+	);
+	type('12');
+	await tap('Save');
+	async function countOn(ms: number) {
+		plc.set('D7', plc.get('D7') + 1);
+		await pass(ms);
+	}
+	await countOn(350);
+	expectText('D7 on Line 1 changed from 100 to 101.');
+	expect(button('Write 12 to D7')).toBeDisabled();
+	await countOn(350);
+	await countOn(350);
+	await countOn(0);
+	await tap('Write 12 to D7');
+	expect(changesSent()).toEqual([]);
+	await countOn(350);
+	await countOn(0);
+	await tap('Write 12 to D7');
+	expect(plc.get('D7')).toBe(12);
+});
+
 test('an unknown outcome says what is there now, and that the write may still arrive', async () => {
 	const { tap, pass, module } = await openSheet({ register: D(7) }, { D7: 4 });
 	module.queueFault('47', { kind: 'dropSocket', applied: true });

@@ -40,6 +40,18 @@ type Props = {
 const leaveLabel = ({ isSending, outcome }: Write) =>
 	t(isSending || outcome ? 'common.close' : 'common.cancel');
 
+/** True from the value's first change on. Only that one pauses the button, so that a running counter can be written. */
+function useHasChanged(reading: Write['reading']): boolean {
+	const value = reading?.state === 'failed' ? undefined : reading?.value;
+	const [first, setFirst] = useState(value);
+	const [hasChanged, setHasChanged] = useState(false);
+	if (!hasChanged && value !== undefined && value !== first) {
+		if (first === undefined) setFirst(value);
+		else setHasChanged(true);
+	}
+	return hasChanged;
+}
+
 function Confirmation({
 	write,
 	asked,
@@ -49,11 +61,13 @@ function Confirmation({
 	asked: WriteChange;
 	canEdit: boolean;
 }) {
-	// The second question comes with no tap, so a touch may have been meant for the first.
-	const Confirm = write.isAskingAgain ? GuardedButton : Button;
+	// A new value and a second question come with no tap, so a touch may be meant for what was there before.
+	const hasChanged = useHasChanged(write.reading);
+	const Confirm = hasChanged || write.isAskingAgain ? GuardedButton : Button;
 	return (
 		<>
 			<Confirm
+				key={String(write.isAskingAgain)}
 				look="main"
 				label={changeText(asked)}
 				disabled={!write.canConfirm}
