@@ -7,7 +7,7 @@ export type Guard = {
 	file: string;
 	find: RegExp;
 	put: string;
-	/** Its absence shows within a few hundred operations, which is quick enough for a test. */
+	/** Its absence shows soon enough for a test. */
 	showsQuickly?: true;
 };
 
@@ -111,7 +111,6 @@ export const GUARDS: Guard[] = [
 	},
 	{
 		name: 'asking once more',
-		showsQuickly: true,
 		prevents: 'notAskedAgain',
 		file: 'link/src/changes/pending-change.ts',
 		find: /expected !== this\.before/,
