@@ -30,7 +30,7 @@ test('a double tap on Set sends once, though the sheet stays', async ({
 	await app.tab('Registers');
 	await app.picker('Type').selectOption('Y');
 	await app.read(3);
-	await app.press('Y3, OFF');
+	await app.press(/Y3, OFF$/);
 	await doubleTap(page, app.button('Set'), () =>
 		expect(app.button('Put back OFF')).toBeVisible(),
 	);

@@ -13,7 +13,7 @@ test('the sheet opens ready to type, Back asks about a typed value, and History 
 	plant.plc.set('D5', 65486);
 	await app.tab('Registers');
 	await app.read(5);
-	await app.press('D5, 65486');
+	await app.press('SDEC -50, D5, 65486');
 	await expect(app.field('New value')).toBeFocused();
 	await page.keyboard.type('-5');
 	await expect(app.text('choose SDEC')).toBeVisible();

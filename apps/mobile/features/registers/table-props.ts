@@ -2,7 +2,7 @@ import type { RegisterRef, StationAddress } from '@plc/fatek';
 import type { Marks } from './marks';
 
 /** What every lamp and row of one table shares. */
-export type SharedCellProps = {
+type SharedCellProps = {
 	target: StationAddress;
 	marks: Marks;
 	hasScreenReader: boolean;
