@@ -25,6 +25,7 @@ export type Violation = keyof typeof VIOLATIONS;
 /** Faults that leave the same bytes as a true reply would. */
 export const UNDETECTABLE = {
 	keptLrc: 'corruption that keeps the LRC',
+	seemedIgnored: 'command 43 unanswered twice, as if the PLC ignored it',
 	replacedReply: "a reply lost, and another client's taken in its place",
 } as const;
 

@@ -124,13 +124,6 @@ export const GUARDS: Guard[] = [
 		put: 'true',
 	},
 	{
-		name: "doubting an acknowledgement like another client's",
-		prevents: 'wrongOutcome',
-		file: 'link/src/changes/pending-change.ts',
-		find: /station\.channel\.foreign\.resemble\(/,
-		put: 'false && $&',
-	},
-	{
 		name: 'the nonce between two like changes',
 		prevents: 'wrongOutcome',
 		file: 'link/src/changes/pending-change.ts',

@@ -67,10 +67,7 @@ export class LoggedPlc extends StandInPlc {
 
 	logSent(exchange: Exchange): void {
 		const { code, data } = exchange;
-		const keys =
-			code === '40' || code === '53'
-				? [code]
-				: itemsReadBy(code, data).map(({ key }) => key);
+		const keys = [code, ...itemsReadBy(code, data).map(({ key }) => key)];
 		for (const key of keys) {
 			const reads = this.readsOf(key);
 			if (reads.push(exchange) > READS_KEPT) reads.shift();
@@ -93,12 +90,19 @@ export class LoggedPlc extends StandInPlc {
 		this.lastGivenAt.set(key, times.set(value, this.clock.now()));
 	}
 
+	get seemsToIgnore43(): boolean {
+		const unanswered = this.readsOf('43')
+			.slice(-2)
+			.filter(({ wasReplyReceived }) => !wasReplyReceived);
+		return unanswered.length === 2;
+	}
+
 	/** When it last gave the app this value for this key. */
 	givenAt(key: string, value: number): number {
 		return this.lastGivenAt.get(key)?.get(value) ?? -Infinity;
 	}
 
-	/** The app's latest requests for a key, or with the code 40 or 53. Oldest first. */
+	/** The app's latest requests for a key, or with a command code. Oldest first. */
 	readsOf(key: string): Exchange[] {
 		return this.reads.get(key) ?? [];
 	}

@@ -10,7 +10,6 @@ import {
 	type Target,
 } from '@plc/link';
 import { randomRefs } from './addresses';
-import type { FaultyModule } from './faulty-module';
 import type { Plant } from './plant';
 import type { Random } from './random';
 import type { ValueChecker } from './value-checker';
@@ -35,7 +34,7 @@ type Screen = {
 export class Screens {
 	private readonly open: Screen[] = [];
 	/** By PLC and key: the readings that have not been live since `resumeAll`. */
-	private readonly awaited = new Map<string, FaultyModule>();
+	private readonly awaited = new Map<string, { target: Target; key: string }>();
 
 	constructor(
 		private readonly link: Link,
@@ -101,7 +100,7 @@ export class Screens {
 			if (isPolling && module.plcAt(station))
 				for (const key of keys)
 					if (this.reading(target, key)?.state !== 'live')
-						this.awaited.set(`${plcKey(target)} ${key}`, module);
+						this.awaited.set(`${plcKey(target)} ${key}`, { target, key });
 			this.link.connect(target);
 			poller.resume();
 		}
@@ -112,8 +111,19 @@ export class Screens {
 	}
 
 	checkRecovered(): void {
-		for (const module of new Set(this.awaited.values()))
-			module.countViolation('notRecovered', [...this.awaited.keys()].join());
+		for (const [name, { target, key }] of this.awaited) {
+			const { module, station } = this.plant.placeOf(target);
+			const reading = this.reading(target, key);
+			const seemedIgnored =
+				reading?.state === 'failed' &&
+				reading.failure.code === 'unsupported' &&
+				module.plcAt(station)?.seemsToIgnore43;
+			module.countViolation(
+				'notRecovered',
+				name,
+				seemedIgnored ? 'seemedIgnored' : null,
+			);
+		}
 	}
 
 	closeAll(): void {

@@ -27,8 +27,12 @@ export class ValueChecker {
 		since: number,
 		shown: readonly number[],
 	): void {
-		if (!shown.includes(value))
-			this.check(place, key, value, ({ sentAt }) => sentAt >= since);
+		if (shown.includes(value)) return;
+		// A slow read can outlast the log of the latest requests.
+		const givenAt =
+			place.module.plcAt(place.station)?.givenAt(key, value) ?? -Infinity;
+		if (givenAt >= since) this.counters.valuesChecked++;
+		else this.check(place, key, value, ({ sentAt }) => sentAt >= since);
 	}
 
 	/** Any client's status reply is true, so it need only be recent: no older than the request before. */
