@@ -1,6 +1,12 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import {
+	Platform,
+	StyleSheet,
+	useWindowDimensions,
+	View,
+	type ScrollViewProps,
+} from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useIsInView } from '#/hooks/useIsInView';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
@@ -30,6 +36,10 @@ type Props<T> = {
 };
 
 const { cardColumn, rowGap } = measures;
+/** About what the title bar, the footer and the tab bar take from the window. */
+const BARS_HEIGHT = 176;
+/** With no more than this, a list draws its rows in one pass. */
+export const LEAST_DRAW_DISTANCE = 50;
 const SIDE = measures.tileGap / 2;
 
 /** Keeps the header's fields clear of the keyboard, and of the footer that rides on it. */
@@ -65,6 +75,7 @@ function Rows<T>({
 	onPull,
 	onEndReached,
 }: Props<T> & { isInView: boolean }) {
+	const { width, height } = useWindowDimensions();
 	const columns = useColumns(leastColumn);
 	const rows = inRows(items, columns);
 	const list = useRef<LegendListRef>(null);
@@ -109,6 +120,9 @@ function Rows<T>({
 			recycleItems={false}
 			showImmediately
 			maintainVisibleContentPosition={false}
+			// The first draw comes before any layout, and would otherwise fill the whole window.
+			estimatedListSize={{ width, height: height - BARS_HEIGHT }}
+			estimatedHeaderSize={header && measures.touch + 2 * rowGap}
 			estimatedItemSize={rowHeight + gap}
 			initialScrollIndex={firstRow && firstRow > 0 ? firstRow : undefined}
 			drawDistance={drawDistance}

@@ -1,6 +1,6 @@
 import { makeRef } from '@plc/fatek';
 import { deleteDevice, saveDevice } from '@plc/records';
-import { SAMPLE } from '@plc/records/testing';
+import { first, SAMPLE } from '@plc/records/testing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { D, LINE_1, LINE_2, startHarness } from '#/testing/harness';
 import { layOutLists } from '#/testing/lay-out-lists';
@@ -19,7 +19,13 @@ jest.mock('expo-router/react-navigation', () => ({
 	usePreventRemove: () => undefined,
 }));
 
-const [CHILLER, , PUMP, FLUSH] = SAMPLE.records.devices;
+const sample = (kind) =>
+	first(SAMPLE.records.devices.filter((device) => device.kind === kind));
+const [CHILLER, PUMP, FLUSH] = [
+	sample('sensor'),
+	sample('actor'),
+	sample('action'),
+];
 const { zoneId } = CHILLER;
 const button = (name) => screen.queryByRole('button', { name });
 const type = (label, text) =>
@@ -28,7 +34,7 @@ const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 const expectRow = (name) =>
 	expect(screen.getByLabelText(name)).toBeOnTheScreen();
 
-async function open(element, records, values = {}) {
+async function open(element, records, values: Record<string, number> = {}) {
 	const harness = await startHarness({ records });
 	for (const [label, value] of Object.entries(values))
 		harness.plc.set(label, value);
@@ -99,6 +105,8 @@ test('a new device is shown whatever the search, and edit mode ends with the las
 test('a large zone reads what it lists, and "Only errors" looks at all of it', async () => {
 	const devices = Array.from({ length: 200 }, (_, address) => ({
 		...CHILLER,
+		kind: 'sensor' as const,
+		presetId: null,
 		id: `d${address}`,
 		ref: D(address),
 	}));
@@ -109,7 +117,7 @@ test('a large zone reads what it lists, and "Only errors" looks at all of it', a
 	const { result } = renderHook(() => useZoneDevices(zoneId, 0));
 	const counts = () => [
 		result.current.shown.length,
-		result.current.polls[0].reads.length,
+		first(result.current.polls).reads.length,
 	];
 	expect(counts()).toEqual([32, 32]);
 	for (let part = 0; part < 6; part++) act(() => result.current.showMore());
@@ -146,7 +154,7 @@ test('an actor moves on read-back, offers On and Off once stale, and its message
 	await act(() => runtime.savePreferences({ confirmWrites: false }));
 	await pass(600);
 	const toggle = () => screen.queryByRole('switch', { name: 'Pump' });
-	fireEvent.press(toggle());
+	fireEvent.press(screen.getByRole('switch', { name: 'Pump' }));
 	expect(toggle()).not.toBeChecked();
 	await pass(600);
 	expect(toggle()).toBeChecked();

@@ -19,7 +19,7 @@ import { useRuntime } from '#/states/RuntimeProvider';
 import { measures } from '#/styles/measures';
 import { Button } from '#/ui/Button';
 import { EmptyState } from '#/ui/EmptyState';
-import { LongList } from '#/ui/LongList';
+import { LEAST_DRAW_DISTANCE, LongList } from '#/ui/LongList';
 import { Screen } from '#/ui/Screen';
 import { Segments } from '#/ui/Segments';
 import { DeviceCard, type DeviceSheet } from './DeviceCard';
@@ -129,7 +129,7 @@ function ZoneView({ zone }: { zone: Zone }) {
 					keyOf={({ id }) => id}
 					render={render}
 					rowHeight={ROW_HEIGHTS[view]}
-					drawDistance={ROW_HEIGHTS[view]}
+					drawDistance={LEAST_DRAW_DISTANCE}
 					followedIndex={devices.addedIndex}
 					onEndReached={devices.showMore}
 					leastColumn={isTile ? measures.tileColumn : measures.cardColumn}

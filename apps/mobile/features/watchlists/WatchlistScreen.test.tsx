@@ -1,7 +1,7 @@
 import { makeRef } from '@plc/fatek';
 import { first, SAMPLE } from '@plc/records/testing';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { D, LINE_2, startHarness } from '#/testing/harness';
+import { D, LINE_1, LINE_2, startHarness } from '#/testing/harness';
 import { layOutLists } from '#/testing/lay-out-lists';
 import { AddToWatchlist } from './AddToWatchlist';
 import WatchlistScreen from './WatchlistScreen';
@@ -140,20 +140,25 @@ test('a range is added without its repeats, and only to a list with room', async
 		<AddToWatchlist
 			registers={inputs(24)}
 			format="DEC"
-			profileId={FILLER.profileId}
+			profileId={LINE_1.id}
 			onAdded={onAdded}
 		/>,
 	);
-	expect(screen.getByLabelText(/^Whole.*24 are already there/)).toBeDisabled();
+	expect(
+		screen.getByLabelText(/^Whole.*24 addresses are already there/),
+	).toBeDisabled();
 	expect(screen.getByLabelText(/^Crowded.*only 23 more/)).toBeDisabled();
-	await tap(/^Filler.*2 are already there/);
+	await tap(/^Filler.*2 addresses are already there/);
 	expect(
 		stored()
 			.watchItems.filter(({ watchlistId }) => watchlistId === FILLER.id)
 			.map(({ ref }) => ref),
 	).toEqual(inputs(24));
 	expect(notices()).toMatchObject([
-		{ title: 'Added 22 addresses to Filler', text: '2 are already there' },
+		{
+			title: 'Added 22 addresses to Filler',
+			text: '2 addresses are already there',
+		},
 	]);
 	expect(onAdded).toHaveBeenCalled();
 });

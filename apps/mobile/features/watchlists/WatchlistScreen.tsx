@@ -23,7 +23,7 @@ import { useCollection, useProfileFor } from '#/states/selectors';
 import { usePolling } from '#/states/usePolling';
 import { Button } from '#/ui/Button';
 import { EmptyState } from '#/ui/EmptyState';
-import { LongList } from '#/ui/LongList';
+import { LEAST_DRAW_DISTANCE, LongList } from '#/ui/LongList';
 import { ReorderList } from '#/ui/ReorderList';
 import { Screen } from '#/ui/Screen';
 import { WatchItemEditor } from './WatchItemEditor';
@@ -172,7 +172,7 @@ function WatchlistView({ list }: { list: Watchlist }) {
 							/>
 						)}
 						rowHeight={ROW_HEIGHT}
-						drawDistance={ROW_HEIGHT}
+						drawDistance={LEAST_DRAW_DISTANCE}
 					/>
 				)}
 			</Screen>

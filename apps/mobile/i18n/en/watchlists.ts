@@ -19,7 +19,7 @@ export const watchlists = {
 		added_one: 'Added {{address}} to {{name}}',
 		added_other: 'Added {{count}} addresses to {{name}}',
 		repeats_one: '{{address}} is already there',
-		repeats_other: '{{count}} are already there',
+		repeats_other: '{{count}} addresses are already there',
 		inList: '{{address}} is already in this list.',
 		inListAs: '{{address}} is already in this list, as “{{label}}”.',
 		noRoom: 'Room for only {{room}} more: a list holds {{max}}',
