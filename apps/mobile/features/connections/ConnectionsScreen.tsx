@@ -12,6 +12,8 @@ import { LongList } from '#/ui/LongList';
 import { Screen } from '#/ui/Screen';
 import { ProfileCard } from './ProfileCard';
 
+const CARD_HEIGHT = 140;
+
 function DeleteProfile({
 	profile: { id, name },
 	onClose,
@@ -75,7 +77,8 @@ export default function ConnectionsScreen() {
 					items={profiles}
 					keyOf={({ id }) => id}
 					render={render}
-					rowHeight={140}
+					rowHeight={CARD_HEIGHT}
+					drawDistance={CARD_HEIGHT / 2}
 				/>
 			) : (
 				<EmptyState

@@ -15,7 +15,8 @@ import { measures } from '#/styles/measures';
 import { Button } from '#/ui/Button';
 import { Heading } from '#/ui/Heading';
 import type { IconName } from '#/ui/Icon';
-import { EqualColumns, Grid } from '#/ui/Layout';
+import { EqualColumns, Grid, useColumns } from '#/ui/Layout';
+import { ThemedText } from '#/ui/ThemedText';
 import { Tile, tileText, type TileText } from './Tile';
 
 const DETAIL_PERIOD_MS = 10_000;
@@ -136,6 +137,7 @@ function Connection({ target }: { target: Target }) {
 	const { link } = useRuntime();
 	const isDisconnected = useStation(target, 'disconnected');
 	const counts = useSampled(() => link.traffic(target).report().counts);
+	const hasRoomForTiles = useColumns(measures.tileColumn) >= COUNTS.length;
 	return (
 		<>
 			<Heading text={t('dashboard.connection')}>
@@ -148,16 +150,20 @@ function Connection({ target }: { target: Target }) {
 					/>
 				)}
 			</Heading>
-			<Tiles>
-				{COUNTS.map((count) => (
-					<Tile
-						key={count}
-						label={t(`dashboard.counts.${count}`)}
-						icon={COUNT_ICONS[count]}
-						text={String(counts[count])}
-					/>
-				))}
-			</Tiles>
+			{hasRoomForTiles ? (
+				<Tiles>
+					{COUNTS.map((count) => (
+						<Tile
+							key={count}
+							label={t(`dashboard.counts.${count}`)}
+							icon={COUNT_ICONS[count]}
+							text={String(counts[count])}
+						/>
+					))}
+				</Tiles>
+			) : (
+				<ThemedText tone="soft">{t('traffic.counts', counts)}</ThemedText>
+			)}
 		</>
 	);
 }
