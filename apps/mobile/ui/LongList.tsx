@@ -18,6 +18,10 @@ type Props<T> = {
 	keyOf(item: T): string;
 	render(item: T): ReactElement;
 	rowHeight: number;
+	/** Every row is exactly `rowHeight` high, so none is measured. */
+	hasFixedRows?: boolean;
+	/** About what the screen's bars take from the window, if they are taller than usual. */
+	barsHeight?: number;
 	leastColumn?: number;
 	gap?: number;
 	header?: ReactElement;
@@ -64,6 +68,8 @@ function Rows<T>({
 	keyOf,
 	render,
 	rowHeight,
+	hasFixedRows,
+	barsHeight = BARS_HEIGHT,
 	leastColumn = cardColumn,
 	gap = rowGap,
 	header,
@@ -121,9 +127,13 @@ function Rows<T>({
 			showImmediately
 			maintainVisibleContentPosition={false}
 			// The first draw comes before any layout, and would otherwise fill the whole window.
-			estimatedListSize={{ width, height: height - BARS_HEIGHT }}
+			estimatedListSize={{
+				width,
+				height: Math.max(rowHeight, height - barsHeight),
+			}}
 			estimatedHeaderSize={header && measures.touch + 2 * rowGap}
 			estimatedItemSize={rowHeight + gap}
+			getFixedItemSize={hasFixedRows ? () => rowHeight + gap : undefined}
 			initialScrollIndex={firstRow && firstRow > 0 ? firstRow : undefined}
 			drawDistance={drawDistance}
 			onScroll={

@@ -1,11 +1,13 @@
 import { refKey, refLabel, type ValueFormat } from '@plc/fatek';
 import { useWindowDimensions } from 'react-native';
 import { measures } from '#/styles/measures';
-import { LongList } from '#/ui/LongList';
+import { LEAST_DRAW_DISTANCE, LongList } from '#/ui/LongList';
 import type { TableProps } from './table-props';
 import { WordRow } from './WordRow';
 
 const GAP = 4;
+/** The title, the PLC's header, the refresh line, the query and the tabs. */
+const BARS_HEIGHT = 380;
 /** What 32 binary digits need at the usual text size. */
 const BINARY_32_WIDTH = 310;
 
@@ -39,7 +41,9 @@ export function WordList({
 			rowHeight={height}
 			gap={GAP}
 			// Every drawn row costs time at each refresh.
-			drawDistance={height}
+			drawDistance={LEAST_DRAW_DISTANCE}
+			barsHeight={BARS_HEIGHT}
+			hasFixedRows
 			render={(ref) => (
 				<WordRow
 					{...shared}

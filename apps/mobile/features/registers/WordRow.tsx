@@ -101,9 +101,7 @@ export function WordRow(props: Props) {
 
 const useStyles = themedStyles((palette) => ({
 	row: {
-		justifyContent: 'space-between',
 		paddingTop: 3,
-		paddingBottom: 2,
 		paddingLeft: 5,
 		paddingRight: 8,
 		borderRadius: measures.radius,
@@ -117,7 +115,14 @@ const useStyles = themedStyles((palette) => ({
 	label: { flex: 1 },
 	whole: { flexShrink: 0 },
 	beside: { position: 'absolute', left: 5, bottom: 6 },
-	value: { textAlign: 'right' },
+	// Out of the flow, a new value lays out nothing but itself.
+	value: {
+		position: 'absolute',
+		left: 5,
+		right: 8,
+		bottom: 2,
+		textAlign: 'right',
+	},
 	done: {
 		paddingHorizontal: 6,
 		borderRadius: 99,
