@@ -32,7 +32,7 @@ export const GUARDS: Guard[] = [
 		name: 'the nonce as that check on a shared line',
 		prevents: 'wrongValue',
 		file: 'link/src/station.ts',
-		find: /!foreign\.haveBeenSeen/,
+		find: /!byNonce/,
 		put: 'true',
 	},
 	{

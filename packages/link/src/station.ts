@@ -225,6 +225,7 @@ export class Station {
 	async checkLine(
 		target: Target,
 		options: RequestOptions,
+		byNonce = this.channel.foreign.haveBeenSeen,
 	): Promise<Result<IsInStep, Failure>> {
 		const { foreign, nonces } = this.channel;
 		const isInStepWith = (check: Attempt<unknown> | null) =>
@@ -235,7 +236,7 @@ export class Station {
 					reply.suspectFrames === check.suspectFrames &&
 					!foreign.resemble(target.station, command),
 			);
-		if (!foreign.haveBeenSeen) {
+		if (!byNonce) {
 			const status = await this.readStatus(target, options);
 			return status.ok || isAnswered(status) ? isInStepWith(status) : status;
 		}

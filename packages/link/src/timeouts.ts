@@ -28,6 +28,13 @@ export class Timeouts {
 			this.optional.set(code, wasAnswered ? 'answered' : silences + 1);
 	}
 
+	/** A command that seemed to be ignored gets one more try, since its replies may only have been lost. */
+	allowOneMoreTry(code: string): void {
+		const silences = this.optional.get(code);
+		if (typeof silences === 'number')
+			this.optional.set(code, Math.min(silences, IGNORED_AFTER_SILENCES - 1));
+	}
+
 	/** After an outage, the silences were not about the command, and the PLC may be another. */
 	forget(): void {
 		this.roundTrips = [];

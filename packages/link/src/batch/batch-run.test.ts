@@ -1,5 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { isUnderWay, switchesPlc, type RunProgress, type RunStep } from '..';
+import {
+	detailSource,
+	isUnderWay,
+	switchesPlc,
+	type RunProgress,
+	type RunStep,
+} from '..';
 import { delay, startBatch } from '../../testing/batch';
 import { D, OVEN, PRESS, Rig, RUN, STOP, write } from '../../testing/rig';
 
@@ -281,6 +287,22 @@ describe('a batch run is aborted', () => {
 		expect(
 			await startBatch(rig, [delay(HOUR), write(D(1), 1)]).finish(12_000),
 		).toMatchObject({ failure: { code: 'plcReplaced' } });
+	});
+
+	it('by another PLC, though command 53 went unanswered before the run', async () => {
+		const rig = new Rig();
+		rig.plc.ignoredCommands.add('53');
+		const { poller } = rig.poll(detailSource, 2000);
+		await rig.clock.advance(10_000);
+		poller.close();
+		rig.plc.ignoredCommands.clear();
+		rig.clock.after(5000, () => {
+			rig.module.dropSockets();
+			rig.plc.model.points++;
+		});
+		expect(
+			(await startBatch(rig, [delay(10_000), write(D(1), 1)]).finish()).failure,
+		).toEqual({ code: 'plcReplaced' });
 	});
 
 	it('only after reading back a change that has left', async () => {

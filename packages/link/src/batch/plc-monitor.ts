@@ -1,4 +1,4 @@
-import { faultsOf, type PlcStatus, type Result } from '@plc/fatek';
+import { faultsOf, readDetail, type PlcStatus, type Result } from '@plc/fatek';
 import type { Cancellation } from '../cancellation';
 import type { Failure } from '../failure';
 import { Poller } from '../polling/poller';
@@ -27,6 +27,7 @@ export class PlcMonitor {
 		private readonly target: Target,
 		private readonly cancellation: Cancellation,
 	) {
+		station.timeouts.allowOneMoreTry(readDetail.code);
 		this.close = station.events.add(
 			(event) => event.type === 'status' && this.onStatus(event.status),
 		);

@@ -161,8 +161,8 @@ export class PendingChange {
 		};
 		const isRefusal = !reply.ok && isAnswered(reply);
 		if (isRefusal) {
-			// It may be another client's refusal, with the true answer behind it.
-			const check = await station.checkLine(target, options);
+			// It may be another client's refusal, with the true answer behind it. Refusals are rare, so each gets a nonce.
+			const check = await station.checkLine(target, options, true);
 			if (check.ok && check.value(command, reply))
 				return this.record('refused', reply.error);
 		}

@@ -260,6 +260,16 @@ describe("another client's answer to a write", () => {
 		]);
 	});
 
+	it('is not reported as a refusal with a status reply behind it', async () => {
+		const rig = new Rig();
+		const frames = (own) => [reply('47', 'A'), reply('40', '0010000'), own];
+		rig.module.queueFault('47', { kind: 'sequence', frames, gapMs: 30 });
+		expect(await rig.change(write(D(0), 1))).toMatchObject({
+			outcome: 'unknown',
+			after: 1,
+		});
+	});
+
 	it('is not reported as accepted when the write was lost', async () => {
 		const rig = new Rig();
 		rig.module.routing = 'everyone';
