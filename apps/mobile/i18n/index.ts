@@ -1,4 +1,4 @@
-import { createInstance } from 'i18next';
+import { createInstance, type ParseKeys, type TFunction } from 'i18next';
 import { batches } from './en/batches';
 import { changes } from './en/changes';
 import { connections } from './en/connections';
@@ -43,21 +43,9 @@ declare module 'i18next' {
 	}
 }
 
-type Values = Record<string, unknown>;
+type Values = Record<string, unknown> & { count?: number; replace?: object };
 
-/**
- * Fills every `{{name}}` in one pass. i18next's own interpolation searches the
- * text again after each value, and so reads a user's braces as placeholders.
- */
-const plainPlaceholders = {
-	type: 'i18nFormat' as const,
-	parse: (text: string, options: Values & { replace?: Values }) =>
-		text.replace(/\{\{(\w+)\}\}/g, (_, name: string) =>
-			String((options.replace ?? options)[name] ?? ''),
-		),
-};
-
-const translator = createInstance().use(plainPlaceholders);
+const translator = createInstance();
 void translator.init({
 	lng: 'en',
 	resources: { en: { translation: english } },
@@ -65,4 +53,23 @@ void translator.init({
 	showSupportNotice: false,
 });
 
-export const t = translator.t;
+/** Each key's text with its placeholders. A table asks for the same few in every cell. */
+const templates = new Map<string, string>();
+
+function templateOf(key: string, count: number | undefined): string {
+	const lookUp = () =>
+		translator.t(key as ParseKeys, { count, skipInterpolation: true });
+	if (count !== undefined) return lookUp();
+	const template = templates.get(key) ?? lookUp();
+	templates.set(key, template);
+	return template;
+}
+
+/**
+ * Fills every `{{name}}` in one pass. i18next's own interpolation searches the
+ * text again after each value, and so reads a user's braces as placeholders.
+ */
+export const t = ((key: string, values: Values = {}) =>
+	templateOf(key, values.count).replace(/\{\{(\w+)\}\}/g, (_, name: string) =>
+		String(((values.replace ?? values) as Values)[name] ?? ''),
+	)) as TFunction;

@@ -25,6 +25,8 @@ type Props<T> = {
 	leastColumn?: number;
 	gap?: number;
 	header?: ReactElement;
+	/** About how high the header is, if it is not one row of controls. */
+	headerHeight?: number;
 	/** Comes after the last row, and scrolls with it. */
 	footer?: ReactElement;
 	/** The item at this index is scrolled into view whenever the index changes. */
@@ -42,6 +44,8 @@ type Props<T> = {
 const { cardColumn, rowGap } = measures;
 /** About what the title bar, the footer and the tab bar take from the window. */
 const BARS_HEIGHT = 176;
+/** The same with a PLC's header, which is about as high as a control. */
+export const BARS_WITH_PLC_HEIGHT = BARS_HEIGHT + measures.touch;
 /** With no more than this, a list draws its rows in one pass. */
 export const LEAST_DRAW_DISTANCE = 50;
 const SIDE = measures.tileGap / 2;
@@ -73,6 +77,7 @@ function Rows<T>({
 	leastColumn = cardColumn,
 	gap = rowGap,
 	header,
+	headerHeight = measures.touch + 2 * rowGap,
 	footer,
 	followedIndex,
 	empty,
@@ -102,18 +107,15 @@ function Rows<T>({
 	// Columns keep their distance, or a value would seem to belong to the address beside it.
 	const padding = { paddingVertical: gap / 2, paddingHorizontal: SIDE };
 	const inset = measures.gutter - SIDE;
-	const renderRow = ({ item: row }: { item: T[] }) => (
-		<View style={styles.row}>
-			{row.map((item) => (
-				<View
-					key={keyOf(item)}
-					style={{ ...padding, width: `${100 / columns}%` }}
-				>
-					{render(item)}
-				</View>
-			))}
-		</View>
-	);
+	const cell = { ...padding, width: `${100 / columns}%` } as const;
+	function renderRow({ item: row }: { item: T[] }) {
+		const cells = row.map((item) => (
+			<View key={keyOf(item)} style={cell}>
+				{render(item)}
+			</View>
+		));
+		return columns === 1 ? cells : <View style={styles.row}>{cells}</View>;
+	}
 	return (
 		<LegendList
 			ref={list}
@@ -131,7 +133,7 @@ function Rows<T>({
 				width,
 				height: Math.max(rowHeight, height - barsHeight),
 			}}
-			estimatedHeaderSize={header && measures.touch + 2 * rowGap}
+			estimatedHeaderSize={header && headerHeight}
 			estimatedItemSize={rowHeight + gap}
 			getFixedItemSize={hasFixedRows ? () => rowHeight + gap : undefined}
 			initialScrollIndex={firstRow && firstRow > 0 ? firstRow : undefined}

@@ -1,6 +1,6 @@
 import { isUnderWay, type RunStep, type StepReport } from '@plc/link';
 import { format } from 'date-fns/format';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { PlcHeader } from '#/features/plc/PlcHeader';
 import { t } from '#/i18n';
 import { outcomeMessage } from '#/i18n/change-text';
@@ -18,7 +18,7 @@ import { Callout } from '#/ui/Callout';
 import { Card } from '#/ui/Card';
 import { EmptyState } from '#/ui/EmptyState';
 import { Column } from '#/ui/Layout';
-import { LongList } from '#/ui/LongList';
+import { LEAST_DRAW_DISTANCE, LongList } from '#/ui/LongList';
 import { ProgressBar } from '#/ui/ProgressBar';
 import { Screen } from '#/ui/Screen';
 import { ThemedText } from '#/ui/ThemedText';
@@ -31,6 +31,9 @@ const LOOKS = {
 	halted: { icon: 'alert-circle', tone: 'danger' },
 } as const;
 
+/** The title, the PLC's header, the summary, the run bar and the tabs. */
+const BARS_HEIGHT = 312;
+
 type StepProps = {
 	step: RunStep;
 	index: number;
@@ -38,7 +41,12 @@ type StepProps = {
 	isOver: boolean;
 };
 
-function StepCard({ step, index, report, isOver }: StepProps) {
+const StepCard = memo(function StepCard({
+	step,
+	index,
+	report,
+	isOver,
+}: StepProps) {
 	const { raw, until, record, wasAlreadyRunning } = report;
 	const state = isOver && report.state === 'pending' ? 'skipped' : report.state;
 	return (
@@ -61,7 +69,7 @@ function StepCard({ step, index, report, isOver }: StepProps) {
 			{wasAlreadyRunning && <ThemedText>{t('run.alreadyRunning')}</ThemedText>}
 		</Card>
 	);
-}
+});
 
 const renderStep = (props: StepProps) => <StepCard {...props} />;
 
@@ -121,6 +129,8 @@ export default function RunScreen() {
 				keyOf={({ index }) => String(index)}
 				render={renderStep}
 				rowHeight={64}
+				barsHeight={BARS_HEIGHT}
+				drawDistance={LEAST_DRAW_DISTANCE}
 				leastColumn={Infinity}
 				followedIndex={progress.stepIndex}
 			/>

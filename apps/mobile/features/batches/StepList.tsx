@@ -12,6 +12,9 @@ import { LongList } from '#/ui/LongList';
 import { ThemedText } from '#/ui/ThemedText';
 import { toRunStep } from './run-plan';
 
+/** Two fields and a heading. */
+const HEADER_HEIGHT = 226;
+
 type Props = {
 	steps: BatchStep[];
 	/** The step that was just added, which is brought into view. */
@@ -73,6 +76,7 @@ export function StepList({
 			rowHeight={measures.touch}
 			leastColumn={Infinity}
 			followedIndex={addedIndex}
+			headerHeight={HEADER_HEIGHT}
 			header={
 				<>
 					{children}

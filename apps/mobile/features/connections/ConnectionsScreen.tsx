@@ -8,7 +8,7 @@ import { Button } from '#/ui/Button';
 import { ConfirmDialog } from '#/ui/ConfirmDialog';
 import { EmptyState } from '#/ui/EmptyState';
 import { EqualColumns } from '#/ui/Layout';
-import { LongList } from '#/ui/LongList';
+import { LEAST_DRAW_DISTANCE, LongList } from '#/ui/LongList';
 import { Screen } from '#/ui/Screen';
 import { ProfileCard } from './ProfileCard';
 
@@ -78,7 +78,7 @@ export default function ConnectionsScreen() {
 					keyOf={({ id }) => id}
 					render={render}
 					rowHeight={CARD_HEIGHT}
-					drawDistance={CARD_HEIGHT / 2}
+					drawDistance={LEAST_DRAW_DISTANCE}
 				/>
 			) : (
 				<EmptyState

@@ -2,11 +2,12 @@ import type { Failure } from '@plc/link';
 import { recordTestResult, type Profile } from '@plc/records';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { ProfileTitle } from '#/features/plc/ProfileTitle';
 import { useActivate } from '#/features/plc/useActivate';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
 import { failureMessage } from '#/i18n/failure-text';
-import { addressText, statusText } from '#/i18n/value-text';
+import { statusText } from '#/i18n/value-text';
 import { haptics } from '#/services/haptics';
 import { useRuntime } from '#/states/RuntimeProvider';
 import { useStation } from '#/states/selectors';
@@ -15,7 +16,6 @@ import { Button } from '#/ui/Button';
 import { Callout } from '#/ui/Callout';
 import { Card } from '#/ui/Card';
 import { Column, Row } from '#/ui/Layout';
-import { ThemedText } from '#/ui/ThemedText';
 import { TestResult } from './TestResult';
 
 /** A profile, its last test, and what can be done with it. */
@@ -61,19 +61,7 @@ export function ProfileCard({
 
 	return (
 		<Card selected={profile.isActive}>
-			<Row wrap spread>
-				<ThemedText kind="rowTitle" tone="strong">
-					{name}
-				</ThemedText>
-				{profile.isActive && (
-					<Badge
-						icon="radio-button-on"
-						tone="accent"
-						text={t('connections.active')}
-					/>
-				)}
-			</Row>
-			<ThemedText tone="address">{addressText(profile)}</ThemedText>
+			<ProfileTitle profile={profile} />
 			<Row wrap>
 				<TestResult profile={profile} />
 				{profile.readOnly && (

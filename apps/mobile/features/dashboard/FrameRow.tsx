@@ -1,4 +1,5 @@
 import type { TrafficFrame } from '@plc/link';
+import { memo } from 'react';
 import { describeFrame } from '#/i18n/traffic-text';
 import { Badge } from '#/ui/Badge';
 import { Card } from '#/ui/Card';
@@ -9,7 +10,7 @@ import { ThemedText } from '#/ui/ThemedText';
 type Props = { frame: TrafficFrame; ownStation: number };
 
 /** One frame: its meaning, its time and station, whose it is, and its bytes. */
-export function FrameRow({ frame, ownStation }: Props) {
+export const FrameRow = memo(function FrameRow({ frame, ownStation }: Props) {
 	const { meaning, origin, marks, bytes, isDamaged } = describeFrame(
 		frame,
 		ownStation,
@@ -36,4 +37,4 @@ export function FrameRow({ frame, ownStation }: Props) {
 			</ThemedText>
 		</Card>
 	);
-}
+});

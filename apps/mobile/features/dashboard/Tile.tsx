@@ -37,6 +37,11 @@ type Props = TileText & {
 
 /** One of the Dashboard's facts. */
 export function Tile({ label, icon, text, note, isProblem, isStale }: Props) {
+	const fact = (
+		<ThemedText kind="rowTitle" tone={isProblem ? 'danger' : 'strong'}>
+			{text}
+		</ThemedText>
+	);
 	return (
 		<Card
 			name={[isStale && t('value.stale'), label, text, note]
@@ -47,15 +52,17 @@ export function Tile({ label, icon, text, note, isProblem, isStale }: Props) {
 			<ThemedText kind="label" tone="muted">
 				{label}
 			</ThemedText>
-			<Row wrap gap={4}>
-				{isProblem && <Icon name="alert-circle" tone="danger" />}
-				<ThemedText kind="rowTitle" tone={isProblem ? 'danger' : 'strong'}>
-					{text}
-				</ThemedText>
-				{isStale && (
-					<Badge icon="time" tone="warning" text={t('value.stale')} />
-				)}
-			</Row>
+			{isProblem || isStale ? (
+				<Row wrap gap={4}>
+					{isProblem && <Icon name="alert-circle" tone="danger" />}
+					{fact}
+					{isStale && (
+						<Badge icon="time" tone="warning" text={t('value.stale')} />
+					)}
+				</Row>
+			) : (
+				fact
+			)}
 			{!!note && (
 				<ThemedText kind="caption" tone="soft">
 					{note}

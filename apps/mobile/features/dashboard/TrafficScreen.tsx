@@ -14,7 +14,11 @@ import { useProfileFor, useStation } from '#/states/selectors';
 import { Button } from '#/ui/Button';
 import { EmptyState } from '#/ui/EmptyState';
 import { EqualColumns } from '#/ui/Layout';
-import { LongList } from '#/ui/LongList';
+import {
+	BARS_WITH_PLC_HEIGHT,
+	LEAST_DRAW_DISTANCE,
+	LongList,
+} from '#/ui/LongList';
 import { Screen } from '#/ui/Screen';
 import { ThemedText } from '#/ui/ThemedText';
 import { FrameRow } from './FrameRow';
@@ -89,7 +93,8 @@ function Traffic({ profile }: { profile: Profile }) {
 				rowHeight={ROW_HEIGHT}
 				leastColumn={Infinity}
 				gap={4}
-				drawDistance={ROW_HEIGHT}
+				drawDistance={LEAST_DRAW_DISTANCE}
+				barsHeight={BARS_WITH_PLC_HEIGHT}
 				// New frames would push away the one that is being read.
 				onScroll={(offset) => offset > ROW_HEIGHT && setPaused(report)}
 				header={

@@ -11,7 +11,7 @@ import { Callout } from '#/ui/Callout';
 import { ConfirmDialog } from '#/ui/ConfirmDialog';
 import { EmptyState } from '#/ui/EmptyState';
 import { Row } from '#/ui/Layout';
-import { LongList } from '#/ui/LongList';
+import { LEAST_DRAW_DISTANCE, LongList } from '#/ui/LongList';
 import { Screen } from '#/ui/Screen';
 import { ThemedText } from '#/ui/ThemedText';
 import { Toggle } from '#/ui/Toggle';
@@ -119,10 +119,11 @@ export default function HistoryScreen() {
 					render={(entry) => (
 						<HistoryCard entry={entry} onPutBack={setRequest} />
 					)}
-					rowHeight={140}
-					drawDistance={50}
+					rowHeight={98}
+					drawDistance={LEAST_DRAW_DISTANCE}
 					leastColumn={Infinity}
 					header={header}
+					headerHeight={120}
 					onEndReached={() =>
 						listed < shown && setListed(listed + ENTRIES_PER_PAGE)
 					}

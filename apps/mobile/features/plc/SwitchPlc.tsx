@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { t } from '#/i18n';
 import { addressText } from '#/i18n/value-text';
 import { useCollection } from '#/states/selectors';
-import { Badge } from '#/ui/Badge';
 import { Button } from '#/ui/Button';
 import { Card } from '#/ui/Card';
-import { Column, Row } from '#/ui/Layout';
+import { Column } from '#/ui/Layout';
 import { Sheet } from '#/ui/Sheet';
 import { BarText, ThemedText } from '#/ui/ThemedText';
+import { ProfileTitle } from './ProfileTitle';
 import { useActivate } from './useActivate';
 
 function SwitchSheet({ onClose }: { onClose(): void }) {
@@ -37,19 +37,7 @@ function SwitchSheet({ onClose }: { onClose(): void }) {
 							void activate(profile);
 						}}
 					>
-						<Row wrap spread>
-							<ThemedText kind="rowTitle" tone="strong">
-								{profile.name}
-							</ThemedText>
-							{profile.isActive && (
-								<Badge
-									icon="radio-button-on"
-									tone="accent"
-									text={t('connections.active')}
-								/>
-							)}
-						</Row>
-						<ThemedText tone="address">{addressText(profile)}</ThemedText>
+						<ProfileTitle profile={profile} />
 					</Card>
 				))}
 			</Column>

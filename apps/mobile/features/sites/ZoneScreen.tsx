@@ -19,7 +19,11 @@ import { useRuntime } from '#/states/RuntimeProvider';
 import { measures } from '#/styles/measures';
 import { Button } from '#/ui/Button';
 import { EmptyState } from '#/ui/EmptyState';
-import { LEAST_DRAW_DISTANCE, LongList } from '#/ui/LongList';
+import {
+	BARS_WITH_PLC_HEIGHT,
+	LEAST_DRAW_DISTANCE,
+	LongList,
+} from '#/ui/LongList';
 import { Screen } from '#/ui/Screen';
 import { Segments } from '#/ui/Segments';
 import { DeviceCard, type DeviceSheet } from './DeviceCard';
@@ -130,6 +134,7 @@ function ZoneView({ zone }: { zone: Zone }) {
 					render={render}
 					rowHeight={ROW_HEIGHTS[view]}
 					drawDistance={LEAST_DRAW_DISTANCE}
+					barsHeight={BARS_WITH_PLC_HEIGHT}
 					followedIndex={devices.addedIndex}
 					onEndReached={devices.showMore}
 					leastColumn={isTile ? measures.tileColumn : measures.cardColumn}

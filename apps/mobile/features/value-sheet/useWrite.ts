@@ -39,7 +39,7 @@ export function useWrite(options: WriteOptions) {
 	const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
 	const [putBack, setPutBack] = useState(options.putBack ?? null);
 
-	const writeOf = (raw: number, format = typed.format): WriteChange => ({
+	const writeOf = (raw: number, format: ValueFormat): WriteChange => ({
 		kind: 'write',
 		ref: register,
 		raw,
@@ -63,7 +63,7 @@ export function useWrite(options: WriteOptions) {
 	const isProposed = proposed !== undefined;
 	const change = useRegisterChange(target, register, {
 		proposed: isProposed
-			? writeOf(proposed)
+			? writeOf(proposed, typed.format)
 			: options.putBack && undoOf(options.putBack),
 		onConfirmed: isProposed ? onClose : undefined,
 		onResult,
@@ -84,7 +84,8 @@ export function useWrite(options: WriteOptions) {
 		/** The way back from the last write that may have changed the value. */
 		putBack,
 		askToPutBack: () => putBack && ask(undoOf(putBack)),
-		askToWrite: (raw: number | null) => raw !== null && ask(writeOf(raw)),
+		askToWrite: (raw: number | null) =>
+			raw !== null && ask(writeOf(raw, typed.format)),
 	};
 }
 

@@ -23,7 +23,11 @@ import { useCollection, useProfileFor } from '#/states/selectors';
 import { usePolling } from '#/states/usePolling';
 import { Button } from '#/ui/Button';
 import { EmptyState } from '#/ui/EmptyState';
-import { LEAST_DRAW_DISTANCE, LongList } from '#/ui/LongList';
+import {
+	BARS_WITH_PLC_HEIGHT,
+	LEAST_DRAW_DISTANCE,
+	LongList,
+} from '#/ui/LongList';
 import { ReorderList } from '#/ui/ReorderList';
 import { Screen } from '#/ui/Screen';
 import { WatchItemEditor } from './WatchItemEditor';
@@ -73,6 +77,8 @@ function WatchlistView({ list }: { list: Watchlist }) {
 		},
 		[link, list.profileId],
 	);
+	const noteWrite = (key: string, format: ValueFormat) =>
+		setWrittenAs((all) => ({ ...all, [key]: format }));
 	const closeSheet = () => setSheet(null);
 	const isEmpty = items.length === 0;
 	const addItem = {
@@ -173,6 +179,7 @@ function WatchlistView({ list }: { list: Watchlist }) {
 						)}
 						rowHeight={ROW_HEIGHT}
 						drawDistance={LEAST_DRAW_DISTANCE}
+						barsHeight={BARS_WITH_PLC_HEIGHT}
 					/>
 				)}
 			</Screen>
@@ -182,12 +189,7 @@ function WatchlistView({ list }: { list: Watchlist }) {
 					register={sheet.item.ref}
 					format={sheet.item.format}
 					label={sheet.item.label}
-					onWritten={(format) =>
-						setWrittenAs((all) => ({
-							...all,
-							[refKey(sheet.item.ref)]: format,
-						}))
-					}
+					onWritten={(format) => noteWrite(refKey(sheet.item.ref), format)}
 					onEditItem={() => setSheet({ kind: 'item', item: sheet.item })}
 					onClose={closeSheet}
 				/>
