@@ -139,7 +139,7 @@ export async function visitEveryScreen(
 	await visit('watchlist-delete', 'Delete');
 	await visit('watchlist-empty', 'Keep editing', 'Cancel', /^Spare/);
 	await visit('watchlist', 'Back', /^Filler/);
-	await visit('watch-item', /Bottles, D0/, 'Edit item');
+	await visit('watch-item', /Bottles.*, D0/, 'Edit item');
 	await visit('reorder', 'Cancel', 'Reorder');
 
 	await visitTab('Sites', 'sites', 'Done');

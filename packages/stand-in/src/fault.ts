@@ -83,12 +83,10 @@ export function piecesOf(reply: string, fault: Fault | null): Piece[] {
 		case 'loseReply':
 			return [];
 		case 'sequence':
-			return fault
-				.frames(reply)
-				.map((text, index) => ({
-					afterMs: index === 0 ? 0 : fault.gapMs,
-					text,
-				}));
+			return fault.frames(reply).map((text, index) => ({
+				afterMs: index === 0 ? 0 : fault.gapMs,
+				text,
+			}));
 		case 'rewrite':
 			return [now(fault.rewrite(reply))];
 		default:
