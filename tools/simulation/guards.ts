@@ -31,7 +31,7 @@ export const GUARDS: Guard[] = [
 	{
 		name: 'the nonce as that check on a shared line',
 		prevents: 'wrongValue',
-		file: 'link/src/station.ts',
+		file: 'link/src/reading/line-check.ts',
 		find: /!byNonce/,
 		put: 'true',
 	},

@@ -1,7 +1,6 @@
 import {
 	readDetail,
 	readStatus,
-	succeed,
 	type Command,
 	type PlcDetail,
 	type PlcStatus,
@@ -46,9 +45,6 @@ export type StationHost = {
 };
 
 type ReadOptions<T> = RequestOptions & Pick<Request<T>, 'isNew'>;
-
-/** Tells whether an earlier reply really answered its command. */
-type IsInStep = (command: Command<unknown>, reply: Attempt<unknown>) => boolean;
 
 export const withRoundTrip = (
 	reply: Attempt<PlcStatus>,
@@ -216,37 +212,6 @@ export class Station {
 		const reply = await this.readOptional(target, readDetail, options);
 		this.publish(DETAIL_KEY, reply);
 		return reply;
-	}
-
-	/**
-	 * The line keeps its order. So if one more exchange, of another shape, comes back
-	 * on the same socket, no true reply can still be waiting behind a false one.
-	 */
-	async checkLine(
-		target: Target,
-		options: RequestOptions,
-		byNonce = this.channel.foreign.haveBeenSeen,
-	): Promise<Result<IsInStep, Failure>> {
-		const { foreign, nonces } = this.channel;
-		const isInStepWith = (check: Attempt<unknown> | null) =>
-			succeed<IsInStep>(
-				(command, reply) =>
-					reply.socket !== null &&
-					reply.socket === check?.socket &&
-					reply.suspectFrames === check.suspectFrames &&
-					!foreign.resemble(target.station, command),
-			);
-		if (!byNonce) {
-			const status = await this.readStatus(target, options);
-			return status.ok || isAnswered(status) ? isInStepWith(status) : status;
-		}
-		// Another client may ask for the status too. A retry would be on a new socket, so there is none.
-		const quickly = { ...target, timeoutMs: this.timeouts.forQuickTry(target) };
-		const nonce = nonces.next(target.station);
-		const echo = await this.attempt(quickly, nonce, options);
-		if (echo.ok || echo.sent) nonces.noteResult(target.station, nonce, echo);
-		if (echo.ok) return isInStepWith(echo);
-		return isAboutThePlc(echo.error) ? isInStepWith(null) : echo;
 	}
 
 	/** Tries an offline PLC if that is due, and gives the time until it next is. */

@@ -8,7 +8,7 @@ describe('a fixed target', () => {
 		{ port: 501 },
 		{ station: 3 },
 		{ readOnly: true },
-	])('lapses on an edit of %j, even one that is undone', (edit) => {
+	])('is invalid after an edit of %j, even one that is undone', (edit) => {
 		const rig = new Rig();
 		const target = rig.pin();
 		rig.link.setProfiles([{ ...PRESS, ...edit }]);

@@ -2,6 +2,7 @@ import { setRunning, succeed, writeValue, type Result } from '@plc/fatek';
 import { Cancellation, sleep } from '../cancellation';
 import type { Failure } from '../failure';
 import type { Clock } from '../ports';
+import { checkLine } from '../reading/line-check';
 import { readValues } from '../reading/read-values';
 import type { Station } from '../station';
 import type { PinnedTarget, Targets } from '../targets';
@@ -162,7 +163,7 @@ export class PendingChange {
 		const isRefusal = !reply.ok && isAnswered(reply);
 		if (isRefusal) {
 			// It may be another client's refusal, with the true answer behind it. Refusals are rare, so each gets a nonce.
-			const check = await station.checkLine(target, options, true);
+			const check = await checkLine(station, target, options, true);
 			if (check.ok && check.value(command, reply))
 				return this.record('refused', reply.error);
 		}

@@ -16,6 +16,7 @@ import type { Target } from '../targets';
 import { isAnswered } from '../wire/exchange';
 import { Priority } from '../wire/queue';
 import type { Attempt, RequestOptions } from '../wire/request';
+import { checkLine } from './line-check';
 import type { Arrival } from './readings';
 
 /** Finding a second client costs up to three rounds, and a shared line loses some more. */
@@ -68,7 +69,7 @@ export class ValueRead {
 	): Promise<ReadExchange[]> {
 		const unverified = await this.readAll(pending, options);
 		if (unverified.length === 0) return [];
-		const check = await this.station.checkLine(this.target, options);
+		const check = await checkLine(this.station, this.target, options);
 		if (!check.ok) {
 			this.failAll(unverified, check.error);
 			return [];
