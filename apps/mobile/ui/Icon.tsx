@@ -1,7 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { Text, type StyleProp, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
 import type { Tone } from '#/styles/palette';
-import { sizedStyles } from '#/styles/sized-styles';
 import { useMaxGrowth, useTones } from './ThemedText';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -29,15 +28,13 @@ export function Icon({
 			aria-hidden
 			allowFontScaling={!isFixed}
 			maxFontSizeMultiplier={useMaxGrowth(size)}
-			style={[iconStyle(size), useTones()[tone], style]}
+			style={[styles.icon, useTones()[tone], { fontSize: size }, style]}
 		>
 			{String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
 		</Text>
 	);
 }
 
-const iconStyle = sizedStyles((fontSize) => ({
-	fontFamily: Ionicons.getFontFamily(),
-	fontSize,
-	userSelect: 'none',
-}));
+const styles = StyleSheet.create({
+	icon: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
+});

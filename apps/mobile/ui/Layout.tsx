@@ -6,14 +6,11 @@ import {
 	type ViewProps,
 } from 'react-native';
 import { measures } from '#/styles/measures';
-import { sizedStyles } from '#/styles/sized-styles';
 
 type Props = ViewProps & { gap?: number; grow?: boolean };
 
 export function Column({ gap = measures.rowGap, grow, style, ...rest }: Props) {
-	return (
-		<View {...rest} style={[columnStyle(gap), grow && styles.grow, style]} />
-	);
+	return <View {...rest} style={[{ gap }, grow && styles.grow, style]} />;
 }
 
 export function Row({
@@ -28,7 +25,8 @@ export function Row({
 		<View
 			{...rest}
 			style={[
-				rowStyle(gap),
+				styles.row,
+				{ columnGap: gap },
 				grow && styles.grow,
 				wrap && styles.wrap,
 				spread && styles.spread,
@@ -97,15 +95,8 @@ export function Grid({
 	);
 }
 
-const columnStyle = sizedStyles((gap) => ({ gap }));
-const rowStyle = sizedStyles((columnGap) => ({
-	flexDirection: 'row',
-	alignItems: 'center',
-	rowGap: 4,
-	columnGap,
-}));
-
 const styles = StyleSheet.create({
+	row: { flexDirection: 'row', alignItems: 'center', rowGap: 4 },
 	grow: { flex: 1, minWidth: 0 },
 	wrap: { flexWrap: 'wrap' },
 	spread: { justifyContent: 'space-between' },

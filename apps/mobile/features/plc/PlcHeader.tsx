@@ -1,6 +1,7 @@
 import { hasFault, type StationAddress } from '@plc/fatek';
 import type { Target } from '@plc/link';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '#/hooks/useAnnouncement';
 import { t } from '#/i18n';
 import { failureMessage } from '#/i18n/failure-text';
@@ -36,8 +37,13 @@ const QUIET_MS = 3000;
 const markedIfStale = (text: string, { isStale }: PlcState) =>
 	isStale ? t('link.staleState', { text }) : text;
 
+// Each part follows its own state, so that connecting redraws a badge and not the header.
+type PartProps = { address: StationAddress };
+
 /** Green only for a PLC that is known to be running, with no fault. */
-function RunBadge({ plc }: { plc: PlcState }) {
+function RunBadge({ address }: PartProps) {
+	const plc = usePlcState(address);
+	if (!plc) return null;
 	const text = markedIfStale(runStateText(plc.running), plc);
 	if (plc.isStale) return <Badge icon="time" tone="warning" text={text} />;
 	if (!plc.running)
@@ -46,7 +52,20 @@ function RunBadge({ plc }: { plc: PlcState }) {
 	return <Badge icon="play-circle" tone={tone} text={text} />;
 }
 
-function LastReply({ address }: { address: StationAddress }) {
+function LinkBadge({ address }: PartProps) {
+	const state = useStation(address, 'state');
+	const shown = useStation(address, 'disconnected') ? 'disconnected' : state;
+	return <Badge {...LINK_LOOKS[shown]} text={t(`link.${shown}`)} />;
+}
+
+function FaultBadge({ address }: PartProps) {
+	const plc = usePlcState(address);
+	if (!plc || !hasFault(plc)) return null;
+	const text = markedIfStale(faultsText(plc), plc);
+	return <Badge icon="alert-circle" tone="danger" text={text} />;
+}
+
+function LastReply({ address }: PartProps) {
 	const { link } = useRuntime();
 	const seconds = useSampled((now) => {
 		const ms = now - (link.lastReplyAt(address) ?? now);
@@ -101,33 +120,22 @@ type Props = {
 export function PlcHeader({ target, action }: Props) {
 	const validTarget = useValidTarget(target);
 	usePolling([{ target: validTarget, reads: 'status' }], STATUS_PERIOD_MS);
-	const plc = usePlcState(validTarget);
-	const state = useStation(target, 'state');
-	const isDisconnected = useStation(target, 'disconnected');
 	const isShared = useStation(target, 'isShared');
-	const linkState = isDisconnected ? 'disconnected' : state;
 	return (
 		<Column gap={2}>
-			<Row style={{ alignItems: 'flex-start' }}>
+			<Row style={styles.top}>
 				<BarText>
-					<Column grow gap={0} style={{ alignSelf: 'center' }}>
-						<Row wrap style={{ rowGap: 0 }}>
-							<Column style={{ flexGrow: 1, flexShrink: 1 }}>
-								<ThemedText kind="action" tone="strong">
-									{target.name}
-								</ThemedText>
-							</Column>
-							<Row wrap style={{ flexShrink: 1 }}>
-								{plc && <RunBadge plc={plc} />}
-								{validTarget && (
-									<Badge
-										{...LINK_LOOKS[linkState]}
-										text={t(`link.${linkState}`)}
-									/>
-								)}
+					<Column grow gap={0} style={styles.lines}>
+						<Row wrap style={styles.line}>
+							<ThemedText kind="action" tone="strong" style={styles.name}>
+								{target.name}
+							</ThemedText>
+							<Row wrap style={styles.badges}>
+								{validTarget && <RunBadge address={validTarget} />}
+								{validTarget && <LinkBadge address={validTarget} />}
 							</Row>
 						</Row>
-						<Row wrap spread style={{ rowGap: 0 }}>
+						<Row wrap spread style={styles.line}>
 							<ThemedText kind="caption" tone="address">
 								{addressText(target)}
 							</ThemedText>
@@ -147,16 +155,20 @@ export function PlcHeader({ target, action }: Props) {
 				</BarText>
 				{action}
 			</Row>
-			<BarText>
-				{plc && hasFault(plc) && (
-					<Badge
-						icon="alert-circle"
-						tone="danger"
-						text={markedIfStale(faultsText(plc), plc)}
-					/>
-				)}
-				{validTarget && <LinkProblem target={validTarget} />}
-			</BarText>
+			{validTarget && (
+				<BarText>
+					<FaultBadge address={validTarget} />
+					<LinkProblem target={validTarget} />
+				</BarText>
+			)}
 		</Column>
 	);
 }
+
+const styles = StyleSheet.create({
+	top: { alignItems: 'flex-start' },
+	lines: { alignSelf: 'center' },
+	line: { rowGap: 0 },
+	name: { flexGrow: 1 },
+	badges: { flexShrink: 1 },
+});

@@ -1,5 +1,5 @@
 import { readingKey, refLabel } from '@plc/fatek';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { t } from '#/i18n';
 import { describeValue, valueText } from '#/i18n/value-text';
 import { useReading } from '#/states/readings';
@@ -14,9 +14,15 @@ import { useSpokenName } from './useSpokenName';
 
 const MOST_SHOWN_PULSES = 999;
 
+type Props = CellProps & {
+	size: number;
+	/** The size of the area that takes the press. */
+	cellStyle: StyleProp<ViewStyle>;
+};
+
 /** One point: a filled square while on, a ring while off, and no shape while it is not known. */
-export function Lamp(props: CellProps & { size: number }) {
-	const { target, register, label, marks, size, onOpen } = props;
+export function Lamp(props: Props) {
+	const { target, register, label, marks, size, cellStyle, onOpen } = props;
 	const styles = useStyles();
 	const key = readingKey(register);
 	const reading = useReading(target, register);
@@ -43,7 +49,11 @@ export function Lamp(props: CellProps & { size: number }) {
 		<Tappable
 			aria-label={useSpokenName(name, props.hasScreenReader)}
 			onPress={() => onOpen(register)}
-			style={({ pressed }) => [styles.cell, pressed && styles.pressed]}
+			style={({ pressed }) => [
+				styles.cell,
+				cellStyle,
+				pressed && styles.pressed,
+			]}
 		>
 			<View
 				style={[
@@ -92,7 +102,6 @@ export function Lamp(props: CellProps & { size: number }) {
 
 const useStyles = themedStyles((palette) => ({
 	cell: {
-		flex: 1,
 		alignItems: 'center',
 		justifyContent: 'center',
 		borderRadius: 8,

@@ -1,4 +1,5 @@
 import { refKey, refLabel } from '@plc/fatek';
+import { useEffect, useRef } from 'react';
 import {
 	ScrollView,
 	StyleSheet,
@@ -40,27 +41,41 @@ function useLampLayout() {
 	};
 }
 
+type Props = TableProps & {
+	/** Names the addresses. Another range starts at the top. */
+	range: string;
+};
+
 /** A table of points. A lamp has no room for the user's name, so the names follow the grid. */
-export function LampGrid({ refs, names, ...shared }: TableProps) {
+export function LampGrid({ refs, names, range, ...shared }: Props) {
 	const { columns, cellWidth, cellHeight, lampSize } = useLampLayout();
 	const cell = { width: `${100 / columns}%`, height: cellHeight } as const;
+	const scroller = useRef<ScrollView>(null);
+	const shownRange = useRef(range);
+	useEffect(() => {
+		if (shownRange.current !== range)
+			scroller.current?.scrollTo({ y: 0, animated: false });
+		shownRange.current = range;
+	}, [range]);
 	const named = refs.map(refLabel).filter((address) => names.has(address));
 	return (
 		<ScrollView
+			ref={scroller}
 			tabIndex={0}
 			keyboardShouldPersistTaps="handled"
 			keyboardDismissMode="on-drag"
 		>
 			<View style={[styles.grid, { width: columns * cellWidth }]}>
-				{refs.map((ref) => (
-					<View key={refKey(ref)} style={cell}>
-						<Lamp
-							{...shared}
-							register={ref}
-							label={names.get(refLabel(ref))}
-							size={lampSize}
-						/>
-					</View>
+				{refs.map((ref, place) => (
+					<Lamp
+						// The next range takes over these lamps, except where each holds its spoken name for a while.
+						key={shared.hasScreenReader ? refKey(ref) : place}
+						{...shared}
+						register={ref}
+						label={names.get(refLabel(ref))}
+						size={lampSize}
+						cellStyle={cell}
+					/>
 				))}
 			</View>
 			{named.length > 0 && (

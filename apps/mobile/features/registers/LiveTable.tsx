@@ -101,7 +101,7 @@ export function LiveTable(props: Props) {
 				</Row>
 			</BarText>
 			{hasPoints ? (
-				<LampGrid key={rangeKey(query)} {...cells} />
+				<LampGrid range={rangeKey(query)} {...cells} />
 			) : (
 				<WordList
 					key={rangeKey(query)}
