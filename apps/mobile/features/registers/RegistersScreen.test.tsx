@@ -127,6 +127,22 @@ test('each pulse counts once, until the marks are cleared', async () => {
 	shows('X5, OFF');
 });
 
+test('the next range’s lamps show nothing of the last one’s', async () => {
+	const { plc, read, pass, pulse } = await openRegisters();
+	plc.set('X6', 1);
+	await read('x5');
+	await pulse('X5');
+	shows('1 pulse, X5, OFF');
+	shows('X6, ON');
+
+	fireEvent.press(button('Next'));
+	expect(button(/^X7, /)).toBeOnTheScreen();
+	expect(screen.queryAllByLabelText(/X\d, (ON|OFF)/)).toEqual([]);
+	await pass(100);
+	shows('X7, OFF');
+	shows('X8, OFF');
+});
+
 test('a word that changes is marked for a moment', async () => {
 	const { plc, read, pass } = await openRegisters();
 	await read('D0');
