@@ -8,7 +8,7 @@ import { Row } from '#/ui/Layout';
 import { ThemedText } from '#/ui/ThemedText';
 import type { TableState } from './useTableState';
 
-/** Timers wobble by a millisecond or two, which is no news. */
+/** Timers wobble by a millisecond or two, so the time is shown in steps. */
 const REFRESH_STEP_MS = 10;
 
 const LOOKS = {
