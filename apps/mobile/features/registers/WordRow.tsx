@@ -2,7 +2,7 @@ import { readingKey, refLabel, type ValueFormat } from '@plc/fatek';
 import { View } from 'react-native';
 import { t } from '#/i18n';
 import { describeValue, otherReading, valueText } from '#/i18n/value-text';
-import { useReading } from '#/states/readings';
+
 import { measures } from '#/styles/measures';
 import { themedStyles } from '#/styles/theme';
 import { Icon } from '#/ui/Icon';
@@ -12,6 +12,7 @@ import type { CellProps } from './table-props';
 import { useIsFlagOn } from './useIsFlagOn';
 import { useMark } from './useMarks';
 import { useSpokenName } from './useSpokenName';
+import { useTableReading } from './useTableReading';
 
 const LONGEST_LARGE_VALUE = 11;
 const LONGEST_SHORT_VALUE = 5;
@@ -28,7 +29,7 @@ export function WordRow(props: Props) {
 	const { target, register, label, marks, format, height, onOpen } = props;
 	const styles = useStyles();
 	const key = readingKey(register);
-	const reading = useReading(target, register);
+	const reading = useTableReading(target, register);
 	const isDone = useIsFlagOn(target, register, 'done');
 	const hasChanged = useMark(marks, key, () => marks.hasJustChanged(key));
 	const other =
