@@ -32,4 +32,8 @@ test('a phone shows 64 points or ten words at once, and a mark moves no row', as
 	await app.tab('Registers');
 	await expect(tenth).toBeVisible();
 	await expect(app.button('Recent X0–X63')).toBeVisible();
+
+	await plant.close();
+	await expect(app.text(/^Connection refused\. /)).toBeVisible();
+	expect(await page.getByLabel(/T9, —$/).boundingBox()).toEqual(row);
 });

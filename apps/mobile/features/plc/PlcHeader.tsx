@@ -2,9 +2,7 @@ import { hasFault, type StationAddress } from '@plc/fatek';
 import type { Target } from '@plc/link';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAnnouncement } from '#/hooks/useAnnouncement';
 import { t } from '#/i18n';
-import { failureMessage } from '#/i18n/failure-text';
 import {
 	addressText,
 	ageText,
@@ -12,7 +10,6 @@ import {
 	roundAge,
 	runStateText,
 } from '#/i18n/value-text';
-import { useIsInView } from '#/states/in-view';
 import { usePlcState, useSampled, type PlcState } from '#/states/readings';
 import { useRuntime } from '#/states/RuntimeProvider';
 import { useStation } from '#/states/selectors';
@@ -22,6 +19,7 @@ import { Badge } from '#/ui/Badge';
 import { Button } from '#/ui/Button';
 import { Column, Row } from '#/ui/Layout';
 import { BarText, ThemedText } from '#/ui/ThemedText';
+import { OfflineCause } from './OfflineCause';
 
 const LINK_LOOKS = {
 	idle: { icon: 'ellipse-outline', tone: 'muted' },
@@ -80,29 +78,16 @@ function LastReply({ address }: PartProps) {
 	);
 }
 
-/** What is wrong with the link, and what to do about it. */
-function LinkProblem({ target }: { target: Target }) {
+function ConnectButton({ address }: PartProps) {
 	const { link } = useRuntime();
-	const failure = useStation(target, 'failure');
-	const hasAnswered = useStation(target, 'hasAnswered');
-	const isDisconnected = useStation(target, 'disconnected');
-	const cause = failure && failureMessage(failure, { hasAnswered });
-	useAnnouncement(useIsInView() && cause && `${target.name}. ${cause.title}`);
 	return (
-		<>
-			{cause && (
-				<ThemedText role="alert" kind="caption" tone="danger">
-					{`${cause.title}. ${cause.text}`}
-				</ThemedText>
-			)}
-			{isDisconnected && (
-				<Button
-					icon="link"
-					label={t('link.connect')}
-					onPress={() => link.connect(target)}
-				/>
-			)}
-		</>
+		useStation(address, 'disconnected') && (
+			<Button
+				icon="link"
+				label={t('link.connect')}
+				onPress={() => link.connect(address)}
+			/>
+		)
 	);
 }
 
@@ -111,13 +96,15 @@ type Props = {
 	target: Target & { readOnly: boolean };
 	/** A button beside the two lines. */
 	action?: ReactNode;
+	/** The screen shows `OfflineCauses` under its rows instead. */
+	isAboveRows?: boolean;
 };
 
 /**
  * Names the PLC that a screen or sheet is about, with its state and the link's.
  * It polls the status, which also brings an offline PLC back.
  */
-export function PlcHeader({ target, action }: Props) {
+export function PlcHeader({ target, action, isAboveRows }: Props) {
 	const validTarget = useValidTarget(target);
 	usePolling([{ target: validTarget, reads: 'status' }], STATUS_PERIOD_MS);
 	const isShared = useStation(target, 'isShared');
@@ -158,7 +145,8 @@ export function PlcHeader({ target, action }: Props) {
 			{validTarget && (
 				<BarText>
 					<FaultBadge address={validTarget} />
-					<LinkProblem target={validTarget} />
+					{!isAboveRows && <OfflineCause target={validTarget} />}
+					<ConnectButton address={validTarget} />
 				</BarText>
 			)}
 		</Column>

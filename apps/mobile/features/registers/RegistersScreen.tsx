@@ -4,6 +4,7 @@ import type { Profile } from '@plc/records';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { NoProfile } from '#/features/plc/NoProfile';
+import { OfflineCauses } from '#/features/plc/OfflineCause';
 import { PlcHeader } from '#/features/plc/PlcHeader';
 import { SwitchPlc } from '#/features/plc/SwitchPlc';
 import { ValueSheet } from '#/features/value-sheet/ValueSheet';
@@ -69,7 +70,7 @@ function Registers({ profile }: { profile: Profile }) {
 					/>
 				</View>
 			}
-			pinned={<PlcHeader target={profile} action={<SwitchPlc />} />}
+			pinned={<PlcHeader isAboveRows target={profile} action={<SwitchPlc />} />}
 			footer={
 				<QueryForm
 					shown={query}
@@ -103,6 +104,7 @@ function Registers({ profile }: { profile: Profile }) {
 					/>
 				</ScrollView>
 			)}
+			<OfflineCauses targets={[profile]} />
 			{opened && query && (
 				<ValueSheet
 					canWatch

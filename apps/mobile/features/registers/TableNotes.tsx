@@ -13,7 +13,7 @@ type Props = {
 	failure: Failure | null;
 };
 
-/** What the PLC refuses. It goes under the table, where it moves no row. The header tells of the link. */
+/** What the PLC refuses. It goes under the table, where it moves no row. `OfflineCauses` tells of the link. */
 export function TableNotes({ target, refs, failure }: Props) {
 	const points = refs.filter((ref) => isBitType(ref.type));
 	const forcedCode = useTableState(target, points, 'forced').failure?.code;

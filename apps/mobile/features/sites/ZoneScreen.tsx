@@ -8,6 +8,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { StartSheet } from '#/features/batches/StartSheet';
 import { RefreshBar } from '#/features/plc/RefreshBar';
+import { OfflineCauses } from '#/features/plc/OfflineCause';
 import { PlcHeader } from '#/features/plc/PlcHeader';
 import { ValueSheet } from '#/features/value-sheet/ValueSheet';
 import GoneScreen from '#/features/shell/GoneScreen';
@@ -56,7 +57,7 @@ function ZoneView({ zone }: { zone: Zone }) {
 	const isTile = view === 'grid';
 	const hasManyPlcs = targets.length > 1;
 	const headers = targets.map((target) => (
-		<PlcHeader key={target.id} target={target} />
+		<PlcHeader isAboveRows key={target.id} target={target} />
 	));
 	const render = (device: Device) => (
 		<DeviceCard
@@ -154,6 +155,7 @@ function ZoneView({ zone }: { zone: Zone }) {
 			)}
 			{sheet && <ValueSheet {...sheet} onClose={() => setSheet(null)} />}
 			{plan && <StartSheet plan={plan} onClose={() => setPlan(null)} />}
+			<OfflineCauses targets={targets} />
 		</Screen>
 	);
 }

@@ -30,7 +30,7 @@ export function WatchlistHeader({ list, profile }: Props) {
 					</ThemedText>
 				</BarText>
 			)}
-			<PlcHeader target={profile} />
+			<PlcHeader isAboveRows target={profile} />
 		</Column>
 	);
 }

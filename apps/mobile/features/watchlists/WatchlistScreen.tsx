@@ -12,6 +12,7 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 import { profileName } from '#/features/plc/profile-text';
+import { OfflineCauses } from '#/features/plc/OfflineCause';
 import { RefreshBar } from '#/features/plc/RefreshBar';
 import GoneScreen from '#/features/shell/GoneScreen';
 import { ValueSheet } from '#/features/value-sheet/ValueSheet';
@@ -182,6 +183,7 @@ function WatchlistView({ list }: { list: Watchlist }) {
 						barsHeight={BARS_WITH_PLC_HEIGHT}
 					/>
 				)}
+				{profile && <OfflineCauses targets={[profile]} />}
 			</Screen>
 			{sheet?.kind === 'value' && (
 				<ValueSheet
