@@ -56,8 +56,9 @@ test('sliding off, a change of state and the background each cancel a hold for g
 	});
 
 	await test.step('the same hold, unbroken, sends', async () => {
+		// Another jump could age the status past its life before a poll has answered.
+		await page.clock.resume();
 		await press();
-		await page.clock.fastForward(1500);
 		await expect.poll(() => plant.module.seen('41')).toHaveLength(1);
 	});
 });

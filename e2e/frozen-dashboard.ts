@@ -25,8 +25,13 @@ export async function openFrozenDashboard({ app, page, plant }) {
 		// The flag shows when this poll's reply is in, before time moves on.
 		flags.watchdogError = !flags.watchdogError;
 		await page.clock.fastForward(ms);
-		await expect(
-			app.value(`Watchdog, ${flags.watchdogError ? 'Error' : 'Clear'}`),
-		).toBeVisible();
+		const flag = app.value(
+			`Watchdog, ${flags.watchdogError ? 'Error' : 'Clear'}`,
+		);
+		// A poll skips its turn after another read of the status.
+		await flag
+			.waitFor({ timeout: 4000 })
+			.catch(() => page.clock.fastForward(POLL_MS));
+		await expect(flag).toBeVisible();
 	};
 }
