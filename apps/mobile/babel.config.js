@@ -1,1 +1,9 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+	presets: [
+		// Otherwise the React Compiler silently skips what it cannot compile, which is then redrawn with every parent.
+		[
+			'babel-preset-expo',
+			{ 'react-compiler': { panicThreshold: 'all_errors' } },
+		],
+	],
+};

@@ -1,7 +1,8 @@
 import { plcKey, refLabel, type StationAddress } from '@plc/fatek';
 import type { Records } from '@plc/records';
-import { useMemo } from 'react';
-import { resolveProfile, useCollection } from './selectors';
+import { createSelector } from '@reduxjs/toolkit';
+import { resolveProfile, useConsoleState } from './selectors';
+import type { ConsoleState } from './store';
 
 type NamingRecords = Pick<
 	Records,
@@ -29,14 +30,20 @@ export function addressNames(
 	return names;
 }
 
+// The table and each sheet ask for the same names, which can come from thousands of devices.
+const selectNames = createSelector(
+	[
+		({ records }: ConsoleState) => records.profiles,
+		({ records }: ConsoleState) => records.watchlists,
+		({ records }: ConsoleState) => records.watchItems,
+		({ records }: ConsoleState) => records.devices,
+		(_: ConsoleState, key: string) => key,
+	],
+	(profiles, watchlists, watchItems, devices, key) =>
+		addressNames({ profiles, watchlists, watchItems, devices }, key),
+);
+
 export function useAddressNames(address: StationAddress) {
-	const profiles = useCollection('profiles');
-	const watchlists = useCollection('watchlists');
-	const watchItems = useCollection('watchItems');
-	const devices = useCollection('devices');
 	const key = plcKey(address);
-	return useMemo(
-		() => addressNames({ profiles, watchlists, watchItems, devices }, key),
-		[profiles, watchlists, watchItems, devices, key],
-	);
+	return useConsoleState((state) => selectNames(state, key));
 }

@@ -7,6 +7,7 @@ import {
 } from '@plc/fatek';
 import { DETAIL_KEY, STATUS_KEY, type ReadingsView } from '@plc/link';
 import { useCallback } from 'react';
+import { repeat } from '#/services/repeat';
 import { useWhileInView } from './in-view';
 import { useRuntime } from './RuntimeProvider';
 
@@ -74,13 +75,7 @@ export const usePlcState = (address: MaybeAddress) =>
 export function useSampled<T>(get: (wallTime: number) => T): T {
 	const { clock } = useRuntime();
 	const subscribe = useCallback(
-		(onChange: () => void) => {
-			let stop = clock.after(SAMPLE_MS, function tick() {
-				stop = clock.after(SAMPLE_MS, tick);
-				onChange();
-			});
-			return () => stop();
-		},
+		(onChange: () => void) => repeat(clock, SAMPLE_MS, onChange),
 		[clock],
 	);
 	return useWhileInView(subscribe, () => get(clock.wallTime()));

@@ -58,6 +58,8 @@ function TimedHold({
 	disabled,
 	onHeld,
 }: Props) {
+	// The compiler takes the gesture's callbacks, which read refs, for part of the render.
+	'use no memo';
 	const styles = useStyles();
 	const latest = useLatest({ disabled, onHeld });
 	const view = useRef<View>(null);

@@ -1,6 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
+import { Text, type StyleProp, type TextStyle } from 'react-native';
 import type { Tone } from '#/styles/palette';
+import { stylesBySize } from '#/styles/theme';
 import { useMaxGrowth, useTones } from './ThemedText';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -28,13 +29,15 @@ export function Icon({
 			aria-hidden
 			allowFontScaling={!isFixed}
 			maxFontSizeMultiplier={useMaxGrowth(size)}
-			style={[styles.icon, useTones()[tone], { fontSize: size }, style]}
+			style={[iconStyle(size), useTones()[tone], style]}
 		>
 			{String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
 		</Text>
 	);
 }
 
-const styles = StyleSheet.create({
-	icon: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
-});
+const iconStyle = stylesBySize((fontSize) => ({
+	fontFamily: Ionicons.getFontFamily(),
+	fontSize,
+	userSelect: 'none',
+}));

@@ -6,11 +6,27 @@ import {
 	type ViewProps,
 } from 'react-native';
 import { measures } from '#/styles/measures';
+import { stylesBySize } from '#/styles/theme';
 
 type Props = ViewProps & { gap?: number; grow?: boolean };
 
+const columnStyle = stylesBySize((gap) => ({ gap }));
+const rowStyle = stylesBySize((columnGap) => ({
+	flexDirection: 'row',
+	alignItems: 'center',
+	rowGap: 4,
+	columnGap,
+}));
+const shareStyle = stylesBySize((flexBasis) => ({
+	flexGrow: 1,
+	flexShrink: 1,
+	flexBasis,
+}));
+
 export function Column({ gap = measures.rowGap, grow, style, ...rest }: Props) {
-	return <View {...rest} style={[{ gap }, grow && styles.grow, style]} />;
+	return (
+		<View {...rest} style={[columnStyle(gap), grow && styles.grow, style]} />
+	);
 }
 
 export function Row({
@@ -25,8 +41,7 @@ export function Row({
 		<View
 			{...rest}
 			style={[
-				styles.row,
-				{ columnGap: gap },
+				rowStyle(gap),
 				grow && styles.grow,
 				wrap && styles.wrap,
 				spread && styles.spread,
@@ -50,11 +65,7 @@ export function EqualColumns({
 			{Children.map(
 				children,
 				(child) =>
-					child && (
-						<View style={[styles.share, { flexBasis: least * fontScale }]}>
-							{child}
-						</View>
-					),
+					child && <View style={shareStyle(least * fontScale)}>{child}</View>,
 			)}
 		</View>
 	);
@@ -96,11 +107,9 @@ export function Grid({
 }
 
 const styles = StyleSheet.create({
-	row: { flexDirection: 'row', alignItems: 'center', rowGap: 4 },
 	grow: { flex: 1, minWidth: 0 },
 	wrap: { flexWrap: 'wrap' },
 	spread: { justifyContent: 'space-between' },
 	shares: { flexDirection: 'row', flexWrap: 'wrap', gap: measures.tileGap },
-	share: { flexGrow: 1, flexShrink: 1 },
 	grid: { flexDirection: 'row', flexWrap: 'wrap' },
 });

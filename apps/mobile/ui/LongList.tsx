@@ -11,6 +11,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useIsInView } from '#/hooks/useIsInView';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { measures } from '#/styles/measures';
+import { inRows } from './in-rows';
 import { Column, useColumns } from './Layout';
 
 type Props<T> = {
@@ -18,8 +19,6 @@ type Props<T> = {
 	keyOf(item: T): string;
 	render(item: T): ReactElement;
 	rowHeight: number;
-	/** Every row is exactly `rowHeight` high, so none is measured. */
-	hasFixedRows?: boolean;
 	/** About what the screen's bars take from the window, if they are taller than usual. */
 	barsHeight?: number;
 	leastColumn?: number;
@@ -48,6 +47,7 @@ const BARS_HEIGHT = 176;
 export const BARS_WITH_PLC_HEIGHT = BARS_HEIGHT + measures.touch;
 /** With no more than this, a list draws its rows in one pass. */
 export const LEAST_DRAW_DISTANCE = 50;
+const HEADER_HEIGHT = measures.touch + 2 * rowGap;
 const SIDE = measures.tileGap / 2;
 
 /** Keeps the header's fields clear of the keyboard, and of the footer that rides on it. */
@@ -61,23 +61,16 @@ const KEYBOARD_PROPS = {
 	keyboardDismissMode: 'on-drag',
 } as const;
 
-// The list's own columns would leave the cells of a row at different heights.
-const inRows = <T,>(items: readonly T[], columns: number) =>
-	Array.from({ length: Math.ceil(items.length / columns) }, (_, row) =>
-		items.slice(row * columns, (row + 1) * columns),
-	);
-
 function Rows<T>({
 	items,
 	keyOf,
 	render,
 	rowHeight,
-	hasFixedRows,
 	barsHeight = BARS_HEIGHT,
 	leastColumn = cardColumn,
 	gap = rowGap,
 	header,
-	headerHeight = measures.touch + 2 * rowGap,
+	headerHeight = HEADER_HEIGHT,
 	footer,
 	followedIndex,
 	empty,
@@ -88,6 +81,7 @@ function Rows<T>({
 }: Props<T> & { isInView: boolean }) {
 	const { width, height } = useWindowDimensions();
 	const columns = useColumns(leastColumn);
+	// The list's own columns would leave the cells of a row at different heights.
 	const rows = inRows(items, columns);
 	const list = useRef<LegendListRef>(null);
 	const followedRow =
@@ -135,7 +129,6 @@ function Rows<T>({
 			}}
 			estimatedHeaderSize={header && headerHeight}
 			estimatedItemSize={rowHeight + gap}
-			getFixedItemSize={hasFixedRows ? () => rowHeight + gap : undefined}
 			initialScrollIndex={firstRow && firstRow > 0 ? firstRow : undefined}
 			drawDistance={drawDistance}
 			onScroll={

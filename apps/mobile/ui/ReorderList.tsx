@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import {
 	ScrollView,
 	StyleSheet,
@@ -11,14 +10,15 @@ import { measures } from '#/styles/measures';
 import { ReorderRow } from './ReorderRow';
 import { ThemedText } from './ThemedText';
 import { useRowDrag } from './useRowDrag';
+import { useRowsInView } from './useRowsInView';
 
 type Props = {
 	items: { id: string; text: string }[];
 	onReorder(ids: string[]): void;
 };
 
-/** Drawn beyond each end of the view. */
-const SPARE_ROWS = 2;
+/** The title, the hint, the footer and the tabs. */
+const BARS_HEIGHT = 240;
 /** Two lines of body text, and a card's padding and border. */
 const TEXT_HEIGHT = 40;
 const CARD_FRAME = 22;
@@ -30,7 +30,10 @@ export function ReorderList({ items, onReorder }: Props) {
 	const cardHeight =
 		Math.max(measures.touch, TEXT_HEIGHT * fontScale) + CARD_FRAME;
 	const rowHeight = cardHeight + measures.rowGap;
-	const [topRow, setTopRow] = useState(0);
+	const { first, end, scrolling } = useRowsInView(
+		rowHeight,
+		height - BARS_HEIGHT,
+	);
 
 	function move(from: number, to: number) {
 		const ids = items.map(({ id }) => id);
@@ -48,8 +51,7 @@ export function ReorderList({ items, onReorder }: Props) {
 		return (without >= dragged.to ? without + 1 : without) * rowHeight;
 	}
 	const isDrawn = (index: number) =>
-		index === dragged?.from ||
-		(index >= topRow - SPARE_ROWS && index < topRow + height / rowHeight);
+		index === dragged?.from || (index >= first && index < end);
 
 	return (
 		<>
@@ -59,11 +61,14 @@ export function ReorderList({ items, onReorder }: Props) {
 			<ScrollView
 				ref={scroller}
 				tabIndex={0}
-				scrollEventThrottle={16}
-				onLayout={onLayout}
-				onScroll={({ nativeEvent: { contentOffset } }) => {
-					onScrolledTo(contentOffset.y);
-					setTopRow(Math.floor(contentOffset.y / rowHeight));
+				{...scrolling}
+				onLayout={(event) => {
+					onLayout(event);
+					scrolling.onLayout(event);
+				}}
+				onScroll={(event) => {
+					onScrolledTo(event.nativeEvent.contentOffset.y);
+					scrolling.onScroll(event);
 				}}
 			>
 				<View

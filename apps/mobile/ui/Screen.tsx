@@ -1,5 +1,5 @@
 import { createContext, useContext, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { measures } from '#/styles/measures';
@@ -12,7 +12,7 @@ import { TitleBar, type TitleBarProps } from './TitleBar';
 export const NoticeSlotContext = createContext<ReactNode>(null);
 
 type Props = TitleBarProps & {
-	/** Caps the width on tablets. */
+	/** Caps the width on tablets, and keeps the focused field clear of the keyboard. */
 	isForm?: boolean;
 	/** The content is a list that scrolls by itself. */
 	ownScroll?: boolean;
@@ -44,6 +44,13 @@ export function Screen({
 		styles.centred,
 		{ maxWidth: isForm ? measures.formWidth : measures.pageWidth },
 	];
+	const scrolling: ScrollViewProps = {
+		tabIndex: 0,
+		style: styles.fill,
+		contentContainerStyle: [width, styles.content],
+		keyboardShouldPersistTaps: 'handled',
+		children,
+	};
 	return (
 		<View
 			style={[
@@ -59,22 +66,19 @@ export function Screen({
 			)}
 			{ownScroll ? (
 				<View style={[width, styles.fill]}>{children}</View>
-			) : (
+			) : isForm ? (
 				<KeyboardAwareScrollView
-					tabIndex={0}
+					{...scrolling}
 					bottomOffset={footerHeight + measures.touch}
-					keyboardShouldPersistTaps="handled"
-					style={styles.fill}
-					contentContainerStyle={[width, styles.content]}
-				>
-					{children}
-				</KeyboardAwareScrollView>
+				/>
+			) : (
+				<ScrollView {...scrolling} />
 			)}
 			<View style={width}>{notices}</View>
 			{(feedback || footer) && (
 				<ScreenFooter
 					feedback={feedback}
-					onHeight={ownScroll ? undefined : setFooterHeight}
+					onHeight={isForm && !ownScroll ? setFooterHeight : undefined}
 				>
 					{footer}
 				</ScreenFooter>

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAnnouncement } from '#/hooks/useAnnouncement';
 import { t } from '#/i18n';
@@ -8,19 +7,19 @@ import { themedStyles } from '#/styles/theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { BareInput, type TextFieldProps } from './TextField';
-import { BAR_GROWTH, BarText } from './ThemedText';
+import { BAR_GROWTH, BarText, ThemedText } from './ThemedText';
 
 type Props = TextFieldProps & {
-	/** Controls at the pill's end, in place of its clear button. */
-	children?: ReactNode;
+	/** A word at the pill's end, in place of its clear button. */
+	caption?: string;
 };
 
 /** A rounded search field for a `FieldRow`, which also shows its error. The label is its name and its placeholder. */
-export function SearchPill({ children, ...input }: Props) {
+export function SearchPill({ caption, ...input }: Props) {
 	const styles = useStyles();
 	const { label, error, value, onChange } = input;
 	useAnnouncement(error && `${label}. ${error}`);
-	const clear = value !== '' && (
+	const clear = !caption && value !== '' && (
 		<Button
 			iconOnly
 			icon="close-circle"
@@ -38,12 +37,19 @@ export function SearchPill({ children, ...input }: Props) {
 					returnKeyType="search"
 					{...input}
 					maxFontSizeMultiplier={BAR_GROWTH}
-					style={styles.input}
+					style={[styles.input, !!caption && styles.captioned]}
 				/>
 				<View style={styles.icon}>
 					<Icon name="search" tone="accent" size={18} />
 				</View>
-				{children ?? clear}
+				{!!caption && (
+					<View aria-hidden style={styles.caption}>
+						<ThemedText kind="fieldLabel" tone="muted">
+							{caption}
+						</ThemedText>
+					</View>
+				)}
+				{clear}
 			</BarText>
 		</View>
 	);
@@ -79,5 +85,7 @@ const useStyles = themedStyles((palette) => ({
 		borderRadius: RADIUS,
 		color: palette.strong,
 	},
+	captioned: { paddingRight: 44 },
+	caption: { position: 'absolute', right: 14, pointerEvents: 'none' },
 	icon: { position: 'absolute', left: 12, pointerEvents: 'none' },
 }));

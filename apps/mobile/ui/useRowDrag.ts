@@ -3,6 +3,7 @@ import type { ScrollView, ScrollViewProps } from 'react-native';
 import { useLatest } from '#/hooks/useLatest';
 import { clock } from '#/services/clock';
 import { haptics } from '#/services/haptics';
+import { repeat } from '#/services/repeat';
 
 const EDGE_SCROLL = { everyMs: 32, by: 16 };
 
@@ -47,13 +48,8 @@ export function useRowDrag(
 	});
 	const isDragging = drag !== null;
 	useEffect(() => {
-		if (!isDragging) return;
-		let cancel: () => void;
-		(function tick() {
-			cancel = clock.after(EDGE_SCROLL.everyMs, tick);
-			scrollAtEdge.current();
-		})();
-		return () => cancel();
+		if (isDragging)
+			return repeat(clock, EDGE_SCROLL.everyMs, () => scrollAtEdge.current());
 	}, [isDragging, scrollAtEdge]);
 
 	const onLayout: ScrollViewProps['onLayout'] = ({ nativeEvent }) => {

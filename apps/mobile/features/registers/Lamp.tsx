@@ -1,33 +1,28 @@
-import { readingKey, refLabel } from '@plc/fatek';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { refLabel } from '@plc/fatek';
+import { View, type ViewStyle } from 'react-native';
 import { t } from '#/i18n';
 import { describeValue, valueText } from '#/i18n/value-text';
-import { useReading } from '#/states/readings';
 import { themedStyles } from '#/styles/theme';
 import { Icon } from '#/ui/Icon';
 import { Tappable } from '#/ui/Tappable';
 import { ThemedText } from '#/ui/ThemedText';
+import { SpokenCell } from './SpokenCell';
 import type { CellProps } from './table-props';
-import { useIsFlagOn } from './useIsFlagOn';
-import { useMark } from './useMarks';
-import { useSpokenName } from './useSpokenName';
+import { useCell } from './useCell';
 
 const MOST_SHOWN_PULSES = 999;
 
 type Props = CellProps & {
-	size: number;
-	/** The size of the area that takes the press. */
-	cellStyle: StyleProp<ViewStyle>;
+	/** Of the area that takes the press, and of the lamp within it. */
+	sizes: { cell: ViewStyle; lamp: ViewStyle };
 };
 
 /** One point: a filled square while on, a ring while off, and no shape while it is not known. */
 export function Lamp(props: Props) {
-	const { target, register, label, marks, size, cellStyle, onOpen } = props;
+	const { readings, register, label, marks, sizes, onOpen } = props;
 	const styles = useStyles();
-	const key = readingKey(register);
-	const reading = useReading(target, register);
-	const isForced = useIsFlagOn(target, register, 'forced');
-	const pulses = useMark(marks, key, () => marks.pulseCount(key));
+	const cell = useCell(readings, marks, register);
+	const { reading, pulses, isFlagged: isForced } = cell;
 	const { name, text, error, isStale } = describeValue(
 		register,
 		reading,
@@ -44,21 +39,22 @@ export function Lamp(props: Props) {
 	const isKnown = !!reading && reading.state !== 'failed';
 	const isOn = isKnown && reading.value === 1;
 	const isLit = isOn && !isStale;
+	const Control = props.hasScreenReader ? SpokenCell : Tappable;
 
 	return (
-		<Tappable
-			aria-label={useSpokenName(name, props.hasScreenReader)}
+		<Control
+			aria-label={name}
 			onPress={() => onOpen(register)}
 			style={({ pressed }) => [
 				styles.cell,
-				cellStyle,
+				sizes.cell,
 				pressed && styles.pressed,
 			]}
 		>
 			<View
 				style={[
 					styles.lamp,
-					{ width: size, height: size },
+					sizes.lamp,
 					isKnown && (isOn ? styles.on : styles.off),
 					pulses > 0 && isKnown && !isOn && styles.pulsed,
 					isOn && isStale && styles.staleOn,
@@ -73,8 +69,8 @@ export function Lamp(props: Props) {
 				>
 					{address}
 				</ThemedText>
-				{!isKnown && (
-					<ThemedText kind="tag" tone={error ? 'danger' : 'muted'}>
+				{!!error && (
+					<ThemedText kind="tag" tone="danger">
 						{text}
 					</ThemedText>
 				)}
@@ -96,7 +92,7 @@ export function Lamp(props: Props) {
 					</ThemedText>
 				</View>
 			)}
-		</Tappable>
+		</Control>
 	);
 }
 

@@ -8,9 +8,8 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { measures } from '#/styles/measures';
-import { Grid, Row } from '#/ui/Layout';
-import { ThemedText } from '#/ui/ThemedText';
 import { Lamp } from './Lamp';
+import { NameLegend } from './NameLegend';
 import type { TableProps } from './table-props';
 
 const LEAST_WIDTH = 44;
@@ -21,7 +20,7 @@ const LEAST_MARGIN = 4;
 const LAMP_GAP = 6;
 
 /** Sixteen lamps to a row on a tablet, eight on a phone, and four where large text needs the room. */
-function useLampLayout() {
+function useLampSizes() {
 	const { width, fontScale } = useWindowDimensions();
 	const { left, right } = useSafeAreaInsets();
 	const page = Math.min(width - left - right, measures.pageWidth);
@@ -33,12 +32,15 @@ function useLampLayout() {
 		(page - 2 * measures.gutter + LAMP_GAP) / columns,
 	);
 	const side = Math.min(cellWidth, Math.max(least, LARGEST_CELL));
-	return {
-		columns,
-		cellWidth,
-		cellHeight: Math.max(measures.touch, side),
-		lampSize: Math.round(side - LAMP_GAP),
-	};
+	const lamp = Math.round(side - LAMP_GAP);
+	return StyleSheet.create({
+		grid: { width: columns * cellWidth },
+		cell: {
+			width: `${100 / columns}%`,
+			height: Math.max(measures.touch, side),
+		},
+		lamp: { width: lamp, height: lamp },
+	});
 }
 
 type Props = TableProps & {
@@ -46,10 +48,9 @@ type Props = TableProps & {
 	range: string;
 };
 
-/** A table of points. A lamp has no room for the user's name, so the names follow the grid. */
+/** A table of points. */
 export function LampGrid({ refs, names, range, ...shared }: Props) {
-	const { columns, cellWidth, cellHeight, lampSize } = useLampLayout();
-	const cell = { width: `${100 / columns}%`, height: cellHeight } as const;
+	const sizes = useLampSizes();
 	const scroller = useRef<ScrollView>(null);
 	const shownRange = useRef(range);
 	useEffect(() => {
@@ -65,7 +66,7 @@ export function LampGrid({ refs, names, range, ...shared }: Props) {
 			keyboardShouldPersistTaps="handled"
 			keyboardDismissMode="on-drag"
 		>
-			<View style={[styles.grid, { width: columns * cellWidth }]}>
+			<View style={[styles.grid, sizes.grid]}>
 				{refs.map((ref, place) => (
 					<Lamp
 						// The next range takes over these lamps, except where each holds its spoken name for a while.
@@ -73,36 +74,15 @@ export function LampGrid({ refs, names, range, ...shared }: Props) {
 						{...shared}
 						register={ref}
 						label={names.get(refLabel(ref))}
-						size={lampSize}
-						cellStyle={cell}
+						sizes={sizes}
 					/>
 				))}
 			</View>
-			{named.length > 0 && (
-				<View aria-hidden style={styles.legend}>
-					<Grid least={measures.tileColumn} gap={measures.rowGap}>
-						{named.map((address) => (
-							<Row key={address} style={styles.entry}>
-								<ThemedText
-									kind="smallCode"
-									tone="address"
-									style={styles.address}
-								>
-									{address}
-								</ThemedText>
-								<ThemedText kind="caption">{names.get(address)}</ThemedText>
-							</Row>
-						))}
-					</Grid>
-				</View>
-			)}
+			{named.length > 0 && <NameLegend addresses={named} names={names} />}
 		</ScrollView>
 	);
 }
 
 const styles = StyleSheet.create({
 	grid: { alignSelf: 'center', flexDirection: 'row', flexWrap: 'wrap' },
-	legend: { padding: measures.gutter },
-	entry: { alignItems: 'baseline' },
-	address: { flexShrink: 0 },
 });

@@ -8,6 +8,7 @@ import { keepAwake } from '#/services/keep-awake';
 import { useScreenReader } from '#/services/screen-reader';
 import { useAddressNames } from '#/states/address-names';
 import { useIsInView } from '#/states/in-view';
+import { useRuntime } from '#/states/RuntimeProvider';
 import { usePolling } from '#/states/usePolling';
 import { measures } from '#/styles/measures';
 import { Chip } from '#/ui/Chip';
@@ -65,10 +66,11 @@ export function LiveTable(props: Props) {
 	useEffect(() => (isWatched ? keepAwake() : undefined), [isWatched]);
 
 	const [ticks, setTicks] = useSavedView('ticksOnPulse');
-	const marks = useMarks(target, refs, ticks);
+	const readings = useRuntime().link.readings(target);
+	const marks = useMarks(readings, refs, ticks);
 	const names = useAddressNames(target);
 	const hasScreenReader = useScreenReader();
-	const cells = { target, refs, names, marks, hasScreenReader, onOpen };
+	const cells = { readings, refs, names, marks, hasScreenReader, onOpen };
 	const growth = Math.min(useWindowDimensions().fontScale, BAR_GROWTH);
 
 	return (

@@ -1,14 +1,15 @@
-import {
-	hasWidthChoice,
-	makeRef,
-	pageFrom,
-	widthOf,
-	type ValueFormat,
-} from '@plc/fatek';
+import { hasWidthChoice, makeRef, type ValueFormat } from '@plc/fatek';
 import type { RegisterQuery } from '@plc/records';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import {
+	useDeferredValue,
+	useEffect,
+	useEffectEvent,
+	useRef,
+	useState,
+} from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { FORMAT_OPTIONS, TYPE_OPTIONS } from '#/features/plc/select-options';
+import { useStableCallback } from '#/hooks/useStableCallback';
 import { t } from '#/i18n';
 import { usePreference } from '#/states/selectors';
 import { Button } from '#/ui/Button';
@@ -17,11 +18,13 @@ import { Column, Row } from '#/ui/Layout';
 import { SearchPill } from '#/ui/SearchPill';
 import { Select } from '#/ui/Select';
 import { TextField } from '#/ui/TextField';
-import { BAR_GROWTH, BarText, ThemedText } from '#/ui/ThemedText';
+import { BAR_GROWTH, BarText } from '#/ui/ThemedText';
 import { Toggle } from '#/ui/Toggle';
 import {
 	checkDraft,
 	draftOf,
+	isAlways32,
+	pageBeside,
 	with32Bit,
 	withFormat,
 	withStart,
@@ -60,38 +63,39 @@ export function QueryForm(props: Props) {
 		),
 	);
 	const [error, setError] = useState<DraftError | null>(null);
-	const checked = checkDraft(draft);
+	// A typed letter shows first, and then the controls that follow from it, such as Type.
+	const followed = useDeferredValue(draft);
 
-	function edit(next: Draft) {
+	// The handlers keep their identity, so that a key redraws only the fields that it changes.
+	const edit = useStableCallback((change: (old: Draft) => Draft) => {
+		const next = change(draft);
 		setDraft(next);
 		setError(null);
 		if (next.format !== draft.format) onFormat(next.format);
-	}
+	});
 	function adopt(query: RegisterQuery) {
 		setDraft(draftOf(query));
 		setError(null);
 		Keyboard.dismiss();
 	}
-	function read() {
+	const read = useStableCallback(() => {
+		const checked = checkDraft(draft);
 		if (!checked.ok) return setError(checked.error);
 		adopt(checked.value.query);
 		onRead(checked.value.query, checked.value.bit);
-	}
-	function jumpTo(query: RegisterQuery) {
+	});
+	const jumpTo = useStableCallback((query: RegisterQuery) => {
 		adopt(query);
 		onJump(query);
-	}
-	function pager(direction: 1 | -1) {
-		const from = checked.ok ? checked.value.query : shown;
-		const start = from && pageFrom(from.start, from.count, direction);
-		return {
-			disabled: !start,
-			onPress: () => start && jumpTo({ ...from, start }),
-		};
-	}
+	});
+	const turnPage = useStableCallback((direction: 1 | -1) => {
+		const page = pageBeside(draft, shown, direction);
+		if (page) jumpTo(page);
+	});
 
 	const lastDefault = useRef(defaultFormat);
-	const chooseFormat = (format: ValueFormat) => edit(withFormat(draft, format));
+	const chooseFormat = (format: ValueFormat) =>
+		edit((old) => withFormat(old, format));
 	const followDefault = useEffectEvent(chooseFormat);
 	useEffect(() => {
 		if (lastDefault.current !== defaultFormat) followDefault(defaultFormat);
@@ -101,8 +105,7 @@ export function QueryForm(props: Props) {
 	const errorOf = (field: DraftError['field']) =>
 		error?.field === field ? error.text : undefined;
 	const half = { flexBasis: HALF_WIDTH * Math.min(fontScale, BAR_GROWTH) };
-	const canChooseWidth = hasWidthChoice(draft.type);
-	const isAlways32 = checked.ok && widthOf(checked.value.query.start) === 32;
+	const canChooseWidth = hasWidthChoice(followed.type);
 
 	return (
 		<BarText>
@@ -120,8 +123,8 @@ export function QueryForm(props: Props) {
 							compactWidth={52}
 							label={t('value.type')}
 							options={TYPE_OPTIONS}
-							value={draft.type}
-							onChange={(type) => edit(withType(draft, type))}
+							value={followed.type}
+							onChange={(type) => edit((old) => withType(old, type))}
 						/>
 						<Select
 							compactWidth={84}
@@ -137,15 +140,15 @@ export function QueryForm(props: Props) {
 							keypad="digits"
 							value={draft.count}
 							error={errorOf('count')}
-							onChange={(count) => edit({ ...draft, count })}
+							onChange={(count) => edit((old) => ({ ...old, count }))}
 							onSubmit={read}
 						/>
 						<Toggle
 							compact
 							label={t('value.wide')}
-							value={canChooseWidth ? draft.is32 : isAlways32}
+							value={canChooseWidth ? followed.is32 : isAlways32(followed)}
 							disabled={!canChooseWidth}
-							onChange={(is32) => edit(with32Bit(draft, is32))}
+							onChange={(is32) => edit((old) => with32Bit(old, is32))}
 						/>
 					</Row>
 					<Row gap={6} style={[styles.half, half]}>
@@ -156,18 +159,10 @@ export function QueryForm(props: Props) {
 							keypad="address"
 							value={draft.start}
 							error={errorOf('start')}
-							onChange={(start) => edit(withStart(draft, start))}
+							onChange={(start) => edit((old) => withStart(old, start))}
 							onSubmit={read}
-						>
-							<ThemedText
-								aria-hidden
-								kind="fieldLabel"
-								tone="muted"
-								style={styles.pillLabel}
-							>
-								{t('registers.startShort')}
-							</ThemedText>
-						</SearchPill>
+							caption={t('registers.startShort')}
+						/>
 						<Button look="main" label={t('registers.read')} onPress={read} />
 						<Button
 							iconOnly
@@ -175,7 +170,8 @@ export function QueryForm(props: Props) {
 							look="plain"
 							icon="chevron-back"
 							label={t('registers.previous')}
-							{...pager(-1)}
+							disabled={!pageBeside(followed, shown, -1)}
+							onPress={() => turnPage(-1)}
 						/>
 						<Button
 							iconOnly
@@ -183,7 +179,8 @@ export function QueryForm(props: Props) {
 							look="plain"
 							icon="chevron-forward"
 							label={t('registers.next')}
-							{...pager(1)}
+							disabled={!pageBeside(followed, shown, 1)}
+							onPress={() => turnPage(1)}
 						/>
 					</Row>
 				</FieldRow>
@@ -196,5 +193,4 @@ const styles = StyleSheet.create({
 	// With this, 64 lamps fit between a phone's notch and its home bar.
 	form: { marginTop: -4 },
 	half: { flexGrow: 1, flexShrink: 1 },
-	pillLabel: { flexShrink: 0, marginRight: 14 },
 });

@@ -8,6 +8,7 @@ import { haptics } from '#/services/haptics';
 import { LINE_2, startHarness } from '#/testing/harness';
 import { layOutLists } from '#/testing/lay-out-lists';
 import RegistersScreen from './RegistersScreen';
+import { REDRAWS_PER_FRAME } from './useRedrawQueue';
 
 const button = (name: string | RegExp) => screen.getByRole('button', { name });
 const shows = (name: string | RegExp) => expect(button(name)).toBeOnTheScreen();
@@ -152,6 +153,57 @@ test('a word that changes is marked for a moment', async () => {
 	expect(styleOf('D1, 7')).not.toBe(styleOf('D0, 0'));
 	await pass(1000);
 	expect(styleOf('D1, 7')).toBe(styleOf('D0, 0'));
+});
+
+describe('a table of words that all change at once', () => {
+	const COUNT = 2 * REDRAWS_PER_FRAME + 1;
+	let frames: jest.SpyInstance;
+	afterEach(() => frames.mockRestore());
+
+	/** Frames pass only when the test says so. */
+	async function changeAll() {
+		const waiting: FrameRequestCallback[] = [];
+		frames = jest
+			.spyOn(globalThis, 'requestAnimationFrame')
+			.mockImplementation((callback) => waiting.push(callback));
+		const nextFrame = () =>
+			act(() => waiting.splice(0).forEach((callback) => callback(0)));
+		const registers = await openRegisters();
+		await registers.read('D0', COUNT);
+		await nextFrame();
+		for (let n = 0; n < COUNT; n++) registers.plc.set(`D${n}`, 7);
+		await registers.pass(300);
+		return { ...registers, nextFrame };
+	}
+	const countOf = (name: RegExp) => screen.queryAllByLabelText(name).length;
+
+	test('is drawn a few words to a frame', async () => {
+		const { nextFrame } = await changeAll();
+		for (const drawn of [REDRAWS_PER_FRAME, 2 * REDRAWS_PER_FRAME, COUNT]) {
+			expect(countOf(/^D\d+, 7$/)).toBe(drawn);
+			await nextFrame();
+		}
+	});
+
+	test('goes stale all at once, with no wait for a frame', async () => {
+		const { module, pass } = await changeAll();
+		module.silent = true;
+		await pass(2500);
+		expect(countOf(/^Stale, D\d+, 7$/)).toBe(COUNT);
+	});
+});
+
+test('words that scroll into view show their newest values', async () => {
+	const { plc, read, pass } = await openRegisters();
+	await read('DD0', 64);
+	expect(screen.queryByLabelText(/^D126, /)).toBeNull();
+	plc.set('D126', 7);
+	await pass(500);
+	fireEvent.scroll(button('D0, 0'), {
+		nativeEvent: { contentOffset: { y: 2400 } },
+	});
+	shows('D126, 7');
+	expect(screen.queryByLabelText(/^D0, /)).toBeNull();
 });
 
 test('a forced point is marked, unless the PLC will not tell', async () => {

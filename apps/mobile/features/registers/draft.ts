@@ -1,11 +1,13 @@
 import {
 	fail,
 	hasWidthChoice,
+	pageFrom,
 	parseAddress,
 	parseInteger,
 	refsFrom,
 	splitAddress,
 	succeed,
+	widthOf,
 	type RegisterType,
 	type Result,
 	type ValueFormat,
@@ -83,4 +85,22 @@ export function checkDraft(
 	if (!refs.ok) return fail({ field: 'count', text: problemText(refs.error) });
 	const query = { start, count: refs.value.length, format: draft.format };
 	return succeed({ query, bit });
+}
+
+/** For a type with no choice of width, such as the counters from C200 on. */
+export function isAlways32(draft: Draft): boolean {
+	const checked = checkDraft(draft);
+	return checked.ok && widthOf(checked.value.query.start) === 32;
+}
+
+/** The page after or before the draft's, or the shown one's while the draft is faulty. Null at an end of the map. */
+export function pageBeside(
+	draft: Draft,
+	shown: RegisterQuery | null,
+	direction: 1 | -1,
+): RegisterQuery | null {
+	const checked = checkDraft(draft);
+	const from = checked.ok ? checked.value.query : shown;
+	const start = from && pageFrom(from.start, from.count, direction);
+	return start && { ...from, start };
 }

@@ -1,9 +1,10 @@
-import type { RegisterRef, StationAddress } from '@plc/fatek';
+import type { RegisterRef } from '@plc/fatek';
+import type { ReadingsView } from '@plc/link';
 import type { Marks } from './marks';
 
 /** What every lamp and row of one table shares. */
 type SharedCellProps = {
-	target: StationAddress;
+	readings: ReadingsView;
 	marks: Marks;
 	hasScreenReader: boolean;
 	onOpen(ref: RegisterRef): void;

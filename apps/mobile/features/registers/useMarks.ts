@@ -1,8 +1,9 @@
-import type { RegisterRef, StationAddress } from '@plc/fatek';
-import { useCallback, useEffect, useState } from 'react';
+import type { RegisterRef } from '@plc/fatek';
+import type { ReadingsView } from '@plc/link';
+import { useEffect, useState } from 'react';
 import { useLatest } from '#/hooks/useLatest';
 import { haptics } from '#/services/haptics';
-import { useIsInView, useWhileInView } from '#/states/in-view';
+import { useIsInView } from '#/states/in-view';
 import { useRuntime } from '#/states/RuntimeProvider';
 import { Marks } from './marks';
 
@@ -11,13 +12,12 @@ const TICK_GAP_MS = 40;
 
 /** Marks last as long as the caller, so it must be mounted anew for another PLC. */
 export function useMarks(
-	address: StationAddress,
+	readings: ReadingsView,
 	refs: readonly RegisterRef[],
 	ticksOnPulse: boolean,
 ): Marks {
-	const { link, clock } = useRuntime();
+	const { clock } = useRuntime();
 	const [marks] = useState(() => new Marks(clock));
-	const readings = link.readings(address);
 	const isInView = useIsInView();
 	const ticks = useLatest(ticksOnPulse);
 	useEffect(() => {
@@ -30,13 +30,4 @@ export function useMarks(
 		});
 	}, [marks, readings, refs, isInView, ticks, clock]);
 	return marks;
-}
-
-/** One address's mark. */
-export function useMark<T>(marks: Marks, key: string, get: () => T): T {
-	const subscribe = useCallback(
-		(onChange: () => void) => marks.subscribe(key, onChange),
-		[marks, key],
-	);
-	return useWhileInView(subscribe, get);
 }

@@ -1,18 +1,16 @@
-import { readingKey, refLabel, type ValueFormat } from '@plc/fatek';
+import { refLabel, type ValueFormat } from '@plc/fatek';
 import { View } from 'react-native';
 import { t } from '#/i18n';
 import { describeValue, otherReading, valueText } from '#/i18n/value-text';
-
 import { measures } from '#/styles/measures';
 import { themedStyles } from '#/styles/theme';
 import { Icon } from '#/ui/Icon';
 import { Tappable } from '#/ui/Tappable';
 import { ThemedText } from '#/ui/ThemedText';
+import type { RedrawQueue } from './useRedrawQueue';
+import { SpokenCell } from './SpokenCell';
 import type { CellProps } from './table-props';
-import { useIsFlagOn } from './useIsFlagOn';
-import { useMark } from './useMarks';
-import { useSpokenName } from './useSpokenName';
-import { useTableReading } from './useTableReading';
+import { useCell } from './useCell';
 
 const LONGEST_LARGE_VALUE = 11;
 const LONGEST_SHORT_VALUE = 5;
@@ -21,17 +19,15 @@ type Props = CellProps & {
 	format: ValueFormat;
 	/** The format of the user's last write to this address. */
 	writtenAs: ValueFormat | undefined;
-	height: number;
+	queue: RedrawQueue;
 };
 
-/** One word or double word, at the same height whatever its state. */
-export function WordRow(props: Props) {
-	const { target, register, label, marks, format, height, onOpen } = props;
+/** One word or double word. It fills its row's height, whatever its state. */
+export function WordCell(props: Props) {
+	const { readings, register, label, marks, queue, format, onOpen } = props;
 	const styles = useStyles();
-	const key = readingKey(register);
-	const reading = useTableReading(target, register);
-	const isDone = useIsFlagOn(target, register, 'done');
-	const hasChanged = useMark(marks, key, () => marks.hasJustChanged(key));
+	const cell = useCell(readings, marks, register, queue);
+	const { reading, hasJustChanged, isFlagged: isDone } = cell;
 	const other =
 		reading &&
 		reading.state !== 'failed' &&
@@ -59,49 +55,54 @@ export function WordRow(props: Props) {
 		</ThemedText>
 	);
 
+	const Control = props.hasScreenReader ? SpokenCell : Tappable;
+
 	return (
-		<Tappable
-			aria-label={useSpokenName(name, props.hasScreenReader)}
+		<Control
+			aria-label={name}
 			onPress={() => onOpen(register)}
 			style={({ pressed }) => [
-				styles.row,
-				{ height },
-				hasChanged && styles.changed,
+				styles.cell,
+				hasJustChanged && styles.changed,
 				pressed && styles.pressed,
 			]}
 		>
-			<View style={styles.line}>
-				<ThemedText kind="smallCode" tone="address" style={styles.whole}>
-					{refLabel(register)}
-				</ThemedText>
-				<ThemedText kind="caption" numberOfLines={1} style={styles.label}>
+			<ThemedText kind="smallCode" tone="address" style={styles.whole}>
+				{refLabel(register)}
+			</ThemedText>
+			{!!label && (
+				<ThemedText kind="caption" numberOfLines={1}>
 					{label}
 				</ThemedText>
-				{!isShort && otherText}
-				{isDone && (
-					<View style={styles.done}>
-						<ThemedText kind="tag" tone="onOk">
-							{t('value.done')}
-						</ThemedText>
-					</View>
-				)}
-				{isStale && <Icon name="time" tone="warning" size={13} />}
-				{!!error && <Icon name="alert-circle" tone="danger" size={13} />}
-			</View>
+			)}
+			{!isShort && otherText}
+			{isDone && (
+				<View style={styles.done}>
+					<ThemedText kind="tag" tone="onOk">
+						{t('value.done')}
+					</ThemedText>
+				</View>
+			)}
+			{isStale && <Icon name="time" tone="warning" size={13} />}
+			{!!error && <Icon name="alert-circle" tone="danger" size={13} />}
 			{isShort && otherText}
 			<ThemedText
 				kind={text.length > LONGEST_LARGE_VALUE ? 'code' : 'cellValue'}
-				tone={hasChanged ? 'accent' : isStale ? 'muted' : 'strong'}
+				tone={hasJustChanged ? 'accent' : isStale ? 'muted' : 'strong'}
 				style={styles.value}
 			>
 				{text}
 			</ThemedText>
-		</Tappable>
+		</Control>
 	);
 }
 
 const useStyles = themedStyles((palette) => ({
-	row: {
+	cell: {
+		flex: 1,
+		flexDirection: 'row',
+		alignItems: 'baseline',
+		gap: 6,
 		paddingTop: 3,
 		paddingLeft: 5,
 		paddingRight: 8,
@@ -112,8 +113,6 @@ const useStyles = themedStyles((palette) => ({
 	},
 	changed: { borderLeftColor: palette.accent },
 	pressed: { backgroundColor: palette.divider },
-	line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-	label: { flex: 1 },
 	whole: { flexShrink: 0 },
 	beside: { position: 'absolute', left: 5, bottom: 6 },
 	// Out of the flow, a new value lays out nothing but itself.
