@@ -8,6 +8,20 @@ const SETTINGS = [
 	{ colorScheme: 'light', viewport: { width: 1024, height: 768 } },
 ];
 
+/** A sheet has risen by then. */
+const SETTLE_MS = 250;
+
+/** Runs in the page. */
+async function seriousViolations() {
+	const { violations } = await window.axe.run({
+		resultTypes: ['violations'],
+		selectors: false,
+	});
+	return violations
+		.filter(({ impact }) => impact === 'serious' || impact === 'critical')
+		.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`);
+}
+
 for (const setting of SETTINGS) {
 	test.describe(`${setting.colorScheme} at ${setting.viewport.width}`, () => {
 		test.use(setting);
@@ -21,26 +35,18 @@ for (const setting of SETTINGS) {
 			const found = [];
 			let seen = 0;
 			async function inspect(name) {
-				await page.waitForTimeout(300);
+				await page.waitForTimeout(SETTLE_MS);
 				const file = `${String(++seen).padStart(2, '0')}-${name}.png`;
-				await page.screenshot({ path: info.outputPath(file) });
-				const violations = await page.evaluate(() =>
-					window.axe
-						.run({ resultTypes: ['violations'] })
-						.then((results) => results.violations),
-				);
+				if (process.env.PLC_PICTURES)
+					await page.screenshot({ path: info.outputPath(file) });
 				const faults = [
-					...violations
-						.filter(
-							({ impact }) => impact === 'serious' || impact === 'critical',
-						)
-						.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`),
+					...(await page.evaluate(seriousViolations)),
 					...(await page.evaluate(layoutFaults)),
 				];
 				found.push(...faults.map((fault) => `${name}: ${fault}`));
 			}
 			await visitEveryScreen(
-				{ app, plant, page },
+				{ app, plant },
 				inspect,
 				setting.viewport.width === 360,
 			);

@@ -6,8 +6,7 @@ test('a run refuses an import, and the background aborts it and logs a failure',
 	plant,
 	page,
 }) => {
-	await app.restore(backupWithLongBatch(plant.port));
-	await app.more('Batches');
+	await app.launch(backupWithLongBatch(plant.port), '/more/batches');
 	await app.press('Run Pulse D1', 'Start batch');
 	await expect(app.text('Step 2 of 3')).toBeVisible();
 

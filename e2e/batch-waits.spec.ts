@@ -9,10 +9,8 @@ test('a write moved behind two waits is sent only after the time and the conditi
 }) => {
 	const backup = sampleBackup(plant.port);
 	backup.steps.length = 1;
-	await app.restore(backup);
 	await page.clock.setFixedTime('2030-03-04T22:00:00Z');
-	await page.reload();
-	await app.more('Batches');
+	await app.launch(backup, '/more/batches');
 	await app.press('Edit Pulse D1');
 
 	const sheet = page.getByRole('dialog');
@@ -58,8 +56,7 @@ test('a condition that is not met in time fails the run before its next write', 
 		ms: null,
 		timeoutMs: 500,
 	});
-	await app.restore(backup);
-	await app.more('Batches');
+	await app.launch(backup, '/more/batches');
 	await app.press('Run Pulse D1', 'Start batch');
 	await expect(app.text('The condition was not met in time')).toBeVisible();
 	await expect(app.text('Not made: step 3.')).toBeVisible();

@@ -30,7 +30,7 @@ test('the start sheet keeps the count, Run and Stop in view on a small phone, an
 		write('D', 2),
 		write('D', 3),
 	];
-	await app.restore(
+	await app.launch(
 		backupWithSteps(plant.port, [
 			{ kind: 'stop' },
 			delay(500),
@@ -58,8 +58,7 @@ test('the Run screen follows a long run, and the next launch reports that it was
 }) => {
 	const steps = Array.from({ length: 100 }, () => delay(10));
 	steps.splice(51, 3, write('Y', 1), delay(600_000), write('Y', 2));
-	await app.restore(backupWithSteps(plant.port, steps));
-	await app.more('Batches');
+	await app.launch(backupWithSteps(plant.port, steps), '/more/batches');
 	await app.press('Run Pulse D1', 'Start batch');
 	await expect(app.text('Step 53 of 100')).toBeVisible();
 	await expect(app.text('53. Delay 600000 ms')).toBeInViewport();
@@ -84,8 +83,7 @@ test('one save moves a batch and its action to another profile, after asking', a
 		name: 'Line 2',
 		station: 2,
 	});
-	await app.restore(backup);
-	await app.more('Batches');
+	await app.launch(backup, '/more/batches');
 	await app.press('Edit Pulse D1');
 	await app.picker('Profile').selectOption('two');
 	await app.press('Save');

@@ -4,6 +4,8 @@ import { expect, test } from './rig';
 test('a fresh install has no profiles, and refuses a bad port', async ({
 	app,
 }) => {
+	await app.firstLaunch();
+	await app.press('I understand');
 	await app.tab('Dashboard');
 	await expect(app.text('Pick a profile')).toBeVisible();
 	await app.tab('Connections');
@@ -21,6 +23,7 @@ test('Test shows the latency or the cause, and is logged', async ({
 	plant,
 	page,
 }) => {
+	await app.launch();
 	await app.addProfile();
 	await app.press('Test Line 1');
 	await expect(app.text(/Test passed · \d+ ms/)).toBeVisible();
@@ -42,6 +45,7 @@ test('Discover finds the one PLC, and prefills the form', async ({
 	plant,
 	page,
 }) => {
+	await app.launch();
 	await app.press('Discover');
 	await app.button('Scan').dblclick();
 	await expect(app.text('254 of 254')).toBeVisible({ timeout: 60_000 });
@@ -58,6 +62,7 @@ test('Discover finds the one PLC, and prefills the form', async ({
 test('the form saves the port that it shows, and refuses a name that is taken', async ({
 	app,
 }) => {
+	await app.launch();
 	const [host, port] = [app.field('Host'), app.field('Port')];
 	await app.press('Add');
 	await app.fill({ Name: 'Line 1', Host: '127.0.0.1:5611' });
@@ -87,7 +92,6 @@ test('a hold cut short by link loss sends nothing, though the link returns', asy
 	plant,
 	page,
 }) => {
-	await app.addProfile();
 	const pass = await openFrozenDashboard({ app, page, plant });
 	await app.press('Stop');
 	await pass(1000);
@@ -126,7 +130,7 @@ async function closeResult(app) {
 
 test.describe('with an active profile', () => {
 	test.beforeEach(async ({ app }) => {
-		await app.addProfile();
+		await app.launchActive('/');
 		await app.activate();
 	});
 

@@ -8,8 +8,7 @@ test('what used a deleted profile has no connection, and never falls back to the
 }) => {
 	const backup = backupWithLiveZones(plant.port);
 	backup.profiles.push({ ...backup.profiles[0], id: 'spare', name: 'Spare' });
-	await app.restore(backup);
-	await app.tab('Connections');
+	await app.launch(backup);
 	await app.press('Activate Spare');
 	await expect(app.value('PLC state, RUN')).toBeVisible();
 	await openZone(app);
@@ -49,7 +48,7 @@ test('a watch item, a batch, a device and a zone are each deleted after a questi
 		name: 'Yard',
 		position: 1,
 	});
-	await app.restore(backup);
+	await app.launch(backup);
 
 	await app.tab('Watchlists');
 	await app.press(

@@ -1,14 +1,9 @@
 import { expect, sampleBackup, test } from './rig';
 
-test.beforeEach(async ({ app }) => {
-	await app.addProfile();
-	await app.activate();
-});
-
 test('a watchlist is made from Registers, added to, renamed and deleted', async ({
 	app,
 }) => {
-	await app.tab('Registers');
+	await app.launchActive('/registers');
 	await app.read(4);
 	await app.press('D4, 0', 'Add to watchlist');
 	await app.fill({ 'New watchlist’s name': 'Tanks' });
@@ -33,7 +28,7 @@ test('a site, zone and sensor are made, and deleted together', async ({
 	plant,
 }) => {
 	plant.plc.set('D3', 25);
-	await app.tab('Sites');
+	await app.launchActive('/sites');
 	await app.press('New site', 'Save');
 	await expect(app.text('Fill this in.')).toBeVisible();
 	await app.fill({ Name: 'Dairy' });
@@ -60,6 +55,7 @@ test('a backup merges, an actor asks first, and History clears', async ({
 	app,
 	plant,
 }) => {
+	await app.launchActive('/more');
 	await app.pickBackup(sampleBackup(plant.port));
 	await app.press('Merge');
 	await app.tab('Sites');

@@ -14,7 +14,7 @@ test('a failed save is shown, and keeps both the typed text and the old data', a
 	app,
 	page,
 }) => {
-	await app.addProfile();
+	await app.launchActive('/');
 	await app.press('Edit Line 1');
 	await fillStorage(page);
 	await app.fill({ Name: 'Line 9' });

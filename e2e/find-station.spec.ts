@@ -10,6 +10,7 @@ test('Find station finds a PLC that answers neither station 1 nor station 0', as
 	const module = new StandInModule(nodeClock, [plc]);
 	const { port, close } = await serveStandIn(module);
 	try {
+		await app.launch();
 		await app.press('Discover');
 		await app.fill({ Port: port });
 		await app.press('Scan');

@@ -10,8 +10,8 @@ export async function openFrozenDashboard({ app, page, plant }) {
 	// A sheet that was still rising would slide out from under the pointer.
 	await page.emulateMedia({ reducedMotion: 'reduce' });
 	await page.clock.install();
-	await page.reload();
-	await expect(app.button('Activate Line 1')).toBeVisible();
+	await app.launchActive('/');
+	await expect(app.button('Open Line 1')).toBeVisible();
 	await page.clock.pauseAt(Date.now() + 3_600_000);
 	await app.activate();
 	await expect(app.value('Model, FBs-20MC')).toBeVisible();

@@ -21,8 +21,7 @@ test('History filters by profile and by failure, alone and together', async ({
 		at: new Date(1e12 - index * 1000).toISOString(),
 		summary: `Command ${index}`,
 	}));
-	await app.restore(backup);
-	await app.more('History');
+	await app.launch(backup, '/more/history');
 
 	// The list reuses its rows' places, so the page's order is not the screen's.
 	const shown = async () =>
@@ -53,8 +52,7 @@ test('History scrolls to its oldest entry, and shares more than it has drawn', a
 		at: new Date(1e12 - index * 1000).toISOString(),
 		summary: `Command ${index}`,
 	}));
-	await app.restore(backup);
-	await app.more('History');
+	await app.launch(backup, '/more/history');
 	const download = page.waitForEvent('download');
 	await app.press('Share');
 	const text = readFileSync(await (await download).path(), 'utf8');

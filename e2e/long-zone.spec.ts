@@ -16,7 +16,7 @@ test('a long zone reads on as it scrolls, shows a new device, and keeps its tile
 		ref: { type: 'D', address, is32: false },
 	}));
 	plant.plc.set('D79', 15);
-	await app.restore(backup);
+	await app.launch(backup, '/sites');
 	await openZone(app);
 	await app.value('Tank 0, D0, 0.0 °C').hover();
 	await expect(async () => {

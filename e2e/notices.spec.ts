@@ -1,12 +1,18 @@
 import { expect, sampleBackup, test } from './rig';
-import { backupWithLiveZones, openZone } from './situations';
+import {
+	backupWithLiveZones,
+	openZone,
+	withoutConfirmations,
+} from './situations';
 
 test('a failed change is named, follows the user, and covers or moves no control', async ({
 	app,
 	plant,
 }) => {
-	await app.restore(backupWithLiveZones(plant.port));
-	await app.toggle('Confirm before write').click();
+	await app.launch(
+		withoutConfirmations(backupWithLiveZones(plant.port)),
+		'/sites',
+	);
 	await openZone(app);
 	const places = () =>
 		Promise.all(

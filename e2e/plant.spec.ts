@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect, sampleBackup, test } from './rig';
-import { openZone } from './situations';
+import { openZone, withoutConfirmations } from './situations';
 
 test('a watchlist is dragged into order by touch, and shows dashes offline', async ({
 	app,
@@ -8,8 +8,7 @@ test('a watchlist is dragged into order by touch, and shows dashes offline', asy
 	page,
 }) => {
 	plant.plc.set('D0', 10);
-	await app.restore(sampleBackup(plant.port));
-	await app.tab('Watchlists');
+	await app.launch(sampleBackup(plant.port), '/watchlists');
 	await app.press(/^Filler/, 'Reorder');
 	await page.getByTestId('drag Bottles').hover();
 	await page.waitForTimeout(700);
@@ -44,8 +43,7 @@ test('a batch writes, waits and writes, and needs the hold once it has a Stop', 
 	app,
 	plant,
 }) => {
-	await app.restore(sampleBackup(plant.port));
-	await app.more('Batches');
+	await app.launch(sampleBackup(plant.port), '/more/batches');
 	await app.press('Run Pulse D1', 'Start batch');
 	await expect(app.text('Changes made: steps 1 and 3.')).toBeVisible();
 	const [on, off] = plant.module.seen('47');
@@ -80,8 +78,7 @@ test('a zone scales its sensors, and a double tap on an actor sends once', async
 	app,
 	plant,
 }) => {
-	await app.restore(sampleBackup(plant.port));
-	await app.toggle('Confirm before write').click();
+	await app.launch(withoutConfirmations(sampleBackup(plant.port)), '/sites');
 	await openZone(app);
 	await app.toggle('Pump').dblclick();
 	await expect(app.value('Pump, Y3, ON')).toBeVisible();
@@ -108,8 +105,7 @@ test('an action runs on its own PLC, and a read-only profile blocks actors and b
 		name: 'Line 2',
 		station: 2,
 	});
-	await app.restore(backup);
-	await app.tab('Connections');
+	await app.launch(backup);
 	await app.press('Activate Line 2');
 	await expect(app.button('Traffic')).toBeVisible();
 	await openZone(app);

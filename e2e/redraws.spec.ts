@@ -37,10 +37,8 @@ test('a poll that changes one of 64 values redraws one, and stores nothing', asy
 		position: address,
 		ref: { type: 'D', address, is32: false },
 	}));
-	await app.restore(backup);
 	await page.addInitScript(spy);
-	await page.reload();
-	await app.tab('Watchlists');
+	await app.launch(backup, '/watchlists');
 	await app.press(/^Filler/);
 	await expect(app.value('Bottles, D2, 0')).toBeVisible();
 	await expect.poll(() => plant.module.seen('46').length).toBeGreaterThan(1);
@@ -60,11 +58,8 @@ test('a tab that is out of view is not redrawn, and is up to date as it returns'
 	app,
 	page,
 }) => {
-	await app.addProfile();
-	await app.activate();
 	await page.addInitScript(spy);
-	await page.reload();
-	await app.tab('Registers');
+	await app.launchActive('/registers');
 	await app.read(0);
 	const row = await app.value('D0, 0').elementHandle();
 	await app.tab('More');
@@ -88,8 +83,8 @@ test('a tab that returns for another profile leaves the old PLC alone', async ({
 	app,
 	plant,
 }) => {
-	await app.addProfile();
-	await app.activate();
+	await app.launchActive('/dashboard');
+	await expect(app.value('PLC state, RUN')).toBeVisible();
 	await app.tab('Connections');
 	await app.press('Add');
 	await app.fill({

@@ -7,9 +7,7 @@ test('a phone shows 64 points or ten words at once, and a mark moves no row', as
 	plant,
 	page,
 }) => {
-	await app.addProfile();
-	await app.activate();
-	await app.tab('Registers');
+	await app.launchActive('/registers');
 	await app.read('X0', 64);
 	await expect(app.value('X63, OFF')).toBeInViewport({ ratio: 1 });
 	const place = await app.value('X63, OFF').boundingBox();

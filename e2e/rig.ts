@@ -3,6 +3,7 @@ import { StandInModule, StandInPlc } from '@plc/stand-in';
 import { nodeClock, serveStandIn } from '@plc/stand-in/server';
 import { readFileSync } from 'node:fs';
 import { startPreview } from '../tools/preview/server';
+import { fillNewDatabase, storedValues } from './stored-data';
 
 export { expect };
 
@@ -15,9 +16,28 @@ export function sampleBackup(port) {
 }
 
 /** The app as a user meets it: by the roles and names of what is on screen. */
-function drive(page, port) {
+function drive(page, url, port) {
 	const named = (role) => (name) => page.getByRole(role, { name, exact: true });
+	async function launchHolding(values, path) {
+		await page.addInitScript(fillNewDatabase, values);
+		await page.goto(url + path);
+	}
 	const app = {
+		async firstLaunch() {
+			await page.goto(url);
+			await expect(app.button('I understand')).toBeVisible();
+		},
+		/** Opens an install that already holds `backup`, or nothing. No profile is active. */
+		launch: async (backup?, path = '/') =>
+			launchHolding(await storedValues(backup), path),
+		/** Opens an install that holds only "Line 1", which is active. */
+		async launchActive(path) {
+			const { profiles, preferences, ...sample } = sampleBackup(port);
+			const backup = { ...sample, profiles, preferences };
+			for (const [key, value] of Object.entries(sample))
+				if (Array.isArray(value)) backup[key] = [];
+			await launchHolding(await storedValues(backup, profiles[0].id), path);
+		},
 		button: named('button'),
 		field: named('textbox'),
 		picker: named('combobox'),
@@ -62,6 +82,7 @@ function drive(page, port) {
 			).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
 		},
 		async restore(content) {
+			await app.launch();
 			await app.pickBackup(content);
 			await app.press('Replace all');
 			await expect(app.text('Backup imported')).toBeVisible();
@@ -105,10 +126,7 @@ export const test = base.extend({
 			)
 				problems.push(`Requested ${request.url()}`);
 		});
-		const app = drive(page, plant.port);
-		await page.goto(preview.url);
-		await app.press('I understand');
-		await use(app);
+		await use(drive(page, preview.url, plant.port));
 		await page.close();
 		await preview.close();
 		expect(problems).toEqual([]);

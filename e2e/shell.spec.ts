@@ -4,6 +4,7 @@ test('a launch returns to the tab that was open, unless its address names a scre
 	app,
 	page,
 }) => {
+	await app.launch();
 	const { origin } = new URL(page.url());
 	await app.tab('Sites');
 	await expect(app.button('New site')).toBeVisible();

@@ -12,6 +12,11 @@ export function backupWithLiveZones(port) {
 	return backup;
 }
 
+export const withoutConfirmations = (backup) => ({
+	...backup,
+	preferences: { ...backup.preferences, confirmWrites: false },
+});
+
 /** The sample, with a delay that keeps "Pulse D1" between its two writes for an hour. */
 export function backupWithLongBatch(port) {
 	const backup = sampleBackup(port);

@@ -24,6 +24,7 @@ test('the first release’s data opens, also without a page or its manifest', as
 	app,
 	page,
 }) => {
+	await app.launch();
 	await expect(app.button('Add')).toBeVisible();
 	await restartWith(page, FORMAT_1);
 	await expect(app.button('Edit 窯 Größe')).toBeVisible();
@@ -48,6 +49,8 @@ test('a second tab waits, and takes over with what the first saved', async ({
 	page,
 	context,
 }) => {
+	await app.launch();
+	await expect(app.button('Add')).toBeVisible();
 	const second = await context.newPage();
 	await second.goto(page.url());
 	await expect(second.getByText('another tab')).toBeVisible();
@@ -66,6 +69,7 @@ test('an import refuses Windows-1252, and previews what a hand-edited file does'
 	plant,
 }) => {
 	const backup = sampleBackup(plant.port);
+	await app.launch();
 	await app.more('Settings');
 	const chooser = page.waitForEvent('filechooser');
 	await app.press('Import');
@@ -99,8 +103,7 @@ test('the refusal to import during a batch goes when the batch ends', async ({
 	app,
 	plant,
 }) => {
-	await app.restore(backupWithLongBatch(plant.port));
-	await app.more('Batches');
+	await app.launch(backupWithLongBatch(plant.port), '/more/batches');
 	await app.press('Run Pulse D1', 'Start batch');
 	await app.more('Settings');
 	await app.press('Import');

@@ -7,8 +7,8 @@ test('the traffic keeps coming until it is scrolled, and is shared as text with 
 	page,
 }) => {
 	plant.module.queueFault('40', { kind: 'badLrc' });
-	await app.addProfile();
-	await app.activate();
+	await app.launchActive('/dashboard');
+	await expect(app.value('PLC state, RUN')).toBeVisible();
 	await app.press('Traffic');
 	const requests = async () =>
 		Number((await app.text(/^Requests/).textContent()).split(' ')[1]);

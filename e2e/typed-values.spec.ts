@@ -1,17 +1,12 @@
 import { expect, test } from './rig';
 
-test.beforeEach(async ({ app }) => {
-	await app.addProfile();
-	await app.activate();
-});
-
 test('the sheet opens ready to type, Back asks about a typed value, and History puts the old one back', async ({
 	app,
 	plant,
 	page,
 }) => {
 	plant.plc.set('D5', 65486);
-	await app.tab('Registers');
+	await app.launchActive('/registers');
 	await app.read(5);
 	await app.press('SDEC -50, D5, 65486');
 	await expect(app.field('New value')).toBeFocused();
@@ -36,7 +31,7 @@ test('with confirmations off, the keyboard’s Done key sends nothing', async ({
 	app,
 	plant,
 }) => {
-	await app.more('Settings');
+	await app.launchActive('/more/settings');
 	await app.toggle('Confirm before write').click();
 	await expect(app.toggle('Confirm before write')).not.toBeChecked();
 	await app.tab('Registers');

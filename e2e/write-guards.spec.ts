@@ -1,5 +1,9 @@
 import { expect, test } from './rig';
-import { backupWithLiveZones, openZone } from './situations';
+import {
+	backupWithLiveZones,
+	openZone,
+	withoutConfirmations,
+} from './situations';
 
 const changes = (plant) => plant.module.seen('42', '45', '47', '49');
 
@@ -28,8 +32,7 @@ test('with confirmations off, system addresses still warn and ask', async ({
 }) => {
 	const backup = backupWithLiveZones(plant.port);
 	backup.devices[2].ref = { type: 'M', address: 1912, is32: false };
-	await app.restore(backup);
-	await app.toggle('Confirm before write').click();
+	await app.launch(withoutConfirmations(backup));
 	await app.activate();
 	await app.tab('Registers');
 
@@ -69,7 +72,7 @@ test('an open sheet disables itself when its profile goes', async ({
 	plant,
 	page,
 }) => {
-	await app.restore(backupWithLiveZones(plant.port));
+	await app.launch(backupWithLiveZones(plant.port), '/sites');
 	await openZone(app);
 
 	// A sheet covers the screen, so only a slow save can change a profile under it.

@@ -43,7 +43,7 @@ test('a zone on two PLCs keeps them apart, and filters by name and by error', as
 	const device = (name) => app.value(new RegExp(`${name}, [DY]\\d+, `));
 
 	try {
-		await app.restore(backup);
+		await app.launch(backup, '/sites');
 		await openZone(app);
 		await expect(app.value('Chiller, D10, 4.1 °C')).toBeVisible();
 		await expect(app.value('Oven, D10, 180.0 °C')).toBeVisible();

@@ -46,15 +46,9 @@ const TYPE_PROJECTS = [
 	'apps/mobile/testing',
 ];
 
-async function checkTypes(): Promise<ToolRun> {
-	const runs: ToolRun[] = [];
-	for (const project of TYPE_PROJECTS)
-		runs.push(await runTool('typescript', ['--project', project]));
-	return {
-		ok: runs.every(({ ok }) => ok),
-		output: runs.map(({ output }) => output).join(''),
-	};
-}
+/** Measuring coverage makes tests three times slower, so only the packages with a threshold get it. */
+const COVERED = ['packages/fatek', 'packages/link'];
+const VITEST = ['run', '--reporter=default', '--reporter=json'];
 
 let webBuild: Promise<ToolRun> | undefined;
 const buildWebOnce = () =>
@@ -102,11 +96,18 @@ const cached = (name: string, inputs: string[], step: Step) =>
 
 const CACHE_BY_CONTENT = ['--cache', '--cache-strategy=content'];
 
-/**
- * In the order in which they start. After the quick checks the longest go first, so that
- * no core idles. The browser tests wait in real time, so they come when little else is left.
- */
+/** In the order in which they start. The longest go first, so that no core idles at the end. */
 export const STEPS: Record<string, Step> = {
+	browser: browserTests,
+	jest: unitTests('jest', ['--ci', '--json'], APP_DIR),
+	bundles: cached('bundles', APP_INPUTS, checkPhoneBundles),
+	vitest: unitTests('vitest', [
+		...VITEST,
+		...COVERED.map((folder) => `--exclude=${folder}/**`),
+	]),
+	coverage: unitTests('vitest', [...VITEST, '--coverage', ...COVERED]),
+	types: () => runTool('typescript', ['--build', ...TYPE_PROJECTS]),
+	java: cached('java', ['package-lock.json', 'patches'], testSocketLibrary),
 	format: () => runTool('prettier', ['--check', ...CACHE_BY_CONTENT, '.']),
 	lint: () =>
 		runTool('eslint', [
@@ -115,17 +116,6 @@ export const STEPS: Record<string, Step> = {
 			`--cache-location=${join(CACHE_DIR, 'eslint')}`,
 			'.',
 		]),
-	java: cached('java', ['package-lock.json', 'patches'], testSocketLibrary),
-	bundles: cached('bundles', APP_INPUTS, checkPhoneBundles),
-	jest: unitTests('jest', ['--ci', '--json'], APP_DIR),
-	web: buildWebOnce,
-	vitest: unitTests('vitest', [
-		'run',
-		'--coverage',
-		'--reporter=default',
-		'--reporter=json',
-	]),
-	types: checkTypes,
 	unused: () => runTool('knip', ['--no-progress']),
-	browser: browserTests,
+	web: buildWebOnce,
 };

@@ -221,6 +221,8 @@ describe('a batch', () => {
 		const history = historyAtFirstFrame('47');
 		await press('Start batch');
 		await screen.findByText('Step 2 of 3');
+		// On iOS the Run screen waits for the sheet to close, and must not open in the next test.
+		await screen.findByRole('heading', { name: 'Pulse D1' });
 		return { ...plant, historyAtStart: await history };
 	}
 
