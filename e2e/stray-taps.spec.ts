@@ -17,6 +17,9 @@ async function doubleTap(page, control, between) {
 	await page.clock.resume();
 }
 
+// A sheet that was still rising would slide out from under the tap.
+test.use({ reducedMotion: 'reduce' });
+
 test.beforeEach(async ({ app, plant, page }) => {
 	await page.clock.install();
 	await app.launch(withoutConfirmations(backupWithLiveZones(plant.port)));

@@ -11,7 +11,7 @@ const SLACK = 8;
 type Props = ScrollViewProps & { ref?: Ref<ScrollView> };
 
 /** A scrolling area that says when its content goes on, because a cut between two rows looks like the end. */
-export function HintedScroll({ style, onLayout, ...rest }: Props) {
+export function HintedScroll({ style, onLayout, onScroll, ...rest }: Props) {
 	const styles = useStyles();
 	const sizes = useRef({ content: 0, room: Infinity, offset: 0 });
 	const [hasMore, setHasMore] = useState(false);
@@ -32,9 +32,10 @@ export function HintedScroll({ style, onLayout, ...rest }: Props) {
 					onLayout?.(event);
 				}}
 				onContentSizeChange={(_, content) => update({ content })}
-				onScroll={({ nativeEvent }) =>
-					update({ offset: nativeEvent.contentOffset.y })
-				}
+				onScroll={(event) => {
+					update({ offset: event.nativeEvent.contentOffset.y });
+					onScroll?.(event);
+				}}
 				style={styles.scroll}
 			/>
 			{hasMore && (

@@ -1,5 +1,12 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
-import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+import {
+	memo,
+	useEffect,
+	useMemo,
+	useRef,
+	useState,
+	type ReactElement,
+} from 'react';
 import {
 	Platform,
 	StyleSheet,
@@ -82,7 +89,7 @@ function Rows<T>({
 	const { width, height } = useWindowDimensions();
 	const columns = useColumns(leastColumn);
 	// The list's own columns would leave the cells of a row at different heights.
-	const rows = inRows(items, columns);
+	const rows = useMemo(() => inRows(items, columns), [items, columns]);
 	const list = useRef<LegendListRef>(null);
 	const followedRow =
 		followedIndex === undefined

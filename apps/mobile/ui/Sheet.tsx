@@ -20,6 +20,7 @@ type Props = {
 	feedback?: ReactNode;
 	/** Stays in view while the content scrolls. */
 	footer: ReactNode;
+	onScroll?: () => void;
 	onClose(): void;
 	children?: ReactNode;
 };
@@ -30,6 +31,7 @@ export function Sheet({
 	isSticky,
 	isDirty,
 	pinned,
+	onScroll,
 	onClose,
 	children,
 	...own
@@ -59,7 +61,7 @@ export function Sheet({
 						{pinned}
 					</CappedScroll>
 				)}
-				{children && <SheetScroll>{children}</SheetScroll>}
+				{children && <SheetScroll onScroll={onScroll}>{children}</SheetScroll>}
 				{feedback && (
 					<CappedScroll share={0.3} shrink={100}>
 						{feedback}

@@ -13,7 +13,13 @@ import { HintedScroll } from './HintedScroll';
 const ROOM_FOR_ERROR = 28;
 
 /** A part of a sheet that scrolls when the sheet is short of room. */
-export function SheetScroll({ children }: { children: ReactNode }) {
+export function SheetScroll({
+	onScroll,
+	children,
+}: {
+	onScroll?: () => void;
+	children: ReactNode;
+}) {
 	const scroller = useRef<ScrollView>(null);
 	const content = useRef<View>(null);
 
@@ -37,6 +43,7 @@ export function SheetScroll({ children }: { children: ReactNode }) {
 			ref={scroller}
 			innerViewRef={isIos ? (content as RefObject<View>) : undefined}
 			onLayout={isIos ? showFocusedField : undefined}
+			onScroll={onScroll}
 			style={styles.scroll}
 			contentContainerStyle={styles.content}
 		>

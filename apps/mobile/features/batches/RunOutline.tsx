@@ -1,8 +1,15 @@
 import { cautionFor, refKey } from '@plc/fatek';
-import { isChange, type RunStep } from '@plc/link';
+import { isChange, type PinnedTarget, type RunStep } from '@plc/link';
+import { useMemo } from 'react';
+import {
+	FORCED_PERIOD_MS,
+	useForcedPoints,
+} from '#/features/plc/useForcedPoints';
 import { t } from '#/i18n';
 import { numberedStepText, stepNumbersText } from '#/i18n/run-text';
+import { useValidTarget } from '#/states/targets';
 import { Badge } from '#/ui/Badge';
+import { Callout } from '#/ui/Callout';
 import { Column } from '#/ui/Layout';
 import { ThemedText } from '#/ui/ThemedText';
 
@@ -48,6 +55,32 @@ export function RunSummary({ steps }: Props) {
 					),
 			)}
 		</Column>
+	);
+}
+
+/** Names the written points that the programming software has disabled. */
+export function ForcedWarning({
+	target,
+	steps,
+}: Props & { target: PinnedTarget }) {
+	const written = useMemo(
+		() => steps.flatMap((step) => (step.kind === 'write' ? step.ref : [])),
+		[steps],
+	);
+	const forced = useForcedPoints(
+		useValidTarget(target),
+		written,
+		FORCED_PERIOD_MS,
+	);
+	return (
+		forced.length > 0 && (
+			<Callout
+				isAnnounced
+				tone="warning"
+				title={t('run.forced', { addresses: forced.join(', ') })}
+				text={t('valueSheet.forcedHolds')}
+			/>
+		)
 	);
 }
 

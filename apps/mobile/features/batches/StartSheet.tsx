@@ -11,7 +11,7 @@ import { HoldButton } from '#/ui/HoldButton';
 import { afterModalCloses } from '#/ui/modal-sequence';
 import { Sheet } from '#/ui/Sheet';
 import { ThemedText } from '#/ui/ThemedText';
-import { RunSteps, RunSummary } from './RunOutline';
+import { ForcedWarning, RunSteps, RunSummary } from './RunOutline';
 
 /** A run's one confirmation. */
 export function StartSheet({
@@ -42,7 +42,12 @@ export function StartSheet({
 		<Sheet
 			title={name}
 			onClose={onClose}
-			pinned={<PlcHeader target={target} />}
+			pinned={
+				<>
+					<PlcHeader target={target} />
+					<ForcedWarning target={target} steps={steps} />
+				</>
+			}
 			feedback={
 				objection && <Callout isAnnounced tone="warning" {...objection} />
 			}

@@ -46,18 +46,22 @@ function Overview({ target }: { target: Profile }) {
 	);
 }
 
-function Dashboard({ profile }: { profile: Profile }) {
+type Asked = { kind: 'run' | 'stop'; target: PinnedTarget };
+
+function RunStopButtons({
+	profile,
+	onAsk,
+}: {
+	profile: Profile;
+	onAsk(asked: Asked): void;
+}) {
 	const { link } = useRuntime();
 	// The header polls the status.
 	const plc = usePlcState(profile);
 	const block = useLinkBlock(profile);
-	const [asked, setAsked] = useState<{
-		kind: 'run' | 'stop';
-		target: PinnedTarget;
-	} | null>(null);
 	const running = plc && !plc.isStale && !block ? plc.running : null;
 
-	const button = (kind: 'run' | 'stop') => (
+	const button = (kind: Asked['kind']) => (
 		<Button
 			tall
 			look="machine"
@@ -66,42 +70,48 @@ function Dashboard({ profile }: { profile: Profile }) {
 			disabled={running !== (kind === 'stop')}
 			onPress={() => {
 				const target = link.pinTarget(null);
-				if (target) setAsked({ kind, target });
+				if (target) onAsk({ kind, target });
 			}}
 		/>
 	);
-
 	return (
-		<Screen
-			isRoot
-			title={t('tabs.dashboard')}
-			pinned={<PlcHeader target={profile} action={<SwitchPlc />} />}
-			actions={
-				<Button
-					look="quiet"
-					label={t('dashboard.traffic')}
-					onPress={() => router.navigate('/dashboard/traffic')}
-				/>
-			}
-			footer={
-				<>
-					{profile.readOnly && block && (
-						<ThemedText
-							kind="caption"
-							tone="muted"
-						>{`${block.title}. ${block.text}`}</ThemedText>
-					)}
-					<EqualColumns least={60}>
-						{button('run')}
-						{button('stop')}
-					</EqualColumns>
-				</>
-			}
-		>
-			<Overview target={profile} />
-			<Diagnostics target={profile} />
+		<>
+			{profile.readOnly && block && (
+				<ThemedText
+					kind="caption"
+					tone="muted"
+				>{`${block.title}. ${block.text}`}</ThemedText>
+			)}
+			<EqualColumns least={60}>
+				{button('run')}
+				{button('stop')}
+			</EqualColumns>
+		</>
+	);
+}
+
+function Dashboard({ profile }: { profile: Profile }) {
+	const [asked, setAsked] = useState<Asked | null>(null);
+	return (
+		<>
+			<Screen
+				isRoot
+				title={t('tabs.dashboard')}
+				pinned={<PlcHeader target={profile} action={<SwitchPlc />} />}
+				actions={
+					<Button
+						look="quiet"
+						label={t('dashboard.traffic')}
+						onPress={() => router.navigate('/dashboard/traffic')}
+					/>
+				}
+				footer={<RunStopButtons profile={profile} onAsk={setAsked} />}
+			>
+				<Overview target={profile} />
+				<Diagnostics target={profile} />
+			</Screen>
 			{asked && <RunStopSheet {...asked} onClose={() => setAsked(null)} />}
-		</Screen>
+		</>
 	);
 }
 

@@ -1,5 +1,5 @@
-import type { HistoryEntry } from '@plc/records';
-import { useState } from 'react';
+import type { History, HistoryEntry } from '@plc/records';
+import { useMemo, useState } from 'react';
 import { ValueSheet } from '#/features/value-sheet/ValueSheet';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
@@ -28,7 +28,7 @@ import type { PutBackRequest } from './PutBackAction';
 import { shareHistory } from './share-history';
 import { ENTRIES_PER_PAGE, useHistory } from './useHistory';
 
-const NO_ENTRIES: HistoryEntry[] = [];
+const NO_HISTORY: History = { entries: [], older: 0, unreadable: 0 };
 const idOf = ({ id }: HistoryEntry) => id;
 
 export default function HistoryScreen() {
@@ -44,13 +44,19 @@ export default function HistoryScreen() {
 
 	const isFiltered = isFiltering(filter);
 	const history = useHistory(isFiltered || listed > ENTRIES_PER_PAGE);
-	const { entries = NO_ENTRIES, older = 0, unreadable = 0 } = history ?? {};
+	const { entries, older, unreadable } = history ?? NO_HISTORY;
 	const total = entries.length + older;
 	const hasEntries = total + unreadable > 0;
 	const isSearching = isFiltered && older > 0;
-	const matches = filterEntries(entries, filter, profiles);
+	const matches = useMemo(
+		() => filterEntries(entries, filter, profiles),
+		[entries, filter, profiles],
+	);
 	const shown = isFiltered ? matches.length : total;
-	const choices = profileChoices(entries, profiles);
+	const choices = useMemo(
+		() => profileChoices(entries, profiles),
+		[entries, profiles],
+	);
 	// The chosen profile was deleted, or its entries were.
 	if (filter.profile && !choices.some(({ value }) => value === filter.profile))
 		setFilter({ ...filter, profile: '' });

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { t } from '#/i18n';
 import { addressText } from '#/i18n/value-text';
 import { useCollection } from '#/states/selectors';
@@ -10,17 +11,23 @@ import { BarText, ThemedText } from '#/ui/ThemedText';
 import { ProfileTitle } from './ProfileTitle';
 import { useActivate } from './useActivate';
 
+const LEAST_CARD_HEIGHT = 68;
+
 function SwitchSheet({ onClose }: { onClose(): void }) {
 	const profiles = useCollection('profiles');
 	const [activate] = useActivate();
+	const { height } = useWindowDimensions();
+	// The rest are out of view until the first scroll, and most users never scroll.
+	const [count, setCount] = useState(Math.ceil(height / LEAST_CARD_HEIGHT));
 	return (
 		<Sheet
 			title={t('link.switch')}
 			onClose={onClose}
+			onScroll={() => setCount(Infinity)}
 			footer={<Button label={t('common.cancel')} onPress={onClose} />}
 		>
 			<Column>
-				{profiles.map((profile) => (
+				{profiles.slice(0, count).map((profile) => (
 					<Card
 						key={profile.id}
 						selected={profile.isActive}

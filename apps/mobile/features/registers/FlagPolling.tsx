@@ -1,8 +1,8 @@
 import { isBitType, type RegisterRef } from '@plc/fatek';
 import type { Target } from '@plc/link';
+import { FORCED_PERIOD_MS } from '#/features/plc/useForcedPoints';
 import { usePolling, type Poll } from '#/states/usePolling';
 
-const FORCED_PERIOD_MS = 2000;
 const DONE_PERIOD_MS = 250;
 
 function Polling({ poll, periodMs }: { poll: Poll; periodMs: number | null }) {

@@ -1,10 +1,12 @@
-import type { RegisterRef } from '@plc/fatek';
+import { refLabel, type RegisterRef } from '@plc/fatek';
 import type { PinnedTarget } from '@plc/link';
 import type { Profile } from '@plc/records';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useLinkBlock, useMustConfirm } from '#/features/plc/change-guards';
+import { useForcedPoints } from '#/features/plc/useForcedPoints';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
-import { outcomeMessage } from '#/i18n/change-text';
+import { outcomeMessage, sentences } from '#/i18n/change-text';
 import { useReading } from '#/states/readings';
 import { useRuntime } from '#/states/RuntimeProvider';
 import { GuardedButton } from '#/ui/Button';
@@ -50,39 +52,72 @@ export function OnOffButtons({
 	);
 }
 
+type CheckProps = Pick<Props, 'register' | 'profile'> & { onForced(): void };
+
+/** Asks the PLC once whether a point is forced. */
+function ForcedCheck({ register, profile, onForced }: CheckProps) {
+	const isForced = useForcedPoints(profile, [register], null).length > 0;
+	const report = useEffectEvent(onForced);
+	useEffect(() => {
+		if (isForced) report();
+	}, [isForced]);
+	return null;
+}
+
 /** A switch that moves only when the PLC's read-back does. */
 export function ActorControls({ name, register, profile, onConfirm }: Props) {
 	const { link, notify } = useRuntime();
 	const reading = useReading(profile, register);
 	const block = useLinkBlock(profile);
 	const mustConfirm = useMustConfirm(register);
+	const [unaskedWrites, setUnaskedWrites] = useState(0);
 
 	const [turn, isBusy] = useSingleFlight(async (raw: number) => {
 		const target = link.pinTarget(profile.id);
 		if (!target) return;
 		if (mustConfirm) return onConfirm(target, raw);
-		notify(
-			outcomeMessage(
-				await link.change(target, {
-					kind: 'write',
-					ref: register,
-					raw,
-					label: name,
-				}),
-			),
-		);
+		const change = { kind: 'write', ref: register, raw, label: name } as const;
+		const record = await link.change(target, change);
+		notify(outcomeMessage(record));
+		if (record.ok) setUnaskedWrites((count) => count + 1);
 	});
 
-	return reading?.state === 'live' ? (
-		<GuardedToggle
-			bare
-			label={name}
-			value={reading.value === 1}
-			disabled={!!block}
-			busy={isBusy}
-			onChange={(isOn) => turn(Number(isOn))}
-		/>
-	) : (
-		<OnOffButtons name={name} disabled={!!block || isBusy} onTurn={turn} />
+	// With confirmations off, no sheet has said so before the write.
+	function warnOfForcing() {
+		setUnaskedWrites(0);
+		notify({
+			tone: 'warning',
+			title: t('devices.forced', { name }),
+			text: sentences(
+				t('valueSheet.forcedText', { address: refLabel(register) }),
+				t('valueSheet.forcedHolds'),
+			),
+		});
+	}
+
+	const control =
+		reading?.state === 'live' ? (
+			<GuardedToggle
+				bare
+				label={name}
+				value={reading.value === 1}
+				disabled={!!block}
+				busy={isBusy}
+				onChange={(isOn) => turn(Number(isOn))}
+			/>
+		) : (
+			<OnOffButtons name={name} disabled={!!block || isBusy} onTurn={turn} />
+		);
+	return (
+		<>
+			{control}
+			{unaskedWrites > 0 && (
+				<ForcedCheck
+					key={unaskedWrites}
+					{...{ register, profile }}
+					onForced={warnOfForcing}
+				/>
+			)}
+		</>
 	);
 }

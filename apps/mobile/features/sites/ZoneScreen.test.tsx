@@ -168,6 +168,19 @@ test('an actor moves on read-back, offers On and Off once stale, and its message
 	expect(changesSent().map(({ data }) => data)).toEqual(['3Y0003', '4Y0003']);
 });
 
+test('with confirmations off, a write to a forced actor warns that it will hold', async () => {
+	const { runtime, pass, plc, notices } = await openZone({ devices: [PUMP] });
+	await act(() => runtime.savePreferences({ confirmWrites: false }));
+	plc.forcedPoints.add('Y3');
+	await pass(600);
+	fireEvent.press(screen.getByRole('switch', { name: 'Pump' }));
+	await pass(600);
+	expect(plc.get('Y3')).toBe(1);
+	expect(notices()).toMatchObject([
+		{ title: 'Pump is forced', text: expect.stringMatching(/Y3.*will hold/) },
+	]);
+});
+
 test('an action, its batch and the batch’s other actions move in one save, after a question', async () => {
 	const { tap, stored } = await editFlush({
 		devices: [FLUSH, { ...FLUSH, id: 'rinse', name: 'Rinse' }],

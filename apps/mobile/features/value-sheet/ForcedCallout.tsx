@@ -1,13 +1,12 @@
 import { refLabel, type RegisterRef } from '@plc/fatek';
 import { isCommsFailure, type Target } from '@plc/link';
+import { FORCED_PERIOD_MS } from '#/features/plc/useForcedPoints';
 import { t } from '#/i18n';
 import { sentences } from '#/i18n/change-text';
 import { useReading } from '#/states/readings';
 import { usePolling } from '#/states/usePolling';
 import { Callout } from '#/ui/Callout';
 import { ThemedText } from '#/ui/ThemedText';
-
-const FORCED_PERIOD_MS = 2000;
 
 type Props = { target: Target | null; point: RegisterRef; isWritable: boolean };
 

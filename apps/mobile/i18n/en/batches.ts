@@ -66,6 +66,7 @@ export const batches = {
 		stops: 'Stops the PLC in {{steps}}. Not an emergency stop',
 		runs: 'Runs the PLC in {{steps}}. Machinery can start',
 		cautions: 'See the warning on {{steps}}',
+		forced: 'Forced: {{addresses}}',
 		noChanges: 'It changes nothing.',
 		keepOpen:
 			'Keep the app open. Leaving it aborts the run, and nothing is undone.',

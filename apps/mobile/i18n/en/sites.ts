@@ -48,6 +48,7 @@ export const sites = {
 		formula: 'Shown value = raw × scale + offset',
 		on: 'On',
 		off: 'Off',
+		forced: '{{name}} is forced',
 		turnOn: 'Turn {{name}} on',
 		turnOff: 'Turn {{name}} off',
 		deleteText: 'Only this app changes, not the PLC.',

@@ -1,5 +1,5 @@
 import { fail } from '@plc/fatek';
-import { describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 import {
 	deleteSite,
 	EMPTY_RECORDS,
@@ -88,13 +88,15 @@ const same = (one: unknown, other: unknown) =>
 
 describe.each(['android', 'ios'] as const)('on %s', (platform) => {
 	describe.each(SCENARIOS)('$name', (scenario) => {
+		let rehearsal;
+		beforeAll(async () => {
+			rehearsal = await rehearse(platform, scenario);
+		});
+
 		it.each(['kill', 'killAfter'] as const)(
 			'is wholly old or wholly new after a %s at any write',
 			async (fault) => {
-				const { start, end, before, after } = await rehearse(
-					platform,
-					scenario,
-				);
+				const { start, end, before, after } = rehearsal;
 				for (let write = 0; write < end.writes; write++) {
 					const store = start.restart();
 					store.plan(fault, write);
@@ -117,10 +119,7 @@ describe.each(['android', 'ios'] as const)('on %s', (platform) => {
 		it.each(['fail', 'failFromThen'] as const)(
 			'does what it reports after a %s at any write',
 			async (fault) => {
-				const { start, end, before, after } = await rehearse(
-					platform,
-					scenario,
-				);
+				const { start, end, before, after } = rehearsal;
 				for (let write = 0; write < end.writes; write++) {
 					const store = start.restart();
 					store.plan(fault, write);
