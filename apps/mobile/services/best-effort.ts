@@ -1,3 +1,3 @@
 /** For comforts such as haptics: a device that refuses one must not fail the action. */
-export const bestEffort = (attempt: Promise<void>): Promise<void> =>
+export const bestEffort = (attempt: Promise<unknown>): Promise<unknown> =>
 	attempt.catch(() => undefined);

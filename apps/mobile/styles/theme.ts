@@ -1,6 +1,9 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet, type TextStyle } from 'react-native';
+import { Appearance, StyleSheet, type TextStyle } from 'react-native';
 import { palettes, type Palette } from './palette';
+
+export const schemeFor = (system: string | null | undefined) =>
+	system === 'light' ? 'light' : 'dark';
 
 /** One subscription to the system's scheme serves every view. */
 export const SchemeContext = createContext<keyof typeof palettes>('dark');
@@ -19,13 +22,14 @@ export function stylesBySize<Style extends TextStyle>(
 	};
 }
 
-/** Gives a hook for a style sheet, which is built once for each scheme that is used. */
+/** Gives a hook for a style sheet, which is built now for the system's scheme, and for the other when first used. */
 export function themedStyles<T extends StyleSheet.NamedStyles<T>>(
 	build: (palette: Palette) => T,
 ) {
 	const sheets: { dark?: T; light?: T } = {};
 	const sheetFor = (scheme: keyof typeof palettes) =>
 		(sheets[scheme] ??= StyleSheet.create(build(palettes[scheme])));
+	sheetFor(schemeFor(Appearance.getColorScheme()));
 	return function useStyles() {
 		return sheetFor(useContext(SchemeContext));
 	};

@@ -12,7 +12,7 @@ import {
 } from '#/i18n/value-text';
 import { usePlcState, useSampled, type PlcState } from '#/states/readings';
 import { useRuntime } from '#/states/RuntimeProvider';
-import { useStation } from '#/states/selectors';
+import { stationOf, useConsoleState, useStation } from '#/states/selectors';
 import { useValidTarget } from '#/states/targets';
 import { usePolling } from '#/states/usePolling';
 import { Badge } from '#/ui/Badge';
@@ -22,7 +22,6 @@ import { BarText, ThemedText } from '#/ui/ThemedText';
 import { OfflineCause } from './OfflineCause';
 
 const LINK_LOOKS = {
-	idle: { icon: 'ellipse-outline', tone: 'muted' },
 	disconnected: { icon: 'unlink', tone: 'muted' },
 	connecting: { icon: 'sync', tone: 'soft' },
 	online: { icon: 'link', tone: 'soft' },
@@ -51,8 +50,12 @@ function RunBadge({ address }: PartProps) {
 }
 
 function LinkBadge({ address }: PartProps) {
-	const state = useStation(address, 'state');
-	const shown = useStation(address, 'disconnected') ? 'disconnected' : state;
+	const shown = useConsoleState((all) => {
+		const { state, disconnected } = stationOf(all, address);
+		if (disconnected) return 'disconnected';
+		// The header's own poll is about to dial, so Idle would only flicker.
+		return state === 'idle' ? 'connecting' : state;
+	});
 	return <Badge {...LINK_LOOKS[shown]} text={t(`link.${shown}`)} />;
 }
 

@@ -17,7 +17,7 @@ import { RuntimeProvider, useRuntime } from '#/states/RuntimeProvider';
 import { usePreference } from '#/states/selectors';
 import { fontAssets } from '#/styles/fonts';
 import { palettes } from '#/styles/palette';
-import { SchemeContext } from '#/styles/theme';
+import { SchemeContext, schemeFor } from '#/styles/theme';
 import { Button } from '#/ui/Button';
 import { EmptyState } from '#/ui/EmptyState';
 import { DamageScreen } from './DamageScreen';
@@ -26,7 +26,7 @@ import { FirstLaunch } from './SafetyNotice';
 void SplashScreen.preventAutoHideAsync();
 
 function Themed({ children }: { children: ReactNode }) {
-	const scheme = useColorScheme() === 'light' ? 'light' : 'dark';
+	const scheme = schemeFor(useColorScheme());
 	const backgroundColor = palettes[scheme].page;
 	useEffect(
 		() => void bestEffort(setBackgroundColorAsync(backgroundColor)),

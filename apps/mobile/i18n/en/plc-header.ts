@@ -1,6 +1,5 @@
 export const plcHeader = {
 	link: {
-		idle: 'Idle',
 		connecting: 'Connecting',
 		online: 'Online',
 		offline: 'Offline',
