@@ -31,6 +31,7 @@ export function ReorderList({ items, onReorder }: Props) {
 		Math.max(measures.touch, TEXT_HEIGHT * fontScale) + CARD_FRAME;
 	const rowHeight = cardHeight + measures.rowGap;
 	const { first, end, scrolling } = useRowsInView(
+		items.length,
 		rowHeight,
 		height - BARS_HEIGHT,
 	);

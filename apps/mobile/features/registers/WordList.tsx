@@ -75,6 +75,7 @@ export function WordList({
 	const columns = useColumns(least);
 	const rows = useMemo(() => inRows(refs, columns), [refs, columns]);
 	const { first, end, scrolling } = useRowsInView(
+		rows.length,
 		pitch,
 		window.height - BARS_HEIGHT,
 	);
