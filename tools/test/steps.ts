@@ -46,6 +46,17 @@ const TYPE_PROJECTS = [
 	'apps/mobile/testing',
 ];
 
+/** Not `tsc --build`, which would miss a change in a package that a project only imports. */
+async function checkTypes(): Promise<ToolRun> {
+	const runs: ToolRun[] = [];
+	for (const project of TYPE_PROJECTS)
+		runs.push(await runTool('typescript', ['--project', project]));
+	return {
+		ok: runs.every(({ ok }) => ok),
+		output: runs.map(({ output }) => output).join(''),
+	};
+}
+
 /** Measuring coverage makes tests three times slower, so only the packages with a threshold get it. */
 const COVERED = ['packages/fatek', 'packages/link'];
 const VITEST = ['run', '--reporter=default', '--reporter=json'];
@@ -106,7 +117,7 @@ export const STEPS: Record<string, Step> = {
 		...COVERED.map((folder) => `--exclude=${folder}/**`),
 	]),
 	coverage: unitTests('vitest', [...VITEST, '--coverage', ...COVERED]),
-	types: () => runTool('typescript', ['--build', ...TYPE_PROJECTS]),
+	types: checkTypes,
 	java: cached('java', ['package-lock.json', 'patches'], testSocketLibrary),
 	format: () => runTool('prettier', ['--check', ...CACHE_BY_CONTENT, '.']),
 	lint: () =>
