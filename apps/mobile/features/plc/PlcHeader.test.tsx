@@ -10,6 +10,7 @@ const expectText = (...texts: (string | RegExp)[]) =>
 test('it names the PLC, and follows its state and faults', async () => {
 	const { plc, pass, render } = await startHarness();
 	render(<PlcHeader target={LINE_1} />);
+	expectText('Connecting');
 	expect(screen.queryByText(/RUN|STOP/)).toBeNull();
 	await pass(100);
 	expectText(

@@ -63,8 +63,9 @@ export function QueryForm(props: Props) {
 		),
 	);
 	const [error, setError] = useState<DraftError | null>(null);
-	// A typed letter shows first, and then the controls that follow from it, such as Type.
-	const followed = useDeferredValue(draft);
+	// A typed letter shows first, and Type and 32-bit follow it. A choice made in them shows at once.
+	const deferred = useDeferredValue(draft);
+	const settled = deferred.start === draft.start ? draft : deferred;
 
 	// The handlers keep their identity, so that a key redraws only the fields that it changes.
 	const edit = useStableCallback((change: (old: Draft) => Draft) => {
@@ -105,7 +106,7 @@ export function QueryForm(props: Props) {
 	const errorOf = (field: DraftError['field']) =>
 		error?.field === field ? error.text : undefined;
 	const half = { flexBasis: HALF_WIDTH * Math.min(fontScale, BAR_GROWTH) };
-	const canChooseWidth = hasWidthChoice(followed.type);
+	const canChooseWidth = hasWidthChoice(settled.type);
 
 	return (
 		<BarText>
@@ -123,7 +124,7 @@ export function QueryForm(props: Props) {
 							compactWidth={52}
 							label={t('value.type')}
 							options={TYPE_OPTIONS}
-							value={followed.type}
+							value={settled.type}
 							onChange={(type) => edit((old) => withType(old, type))}
 						/>
 						<Select
@@ -146,7 +147,7 @@ export function QueryForm(props: Props) {
 						<Toggle
 							compact
 							label={t('value.wide')}
-							value={canChooseWidth ? followed.is32 : isAlways32(followed)}
+							value={canChooseWidth ? settled.is32 : isAlways32(settled)}
 							disabled={!canChooseWidth}
 							onChange={(is32) => edit((old) => with32Bit(old, is32))}
 						/>
@@ -170,7 +171,7 @@ export function QueryForm(props: Props) {
 							look="plain"
 							icon="chevron-back"
 							label={t('registers.previous')}
-							disabled={!pageBeside(followed, shown, -1)}
+							disabled={!pageBeside(settled, shown, -1)}
 							onPress={() => turnPage(-1)}
 						/>
 						<Button
@@ -179,7 +180,7 @@ export function QueryForm(props: Props) {
 							look="plain"
 							icon="chevron-forward"
 							label={t('registers.next')}
-							disabled={!pageBeside(followed, shown, 1)}
+							disabled={!pageBeside(settled, shown, 1)}
 							onPress={() => turnPage(1)}
 						/>
 					</Row>

@@ -7,6 +7,7 @@ import { useForcedPoints } from '#/features/plc/useForcedPoints';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
 import { outcomeMessage, sentences } from '#/i18n/change-text';
+import { useIsInView } from '#/states/in-view';
 import { useReading } from '#/states/readings';
 import { useRuntime } from '#/states/RuntimeProvider';
 import { GuardedButton } from '#/ui/Button';
@@ -70,7 +71,9 @@ export function ActorControls({ name, register, profile, onConfirm }: Props) {
 	const reading = useReading(profile, register);
 	const block = useLinkBlock(profile);
 	const mustConfirm = useMustConfirm(register);
-	const [unaskedWrites, setUnaskedWrites] = useState(0);
+	const [writesToCheck, setWritesToCheck] = useState(0);
+	// Otherwise each return to the zone would ask again, and could warn with no write.
+	if (!useIsInView() && writesToCheck > 0) setWritesToCheck(0);
 
 	const [turn, isBusy] = useSingleFlight(async (raw: number) => {
 		const target = link.pinTarget(profile.id);
@@ -79,12 +82,12 @@ export function ActorControls({ name, register, profile, onConfirm }: Props) {
 		const change = { kind: 'write', ref: register, raw, label: name } as const;
 		const record = await link.change(target, change);
 		notify(outcomeMessage(record));
-		if (record.ok) setUnaskedWrites((count) => count + 1);
+		if (record.ok) setWritesToCheck((count) => count + 1);
 	});
 
 	// With confirmations off, no sheet has said so before the write.
 	function warnOfForcing() {
-		setUnaskedWrites(0);
+		setWritesToCheck(0);
 		notify({
 			tone: 'warning',
 			title: t('devices.forced', { name }),
@@ -111,9 +114,9 @@ export function ActorControls({ name, register, profile, onConfirm }: Props) {
 	return (
 		<>
 			{control}
-			{unaskedWrites > 0 && (
+			{writesToCheck > 0 && (
 				<ForcedCheck
-					key={unaskedWrites}
+					key={writesToCheck}
 					{...{ register, profile }}
 					onForced={warnOfForcing}
 				/>

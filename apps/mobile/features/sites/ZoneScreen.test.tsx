@@ -181,6 +181,21 @@ test('with confirmations off, a write to a forced actor warns that it will hold'
 	]);
 });
 
+test('a point that is forced after an actor’s write raises no warning on returning to the zone', async () => {
+	const zone = await openZone({ devices: [PUMP] });
+	const { runtime, pass, plc, module, notices, setInView } = zone;
+	await act(() => runtime.savePreferences({ confirmWrites: false }));
+	await pass(600);
+	fireEvent.press(screen.getByRole('switch', { name: 'Pump' }));
+	await pass(600);
+	await setInView(false);
+	plc.forcedPoints.add('Y3');
+	await setInView(true);
+	await pass(600);
+	expect(module.seen('43')).toHaveLength(1);
+	expect(notices()).toMatchObject([{ tone: 'ok' }]);
+});
+
 test('an action, its batch and the batch’s other actions move in one save, after a question', async () => {
 	const { tap, stored } = await editFlush({
 		devices: [FLUSH, { ...FLUSH, id: 'rinse', name: 'Rinse' }],
