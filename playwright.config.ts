@@ -2,6 +2,8 @@ import { defineConfig } from '@playwright/test';
 import { availableParallelism } from 'node:os';
 import { chromiumOptions } from './tools/test/chromium';
 
+const { executablePath, args } = chromiumOptions();
+
 export default defineConfig({
 	testDir: 'e2e',
 	globalSetup: './tools/test/browser-setup.ts',
@@ -19,6 +21,15 @@ export default defineConfig({
 		colorScheme: 'dark',
 		actionTimeout: 15_000,
 		screenshot: 'only-on-failure',
-		launchOptions: chromiumOptions(),
+		launchOptions: {
+			executablePath,
+			args: [
+				...args,
+				// A worker's pages share a process, which keeps the app's compiled code.
+				'--process-per-site',
+				// A page lives for seconds, too short to repay the optimising compilers.
+				'--js-flags=--no-flush-bytecode --no-maglev --no-opt',
+			],
+		},
 	},
 });

@@ -1,4 +1,5 @@
 import axe from 'axe-core';
+import { seriousViolations } from './axe-violations';
 import { visitEveryScreen } from './every-screen';
 import { expect, test } from './rig';
 import { layoutFaults } from './layout-faults';
@@ -10,17 +11,6 @@ const SETTINGS = [
 
 /** A sheet has risen by then. */
 const SETTLE_MS = 250;
-
-/** Runs in the page. */
-async function seriousViolations() {
-	const { violations } = await window.axe.run({
-		resultTypes: ['violations'],
-		selectors: false,
-	});
-	return violations
-		.filter(({ impact }) => impact === 'serious' || impact === 'critical')
-		.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`);
-}
 
 for (const setting of SETTINGS) {
 	test.describe(`${setting.colorScheme} at ${setting.viewport.width}`, () => {

@@ -2,6 +2,8 @@ import { openFrozenDashboard } from './frozen-dashboard';
 import { expect, test } from './rig';
 import { setForeground } from './situations';
 
+test.use({ hasOwnSession: true });
+
 test('sliding off, a change of state and the background each cancel a hold for good', async ({
 	app,
 	plant,
@@ -60,4 +62,39 @@ test('sliding off, a change of state and the background each cancel a hold for g
 		await press();
 		await expect.poll(() => plant.module.seen('41')).toHaveLength(1);
 	});
+});
+
+test('a hold cut short by link loss sends nothing, though the link returns', async ({
+	app,
+	plant,
+	page,
+}) => {
+	const pass = await openFrozenDashboard({ app, page, plant });
+	await app.press('Stop');
+	await pass(1000);
+	const hold = app.button('Hold to stop Line 1');
+
+	// The poll at 1 s is lost. The status goes stale at 3 s, just before the retry.
+	plant.module.queueFault('40', { kind: 'loseRequest' });
+	await page.clock.fastForward(1000);
+	await expect
+		.poll(() => plant.module.log.some(({ fault }) => fault))
+		.toBe(true);
+	await page.clock.fastForward(1500);
+	await hold.hover();
+	await expect(hold).toBeEnabled();
+	await page.mouse.down();
+	await page.clock.fastForward(500);
+	await expect(hold).toBeDisabled();
+	await page.clock.fastForward(500);
+	await expect(hold).toBeEnabled();
+	await pass(1000);
+	await page.mouse.up();
+	await expect(hold).toBeEnabled();
+	expect(plant.module.seen('41')).toEqual([]);
+
+	// The same hold, unbroken, sends.
+	await page.mouse.down();
+	await page.clock.fastForward(1500);
+	await expect.poll(() => plant.module.seen('41')).toHaveLength(1);
 });

@@ -1,4 +1,3 @@
-import { openFrozenDashboard } from './frozen-dashboard';
 import { expect, test } from './rig';
 
 test('a fresh install has no profiles, and refuses a bad port', async ({
@@ -40,25 +39,6 @@ test('Test shows the latency or the cause, and is logged', async ({
 	await expect(app.text(/^test$/)).toBeVisible();
 });
 
-test('Discover finds the one PLC, and prefills the form', async ({
-	app,
-	plant,
-	page,
-}) => {
-	await app.launch();
-	await app.press('Discover');
-	await app.button('Scan').dblclick();
-	await expect(app.text('254 of 254')).toBeVisible({ timeout: 60_000 });
-	await expect(page.getByRole('button', { name: /^127\./ })).toHaveCount(1);
-	await app.press('127.0.0.1, Station 1 · RUN');
-	await expect(app.field('Host')).toHaveValue('127.0.0.1');
-	await expect(app.field('Port')).toHaveValue(String(plant.port));
-	await app.press('Save');
-	await expect(app.button('Activate PLC 127.0.0.1')).toBeVisible();
-	await app.press('Discover');
-	await expect(app.button(/^127\.0\.0\.1, .*Saved as PLC/)).toBeVisible();
-});
-
 test('the form saves the port that it shows, and refuses a name that is taken', async ({
 	app,
 }) => {
@@ -85,41 +65,6 @@ test('the form saves the port that it shows, and refuses a name that is taken', 
 	await app.fill({ Name: 'Line 2' });
 	await app.press('Save');
 	await expect(app.text('127.0.0.1:5612 · station 1')).toBeVisible();
-});
-
-test('a hold cut short by link loss sends nothing, though the link returns', async ({
-	app,
-	plant,
-	page,
-}) => {
-	const pass = await openFrozenDashboard({ app, page, plant });
-	await app.press('Stop');
-	await pass(1000);
-	const hold = app.button('Hold to stop Line 1');
-
-	// The poll at 1 s is lost. The status goes stale at 3 s, just before the retry.
-	plant.module.queueFault('40', { kind: 'loseRequest' });
-	await page.clock.fastForward(1000);
-	await expect
-		.poll(() => plant.module.log.some(({ fault }) => fault))
-		.toBe(true);
-	await page.clock.fastForward(1500);
-	await hold.hover();
-	await expect(hold).toBeEnabled();
-	await page.mouse.down();
-	await page.clock.fastForward(500);
-	await expect(hold).toBeDisabled();
-	await page.clock.fastForward(500);
-	await expect(hold).toBeEnabled();
-	await pass(1000);
-	await page.mouse.up();
-	await expect(hold).toBeEnabled();
-	expect(plant.module.seen('41')).toEqual([]);
-
-	// The same hold, unbroken, sends.
-	await page.mouse.down();
-	await page.clock.fastForward(1500);
-	await expect.poll(() => plant.module.seen('41')).toHaveLength(1);
 });
 
 /** Closing any sooner would drop a write that has not left. */

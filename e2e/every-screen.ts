@@ -102,7 +102,9 @@ export async function visitEveryScreen(
 	await app.fill({ Port: 70000 });
 	await visit('profile-faulty', 'Save');
 	await visit('discard', 'Back');
-	await app.press('Discard changes', 'Discover', 'Scan');
+	await app.press('Discard changes', 'Discover');
+	await app.fill({ Port: plant.port });
+	await app.press('Scan');
 	await expect(app.text('254 of 254')).toBeVisible({ timeout: 60_000 });
 	await look('discover');
 

@@ -47,11 +47,10 @@ test('the first release’s data opens, also without a page or its manifest', as
 test('a second tab waits, and takes over with what the first saved', async ({
 	app,
 	page,
-	context,
 }) => {
 	await app.launch();
 	await expect(app.button('Add')).toBeVisible();
-	const second = await context.newPage();
+	const second = await page.context().newPage();
 	await second.goto(page.url());
 	await expect(second.getByText('another tab')).toBeVisible();
 	await page.bringToFront();

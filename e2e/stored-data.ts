@@ -5,7 +5,16 @@ import {
 	setPreferences,
 } from '@plc/records';
 import { expect } from '@playwright/test';
+import { readFileSync } from 'node:fs';
 import { MemoryStore } from '../packages/records/testing/memory-store';
+
+export function sampleBackup(port) {
+	const backup = JSON.parse(
+		readFileSync('packages/records/testing/sample-backup.json', 'utf8'),
+	);
+	backup.profiles[0].port = port;
+	return backup;
+}
 
 async function valueOf(result) {
 	const { ok, value, error } = await result;

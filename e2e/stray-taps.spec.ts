@@ -18,7 +18,7 @@ async function doubleTap(page, control, between) {
 }
 
 // A sheet that was still rising would slide out from under the tap.
-test.use({ reducedMotion: 'reduce' });
+test.use({ reducedMotion: 'reduce', hasOwnSession: true });
 
 test.beforeEach(async ({ app, plant, page }) => {
 	await page.clock.install();
