@@ -50,7 +50,7 @@ const TYPE_PROJECTS = [
 async function checkTypes(): Promise<ToolRun> {
 	const runs: ToolRun[] = [];
 	for (const project of TYPE_PROJECTS)
-		runs.push(await runTool('typescript', ['--project', project]));
+		runs.push(await runTool('@typescript/native', ['--project', project]));
 	return {
 		ok: runs.every(({ ok }) => ok),
 		output: runs.map(({ output }) => output).join(''),

@@ -5,6 +5,10 @@ import { byteSize } from '../src/text';
 const ANDROID_VALUE_BYTES = 2 * MEGABYTE;
 const IOS_INLINE_LENGTH = 1024;
 
+/** No character takes more than three bytes, so most values need no counting. */
+const exceeds = (value: string, bytes: number) =>
+	value.length * 3 > bytes && byteSize(value) > bytes;
+
 export type Platform = 'android' | 'ios';
 
 /**
@@ -27,7 +31,8 @@ export class MemoryStore implements KeyValueStore {
 	readonly keysRead: string[] = [];
 	private readonly platform: Platform;
 	private readonly totalBytes: number;
-	private usedBytes = 0;
+	/** Counted at the first write, since most restarts only read. */
+	private usedBytes: number | undefined;
 	/** iOS: failed writes, which this process reads as if they had worked. */
 	private readonly unsaved = new Map<string, string>();
 	private planned: { fault: StoreFault; at: number } | null = null;
@@ -42,7 +47,6 @@ export class MemoryStore implements KeyValueStore {
 		this.totalBytes =
 			options.totalBytes ??
 			(this.platform === 'android' ? ANDROID_STORAGE_MB * MEGABYTE : Infinity);
-		for (const value of disk.values()) this.usedBytes += byteSize(value);
 	}
 
 	/** The fault strikes once `skip` more writes have worked. */
@@ -66,7 +70,8 @@ export class MemoryStore implements KeyValueStore {
 		const value = this.unsaved.get(key) ?? this.disk.get(key) ?? null;
 		if (
 			this.platform === 'android' &&
-			byteSize(value ?? '') > ANDROID_VALUE_BYTES
+			value &&
+			exceeds(value, ANDROID_VALUE_BYTES)
 		)
 			throw new Error('Row too big to fit into CursorWindow');
 		return value;
@@ -121,6 +126,10 @@ export class MemoryStore implements KeyValueStore {
 	}
 
 	private put(key: string, value: string) {
+		this.usedBytes ??= [...this.disk.values()].reduce(
+			(sum, text) => sum + byteSize(text),
+			0,
+		);
 		const growth = byteSize(value) - byteSize(this.disk.get(key) ?? '');
 		if (this.usedBytes + growth > this.totalBytes)
 			throw new Error('Database or disk is full');
@@ -129,7 +138,8 @@ export class MemoryStore implements KeyValueStore {
 	}
 
 	private erase(key: string) {
-		this.usedBytes -= byteSize(this.disk.get(key) ?? '');
+		if (this.usedBytes !== undefined)
+			this.usedBytes -= byteSize(this.disk.get(key) ?? '');
 		this.disk.delete(key);
 	}
 
