@@ -17,8 +17,14 @@ export async function seriousViolations() {
 			resultTypes: ['violations'],
 			selectors: false,
 			elementRef: true,
-			// It takes all of a card's text for its label, notes and units included.
-			rules: { 'label-content-name-mismatch': { enabled: false } },
+			rules: {
+				// It takes all of a card's text for its label, notes and units included.
+				'label-content-name-mismatch': { enabled: false },
+				// Slow, and it looks for an inline !important, which React cannot write.
+				'avoid-inline-spacing': { enabled: false },
+				// Slow, and never more than moderate.
+				region: { enabled: false },
+			},
 		},
 	);
 	return violations

@@ -32,4 +32,14 @@ test('a run refuses an import, and the background aborts it and logs a failure',
 	).toBeVisible();
 	await expect(app.text('The app went to the background')).toBeVisible();
 	expect(plant.module.seen('47')).toHaveLength(1);
+
+	await test.step('the refusal goes when the batch is stopped', async () => {
+		await app.more('Batches');
+		await app.press('Run Pulse D1', 'Start batch');
+		await app.more('Settings');
+		await app.press('Import');
+		await expect(app.text('A batch is running')).toBeVisible();
+		await app.press('Stop batch');
+		await expect(app.text('A batch is running')).toBeHidden();
+	});
 });

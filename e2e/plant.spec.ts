@@ -80,6 +80,8 @@ test('a zone scales its sensors, and a double tap on an actor sends once', async
 }) => {
 	await app.launch(withoutConfirmations(sampleBackup(plant.port)), '/sites');
 	await openZone(app);
+	// The switch takes no touch far from where it is drawn.
+	expect((await app.toggle('Pump').boundingBox()).width).toBeLessThan(100);
 	await app.toggle('Pump').dblclick();
 	await expect(app.value('Pump, Y3, ON')).toBeVisible();
 	await app.picker('Kind').selectOption('sensor');

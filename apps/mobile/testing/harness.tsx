@@ -13,7 +13,13 @@ import {
 	type ModuleOptions,
 } from '@plc/stand-in';
 import { VirtualClock } from '@plc/stand-in/testing';
-import { act, render, renderHook } from '@testing-library/react-native';
+import {
+	act,
+	fireEvent,
+	render,
+	renderHook,
+	screen,
+} from '@testing-library/react-native';
 import { useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
@@ -104,6 +110,12 @@ export async function startHarness({
 		</RuntimeProvider>
 	);
 
+	/** Lets virtual time pass, drawing as it goes. */
+	async function pass(ms: number) {
+		for (let left = ms; left > 0; left -= STEP_MS)
+			await act(() => clock.advance(Math.min(left, STEP_MS)));
+	}
+
 	return {
 		runtime,
 		storage,
@@ -117,10 +129,13 @@ export async function startHarness({
 			hook: (props: Props) => Result,
 			initialProps?: Props,
 		) => renderHook(hook, { wrapper, initialProps }),
-		/** Lets virtual time pass, drawing as it goes. */
-		async pass(ms: number) {
-			for (let left = ms; left > 0; left -= STEP_MS)
-				await act(() => clock.advance(Math.min(left, STEP_MS)));
+		pass,
+		/** Presses each button in turn, too slowly for a double tap. */
+		async tap(...names: (string | RegExp)[]) {
+			for (const name of names) {
+				fireEvent.press(screen.getByRole('button', { name, disabled: false }));
+				await pass(600);
+			}
 		},
 		setInView: (next: boolean) =>
 			act(() => {

@@ -28,6 +28,9 @@ Object.defineProperties(NativeModules, {
 	TcpSockets: { value: nativeSockets },
 	RNCNetInfo: { value: nativeNetInfo },
 });
+// React records a stack for every element that it makes, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 15;
+
 installAppState();
 configure({ asyncUtilTimeout: 15_000 });
 

@@ -1,8 +1,24 @@
 import { StandInModule, StandInPlc } from '@plc/stand-in';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import ProfileScreen from '#/features/connections/ProfileScreen';
 import { networkSlice } from '#/states/slices/network';
 import { LINE_1, startHarness } from '#/testing/harness';
+import { button, type } from '#/testing/on-screen';
 import ScanScreen from './ScanScreen';
+
+let mockParams = {};
+jest.mock('expo-router', () => ({
+	router: {
+		// A route's parameters are text.
+		navigate: ({ params }) =>
+			(mockParams = Object.fromEntries(new URLSearchParams(params))),
+	},
+	useLocalSearchParams: () => mockParams,
+	useNavigation: () => null,
+}));
+jest.mock('expo-router/react-navigation', () => ({
+	usePreventRemove: () => undefined,
+}));
 
 const joined = (wifiAddress: string, wifiMask = '255.255.255.0') =>
 	networkSlice.actions.changed({
@@ -48,4 +64,30 @@ test('the results and port outlast the screen but not the network, and saved PLC
 	expect(
 		screen.getByText(/^It is a \/22, and a scan covers one \/24/),
 	).toBeOnTheScreen();
+});
+
+test('Find station finds a PLC that answers neither station 1 nor station 0, and prefills the form', async () => {
+	const { runtime, network, clock, pass, tap, render } = await startHarness();
+	const plc = new StandInPlc(7);
+	plc.answersStationZero = false;
+	const module = new StandInModule(clock, [plc]);
+	network.place({ host: '127.0.0.9', port: 5611 }, module);
+	runtime.store.dispatch(joined('127.0.0.1'));
+	render(<ScanScreen />);
+	await pass(50);
+	type('Port', '5611');
+	await tap('Scan');
+	await act(() => clock.advance(20_000));
+	expect(button(/^127\./)).toBeNull();
+	const scanSockets = module.socketsOpened;
+
+	await tap('Find station of 127.0.0.9');
+	await pass(2000);
+	await tap('127.0.0.9, Station 7 · RUN');
+	expect(module.socketsOpened - scanSockets).toBe(1);
+	expect(module.log).toEqual(module.seen('40'));
+
+	render(<ProfileScreen />);
+	expect(screen.getByLabelText('Station')).toHaveDisplayValue('7');
+	expect(screen.getByLabelText('Port')).toHaveDisplayValue('5611');
 });

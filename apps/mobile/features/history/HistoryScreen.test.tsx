@@ -1,9 +1,11 @@
 import { makeRef } from '@plc/fatek';
 import { activateProfile } from '@plc/records';
+import { makeEntry, SAMPLE, storeHolding } from '@plc/records/testing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { shareTextFile } from '#/services/files';
 import { D, LINE_1, LINE_2, startHarness } from '#/testing/harness';
 import { layOutLists } from '#/testing/lay-out-lists';
+import { choose, expectText, flip } from '#/testing/on-screen';
 import { filterEntries, NO_FILTER, profileChoices } from './history-filter';
 import HistoryScreen from './HistoryScreen';
 
@@ -165,4 +167,41 @@ test('a filter finds an entry that is older than those the screen opened with', 
 	await act(async () => layOutLists());
 	expect(screen.getByText('1 of 62 entries')).toBeOnTheScreen();
 	expect(screen.getByText('The old failure')).toBeOnTheScreen();
+});
+
+test('it filters by profile and by failure, alone and together', async () => {
+	const failed = { ok: false, error: 'Connection refused' };
+	const unknown = { kind: 'write', ok: false, outcome: 'unknown' } as const;
+	const history = [
+		{ profileName: 'Line 1' },
+		{ profileName: 'Line 1', ...failed },
+		{ profileName: 'Scrapped line', station: 9 },
+		{ profileName: 'Scrapped line', station: 9, ...unknown },
+	].map((entry, index) =>
+		makeEntry(-index, { ...entry, summary: `Command ${index}` }),
+	);
+	const { render, pass } = await startHarness({
+		storage: await storeHolding({
+			records: { ...SAMPLE.records, profiles: [LINE_1] },
+			history,
+		}),
+	});
+	async function shown() {
+		await pass(600);
+		layOutLists();
+		return [0, 1, 2, 3].filter((index) =>
+			screen.queryByText(`Command ${index}`),
+		);
+	}
+	render(<HistoryScreen />);
+	expect(await shown()).toEqual([0, 1, 2, 3]);
+	flip('Failures only');
+	expect(await shown()).toEqual([1, 3]);
+	choose('Profile', 'Scrapped line');
+	expect(await shown()).toEqual([3]);
+	flip('Failures only');
+	expect(await shown()).toEqual([2, 3]);
+	choose('Kind', 'stop');
+	expect(await shown()).toEqual([]);
+	expectText('Nothing matches');
 });

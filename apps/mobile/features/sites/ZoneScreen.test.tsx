@@ -1,9 +1,20 @@
 import { makeRef } from '@plc/fatek';
-import { deleteDevice, saveDevice } from '@plc/records';
+import { deleteDevice, deleteProfile, saveDevice } from '@plc/records';
 import { first, SAMPLE } from '@plc/records/testing';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { StandInModule, StandInPlc } from '@plc/stand-in';
+import { act, screen } from '@testing-library/react-native';
 import { D, LINE_1, LINE_2, startHarness } from '#/testing/harness';
 import { layOutLists } from '#/testing/lay-out-lists';
+import {
+	button,
+	choose,
+	expectRow,
+	expectText,
+	flip,
+	row,
+	toggle,
+	type,
+} from '#/testing/on-screen';
 import DeviceScreen from './DeviceScreen';
 import { useZoneDevices } from './useZoneDevices';
 import { filterDevices, NO_FILTER } from './zone-filter';
@@ -27,12 +38,6 @@ const [CHILLER, PUMP, FLUSH] = [
 	sample('action'),
 ];
 const { zoneId } = CHILLER;
-const button = (name) => screen.queryByRole('button', { name });
-const type = (label, text) =>
-	fireEvent.changeText(screen.getByLabelText(label), text);
-const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
-const expectRow = (name) =>
-	expect(screen.getByLabelText(name)).toBeOnTheScreen();
 
 async function open(element, records, values: Record<string, number> = {}) {
 	const harness = await startHarness({ records });
@@ -41,19 +46,13 @@ async function open(element, records, values: Record<string, number> = {}) {
 	harness.render(element);
 	layOutLists();
 	await harness.pass(600);
-	async function tap(...names) {
-		for (const name of names) {
-			fireEvent.press(screen.getByRole('button', { name, disabled: false }));
-			await harness.pass(600);
-		}
-	}
 	async function save(edit) {
 		expect(await act(() => harness.runtime.saveRecords(edit))).toBeNull();
 		layOutLists();
 		await harness.pass(600);
 	}
 	const stored = () => harness.runtime.store.getState().records;
-	return { ...harness, tap, save, stored };
+	return { ...harness, save, stored };
 }
 function openZone(records = {}, values = {}) {
 	mockParams = { id: zoneId };
@@ -153,16 +152,15 @@ test('an actor moves on read-back, offers On and Off once stale, and its message
 	});
 	await act(() => runtime.savePreferences({ confirmWrites: false }));
 	await pass(600);
-	const toggle = () => screen.queryByRole('switch', { name: 'Pump' });
-	fireEvent.press(screen.getByRole('switch', { name: 'Pump' }));
-	expect(toggle()).not.toBeChecked();
+	flip('Pump');
+	expect(toggle('Pump')).not.toBeChecked();
 	await pass(600);
-	expect(toggle()).toBeChecked();
+	expect(toggle('Pump')).toBeChecked();
 	expect(notices()).toMatchObject([{ text: expect.stringMatching(/Line 2/) }]);
 
 	await pass(11_000);
 	expectRow('Stale, Pump, Y3, ON');
-	expect(toggle()).toBeNull();
+	expect(toggle('Pump')).toBeNull();
 	await tap('Turn Pump off');
 	expect(plc2.get('Y3')).toBe(0);
 	expect(changesSent().map(({ data }) => data)).toEqual(['3Y0003', '4Y0003']);
@@ -173,7 +171,7 @@ test('with confirmations off, a write to a forced actor warns that it will hold'
 	await act(() => runtime.savePreferences({ confirmWrites: false }));
 	plc.forcedPoints.add('Y3');
 	await pass(600);
-	fireEvent.press(screen.getByRole('switch', { name: 'Pump' }));
+	flip('Pump');
 	await pass(600);
 	expect(plc.get('Y3')).toBe(1);
 	expect(notices()).toMatchObject([
@@ -186,7 +184,7 @@ test('a point that is forced after an actor’s write raises no warning on retur
 	const { runtime, pass, plc, module, notices, setInView } = zone;
 	await act(() => runtime.savePreferences({ confirmWrites: false }));
 	await pass(600);
-	fireEvent.press(screen.getByRole('switch', { name: 'Pump' }));
+	flip('Pump');
 	await pass(600);
 	await setInView(false);
 	plc.forcedPoints.add('Y3');
@@ -202,13 +200,7 @@ test('an action, its batch and the batch’s other actions move in one save, aft
 	});
 	const profileIds = () =>
 		[...stored().devices, ...stored().presets].map((each) => each.profileId);
-	await tap('Profile');
-	fireEvent(
-		screen.UNSAFE_getByProps({ mode: 'dropdown' }),
-		'valueChange',
-		LINE_2.id,
-		2,
-	);
+	choose('Profile', 'Line 2');
 	await tap('Save');
 	expectText(/Flush and Rinse/);
 	expect(profileIds()).toEqual(Array(3).fill(LINE_1.id));
@@ -223,4 +215,113 @@ test('an action whose batch was deleted is renamed, and stays unlinked', async (
 	type('Name', 'Rinse');
 	await tap('Save');
 	expect(stored().devices).toMatchObject([{ name: 'Rinse', presetId: null }]);
+});
+
+test('with confirmations off, an actor on a system address still warns and asks', async () => {
+	const { runtime, pass, tap, changesSent } = await openZone({
+		devices: [{ ...PUMP, ref: makeRef('M', 1912) }],
+	});
+	await act(() => runtime.savePreferences({ confirmWrites: false }));
+	flip('Pump');
+	await pass(600);
+	expectText('Take care with M1912');
+	expect(changesSent()).toEqual([]);
+	await tap('Set M1912');
+	expectRow('Pump, M1912, ON');
+});
+
+test('an open sheet disables itself when its profile goes', async () => {
+	const { pass, save, changesSent } = await openZone({ devices: [PUMP] });
+	flip('Pump');
+	await pass(600);
+	expect(button('Set Y3')).toBeEnabled();
+	await save((records) => deleteProfile(records, LINE_1.id));
+	expectText(/The profile was deleted/);
+	expect(button('Set Y3')).toBeDisabled();
+	expect(changesSent()).toEqual([]);
+});
+
+test('a zone on two PLCs keeps them apart, and filters by name and by error', async () => {
+	const second = { ...LINE_2, station: 1, port: LINE_1.port + 1 };
+	const watch = {
+		...LINE_1,
+		id: 'watch',
+		name: 'Watch',
+		readOnly: true,
+		isActive: false,
+	};
+	const profileId = second.id;
+	const zone = await openZone(
+		{
+			profiles: [LINE_1, second, watch],
+			presets: [{ ...first(SAMPLE.records.presets), profileId: null }],
+			devices: [
+				{ ...CHILLER, profileId: watch.id },
+				...SAMPLE.records.devices.filter((device) => device !== CHILLER),
+				{ ...FLUSH, id: 'purge', name: 'Purge', profileId },
+				{ ...CHILLER, id: 'oven', name: 'Oven', profileId },
+				{ ...PUMP, id: 'fan', name: 'Oven fan', profileId },
+			],
+		},
+		{ D10: 41 },
+	);
+	const { runtime, clock, network, plc, tap } = zone;
+	async function pass(ms) {
+		await zone.pass(ms);
+		layOutLists();
+	}
+	const secondPlc = new StandInPlc();
+	const secondModule = new StandInModule(clock, [secondPlc]);
+	network.place(second, secondModule);
+	secondPlc.set('D10', 1800);
+	plc.refusedAddresses.add('D11');
+	await act(() => runtime.savePreferences({ zoneRefreshSec: 2 }));
+	await pass(8000);
+
+	expectRow('Chiller, D10, 4.1 °C');
+	expectRow('Oven, D10, 180.0 °C');
+	// Two profiles on one PLC get a bar each, since only one of them is read-only.
+	const bars = ({ host, port }) =>
+		screen.getAllByText(`${host}:${port} · station 1`, { exact: false });
+	expect([bars(LINE_1).length, bars(second).length]).toEqual([2, 1]);
+	expect(button('Run Purge')).toBeEnabled();
+	flip('Oven fan');
+	await pass(600);
+	await tap('Set Y3');
+	expectRow('Oven fan, Y3, ON');
+	expectRow('Pump, Y3, OFF');
+	expect([plc.get('Y3'), secondPlc.get('Y3')]).toEqual([0, 1]);
+
+	const shown = () =>
+		['Chiller', 'Oven', 'Oven fan'].filter((name) =>
+			row(new RegExp(`${name}, [DY]\\d+, `)),
+		);
+	for (const [search, names] of [
+		[' FAN ', ['Oven fan']],
+		['d10', ['Chiller', 'Oven']],
+		['boiler', []],
+		['', ['Chiller', 'Oven', 'Oven fan']],
+	] as const) {
+		type('Search', search);
+		await pass(600);
+		expect(shown()).toEqual(names);
+		expect(!!screen.queryByText('Nothing matches')).toBe(names.length === 0);
+	}
+	expectRow('Oven, D10, 180.0 °C');
+
+	flip('Only errors');
+	await pass(600);
+	expectRow('PLC error A: illegal address, Pressure, D11, —');
+	expect(shown()).toEqual([]);
+
+	// Hidden devices are still read, so they appear when their PLC is lost.
+	secondModule.silent = true;
+	await pass(12_000);
+	expectRow(/Oven, D10, —$/);
+	expect(button('Turn Oven fan off')).toBeDisabled();
+	expect(button('Run Purge')).toBeDisabled();
+	expect(shown()).toEqual(['Oven', 'Oven fan']);
+	flip('Only errors');
+	await pass(600);
+	expect(toggle('Pump')).toBeEnabled();
 });

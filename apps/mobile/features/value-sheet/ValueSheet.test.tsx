@@ -3,14 +3,11 @@ import { first, SAMPLE } from '@plc/records/testing';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { D, LINE_1, startHarness } from '#/testing/harness';
+import { button, expectText } from '#/testing/on-screen';
 import { ValueSheet } from './ValueSheet';
 
-const button = (name: string | RegExp) =>
-	screen.queryByRole('button', { name });
 const field = () => screen.getByLabelText('New value');
 const type = (text: string) => fireEvent.changeText(field(), text);
-const expectText = (text: string | RegExp) =>
-	expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
 
 /** `values` are set on the PLC before the sheet opens. */
 async function openSheet(
@@ -32,13 +29,7 @@ async function openSheet(
 		/>,
 	);
 	await harness.pass(1100);
-	async function tap(...names: (string | RegExp)[]) {
-		for (const name of names) {
-			fireEvent.press(screen.getByRole('button', { name, disabled: false }));
-			await harness.pass(600);
-		}
-	}
-	return { ...harness, onClose, tap };
+	return { ...harness, onClose };
 }
 
 test('a write stays on the sheet as it was typed, and Put back undoes it', async () => {
@@ -237,3 +228,27 @@ test('a sensor shows its name and scaled value, and cannot be written', async ()
 	expect(screen.queryByLabelText('New value')).toBeNull();
 	expect(button('D7.1, ON')).toBeDisabled();
 });
+
+test.each([
+	['D', 3999, false],
+	['T', 5, true],
+	['C', 5, true],
+	['R', 3904, true],
+	['D', 4000, true],
+] as const)(
+	'with confirmations off, %s%d warns and asks: %s',
+	async (kind, address, asks) => {
+		const label = `${kind}${address}`;
+		const { tap, plc, changesSent } = await openSheet(
+			{ register: makeRef(kind, address) },
+			{},
+			{ confirmWrites: false },
+		);
+		type('7');
+		await tap('Save');
+		expect(!!screen.queryByText(`Take care with ${label}`)).toBe(asks);
+		expect(changesSent()).toHaveLength(asks ? 0 : 1);
+		if (asks) await tap(`Write 7 to ${label}`);
+		expect(plc.get(label)).toBe(7);
+	},
+);
