@@ -163,3 +163,22 @@ test('History prunes its oldest entry, and a bad file changes nothing', async ({
 	);
 	expect(exported.devices).toMatchObject(backup.devices);
 });
+
+test('a backup merges, an actor asks first, and History clears', async ({
+	app,
+	plant,
+}) => {
+	await app.launchActive('/more');
+	await app.pickBackup(sampleBackup(plant.port));
+	await app.press('Merge');
+	await app.tab('Sites');
+	await app.press(/^Bottling plant/, /^Filling hall/);
+	await app.toggle('Pump').click();
+	await expect(app.button('Set Y3')).toBeVisible();
+	expect(plant.module.seen('42')).toEqual([]);
+	await app.press('Set Y3');
+	await expect(app.value('Pump, Y3, ON')).toBeVisible();
+	await app.more('History');
+	await app.press('Clear all', 'Delete all entries');
+	await expect(app.text('No commands yet')).toBeVisible();
+});

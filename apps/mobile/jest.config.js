@@ -8,7 +8,7 @@ const ALSO_TRANSFORMED = 'react-redux|@reduxjs|immer|@legendapp';
 /** Every test runs as iOS. These meet code that differs by platform, so they also run as Android. */
 const ALSO_ON_ANDROID = [
 	'<rootDir>/{services,ui}/**/*.test.ts?(x)',
-	'<rootDir>/features/phone.test.tsx',
+	'<rootDir>/phone.test.tsx',
 	'<rootDir>/**/*.platforms.test.ts?(x)',
 ];
 
@@ -41,6 +41,7 @@ module.exports = {
 		project('ios'),
 		{ ...project('android'), testMatch: ALSO_ON_ANDROID },
 	],
+	filter: '<rootDir>/testing/skip-loaded-files.js',
 	// A second worker would load and warm up Babel again, on a core that the bundler needs.
 	maxWorkers: 1,
 	// Generous, because a busy machine must not fail a correct test.

@@ -19,14 +19,16 @@ import {
 	render,
 	renderHook,
 	screen,
+	type RenderResult,
 } from '@testing-library/react-native';
 import { useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { clock as deviceClock } from '#/services/clock';
 import { InViewContext } from '#/states/in-view';
 import { createRuntime } from '#/states/runtime';
 import { RuntimeProvider } from '#/states/RuntimeProvider';
+import { timeControlsBy } from './control-timers';
+import { layOutLists } from './lay-out-lists';
 
 export const D = (address: number) => makeRef('D', address);
 
@@ -68,10 +70,7 @@ export async function startHarness({
 	storage: oldStorage,
 }: Options = {}) {
 	const clock = new VirtualClock();
-	// The controls time their double-tap guards by the device's clock.
-	jest
-		.spyOn(deviceClock, 'after')
-		.mockImplementation((ms, callback) => clock.after(ms, callback));
+	timeControlsBy(clock);
 	const [plc, plc2] = [new StandInPlc(1), new StandInPlc(2)];
 	const module = new StandInModule(clock, [plc, plc2], options);
 	const network = new StandInNetwork(clock);
@@ -94,6 +93,7 @@ export async function startHarness({
 	expect(await runtime.openRecords()).toBeNull();
 	await runtime.saveRecords((all) => activateProfile(all, LINE_1.id));
 
+	let opened: RenderResult | undefined;
 	let isInView = true;
 	const viewListeners = new Set<() => void>();
 	const watchView = (listener: () => void) => {
@@ -130,11 +130,19 @@ export async function startHarness({
 			initialProps?: Props,
 		) => renderHook(hook, { wrapper, initialProps }),
 		pass,
+		/** Shows a screen in place of the last one, with the parameters that `router.navigate` was given. */
+		async open(element: ReactElement) {
+			opened?.unmount();
+			opened = render(element, { wrapper });
+			layOutLists();
+			await pass(600);
+		},
 		/** Presses each button in turn, too slowly for a double tap. */
 		async tap(...names: (string | RegExp)[]) {
 			for (const name of names) {
 				fireEvent.press(screen.getByRole('button', { name, disabled: false }));
 				await pass(600);
+				layOutLists();
 			}
 		},
 		setInView: (next: boolean) =>

@@ -1,11 +1,14 @@
-// Only the native side is faked: each library's own JavaScript runs.
+// Only the router and the native side are faked: each library's own JavaScript runs.
 import { configure } from '@testing-library/react-native';
-import { NativeModules } from 'react-native';
+import { AccessibilityInfo, NativeModules } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { installAppState } from './fake-app-state';
 import { nativeNetInfo, resetPhoneNetwork } from './fake-netinfo';
+import { resetRouter } from './fake-router';
 import { nativeSockets } from './fake-tcp-sockets';
 
+jest.mock('expo-router', () => require('./fake-router'));
+jest.mock('expo-router/react-navigation', () => require('./fake-router'));
 jest.mock('react-native-worklets', () =>
 	require('react-native-worklets/lib/module/mock'),
 );
@@ -36,6 +39,8 @@ configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(async () => {
 	resetPhoneNetwork();
+	resetRouter();
+	jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(false);
 	await require('@react-native-async-storage/async-storage').clear();
 });
 afterEach(() => nativeSockets.reset());

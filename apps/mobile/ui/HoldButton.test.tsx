@@ -35,7 +35,11 @@ beforeEach(() => {
 	jest.useFakeTimers();
 	jest.clearAllMocks();
 });
-afterEach(() => jest.useRealTimers());
+const upright = Dimensions.get('window');
+afterEach(() => {
+	jest.useRealTimers();
+	act(() => Dimensions.set({ window: upright }));
+});
 
 describe('under a screen reader', () => {
 	const step = (name: string) =>

@@ -29,6 +29,8 @@ beforeEach(() => {
 	jest.clearAllMocks();
 });
 afterEach(() => {
+	// The next test's sheet would wait for this one to close.
+	screen.unmount();
 	pass(1000);
 	jest.useRealTimers();
 });

@@ -1,38 +1,26 @@
 import { makeRef } from '@plc/fatek';
 import { SAMPLE } from '@plc/records/testing';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { setParams } from '#/testing/fake-router';
 import { D, startHarness } from '#/testing/harness';
-import { layOutLists } from '#/testing/lay-out-lists';
 import { button, choose, expectText, type } from '#/testing/on-screen';
 import BatchesScreen from './BatchesScreen';
 import BatchScreen from './BatchScreen';
 import RunScreen from './RunScreen';
 import { StartSheet } from './StartSheet';
 
-jest.mock('expo-router', () => ({
-	router: { back: jest.fn(), navigate: jest.fn() },
-	useLocalSearchParams: () => ({ id: 'pulse' }),
-	useNavigation: () => null,
-}));
-jest.mock('expo-router/react-navigation', () => ({
-	usePreventRemove: () => undefined,
-}));
+beforeEach(() => setParams({ id: 'pulse' }));
 
 const [WRITE, DELAY, LAST_WRITE] = SAMPLE.records.steps;
 
 async function startWith(records) {
 	const harness = await startHarness({ records });
-	async function open(element) {
-		harness.render(element);
-		layOutLists();
-		await harness.pass(600);
-	}
+	const { open, tap } = harness;
 	return {
 		...harness,
-		open,
 		async startRun() {
 			await open(<BatchesScreen />);
-			await harness.tap('Run Pulse D1', 'Start batch');
+			await tap('Run Pulse D1', 'Start batch');
 			await open(<RunScreen />);
 		},
 	};
@@ -82,10 +70,8 @@ test('a write moved behind two waits is sent only after the time and the conditi
 	await saveStep();
 
 	await tap('Reorder');
-	layOutLists();
 	const down = 'Move down, Write 1 to D1';
 	await tap(down, down, 'Done');
-	layOutLists();
 	expect(button('3. Write 1 to D1')).toBeOnTheScreen();
 	await tap('Save');
 

@@ -39,7 +39,6 @@ test('Test shows RUN or STOP, and does not pass a PLC with a fault', async () =>
 });
 
 test('the active card does not offer Activate, but can end a Disconnect', async () => {
-	const navigate = jest.spyOn(router, 'navigate').mockImplementation();
 	const { runtime, render } = await startHarness();
 	render(<Cards />);
 	expect(button('Activate Line 1')).toBeNull();
@@ -48,5 +47,5 @@ test('the active card does not offer Activate, but can end a Disconnect', async 
 	act(() => runtime.link.disconnect(LINE_1));
 	await press('Connect Line 1');
 	expect(button('Open Line 1')).toBeEnabled();
-	expect(navigate).toHaveBeenCalledWith('/dashboard');
+	expect(router.navigate).toHaveBeenCalledWith('/dashboard');
 });

@@ -6,20 +6,6 @@ import { LINE_1, startHarness } from '#/testing/harness';
 import { button, type } from '#/testing/on-screen';
 import ScanScreen from './ScanScreen';
 
-let mockParams = {};
-jest.mock('expo-router', () => ({
-	router: {
-		// A route's parameters are text.
-		navigate: ({ params }) =>
-			(mockParams = Object.fromEntries(new URLSearchParams(params))),
-	},
-	useLocalSearchParams: () => mockParams,
-	useNavigation: () => null,
-}));
-jest.mock('expo-router/react-navigation', () => ({
-	usePreventRemove: () => undefined,
-}));
-
 const joined = (wifiAddress: string, wifiMask = '255.255.255.0') =>
 	networkSlice.actions.changed({
 		wifiAddress,

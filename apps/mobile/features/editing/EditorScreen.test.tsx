@@ -1,24 +1,15 @@
 import { deleteSite } from '@plc/records';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { usePreventRemove } from 'expo-router/react-navigation';
+import { navigation, usePreventRemove } from '#/testing/fake-router';
 import { startHarness } from '#/testing/harness';
 import { EditorScreen } from './EditorScreen';
 import { removalOf } from './removal';
-
-const mockNavigation = { dispatch: jest.fn() };
-jest.mock('expo-router', () => ({
-	router: {},
-	useNavigation: () => mockNavigation,
-}));
-jest.mock('expo-router/react-navigation', () => ({
-	usePreventRemove: jest.fn(),
-}));
 
 const leave = jest.fn();
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 async function openEditor() {
-	jest.clearAllMocks();
+	leave.mockClear();
 	const { render, pass, runtime } = await startHarness();
 	const [site] = runtime.getRecordStore().records.sites;
 	await render(
@@ -43,10 +34,10 @@ it('leaves only after its Discard dialog has closed', async () => {
 	press('Discard changes');
 	await pass(10);
 	expect(screen.queryByText('Discard your changes?')).toBeNull();
-	expect(mockNavigation.dispatch).not.toHaveBeenCalled();
+	expect(navigation.dispatch).not.toHaveBeenCalled();
 
 	await pass(150);
-	expect(mockNavigation.dispatch.mock.calls).toEqual([[action]]);
+	expect(navigation.dispatch.mock.calls).toEqual([[action]]);
 	expect(leave).not.toHaveBeenCalled();
 });
 

@@ -2,14 +2,12 @@ import { makeRef } from '@plc/fatek';
 import { activateProfile } from '@plc/records';
 import { makeEntry, SAMPLE, storeHolding } from '@plc/records/testing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { shareTextFile } from '#/services/files';
+import * as files from '#/services/files';
 import { D, LINE_1, LINE_2, startHarness } from '#/testing/harness';
 import { layOutLists } from '#/testing/lay-out-lists';
 import { choose, expectText, flip } from '#/testing/on-screen';
 import { filterEntries, NO_FILTER, profileChoices } from './history-filter';
 import HistoryScreen from './HistoryScreen';
-
-jest.mock('#/services/files');
 
 const PUT_BACK = 'Put back -50 in D7 on Line 1';
 const button = (name: string) => screen.getByRole('button', { name });
@@ -101,11 +99,11 @@ test('Share gives the filtered entries as text, with values as they were typed',
 	await write({ ...float, raw: 0x42a00000 });
 	runtime.logRequest(LINE_1, 'read', 'Read D0', { code: 'silent' }, 7);
 	await open();
-	jest.mocked(shareTextFile).mockResolvedValue();
+	const shareFile = jest.spyOn(files, 'shareTextFile').mockResolvedValue();
 	const share = async () => {
 		fireEvent.press(button('Share'));
 		await pass(50);
-		return jest.mocked(shareTextFile).mock.lastCall?.[1];
+		return shareFile.mock.lastCall?.[1];
 	};
 	const all = await share();
 	expect(all).toContain('Offset: Write -75 to D7\n');

@@ -3,6 +3,7 @@ import { deleteDevice, deleteProfile, saveDevice } from '@plc/records';
 import { first, SAMPLE } from '@plc/records/testing';
 import { StandInModule, StandInPlc } from '@plc/stand-in';
 import { act, screen } from '@testing-library/react-native';
+import { setParams } from '#/testing/fake-router';
 import { D, LINE_1, LINE_2, startHarness } from '#/testing/harness';
 import { layOutLists } from '#/testing/lay-out-lists';
 import {
@@ -20,16 +21,6 @@ import { useZoneDevices } from './useZoneDevices';
 import { filterDevices, NO_FILTER } from './zone-filter';
 import ZoneScreen from './ZoneScreen';
 
-let mockParams = {};
-jest.mock('expo-router', () => ({
-	router: { back: jest.fn() },
-	useLocalSearchParams: () => mockParams,
-	useNavigation: () => null,
-}));
-jest.mock('expo-router/react-navigation', () => ({
-	usePreventRemove: () => undefined,
-}));
-
 const sample = (kind) =>
 	first(SAMPLE.records.devices.filter((device) => device.kind === kind));
 const [CHILLER, PUMP, FLUSH] = [
@@ -43,9 +34,7 @@ async function open(element, records, values: Record<string, number> = {}) {
 	const harness = await startHarness({ records });
 	for (const [label, value] of Object.entries(values))
 		harness.plc.set(label, value);
-	harness.render(element);
-	layOutLists();
-	await harness.pass(600);
+	await harness.open(element);
 	async function save(edit) {
 		expect(await act(() => harness.runtime.saveRecords(edit))).toBeNull();
 		layOutLists();
@@ -55,11 +44,11 @@ async function open(element, records, values: Record<string, number> = {}) {
 	return { ...harness, save, stored };
 }
 function openZone(records = {}, values = {}) {
-	mockParams = { id: zoneId };
+	setParams({ id: zoneId });
 	return open(<ZoneScreen />, records, values);
 }
 function editFlush(records) {
-	mockParams = { id: FLUSH.id, zoneId };
+	setParams({ id: FLUSH.id, zoneId });
 	return open(<DeviceScreen />, records);
 }
 

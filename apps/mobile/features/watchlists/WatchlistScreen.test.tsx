@@ -1,18 +1,16 @@
 import { makeRef } from '@plc/fatek';
 import { first, SAMPLE } from '@plc/records/testing';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { setParams } from '#/testing/fake-router';
 import { D, LINE_1, LINE_2, startHarness } from '#/testing/harness';
 import { layOutLists } from '#/testing/lay-out-lists';
 import { AddToWatchlist } from './AddToWatchlist';
 import WatchlistScreen from './WatchlistScreen';
 import WatchlistsScreen from './WatchlistsScreen';
 
-jest.mock('expo-router', () => ({
-	router: {},
-	useLocalSearchParams: () => ({ id: 'filler' }),
-}));
-
 const FILLER = first(SAMPLE.records.watchlists);
+
+beforeEach(() => setParams({ id: FILLER.id }));
 const type = (label, text) =>
 	fireEvent.changeText(screen.getByLabelText(label), text);
 const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen();

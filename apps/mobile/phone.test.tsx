@@ -22,7 +22,9 @@ const mockPick = jest.fn();
 const mockShare = jest.fn();
 let mockCrash: Error | null = null;
 
-jest.mock('../../../node_modules/expo-keep-awake/src/ExpoKeepAwake', () => ({
+jest.unmock('expo-router');
+jest.unmock('expo-router/react-navigation');
+jest.mock('../../node_modules/expo-keep-awake/src/ExpoKeepAwake', () => ({
 	activate: async (tag: string) => mockScreenLocks.add(tag),
 	deactivate: async (tag: string) => mockScreenLocks.delete(tag),
 }));
@@ -32,8 +34,10 @@ jest.mock('expo-document-picker/build/ExpoDocumentPicker', () => ({
 jest.mock('expo-sharing/build/SharingNativeModule', () => ({
 	shareAsync: (uri: string, options: object) => mockShare(uri, options),
 }));
-jest.mock('./sites/SitesScreen', () => {
-	const { default: SitesScreen } = jest.requireActual('./sites/SitesScreen');
+jest.mock('./features/sites/SitesScreen', () => {
+	const { default: SitesScreen } = jest.requireActual(
+		'./features/sites/SitesScreen',
+	);
 	return {
 		__esModule: true,
 		default() {

@@ -1,0 +1,3 @@
+import { loadTogether } from '#/testing/load-together';
+
+loadTogether(__dirname);
