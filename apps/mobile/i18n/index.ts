@@ -69,7 +69,20 @@ function templateOf(key: string, count: number | undefined): string {
  * Fills every `{{name}}` in one pass. i18next's own interpolation searches the
  * text again after each value, and so reads a user's braces as placeholders.
  */
-export const t = ((key: string, values: Values = {}) =>
+const fill = (key: string, values: Values = {}) =>
 	templateOf(key, values.count).replace(/\{\{(\w+)\}\}/g, (_, name: string) =>
 		String(((values.replace ?? values) as Values)[name] ?? ''),
-	)) as TFunction;
+	);
+
+export const t = fill as TFunction;
+
+type StemOf<Key, End extends string> = Key extends `${infer Stem}${End}`
+	? Stem
+	: never;
+type MessageKey = StemOf<ParseKeys, 'Title'> & StemOf<ParseKeys, 'Text'>;
+
+/** The pair of texts whose keys are `key` followed by Title, and by Text. */
+export const message = (key: MessageKey, values?: Values) => ({
+	title: fill(`${key}Title`, values),
+	text: fill(`${key}Text`, values),
+});

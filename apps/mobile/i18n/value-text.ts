@@ -10,6 +10,7 @@ import {
 	type ValueFormat,
 } from '@plc/fatek';
 import type { Reading } from '@plc/link';
+import { withCommas, withDots } from './join';
 import { failureTitle } from './failure-text';
 import { t } from './index';
 
@@ -60,16 +61,14 @@ export function describeValue(
 	const known = reading && reading.state !== 'failed' && show(reading.value);
 	const value = error ? t('value.none') : known;
 	const isStale = reading?.state === 'stale';
-	const name = [
+	const name = withCommas(
 		error,
 		isStale && t('value.stale'),
 		...marks,
 		label,
 		refLabel(ref),
 		value || t('value.unread'),
-	]
-		.filter(Boolean)
-		.join(', ');
+	);
 	return { name, text: value || t('value.waiting'), error, isStale };
 }
 
@@ -84,9 +83,7 @@ export const faultsText = (status: PlcStatus) =>
 
 /** RUN or STOP, then each fault. */
 export const statusText = (status: PlcStatus) =>
-	[runStateText(status.running), faultsText(status)]
-		.filter(Boolean)
-		.join(' · ');
+	withDots(runStateText(status.running), faultsText(status));
 
 export const withWidth = (text: string, ref: RegisterRef) =>
 	ref.is32 ? t('change.wide', { text }) : text;

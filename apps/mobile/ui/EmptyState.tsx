@@ -20,7 +20,6 @@ export function EmptyState({ icon, title, text, children }: Props) {
 				role="heading"
 				aria-level={2}
 				kind="emptyTitle"
-				tone="strong"
 				style={styles.centred}
 			>
 				{title}

@@ -37,11 +37,7 @@ export function FieldFrame(props: FrameProps) {
 			{error ? (
 				<FieldError text={error} />
 			) : (
-				!!hint && (
-					<ThemedText kind="caption" tone="muted">
-						{hint}
-					</ThemedText>
-				)
+				!!hint && <ThemedText kind="caption">{hint}</ThemedText>
 			)}
 		</Column>
 	);

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { withCommas } from '#/i18n/join';
 import { measures } from '#/styles/measures';
 import { themedStyles } from '#/styles/theme';
 import { Icon, type IconName } from './Icon';
@@ -38,7 +39,7 @@ export function OpenRow({
 	return (
 		<Row gap={0} style={needsCard && styles.card}>
 			<Tappable
-				aria-label={name ?? [title, detail].filter(Boolean).join(', ')}
+				aria-label={name ?? withCommas(title, detail)}
 				disabled={disabled}
 				onPress={onPress}
 				style={({ pressed }) => [styles.row, pressed && styles.pressed]}

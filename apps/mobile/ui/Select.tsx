@@ -99,7 +99,7 @@ function ChosenOption({
 	const field = useFieldStyles();
 	return (
 		<View aria-hidden style={[styles.chosen, !!compactWidth && field.compact]}>
-			<ThemedText kind="input" tone="strong" numberOfLines={compactWidth && 1}>
+			<ThemedText kind="input" numberOfLines={compactWidth && 1}>
 				{chosen?.label}
 			</ThemedText>
 			<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={14} />

@@ -57,7 +57,6 @@ export function SheetPanel({ title, onLeave, children }: Props) {
 						role="heading"
 						aria-level={2}
 						kind="title"
-						tone="strong"
 						maxFontSizeMultiplier={1.3}
 					>
 						{title}

@@ -4,7 +4,21 @@ import { typeScale } from '#/styles/fonts';
 import type { Tone } from '#/styles/palette';
 import { themedStyles } from '#/styles/theme';
 
-type Props = TextProps & { kind?: keyof typeof typeScale; tone?: Tone };
+type Kind = keyof typeof typeScale;
+type Props = TextProps & { kind?: Kind; tone?: Tone };
+
+/** The tone of a kind that is given none, where it is not `text`. */
+const USUAL_TONES: Partial<Record<Kind, Tone>> = {
+	caption: 'muted',
+	emptyTitle: 'strong',
+	title: 'strong',
+	rowTitle: 'strong',
+	action: 'strong',
+	input: 'strong',
+	value: 'strong',
+	largeValue: 'strong',
+	tabTitle: 'strong',
+};
 
 /** Large type grows less, as the platforms' own headings do. */
 const LARGEST_SIZE = 44;
@@ -26,7 +40,7 @@ export const useMaxGrowth = (size: number) =>
 /** All of the app's text, in one of the type scale's kinds and one of the palette's tones. */
 export function ThemedText({
 	kind = 'body',
-	tone = 'text',
+	tone = USUAL_TONES[kind] ?? 'text',
 	style,
 	...rest
 }: Props) {

@@ -30,7 +30,6 @@ export function TitleBar({ title, isRoot, actions }: TitleBarProps) {
 					role="heading"
 					aria-level={1}
 					kind={isRoot ? 'tabTitle' : 'rowTitle'}
-					tone="strong"
 					numberOfLines={2}
 					style={[styles.title, !isRoot && styles.stackTitle]}
 				>

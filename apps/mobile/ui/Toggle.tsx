@@ -70,14 +70,8 @@ export function Toggle({
 		>
 			{!bare && (
 				<Column grow gap={2}>
-					<ThemedText kind="action" tone="strong">
-						{label}
-					</ThemedText>
-					{!!hint && (
-						<ThemedText kind="caption" tone="muted">
-							{hint}
-						</ThemedText>
-					)}
+					<ThemedText kind="action">{label}</ThemedText>
+					{!!hint && <ThemedText kind="caption">{hint}</ThemedText>}
 				</Column>
 			)}
 			<View style={[styles.track, value && styles.trackOn]}>

@@ -3,32 +3,36 @@ import {
 	checkRecord,
 	deletePreset,
 	findById,
-	moveBatch,
 	presetSchema,
 	savePreset,
 	type BatchPreset,
 	type BatchStep,
+	type Records,
 } from '@plc/records';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { EditorScreen } from '#/features/editing/EditorScreen';
 import { removalOf } from '#/features/editing/removal';
 import { useRecordForm, useRecordId } from '#/features/editing/useRecordForm';
-import { profileName, profileOptions } from '#/features/plc/profile-text';
+import { profileOptions } from '#/features/plc/profile-text';
 import { t } from '#/i18n';
 import { stepText } from '#/i18n/run-text';
 import { useCollection, useProfileFor } from '#/states/selectors';
-import { useRuntime } from '#/states/RuntimeProvider';
 import { Button } from '#/ui/Button';
 import { FormSelect, FormText } from '#/ui/FormControls';
 import { ReorderList } from '#/ui/ReorderList';
-import { MoveDialog } from './MoveDialog';
 import { stepsOf, toRunStep } from './run-plan';
 import { StepEditor } from './StepEditor';
 import { StepList } from './StepList';
+import { useSaveWithMove } from './useSaveWithMove';
+
+function moveFor(records: Records, batch: BatchPreset) {
+	const { id, profileId } = batch;
+	const actions = actionsToMove(records, id, profileId);
+	return profileId && actions.length > 0 ? { batch, actions, profileId } : null;
+}
 
 export default function BatchScreen() {
-	const { store, saveRecords } = useRuntime();
 	const old = findById(
 		useCollection('presets'),
 		useLocalSearchParams<{ id?: string }>().id ?? null,
@@ -41,25 +45,11 @@ export default function BatchScreen() {
 	const [steps, setSteps] = useState(firstSteps);
 	const [editing, setEditing] = useState<{ old?: BatchStep } | null>(null);
 	const [isReordering, setIsReordering] = useState(false);
-	const [isSaved, setIsSaved] = useState(false);
 	const [addedIndex, setAddedIndex] = useState<number>();
-	const [move, setMove] = useState<{
-		preset: BatchPreset;
-		actionNames: string[];
-	} | null>(null);
-
-	async function save(preset: BatchPreset) {
-		const { profileId } = preset;
-		const reason = await saveRecords((records) =>
-			savePreset(
-				profileId ? moveBatch(records, id, profileId) : records,
-				preset,
-				steps,
-			),
-		);
-		if (!reason) setIsSaved(true);
-		return reason;
-	}
+	const { save, isSaved, moveDialog } = useSaveWithMove(
+		(records, preset) => savePreset(records, preset, steps),
+		moveFor,
+	);
 
 	const profileId = (old ? old.profileId : active?.id) ?? '';
 	const form = useRecordForm({
@@ -74,16 +64,7 @@ export default function BatchScreen() {
 				updatedAt: new Date().toISOString(),
 			});
 		},
-		save(preset) {
-			const actions = actionsToMove(
-				store.getState().records,
-				id,
-				preset.profileId,
-			);
-			if (actions.length === 0) return save(preset);
-			setMove({ preset, actionNames: actions.map(({ name }) => name) });
-			return null;
-		},
+		save,
 	});
 	function putStep(step: BatchStep) {
 		if (findById(steps, step.id))
@@ -146,15 +127,7 @@ export default function BatchScreen() {
 					onClose={() => setEditing(null)}
 				/>
 			)}
-			{move && (
-				<MoveDialog
-					batchName={move.preset.name}
-					actionNames={move.actionNames}
-					profileName={profileName(profiles, move.preset.profileId)}
-					onConfirm={() => save(move.preset)}
-					onClose={() => setMove(null)}
-				/>
-			)}
+			{moveDialog}
 		</EditorScreen>
 	);
 }

@@ -2,7 +2,8 @@ import type { BatchPreset } from '@plc/records';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { profileName } from '#/features/plc/profile-text';
-import { t } from '#/i18n';
+import { message, t } from '#/i18n';
+import { withDots } from '#/i18n/join';
 import { useRuntime } from '#/states/RuntimeProvider';
 import { useCountOf } from '#/states/counts';
 import { resolveProfile, useCollection } from '#/states/selectors';
@@ -33,16 +34,13 @@ function BatchCard({
 	const block = useRunBlock(id, profileId);
 	return (
 		<Card>
-			<ThemedText kind="rowTitle" tone="strong">
-				{name}
-			</ThemedText>
+			<ThemedText kind="rowTitle">{name}</ThemedText>
 			<ThemedText tone="soft">
-				{[
+				{withDots(
 					t('batches.stepCount', { count }),
-					...(resolveProfile(profiles, profileId)
-						? [profileName(profiles, profileId)]
-						: []),
-				].join(' · ')}
+					resolveProfile(profiles, profileId) &&
+						profileName(profiles, profileId),
+				)}
 			</ThemedText>
 			{block && <Badge icon="alert-circle" tone="warning" text={block} />}
 			<Row wrap style={{ marginTop: 6 }}>
@@ -91,11 +89,7 @@ export default function BatchesScreen() {
 					rowHeight={120}
 				/>
 			) : (
-				<EmptyState
-					icon="layers-outline"
-					title={t('batches.emptyTitle')}
-					text={t('batches.emptyText')}
-				/>
+				<EmptyState icon="layers-outline" {...message('batches.empty')} />
 			)}
 			{plan && (
 				<StartSheet

@@ -38,7 +38,7 @@ export function RunBar() {
 						<ThemedText kind="label" tone="strong" numberOfLines={1}>
 							{name}
 						</ThemedText>
-						<ThemedText kind="caption" tone="muted" numberOfLines={1}>
+						<ThemedText kind="caption" numberOfLines={1}>
 							{t('run.position', {
 								number: progress.stepIndex + 1,
 								total: steps.length,

@@ -33,7 +33,7 @@ export function RunSummary({ steps }: Props) {
 	};
 	return (
 		<Column gap={2}>
-			<ThemedText kind="action" tone="strong">
+			<ThemedText kind="action">
 				{count === 0
 					? t('run.noChanges')
 					: t('run.changeCount', {

@@ -2,7 +2,7 @@ import { isUnderWay, type RunStep, type StepReport } from '@plc/link';
 import { format } from 'date-fns/format';
 import { memo, useEffect } from 'react';
 import { PlcHeader } from '#/features/plc/PlcHeader';
-import { t } from '#/i18n';
+import { message, t } from '#/i18n';
 import { outcomeMessage } from '#/i18n/change-text';
 import {
 	changesMadeText,
@@ -51,9 +51,7 @@ const StepCard = memo(function StepCard({
 	const state = isOver && report.state === 'pending' ? 'skipped' : report.state;
 	return (
 		<Card selected={state === 'active'}>
-			<ThemedText kind="action" tone="strong">
-				{numberedStepText(step, index)}
-			</ThemedText>
+			<ThemedText kind="action">{numberedStepText(step, index)}</ThemedText>
 			<Badge {...LOOKS[state]} text={t(`run.stepStates.${state}`)} />
 			{until !== undefined && state === 'active' && (
 				<ThemedText>
@@ -85,11 +83,7 @@ export default function RunScreen() {
 	if (!run)
 		return (
 			<Screen title={t('run.title')}>
-				<EmptyState
-					icon="layers-outline"
-					title={t('run.emptyTitle')}
-					text={t('run.emptyText')}
-				/>
+				<EmptyState icon="layers-outline" {...message('run.empty')} />
 			</Screen>
 		);
 	const { name, target, steps, progress } = run;
@@ -97,7 +91,7 @@ export default function RunScreen() {
 	const halt = haltMessage(progress);
 	const summary = (
 		<Column gap={6}>
-			<ThemedText role="heading" aria-level={2} kind="title" tone="strong">
+			<ThemedText role="heading" aria-level={2} kind="title">
 				{t(`run.states.${progress.state}`)}
 			</ThemedText>
 			<ProgressBar

@@ -82,9 +82,7 @@ export function StartSheet({
 			}
 		>
 			<RunSteps steps={steps} />
-			<ThemedText kind="caption" tone="muted">
-				{t('run.keepOpen')}
-			</ThemedText>
+			<ThemedText kind="caption">{t('run.keepOpen')}</ThemedText>
 		</Sheet>
 	);
 }

@@ -1,7 +1,7 @@
 import { deleteProfile, type Profile } from '@plc/records';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { t } from '#/i18n';
+import { message, t } from '#/i18n';
 import { useCollection, useConsoleState } from '#/states/selectors';
 import { useRuntime } from '#/states/RuntimeProvider';
 import { Button } from '#/ui/Button';
@@ -83,8 +83,7 @@ export default function ConnectionsScreen() {
 			) : (
 				<EmptyState
 					icon="hardware-chip-outline"
-					title={t('connections.emptyTitle')}
-					text={t('connections.emptyText')}
+					{...message('connections.empty')}
 				>
 					{buttons}
 				</EmptyState>

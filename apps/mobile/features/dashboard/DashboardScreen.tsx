@@ -77,10 +77,7 @@ function RunStopButtons({
 	return (
 		<>
 			{profile.readOnly && block && (
-				<ThemedText
-					kind="caption"
-					tone="muted"
-				>{`${block.title}. ${block.text}`}</ThemedText>
+				<ThemedText kind="caption">{`${block.title}. ${block.text}`}</ThemedText>
 			)}
 			<EqualColumns least={60}>
 				{button('run')}

@@ -26,9 +26,7 @@ export const FrameRow = memo(function FrameRow({ frame, ownStation }: Props) {
 					{meaning}
 				</ThemedText>
 			</Row>
-			<ThemedText kind="caption" tone="muted">
-				{origin}
-			</ThemedText>
+			<ThemedText kind="caption">{origin}</ThemedText>
 			{marks.length > 0 && (
 				<Badge icon="people" tone="soft" text={marks.join(' · ')} />
 			)}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ValueAge } from '#/features/plc/ValueAge';
 import { t } from '#/i18n';
 import { failureTitle } from '#/i18n/failure-text';
+import { withCommas } from '#/i18n/join';
 import { runStateText } from '#/i18n/value-text';
 import { usePlcState, useReadings } from '#/states/readings';
 import { Badge } from '#/ui/Badge';
@@ -32,9 +33,7 @@ export function StateTile({ target, isLarge }: Props) {
 	const tone = plc?.running && !isStale && !hasFault(plc) ? 'ok' : 'strong';
 	return (
 		<Card
-			name={[isStale && t('value.stale'), t('dashboard.state'), text]
-				.filter(Boolean)
-				.join(', ')}
+			name={withCommas(isStale && t('value.stale'), t('dashboard.state'), text)}
 			cornerIcon="speedometer"
 		>
 			<ThemedText kind="label" tone="muted">

@@ -1,5 +1,6 @@
 import type { Reading } from '@plc/link';
 import { t } from '#/i18n';
+import { withCommas } from '#/i18n/join';
 import { Badge } from '#/ui/Badge';
 import { Card } from '#/ui/Card';
 import { Icon, type IconName } from '#/ui/Icon';
@@ -44,9 +45,7 @@ export function Tile({ label, icon, text, note, isProblem, isStale }: Props) {
 	);
 	return (
 		<Card
-			name={[isStale && t('value.stale'), label, text, note]
-				.filter(Boolean)
-				.join(', ')}
+			name={withCommas(isStale && t('value.stale'), label, text, note)}
 			cornerIcon={icon}
 		>
 			<ThemedText kind="label" tone="muted">

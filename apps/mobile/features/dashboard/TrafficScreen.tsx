@@ -4,7 +4,7 @@ import type { Profile } from '@plc/records';
 import { useState } from 'react';
 import { PlcHeader } from '#/features/plc/PlcHeader';
 import GoneScreen from '#/features/shell/GoneScreen';
-import { t } from '#/i18n';
+import { message, t } from '#/i18n';
 import { frameLine } from '#/i18n/traffic-text';
 import { addressText } from '#/i18n/value-text';
 import { shareTextFile } from '#/services/files';
@@ -106,11 +106,7 @@ function Traffic({ profile }: { profile: Profile }) {
 					</>
 				}
 				empty={
-					<EmptyState
-						icon="swap-vertical"
-						title={t('traffic.emptyTitle')}
-						text={t('traffic.emptyText')}
-					/>
+					<EmptyState icon="swap-vertical" {...message('traffic.empty')} />
 				}
 			/>
 		</Screen>

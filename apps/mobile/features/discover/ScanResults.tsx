@@ -2,6 +2,7 @@ import { moduleKey } from '@plc/fatek';
 import { LAST_STATION, type ScanResult } from '@plc/link';
 import { router } from 'expo-router';
 import { t } from '#/i18n';
+import { withDots } from '#/i18n/join';
 import { runStateText } from '#/i18n/value-text';
 import { useCollection, useConsoleState } from '#/states/selectors';
 import { Button } from '#/ui/Button';
@@ -22,13 +23,13 @@ function FoundPlc({ plc }: { plc: Extract<ScanResult, { kind: 'plc' }> }) {
 		)
 		.map(({ name }) => name)
 		.join(', ');
-	const detail = [
+	const detail = withDots(
 		station === null
 			? t('discover.stationUnknown')
 			: t('discover.station', { station }),
 		running === null ? t('discover.stateUnknown') : runStateText(running),
-		...(names ? [t('discover.saved', { names })] : []),
-	].join(' · ');
+		names && t('discover.saved', { names }),
+	);
 	const params = { host, port, ...(station !== null && { station }) };
 	return (
 		<OpenRow

@@ -3,7 +3,7 @@ import { formatSubnet, HOSTS_IN_SUBNET, parseSubnet } from '@plc/link';
 import { LIMITS } from '@plc/records';
 import { format } from 'date-fns/format';
 import { useEffect, useState } from 'react';
-import { t } from '#/i18n';
+import { message, t } from '#/i18n';
 import { localAccessSteps } from '#/i18n/failure-text';
 import { problemText } from '#/i18n/problem-text';
 import { discoveryPort } from '#/services/network';
@@ -38,7 +38,7 @@ function ScanProgress({ isScanning }: { isScanning: boolean }) {
 					progress,
 				)}
 			</ThemedText>
-			<ThemedText kind="caption" tone="muted">
+			<ThemedText kind="caption">
 				{t('discover.scannedAt', {
 					subnet: formatSubnet(scan.subnet),
 					port: scan.port,
@@ -49,8 +49,7 @@ function ScanProgress({ isScanning }: { isScanning: boolean }) {
 				<Callout
 					isAnnounced
 					tone="warning"
-					title={t('discover.nothingTitle')}
-					text={t('discover.nothingText', { access: localAccessSteps() })}
+					{...message('discover.nothing', { access: localAccessSteps() })}
 				/>
 			)}
 		</>
@@ -114,11 +113,7 @@ function Scanner({ wifiAddress, prefix, usualPort }: Props) {
 				/>
 			</EqualColumns>
 			{prefix < SCANNED_PREFIX && (
-				<Callout
-					tone="soft"
-					title={t('discover.widerTitle')}
-					text={t('discover.widerText', { prefix })}
-				/>
+				<Callout tone="soft" {...message('discover.wider', { prefix })} />
 			)}
 			<ScanProgress isScanning={isBusy && !sweep?.station} />
 			<ScanResults sweep={sweep} isBusy={isBusy} onFind={find} />
@@ -142,11 +137,7 @@ export default function ScanScreen() {
 	return (
 		<Screen title={t('connections.discover')}>
 			{network && !network.wifiAddress && (
-				<EmptyState
-					icon="wifi-outline"
-					title={t('discover.noWifiTitle')}
-					text={t('discover.noWifiText')}
-				/>
+				<EmptyState icon="wifi-outline" {...message('discover.noWifi')} />
 			)}
 		</Screen>
 	);

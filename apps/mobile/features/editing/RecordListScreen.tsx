@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { t } from '#/i18n';
+import { message, t } from '#/i18n';
 import { Button } from '#/ui/Button';
 import { EmptyState } from '#/ui/EmptyState';
 import type { IconName } from '#/ui/Icon';
@@ -75,11 +75,7 @@ export function RecordListScreen<T extends { id: string; name: string }>({
 				) : (
 					<>
 						{header}
-						<EmptyState
-							icon={icon}
-							title={t(`${kind}.emptyTitle`)}
-							text={t(`${kind}.emptyText`)}
-						/>
+						<EmptyState icon={icon} {...message(`${kind}.empty`)} />
 					</>
 				)}
 			</Screen>

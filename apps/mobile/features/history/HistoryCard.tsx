@@ -27,18 +27,10 @@ export function HistoryCard({ entry, onPutBack }: Props) {
 				<ThemedText kind="label" tone="accent">
 					{words.kind}
 				</ThemedText>
-				<ThemedText kind="caption" tone="muted">
-					{words.time}
-				</ThemedText>
+				<ThemedText kind="caption">{words.time}</ThemedText>
 			</Row>
-			{!!entry.label && (
-				<ThemedText kind="rowTitle" tone="strong">
-					{entry.label}
-				</ThemedText>
-			)}
-			<ThemedText kind="action" tone="strong">
-				{entry.summary}
-			</ThemedText>
+			{!!entry.label && <ThemedText kind="rowTitle">{entry.label}</ThemedText>}
+			<ThemedText kind="action">{entry.summary}</ThemedText>
 			<Row wrap spread>
 				<Badge icon={ICONS[words.tone]} tone={words.tone} text={words.result} />
 				<ThemedText kind="caption" tone="soft">

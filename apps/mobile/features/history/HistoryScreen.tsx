@@ -2,7 +2,7 @@ import type { History, HistoryEntry } from '@plc/records';
 import { useMemo, useState } from 'react';
 import { ValueSheet } from '#/features/value-sheet/ValueSheet';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
-import { t } from '#/i18n';
+import { message, t } from '#/i18n';
 import { reasonFor } from '#/states/record-store';
 import { useRuntime } from '#/states/RuntimeProvider';
 import { useCollection } from '#/states/selectors';
@@ -83,7 +83,7 @@ export default function HistoryScreen() {
 					value={filter.failuresOnly}
 					onChange={(failuresOnly) => changeFilter({ failuresOnly })}
 				/>
-				<ThemedText kind="caption" tone="muted">
+				<ThemedText kind="caption">
 					{isSearching
 						? t('history.searching')
 						: t('history.shown', { shown, total })}
@@ -137,19 +137,14 @@ export default function HistoryScreen() {
 						isSearching ? undefined : (
 							<EmptyState
 								icon="options-outline"
-								title={t('history.noMatchTitle')}
-								text={t('history.noMatchText')}
+								{...message('history.noMatch')}
 							/>
 						)
 					}
 				/>
 			)}
 			{history && !hasEntries && (
-				<EmptyState
-					icon="time-outline"
-					title={t('history.emptyTitle')}
-					text={t('history.emptyText')}
-				/>
+				<EmptyState icon="time-outline" {...message('history.empty')} />
 			)}
 			{request && (
 				<ValueSheet
@@ -161,8 +156,7 @@ export default function HistoryScreen() {
 			)}
 			{isClearing && (
 				<ConfirmDialog
-					title={t('history.clearTitle')}
-					text={t('history.clearText')}
+					{...message('history.clear')}
 					action={t('history.clearAction')}
 					onConfirm={() =>
 						runtime.getRecordStore().clearHistory().then(reasonFor)

@@ -1,6 +1,7 @@
 import type { HistoryEntry } from '@plc/records';
 import { lightFormat } from 'date-fns/lightFormat';
 import { t } from '#/i18n';
+import { joinParts, withDots } from '#/i18n/join';
 import { addressText, runStateText, valueText } from '#/i18n/value-text';
 
 const timeText = (at: string | number) =>
@@ -52,20 +53,16 @@ export const describeEntry = (entry: HistoryEntry) => ({
 	source: `${entry.profileName} · ${addressText(entry)}`,
 });
 
-const joined = (separator: string, ...parts: (string | null)[]) =>
-	parts.filter(Boolean).join(separator);
-
 /** Plain text for a hand-over: a paragraph for each entry. */
 export function historyText(entries: HistoryEntry[], now: number): string {
 	const paragraphs = entries.map((entry) => {
 		const words = describeEntry(entry);
-		return joined(
-			'\n',
-			joined(' · ', words.time, words.kind, words.source),
-			joined(': ', entry.label, entry.summary),
-			joined(' · ', words.result, entry.error, words.values, words.duration),
+		return joinParts('\n', [
+			withDots(words.time, words.kind, words.source),
+			joinParts(': ', [entry.label, entry.summary]),
+			withDots(words.result, entry.error, words.values, words.duration),
 			words.explanation,
-		);
+		]);
 	});
 	const title = t('history.shareTitle', { time: timeText(now) });
 	return `${[title, ...paragraphs].join('\n\n')}\n`;

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { t } from '#/i18n';
+import { message, t } from '#/i18n';
 import { Button } from '#/ui/Button';
 import { EmptyState } from '#/ui/EmptyState';
 import { Screen } from '#/ui/Screen';
@@ -8,11 +8,7 @@ import { Screen } from '#/ui/Screen';
 export function NoProfile({ title }: { title: string }) {
 	return (
 		<Screen isRoot title={title}>
-			<EmptyState
-				icon="link-outline"
-				title={t('link.pickTitle')}
-				text={t('link.pickText')}
-			>
+			<EmptyState icon="link-outline" {...message('link.pick')}>
 				<Button
 					look="main"
 					label={t('link.pickAction')}

@@ -74,7 +74,7 @@ function LastReply({ address }: PartProps) {
 	});
 	return (
 		seconds !== null && (
-			<ThemedText kind="caption" tone="muted">
+			<ThemedText kind="caption">
 				{t('link.lastReply', { age: ageText(seconds) })}
 			</ThemedText>
 		)
@@ -117,7 +117,7 @@ export function PlcHeader({ target, action, isAboveRows }: Props) {
 				<BarText>
 					<Column grow gap={0} style={styles.lines}>
 						<Row wrap style={styles.line}>
-							<ThemedText kind="action" tone="strong" style={styles.name}>
+							<ThemedText kind="action" style={styles.name}>
 								{target.name}
 							</ThemedText>
 							<Row wrap style={styles.badges}>

@@ -7,11 +7,7 @@ import { ThemedText } from '#/ui/ThemedText';
 
 /** The top of a profile's card: its name, whether it is active, and its address. */
 export function ProfileTitle({ profile }: { profile: Profile }) {
-	const name = (
-		<ThemedText kind="rowTitle" tone="strong">
-			{profile.name}
-		</ThemedText>
-	);
+	const name = <ThemedText kind="rowTitle">{profile.name}</ThemedText>;
 	return (
 		<>
 			{profile.isActive ? (

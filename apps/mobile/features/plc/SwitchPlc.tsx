@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { t } from '#/i18n';
+import { withCommas } from '#/i18n/join';
 import { addressText } from '#/i18n/value-text';
 import { useCollection } from '#/states/selectors';
 import { Button } from '#/ui/Button';
@@ -31,13 +32,11 @@ function SwitchSheet({ onClose }: { onClose(): void }) {
 					<Card
 						key={profile.id}
 						selected={profile.isActive}
-						name={[
+						name={withCommas(
 							profile.name,
 							addressText(profile),
 							profile.isActive && t('connections.active'),
-						]
-							.filter(Boolean)
-							.join(', ')}
+						)}
 						onPress={() => {
 							// Closed first, or the notice of a failed save would lie under the sheet.
 							onClose();

@@ -77,11 +77,7 @@ export function ValueCard({
 	const content = (
 		<>
 			<View style={!cornerIcon && styles.names}>
-				{!!label && (
-					<ThemedText kind="action" tone="strong">
-						{label}
-					</ThemedText>
-				)}
+				{!!label && <ThemedText kind="action">{label}</ThemedText>}
 				<ThemedText kind="code" tone="address">
 					{refText(register)}
 				</ThemedText>
@@ -126,11 +122,7 @@ export function ValueCard({
 					)
 				)}
 			</View>
-			{!!note && (
-				<ThemedText kind="caption" tone="muted">
-					{note}
-				</ThemedText>
-			)}
+			{!!note && <ThemedText kind="caption">{note}</ThemedText>}
 		</>
 	);
 	return controls ? (

@@ -1,7 +1,7 @@
 import { cautionFor, type RegisterRef } from '@plc/fatek';
 import type { PinnedTarget, Target } from '@plc/link';
 import { useState } from 'react';
-import { t } from '#/i18n';
+import { message, t } from '#/i18n';
 import { failureMessage, type Message } from '#/i18n/failure-text';
 import { usePreference, useStation } from '#/states/selectors';
 import { useInvalidReason } from '#/states/targets';
@@ -26,10 +26,8 @@ export function useLinkBlock(
 export const useMustConfirm = (register: RegisterRef) =>
 	usePreference('confirmWrites') || cautionFor(register) !== null;
 
-export const withdrawnMessage = ({ name }: Target): Message => ({
-	title: t('confirmation.withdrawn'),
-	text: t('confirmation.withdrawnText', { name }),
-});
+export const withdrawnMessage = ({ name }: Target) =>
+	message('confirmation.withdrawn', { name });
 
 /**
  * For a sheet that is itself the confirmation. Once its PLC has gone from online

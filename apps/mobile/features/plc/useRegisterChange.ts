@@ -1,7 +1,7 @@
 import { isInput, refLabel, type RegisterRef } from '@plc/fatek';
 import type { Change, ChangeRecord, PinnedTarget } from '@plc/link';
 import { useState } from 'react';
-import { t } from '#/i18n';
+import { message, t } from '#/i18n';
 import {
 	outcomeMessage,
 	sentences,
@@ -46,14 +46,12 @@ function differenceMessage(
 	const { ref, format = 'DEC', undoes } = write;
 	if (live === undefined) return null;
 	if (undoes !== undefined && live !== undoes)
-		return {
-			title: t('confirmation.noLongerHeld', { address: refLabel(ref) }),
-			text: t('confirmation.noLongerHeldText', {
-				name: target.name,
-				written: valueText(undoes, ref, format),
-				value: valueText(live, ref, format),
-			}),
-		};
+		return message('confirmation.noLongerHeld', {
+			address: refLabel(ref),
+			name: target.name,
+			written: valueText(undoes, ref, format),
+			value: valueText(live, ref, format),
+		});
 	if (seen === undefined || live === seen) return null;
 	return {
 		title: t('failure.valueChanged.title'),
@@ -110,10 +108,7 @@ export function useRegisterChange(
 		// While it is being sent, a new value may be the user's own.
 		if (!asked || isSending) return null;
 		if (reading?.state === 'stale')
-			return {
-				title: t('confirmation.stale'),
-				text: t('confirmation.staleText', { name: target.name }),
-			};
+			return message('confirmation.stale', { name: target.name });
 		const difference = differenceMessage(asked, target, seenValue, liveValue);
 		if (!isAskingAgain) return difference;
 		return {

@@ -83,9 +83,7 @@ export function LiveTable(props: Props) {
 							{...{ target, table, isLive, refreshMs }}
 							first={start}
 						/>
-						<ThemedText kind="caption" tone="muted">
-							{captionOf(query, isLive)}
-						</ThemedText>
+						<ThemedText kind="caption">{captionOf(query, isLive)}</ThemedText>
 					</View>
 					{hasPoints && (
 						<Toggle

@@ -14,7 +14,12 @@ export function NameLegend({ addresses, names }: Props) {
 	return (
 		<View aria-hidden style={styles.legend}>
 			{columns.map((column, place) => (
-				<ThemedText key={place} kind="caption" style={styles.column}>
+				<ThemedText
+					key={place}
+					kind="caption"
+					tone="text"
+					style={styles.column}
+				>
 					{column.flatMap((address, line) => [
 						<ThemedText key={line} kind="smallCode" tone="address">
 							{`${line > 0 ? '\n' : ''}${address} `}

@@ -8,7 +8,7 @@ import { OfflineCauses } from '#/features/plc/OfflineCause';
 import { PlcHeader } from '#/features/plc/PlcHeader';
 import { SwitchPlc } from '#/features/plc/SwitchPlc';
 import { ValueSheet } from '#/features/value-sheet/ValueSheet';
-import { t } from '#/i18n';
+import { message, t } from '#/i18n';
 import { useRuntime } from '#/states/RuntimeProvider';
 import { useProfileFor } from '#/states/selectors';
 import { measures } from '#/styles/measures';
@@ -97,11 +97,7 @@ function Registers({ profile }: { profile: Profile }) {
 				/>
 			) : (
 				<ScrollView tabIndex={0} contentContainerStyle={styles.empty}>
-					<EmptyState
-						icon="pulse"
-						title={t('registers.emptyTitle')}
-						text={t('registers.emptyText')}
-					/>
+					<EmptyState icon="pulse" {...message('registers.empty')} />
 				</ScrollView>
 			)}
 			<OfflineCauses targets={[profile]} />

@@ -71,7 +71,7 @@ export function WordCell(props: Props) {
 				{refLabel(register)}
 			</ThemedText>
 			{!!label && (
-				<ThemedText kind="caption" numberOfLines={1}>
+				<ThemedText kind="caption" tone="text" numberOfLines={1}>
 					{label}
 				</ThemedText>
 			)}

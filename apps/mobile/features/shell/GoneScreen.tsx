@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { t } from '#/i18n';
+import { message, t } from '#/i18n';
 import { Button } from '#/ui/Button';
 import { EmptyState } from '#/ui/EmptyState';
 import { Screen } from '#/ui/Screen';
@@ -8,11 +8,7 @@ import { Screen } from '#/ui/Screen';
 export default function GoneScreen() {
 	return (
 		<Screen title={t('common.goneTitle')}>
-			<EmptyState
-				icon="help-circle-outline"
-				title={t('common.goneTitle')}
-				text={t('common.goneText')}
-			>
+			<EmptyState icon="help-circle-outline" {...message('common.gone')}>
 				<Button
 					look="main"
 					label={t('common.goHome')}

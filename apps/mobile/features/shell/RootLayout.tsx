@@ -8,7 +8,7 @@ import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { t } from '#/i18n';
+import { message, t } from '#/i18n';
 import { problemText } from '#/i18n/problem-text';
 import { bestEffort } from '#/services/best-effort';
 import { lockStorage } from '#/services/storage-lock';
@@ -120,8 +120,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
 	return (
 		<Themed>
 			<ErrorScreen
-				title={t('errorScreen.crashTitle')}
-				text={t('errorScreen.crashText', { message: error.message })}
+				{...message('errorScreen.crash', { message: error.message })}
 				onRetry={retry}
 			/>
 		</Themed>

@@ -2,6 +2,7 @@ import { findById, type Device, type Profile } from '@plc/records';
 import { planRun } from '#/features/batches/run-plan';
 import { useRunBlock } from '#/features/batches/useRunBlock';
 import { t } from '#/i18n';
+import { withDots } from '#/i18n/join';
 import { useRuntime } from '#/states/RuntimeProvider';
 import { stationOf, useCollection, useConsoleState } from '#/states/selectors';
 import type { RunPlan } from '#/states/slices/run';
@@ -48,14 +49,10 @@ export function ActionCard({
 				/>
 			}
 		>
-			<ThemedText kind="action" tone="strong">
-				{name}
-			</ThemedText>
+			<ThemedText kind="action">{name}</ThemedText>
 			{/* An outage takes this line's place, so that the card keeps its height. */}
 			{preset && (!problem || !!block) && (
-				<ThemedText kind="caption" tone="muted">
-					{[preset.name, plcName].filter(Boolean).join(' · ')}
-				</ThemedText>
+				<ThemedText kind="caption">{withDots(preset.name, plcName)}</ThemedText>
 			)}
 			{!!problem && <Badge icon="alert-circle" tone="danger" text={problem} />}
 		</ControlCard>

@@ -6,22 +6,19 @@ import {
 	DEVICE_KINDS,
 	deviceSchema,
 	findById,
-	moveBatch,
 	saveDevice,
-	type BatchPreset,
 	type Device,
+	type Records,
 } from '@plc/records';
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { MoveDialog } from '#/features/batches/MoveDialog';
+import { useSaveWithMove } from '#/features/batches/useSaveWithMove';
 import { EditorScreen } from '#/features/editing/EditorScreen';
 import { RefFields, refForm, typedRef } from '#/features/editing/RefFields';
 import { removalOf } from '#/features/editing/removal';
 import { useRecordForm, useRecordId } from '#/features/editing/useRecordForm';
-import { profileName, profileOptions } from '#/features/plc/profile-text';
+import { profileOptions } from '#/features/plc/profile-text';
 import { t } from '#/i18n';
-import { useRuntime } from '#/states/RuntimeProvider';
 import { useCollection, useProfileFor } from '#/states/selectors';
 import { FormSelect, FormText } from '#/ui/FormControls';
 import { EqualColumns } from '#/ui/Layout';
@@ -29,34 +26,28 @@ import { ScaleFields, scaleForm } from './ScaleFields';
 
 const ACTOR_TYPES = ['Y', 'M'] as const;
 
-/** An action that is saved only if its batch, and the batch's other actions, move with it. */
-type Move = { action: Device; preset: BatchPreset; otherActions: Device[] };
+function moveFor(records: Records, device: Device) {
+	const { profileId } = device;
+	const needed = batchToMove(records, device);
+	// A batch is never moved to a deleted profile: the save refuses the pair.
+	if (!needed || !findById(records.profiles, profileId)) return null;
+	const actions = [device, ...needed.otherActions];
+	return { batch: needed.preset, actions, profileId };
+}
 
 export default function DeviceScreen() {
-	const { store, saveRecords } = useRuntime();
 	const params = useLocalSearchParams<{ id?: string; zoneId: string }>();
 	const old = findById(useCollection('devices'), params.id ?? null);
 	const profiles = useCollection('profiles');
 	const presets = useCollection('presets');
 	const active = useProfileFor(null);
 	const id = useRecordId(old);
-	const [isSaved, setIsSaved] = useState(false);
 	const profileId = old?.profileId ?? active?.id ?? '';
-	const [move, setMove] = useState<Move | null>(null);
 	const isUnlinked = old?.kind === 'action' && old.presetId === null;
-
-	async function save(device: Device, movedBatch?: BatchPreset) {
-		const reason = await saveRecords((records) =>
-			saveDevice(
-				movedBatch
-					? moveBatch(records, movedBatch.id, device.profileId)
-					: records,
-				device,
-			),
-		);
-		if (!reason) setIsSaved(true);
-		return reason;
-	}
+	const { save, isSaved, moveDialog } = useSaveWithMove<Device>(
+		saveDevice,
+		moveFor,
+	);
 
 	const form = useRecordForm({
 		initial: {
@@ -77,13 +68,7 @@ export default function DeviceScreen() {
 				zoneId: params.zoneId,
 				ref: typedRef(typed),
 			}),
-		save(device) {
-			const needed = batchToMove(store.getState().records, device);
-			// A batch is never moved to a deleted profile: the save refuses the pair.
-			if (!needed || !findById(profiles, device.profileId)) return save(device);
-			setMove({ action: device, ...needed });
-			return null;
-		},
+		save,
 	});
 	const { control } = form;
 	const kind = useWatch({ control, name: 'kind' });
@@ -146,17 +131,7 @@ export default function DeviceScreen() {
 			{kind === 'sensor' && !isBitType(type) && (
 				<ScaleFields control={control} />
 			)}
-			{move && (
-				<MoveDialog
-					batchName={move.preset.name}
-					actionNames={[move.action, ...move.otherActions].map(
-						({ name }) => name,
-					)}
-					profileName={profileName(profiles, move.action.profileId)}
-					onConfirm={() => save(move.action, move.preset)}
-					onClose={() => setMove(null)}
-				/>
-			)}
+			{moveDialog}
 		</EditorScreen>
 	);
 }

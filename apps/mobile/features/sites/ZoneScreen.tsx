@@ -13,7 +13,7 @@ import { PlcHeader } from '#/features/plc/PlcHeader';
 import { ValueSheet } from '#/features/value-sheet/ValueSheet';
 import GoneScreen from '#/features/shell/GoneScreen';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
-import { t } from '#/i18n';
+import { message, t } from '#/i18n';
 import { useCollection, usePreference } from '#/states/selectors';
 import type { RunPlan } from '#/states/slices/run';
 import { useRuntime } from '#/states/RuntimeProvider';
@@ -123,11 +123,7 @@ function ZoneView({ zone }: { zone: Zone }) {
 			}
 		>
 			{isEmpty ? (
-				<EmptyState
-					icon="options-outline"
-					title={t('devices.emptyTitle')}
-					text={t('devices.emptyText')}
-				/>
+				<EmptyState icon="options-outline" {...message('devices.empty')} />
 			) : (
 				<LongList
 					items={devices.shown}
@@ -144,11 +140,7 @@ function ZoneView({ zone }: { zone: Zone }) {
 						<ZoneFilters filter={devices.filter} onChange={devices.setFilter} />
 					}
 					empty={
-						<EmptyState
-							icon="options-outline"
-							title={t('zones.noMatchTitle')}
-							text={t('zones.noMatchText')}
-						/>
+						<EmptyState icon="options-outline" {...message('zones.noMatch')} />
 					}
 					onPull={refresh}
 				/>

@@ -17,9 +17,7 @@ export function ForcedCallout({ target, point, isWritable }: Props) {
 	if (forced?.state === 'failed')
 		return (
 			!isCommsFailure(forced.failure) && (
-				<ThemedText kind="caption" tone="muted">
-					{t('value.forcingUnseen')}
-				</ThemedText>
+				<ThemedText kind="caption">{t('value.forcingUnseen')}</ThemedText>
 			)
 		);
 	return (

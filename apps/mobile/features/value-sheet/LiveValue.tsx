@@ -64,18 +64,16 @@ function OtherFormats({
 						kind="code"
 						style={other === 'BIN' ? styles.whole : styles.half}
 					>
-						<ThemedText kind="caption" tone="muted">{`${other} `}</ThemedText>
+						<ThemedText kind="caption">{`${other} `}</ThemedText>
 						{raw === undefined
 							? t('value.none')
 							: groupedText(raw, register, other)}
 					</ThemedText>
 				))}
 			</Row>
-			<ThemedText kind="caption" tone="muted">
-				{t('value.signedHint')}
-			</ThemedText>
+			<ThemedText kind="caption">{t('value.signedHint')}</ThemedText>
 			{upper && (
-				<ThemedText kind="caption" tone="muted">
+				<ThemedText kind="caption">
 					{t('valueSheet.pair', { lower: refLabel(register), upper })}
 				</ThemedText>
 			)}
@@ -101,7 +99,6 @@ export function LiveValue({
 			<Row wrap spread style={styles.largeRow}>
 				<ThemedText
 					kind={text.length > LONGEST_LARGE_VALUE ? 'value' : 'largeValue'}
-					tone="strong"
 				>
 					{text}
 				</ThemedText>

@@ -64,7 +64,7 @@ export function ValuePlot({ target, valueKey, display }: Props) {
 			</View>
 			<Row wrap spread>
 				{extreme('plot.lowest', lowest)}
-				<ThemedText kind="caption" tone="muted">
+				<ThemedText kind="caption">
 					{t(gaps ? 'plot.spanWithGaps' : 'plot.span', { seconds })}
 				</ThemedText>
 			</Row>

@@ -5,6 +5,7 @@ import { CautionCallout } from '#/features/plc/CautionCallout';
 import { PlcHeader } from '#/features/plc/PlcHeader';
 import { AddToWatchlist } from '#/features/watchlists/AddToWatchlist';
 import { t } from '#/i18n';
+import { withDots } from '#/i18n/join';
 import { refText } from '#/i18n/value-text';
 import { useValidTarget } from '#/states/targets';
 import { Button } from '#/ui/Button';
@@ -92,7 +93,7 @@ export function ValueSheet(props: Props) {
 
 	return (
 		<Sheet
-			title={[write.label, refText(register)].filter(Boolean).join(' · ')}
+			title={withDots(write.label, refText(register))}
 			isSticky={!isChoosing || !!outcome || isAdding}
 			isDirty={typed.text !== '' && !isSending}
 			onClose={onClose}

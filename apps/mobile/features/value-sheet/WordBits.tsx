@@ -107,7 +107,7 @@ export function WordBits({
 	const edits = raw === undefined || typed === null ? 0 : raw ^ typed;
 	return (
 		<Column gap={4}>
-			<ThemedText kind="caption" tone="muted">
+			<ThemedText kind="caption">
 				{t(onFlip ? 'valueSheet.bitsHint' : 'valueSheet.bits')}
 			</ThemedText>
 			<View style={styles.groups}>

@@ -6,6 +6,7 @@ import {
 } from '@plc/fatek';
 import { useState } from 'react';
 import type { WriteChange } from '#/features/plc/useRegisterChange';
+import { asOptions } from '#/features/plc/select-options';
 import { t } from '#/i18n';
 import { changeText } from '#/i18n/change-text';
 import { valueText } from '#/i18n/value-text';
@@ -24,10 +25,6 @@ const KEYPADS: Record<ValueFormat, Keypad> = {
 	SDEC: 'signed',
 	FLOAT: 'signed',
 };
-
-const optionsFor = (width: 16 | 32) =>
-	formatsFor(width).map((value) => ({ value, label: value }));
-const FORMAT_OPTIONS = { 16: optionsFor(16), 32: optionsFor(32) };
 
 type Props = {
 	write: Write;
@@ -120,7 +117,7 @@ function WordEntry({ write, register, autoFocus, onClose }: Props) {
 		<>
 			<Segments
 				label={t('valueSheet.format')}
-				options={FORMAT_OPTIONS[register.is32 ? 32 : 16]}
+				options={asOptions(formatsFor(register.is32 ? 32 : 16))}
 				value={typed.format}
 				onChange={typed.switchTo}
 			/>

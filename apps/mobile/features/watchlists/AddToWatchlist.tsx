@@ -16,6 +16,7 @@ import { useState } from 'react';
 import { profileName } from '#/features/plc/profile-text';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
 import { t } from '#/i18n';
+import { withDots } from '#/i18n/join';
 import { newId } from '#/services/ids';
 import { useCountOf } from '#/states/counts';
 import { useRuntime } from '#/states/RuntimeProvider';
@@ -102,13 +103,11 @@ export function AddToWatchlist({
 				icon="eye-outline"
 				endIcon={added.length ? 'add-circle-outline' : 'checkmark'}
 				title={list.name}
-				detail={[
+				detail={withDots(
 					profileName(records.profiles, list.profileId),
 					repeatsText(added),
 					!fits && t(`watchlists.${room ? 'noRoom' : 'full'}`, { room, max }),
-				]
-					.filter(Boolean)
-					.join(' · ')}
+				)}
 				disabled={!fits || added.length === 0}
 				onPress={() => add(list)}
 			/>

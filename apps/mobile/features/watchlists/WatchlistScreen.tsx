@@ -17,7 +17,7 @@ import { RefreshBar } from '#/features/plc/RefreshBar';
 import GoneScreen from '#/features/shell/GoneScreen';
 import { ValueSheet } from '#/features/value-sheet/ValueSheet';
 import { useSingleFlight } from '#/hooks/useSingleFlight';
-import { t } from '#/i18n';
+import { message, t } from '#/i18n';
 import { refText } from '#/i18n/value-text';
 import { useRuntime } from '#/states/RuntimeProvider';
 import { useCollection, useProfileFor } from '#/states/selectors';
@@ -160,11 +160,7 @@ function WatchlistView({ list }: { list: Watchlist }) {
 						}
 					/>
 				) : isEmpty ? (
-					<EmptyState
-						icon="eye-outline"
-						title={t('watchlists.noItemsTitle')}
-						text={t('watchlists.noItemsText')}
-					/>
+					<EmptyState icon="eye-outline" {...message('watchlists.noItems')} />
 				) : (
 					<LongList
 						items={items}

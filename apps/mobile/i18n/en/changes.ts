@@ -14,12 +14,12 @@ export const changes = {
 		again: 'The value changed just before sending',
 		againText:
 			'Nothing was sent to {{name}}. Confirm again to write whatever it holds by then.',
-		noLongerHeld: '{{address}} no longer holds what was written',
+		noLongerHeldTitle: '{{address}} no longer holds what was written',
 		noLongerHeldText:
 			'{{written}} was written, and it has changed to {{value}} on {{name}}.',
-		stale: 'The current value is stale',
+		staleTitle: 'The current value is stale',
 		staleText: 'You can confirm once {{name}} answers.',
-		withdrawn: 'Confirmation withdrawn',
+		withdrawnTitle: 'Confirmation withdrawn',
 		withdrawnText:
 			'{{name}} went offline, and another PLC may answer at its address. Check before you go on.',
 		renew: 'Ask me again',
