@@ -1,4 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+	act,
+	cleanup,
+	fireEvent,
+	render,
+	screen,
+} from '@testing-library/react-native';
 import { Modal, Platform, ScrollView, TextInput, View } from 'react-native';
 import {
 	fireGestureHandler,
@@ -30,7 +36,7 @@ beforeEach(() => {
 });
 afterEach(() => {
 	// The next test's sheet would wait for this one to close.
-	screen.unmount();
+	cleanup();
 	pass(1000);
 	jest.useRealTimers();
 });
