@@ -1,6 +1,6 @@
 import {
 	act,
-	cleanup,
+	cleanupAsync,
 	fireEvent,
 	render,
 	screen,
@@ -34,9 +34,9 @@ beforeEach(() => {
 	jest.useFakeTimers();
 	jest.clearAllMocks();
 });
-afterEach(() => {
+afterEach(async () => {
 	// The next test's sheet would wait for this one to close.
-	cleanup();
+	await cleanupAsync();
 	pass(1000);
 	jest.useRealTimers();
 });
