@@ -4,15 +4,19 @@ import { setForeground } from './situations';
 
 test.use({ hasOwnSession: true });
 
+async function openStopSheet({ app, page, plant }) {
+	const pass = await openFrozenDashboard({ app, page, plant });
+	await app.press('Stop');
+	await pass(1000);
+	return { pass, hold: app.button('Hold to stop Line 1') };
+}
+
 test('sliding off, a change of state and the background each cancel a hold for good', async ({
 	app,
 	plant,
 	page,
 }) => {
-	const pass = await openFrozenDashboard({ app, page, plant });
-	await app.press('Stop');
-	await pass(1000);
-	const hold = app.button('Hold to stop Line 1');
+	const { pass, hold } = await openStopSheet({ app, page, plant });
 
 	async function press() {
 		await expect(hold).toBeEnabled();
@@ -69,10 +73,7 @@ test('a hold cut short by link loss sends nothing, though the link returns', asy
 	plant,
 	page,
 }) => {
-	const pass = await openFrozenDashboard({ app, page, plant });
-	await app.press('Stop');
-	await pass(1000);
-	const hold = app.button('Hold to stop Line 1');
+	const { pass, hold } = await openStopSheet({ app, page, plant });
 
 	// The poll at 1 s is lost. The status goes stale at 3 s, just before the retry.
 	plant.module.queueFault('40', { kind: 'loseRequest' });

@@ -2,6 +2,7 @@ import { lastAddressOf, refLabel, widthOf, type RegisterRef } from '@plc/fatek';
 import type { Change, ChangeRecord, Target } from '@plc/link';
 import { failureMessage, type Message } from './failure-text';
 import { t } from './index';
+import { joinParts } from './join';
 import { runStateText, valueText, withWidth } from './value-text';
 
 /** The verb and its target, as on a confirmation's button. */
@@ -52,7 +53,7 @@ export function valueChangedText(
 type OutcomeMessage = Message & { tone: 'ok' | 'warning' | 'danger' };
 
 export const sentences = (...parts: (string | false | null)[]) =>
-	parts.filter(Boolean).join(' ');
+	joinParts(' ', parts);
 
 /** Always names the PLC, because it may be read over another PLC's screen. */
 export function outcomeMessage(record: ChangeRecord): OutcomeMessage {

@@ -10,9 +10,9 @@ import {
 	type ValueFormat,
 } from '@plc/fatek';
 import type { Reading } from '@plc/link';
-import { withCommas, withDots } from './join';
 import { failureTitle } from './failure-text';
 import { t } from './index';
+import { withCommas, withDots } from './join';
 
 export function valueText(
 	raw: number,

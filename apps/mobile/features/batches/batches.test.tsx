@@ -113,6 +113,7 @@ test('one save moves a batch and its action to another profile, after asking', a
 	await open(<BatchScreen />);
 	choose('Profile', 'Line 2');
 	await tap('Save');
+	expectText('Move to Line 2?');
 	expectText(/its action Flush will both run on Line 2/);
 	await tap('Move to Line 2');
 	await open(<BatchesScreen />);
